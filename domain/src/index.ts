@@ -1,0 +1,4 @@
+export { mapLink } from './geo/map-link';
+export { parseAmount } from './input/amount';
+export { parsePhone } from './input/phone';
+export { periodAt } from './time/period';

@@ -1,0 +1,57 @@
+import type { Fix } from '../geo/coordinates';
+import { getFixAgeMs, isFreshFix, isImpreciseFix } from '../geo/fix-quality';
+import { mapLink } from '../geo/map-link';
+import { defineMessages, type Lang } from '../language';
+import { formatDistance, formatDuration, formatGeorgiaTime } from '../text/format';
+
+const locationMessages = defineMessages({
+  en: {
+    current: 'I need help. My location:',
+    lastKnown: 'I need help. My last known location:',
+    noPosition: 'I need help. My phone cannot find my location. Please call me.',
+    age: (duration: string) => `This position is ${duration} old.`,
+    accuracy: (distance: string) => `It may be off by up to ${distance}.`,
+  },
+  ka: {
+    current: 'დახმარება მჭირდება. ჩემი მდებარეობა:',
+    lastKnown: 'დახმარება მჭირდება. ჩემი ბოლო ცნობილი მდებარეობა:',
+    noPosition: 'დახმარება მჭირდება. ტელეფონი ჩემს მდებარეობას ვერ ადგენს. გთხოვ, დამირეკე.',
+    age: (duration) => `მდებარეობის დადგენიდან გავიდა ${duration}.`,
+    accuracy: (distance) => `ცდომილება შეიძლება იყოს ${distance}.`,
+  },
+  ru: {
+    current: 'Мне нужна помощь. Я здесь:',
+    lastKnown: 'Мне нужна помощь. Моё последнее известное место:',
+    noPosition: 'Мне нужна помощь. Телефон не может определить, где я. Пожалуйста, позвони мне.',
+    age: (duration) => `Место определено ${duration} назад.`,
+    accuracy: (distance) => `Погрешность — до ${distance}.`,
+  },
+});
+
+/** Lists what a reader must know before relying on `fix`. The screen and the SMS share these sentences. */
+export function listFixCaveats(fix: Fix, now: Date, lang: Lang): string[] {
+  const messages = locationMessages[lang];
+  const caveats: string[] = [];
+  if (!isFreshFix(fix, now)) caveats.push(messages.age(formatDuration(getFixAgeMs(fix, now), lang)));
+  if (isImpreciseFix(fix)) caveats.push(messages.accuracy(formatDistance(fix.accuracyM, lang)));
+  return caveats;
+}
+
+interface LocationMessageInput {
+  fix: Fix | null;
+  now: Date;
+  /** The recipient's language. */
+  lang: Lang;
+}
+
+/** Builds the SOS text. The link has its own line, so no messenger includes punctuation in it. */
+export function buildLocationMessage({ fix, now, lang }: LocationMessageInput): string {
+  const messages = locationMessages[lang];
+  if (!fix) return messages.noPosition;
+  return [
+    isFreshFix(fix, now) ? messages.current : messages.lastKnown,
+    mapLink(fix),
+    // An SMS can arrive late, so it carries the time of the fix.
+    [`${formatGeorgiaTime(new Date(fix.timestampMs), lang)}.`, ...listFixCaveats(fix, now, lang)].join(' '),
+  ].join('\n');
+}
