@@ -1,0 +1,30 @@
+import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+
+/** Renames into place, so a running bundler or test never reads a partial file. */
+function writeFileAtomically(filePath: string, text: string): void {
+  const temporaryPath = `${filePath}.${process.pid}.tmp`;
+  writeFileSync(temporaryPath, text);
+  renameSync(temporaryPath, filePath);
+}
+
+/**
+ * Writes one module for each property of `parts`, and an `index.cjs` that exports them as lazy getters.
+ * CommonJS, because `require` is the only synchronous lazy import that Metro, Node and esbuild share.
+ */
+export function writePack(outputDirectory: string, exportName: string, parts: object): void {
+  mkdirSync(outputDirectory, { recursive: true });
+  for (const [name, value] of Object.entries(parts)) {
+    // A string literal costs the bundler and the JavaScript parser far less than an object literal.
+    const literal = JSON.stringify(JSON.stringify(value));
+    writeFileAtomically(
+      path.join(outputDirectory, `${name}.cjs`),
+      `module.exports = JSON.parse(${literal});\n`,
+    );
+  }
+  const getters = Object.keys(parts).map((name) => `  get ${name}() { return require('./${name}.cjs'); },\n`);
+  writeFileAtomically(
+    path.join(outputDirectory, 'index.cjs'),
+    `exports.${exportName} = {\n${getters.join('')}};\n`,
+  );
+}

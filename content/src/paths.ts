@@ -1,0 +1,7 @@
+import path from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+const REPOSITORY_ROOT = fileURLToPath(new URL('../..', import.meta.url));
+
+export const DATA_DIRECTORY = path.resolve(REPOSITORY_ROOT, process.env.CONTENT_DATA_DIR ?? 'content/data');
+export const PACK_DIRECTORY = path.join(REPOSITORY_ROOT, 'content/pack');
