@@ -1,0 +1,33 @@
+import { z } from 'zod';
+import { StartupError } from './startup-error';
+
+export type Environment = Record<string, string | undefined>;
+
+/** Parses `environment`, treating empty values as unset. The error names every invalid setting and no value. */
+export function parseSettings<Settings>(schema: z.ZodType<Settings>, environment: Environment): Settings {
+  const definedEntries = Object.entries(environment).filter(([, value]) => value !== '');
+  const result = schema.safeParse(Object.fromEntries(definedEntries), {
+    error: (issue) => (issue.input === undefined ? 'is not set' : undefined),
+  });
+  if (result.success) return result.data;
+  const causes = result.error.issues.map((issue) => `${issue.path.join('.')} ${issue.message}`.trim());
+  throw new StartupError(`Invalid settings: ${causes.join('; ')}.`);
+}
+
+export const baseUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/$/, ''));
+
+export const configSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  HOST: z.string().default('127.0.0.1'),
+  /** The address at which contacts and providers reach this server. */
+  PUBLIC_URL: baseUrlSchema,
+  /** Keys the hashes of phone numbers, addresses and codes, which are too short to hash without a key. */
+  SECRET_KEY: z.string().min(32, 'must have at least 32 characters'),
+  /** Comma-separated addresses or CIDR ranges of the proxies whose X-Forwarded-For header is trusted. */
+  TRUSTED_PROXIES: z.string().optional(),
+  LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
+  DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
+});
+
+export type Config = z.infer<typeof configSchema>;

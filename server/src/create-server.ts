@@ -1,0 +1,40 @@
+import { MINUTE_MS } from '@travel-safety/domain/time/units';
+import type { FastifyInstance } from 'fastify';
+import type { ServerContext } from './context';
+import { connectClient } from './db/connect-client';
+import { createDatabase } from './db/database';
+import { migrateDatabase } from './db/migrate';
+import { createRateLimiter } from './db/rate-limiter';
+import { registerInstallRoutes } from './features/installs/routes';
+import { registerMonitoringRoutes } from './features/monitoring/routes';
+import { createHttpServer } from './http/create-http-server';
+import { schedulePeriodicJob } from './periodic-job';
+import type { ServerDeps } from './ports';
+
+/** Migrates the database and builds the server. Background jobs start when it listens. */
+export async function createServer(deps: ServerDeps): Promise<FastifyInstance> {
+  const { config, clock } = deps;
+  // Fails early, with a message that names the address, when PostgreSQL is unreachable.
+  const probeClient = await connectClient(config.DATABASE_URL);
+  await probeClient.end();
+
+  const app = await createHttpServer(deps);
+  const db = createDatabase(
+    { connectionString: config.DATABASE_URL, max: config.DATABASE_POOL_SIZE },
+    (err) => app.log.warn({ err }, 'database connection lost'),
+  );
+  app.addHook('onClose', () => db.destroy());
+  await migrateDatabase(db);
+
+  const rateLimiter = createRateLimiter(clock, config.SECRET_KEY);
+  schedulePeriodicJob(app, {
+    name: 'rate-limit-cleanup',
+    intervalMs: MINUTE_MS,
+    run: () => rateLimiter.deleteExpired(db),
+  });
+
+  const context: ServerContext = { config, clock, db, log: app.log, rateLimiter };
+  registerInstallRoutes(app, context);
+  registerMonitoringRoutes(app, context);
+  return app;
+}

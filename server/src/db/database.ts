@@ -1,0 +1,25 @@
+import { Kysely, PostgresDialect } from 'kysely';
+import pg from 'pg';
+import type { IdentityTables } from './tables/identity';
+
+export type Tables = IdentityTables;
+
+/** A connection pool or a transaction. */
+export type Database = Kysely<Tables>;
+
+const CONNECTION_TIMEOUT_MS = 5000;
+
+export function createDatabase(
+  poolConfig: pg.PoolConfig,
+  onConnectionError: (error: Error) => void,
+): Database {
+  const pool = new pg.Pool({
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    ...poolConfig,
+  });
+  // A lost connection emits `error` on its client, and on the pool too if idle. Unhandled, either ends the process.
+  pool.on('connect', (client) => client.on('error', onConnectionError));
+  pool.on('error', () => undefined);
+  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+}

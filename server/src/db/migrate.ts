@@ -1,0 +1,25 @@
+import { type Migration, Migrator, sql } from 'kysely';
+import { StartupError } from '../startup-error';
+import type { Database } from './database';
+import { identitySql } from './migrations/001-identity';
+
+function createMigration(statements: string): Migration {
+  return {
+    async up(db) {
+      await sql.raw(statements).execute(db);
+    },
+  };
+}
+
+// A released migration is never edited; a change to the schema is a new entry.
+const MIGRATIONS: Record<string, Migration> = {
+  '001-identity': createMigration(identitySql),
+};
+
+/** Safe when several nodes start at once: Kysely's migrator holds an advisory lock. */
+export async function migrateDatabase(db: Database): Promise<void> {
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
+  const { error } = await migrator.migrateToLatest();
+  if (error)
+    throw new StartupError(`Cannot migrate the database at DATABASE_URL: ${String(error)}`, { cause: error });
+}
