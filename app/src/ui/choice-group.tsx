@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Chip } from './chip';
+import { spacing } from './theme';
+
+export interface ChoiceGroupProps<Value> {
+  /** Read by screen readers; the visible title is the caller's. */
+  label: string;
+  options: readonly { value: Value; label: string }[];
+  value: Value;
+  onChange(value: Value): void;
+}
+
+/** A radio group of chips, which wrap when the labels are long. */
+export function ChoiceGroup<Value>({
+  label,
+  options,
+  value,
+  onChange,
+}: ChoiceGroupProps<Value>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.group}>
+      {options.map((option) => (
+        <Chip
+          key={option.label}
+          role="radio"
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+          style={styles.option}
+        />
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  option: { flexGrow: 1 },
+});
