@@ -1,0 +1,83 @@
+import type { Fix } from '@travel-safety/domain/geo/coordinates';
+import type { Clock } from '@travel-safety/domain/time/clock';
+
+export type Unsubscribe = () => void;
+
+export type Permission = 'granted' | 'denied' | 'undetermined';
+
+export interface KeyValueStorage {
+  get(key: string): string | undefined;
+  set(key: string, value: string): void;
+  remove(key: string): void;
+}
+
+export interface SecretStorage {
+  get(key: string): Promise<string | null>;
+  set(key: string, value: string): Promise<void>;
+  remove(key: string): Promise<void>;
+}
+
+export interface HttpTransport {
+  /** The server's address, without a trailing slash. */
+  baseUrl: string;
+  fetch(url: string, init: RequestInit): Promise<Response>;
+}
+
+export interface NetworkMonitor {
+  /** Calls `listener` with the current state and after each change. Online does not prove that a request will succeed. */
+  subscribe(listener: (isOnline: boolean) => void): Unsubscribe;
+}
+
+/** The two fix getters may reject or never settle. */
+export interface LocationProvider {
+  getPermission(): Promise<Permission>;
+  requestPermission(): Promise<Permission>;
+  getCurrentFix(): Promise<Fix>;
+  getLastKnownFix(): Promise<Fix | null>;
+  watchFixes(listener: (fix: Fix) => void): Unsubscribe;
+}
+
+export interface Dialler {
+  /** Opens the dialler with `number`. Rejects when the device has none. */
+  dial(number: string): Promise<void>;
+}
+
+/** Android always reports `unknown`. */
+export type ComposerResult = 'sent' | 'cancelled' | 'unknown';
+
+export interface SmsComposer {
+  /** Rejects when the device cannot send SMS. */
+  compose(recipients: string[], body: string): Promise<ComposerResult>;
+}
+
+export interface SystemActions {
+  shareText(text: string): Promise<void>;
+  copyText(text: string): Promise<void>;
+  openUrl(url: string): Promise<void>;
+  openSettings(): Promise<void>;
+}
+
+export interface Haptics {
+  playImpact(): void;
+}
+
+export interface RandomSource {
+  createUuid(): string;
+}
+
+/** Everything outside the app's own code. An entry point passes these to `createApp`. */
+export interface Services {
+  clock: Clock;
+  storage: KeyValueStorage;
+  secrets: SecretStorage;
+  http: HttpTransport;
+  network: NetworkMonitor;
+  location: LocationProvider;
+  dialler: Dialler;
+  smsComposer: SmsComposer;
+  system: SystemActions;
+  haptics: Haptics;
+  random: RandomSource;
+  /** BCP 47 tags in order of preference. */
+  deviceLanguageTags: readonly string[];
+}

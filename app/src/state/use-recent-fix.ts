@@ -1,0 +1,14 @@
+import type { Fix } from '@travel-safety/domain/geo/coordinates';
+import { getFixAgeMs } from '@travel-safety/domain/geo/fix-quality';
+import { MINUTE_MS } from '@travel-safety/domain/time/units';
+import { useAppStore } from './app-context';
+import { createLocationStore } from './location-store';
+import { useClockValue } from './use-clock-value';
+
+const MAX_RECENT_AGE_MS = 10 * MINUTE_MS;
+
+/** Returns the newest fix while it is recent enough to stand for her current position, otherwise `null`. */
+export function useRecentFix(): Fix | null {
+  const lastFix = useAppStore(createLocationStore, (state) => state.lastFix);
+  return useClockValue((now) => (lastFix && getFixAgeMs(lastFix, now) <= MAX_RECENT_AGE_MS ? lastFix : null));
+}

@@ -1,0 +1,35 @@
+import type { Services } from '@travel-safety/app/src/ports';
+import { createAppContext } from '@travel-safety/app/src/state/app-context';
+import { randomUUID } from 'node:crypto';
+
+export function createMemoryStorage() {
+  const values = new Map<string, string>();
+  return {
+    values,
+    get: (key: string) => values.get(key),
+    set: (key: string, value: string) => void values.set(key, value),
+    remove: (key: string) => void values.delete(key),
+  };
+}
+
+export function createMemorySecrets() {
+  const storage = createMemoryStorage();
+  return {
+    get: async (key: string) => storage.get(key) ?? null,
+    set: async (key: string, value: string) => storage.set(key, value),
+    remove: async (key: string) => storage.remove(key),
+  };
+}
+
+/** Builds an app context for store tests. Pass the services that the store under test uses. */
+export function createTestContext(services: Partial<Services> = {}) {
+  return createAppContext({
+    clock: { now: () => new Date() },
+    storage: createMemoryStorage(),
+    secrets: createMemorySecrets(),
+    network: { subscribe: () => () => undefined },
+    random: { createUuid: randomUUID },
+    deviceLanguageTags: ['en'],
+    ...services,
+  } as Services);
+}
