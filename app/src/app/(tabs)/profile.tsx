@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { ContactsSection } from '../../features/contacts/contacts-section';
+import { LanguageSection } from '../../features/profile/language-section';
+import { ProfileScreen } from '../../features/profile/profile-screen';
+
+export default function ProfileRoute(): ReactElement {
+  return (
+    <ProfileScreen>
+      <ContactsSection />
+      <LanguageSection />
+    </ProfileScreen>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ErrorBoundaryProps } from 'expo-router';
+import type { ReactElement } from 'react';
+import { AppFrame } from '../features/shell/app-frame';
+import { CrashScreen } from '../features/shell/crash-screen';
+import { RootStack } from '../features/shell/root-stack';
+import { SosLayer } from '../features/sos/sos-layer';
+import { useLocationTracking } from '../state/use-location-tracking';
+import { ConfirmProvider } from '../ui/confirm-dialog';
+
+/** Hooks that run for the life of the app. A separate component, so their updates re-render nothing else. */
+function BackgroundTasks(): null {
+  useLocationTracking();
+  return null;
+}
+
+export default function RootLayout(): ReactElement {
+  return (
+    <AppFrame>
+      <SosLayer>
+        <ConfirmProvider>
+          <RootStack />
+        </ConfirmProvider>
+      </SosLayer>
+      <BackgroundTasks />
+    </AppFrame>
+  );
+}
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
+  return (
+    <AppFrame>
+      <SosLayer>
+        <CrashScreen onRetry={retry} />
+      </SosLayer>
+    </AppFrame>
+  );
+}

@@ -1,0 +1,96 @@
+import { MAX_CONTACT_COUNT, type TrustedContact } from '@travel-safety/domain/contacts/trusted-contact';
+import { parsePersonName } from '@travel-safety/domain/input/person-name';
+import { parsePhone } from '@travel-safety/domain/input/phone';
+import type { Lang } from '@travel-safety/domain/language';
+import { useState } from 'react';
+import { contactMessages } from '../../i18n/contacts';
+import { useMessages } from '../../i18n/language-context';
+import { useAppContext, useAppStore } from '../../state/app-context';
+import { createContactsStore } from '../../state/contacts-store';
+import { createSettingsStore } from '../../state/settings-store';
+import { showToast } from '../../ui/toast';
+
+interface ContactDraft {
+  id: string;
+  name: string;
+  phone: string;
+  lang: Lang;
+  isPrimary: boolean;
+  travellerName: string;
+  hasConsent: boolean;
+}
+
+type FieldErrors = Partial<Record<keyof ContactDraft, string>>;
+
+export interface ContactForm {
+  draft: ContactDraft;
+  /** Empty until the first attempt to save. */
+  errors: FieldErrors;
+  isDirty: boolean;
+  canChangePrimary: boolean;
+  updateDraft(changes: Partial<ContactDraft>): void;
+  /** Returns false, and shows the errors, when a field is invalid. */
+  saveDraft(): boolean;
+}
+
+export function useContactForm(existingContact?: TrustedContact): ContactForm {
+  const t = useMessages(contactMessages);
+  const { random } = useAppContext();
+  const settings = useAppStore(createSettingsStore, (state) => state);
+  const { contacts, saveContact } = useAppStore(createContactsStore, (state) => state);
+  const [initialDraft] = useState<ContactDraft>(() => ({
+    id: existingContact?.id ?? random.createUuid(),
+    name: existingContact?.name ?? '',
+    phone: existingContact?.phoneE164 ?? '',
+    lang: existingContact?.lang ?? settings.lang,
+    isPrimary: existingContact?.isPrimary ?? false,
+    travellerName: settings.travellerName ?? '',
+    hasConsent: existingContact !== undefined,
+  }));
+  const [draft, setDraft] = useState(initialDraft);
+  const [isSubmitted, setSubmitted] = useState(false);
+
+  const name = parsePersonName(draft.name);
+  const phone = parsePhone(draft.phone);
+  const travellerName = parsePersonName(draft.travellerName);
+  const otherContacts = contacts.filter((contact) => contact.id !== draft.id);
+
+  function getPhoneError(): string | undefined {
+    if (!phone.ok) return t.phoneErrors[phone.reason];
+    const duplicate = otherContacts.find((contact) => contact.phoneE164 === phone.value);
+    if (duplicate) return t.duplicatePhone(duplicate.name);
+    return otherContacts.length >= MAX_CONTACT_COUNT ? t.limitReached : undefined;
+  }
+
+  const errors: FieldErrors = {
+    name: name.ok ? undefined : t.nameErrors[name.reason],
+    phone: getPhoneError(),
+    travellerName: travellerName.ok ? undefined : t.nameErrors[travellerName.reason],
+    hasConsent: draft.hasConsent ? undefined : t.consentMissing,
+  };
+
+  return {
+    draft,
+    errors: isSubmitted ? errors : {},
+    isDirty: draft !== initialDraft,
+    canChangePrimary: otherContacts.length > 0 && !initialDraft.isPrimary,
+    updateDraft: (changes) => setDraft((current) => ({ ...current, ...changes })),
+    saveDraft() {
+      setSubmitted(true);
+      if (!name.ok || !phone.ok || !travellerName.ok || errors.phone || errors.hasConsent) {
+        // The invalid field can be scrolled out of view or behind the keyboard.
+        showToast(t.notSaved, 'info');
+        return false;
+      }
+      settings.setSetting('travellerName', travellerName.value);
+      saveContact({
+        id: draft.id,
+        name: name.value,
+        phoneE164: phone.value,
+        lang: draft.lang,
+        isPrimary: draft.isPrimary,
+      });
+      return true;
+    },
+  };
+}

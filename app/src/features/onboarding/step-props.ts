@@ -1,0 +1,4 @@
+export interface StepProps {
+  stepLabel: string;
+  onDone(): void;
+}

@@ -1,0 +1,27 @@
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView } from 'react-native';
+import { LanguageProvider } from '../../i18n/language-context';
+import { useAppStore } from '../../state/app-context';
+import { createSettingsStore } from '../../state/settings-store';
+import { createStyleHook } from '../../ui/theme';
+import { ToastHost } from '../../ui/toast';
+
+/** The whole app shrinks above the keyboard, so no screen needs its own handling and SOS stays reachable. */
+export function AppFrame({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const lang = useAppStore(createSettingsStore, (settings) => settings.lang);
+  return (
+    <LanguageProvider value={lang}>
+      <StatusBar style="light" />
+      <KeyboardAvoidingView behavior="padding" style={styles.frame}>
+        {children}
+      </KeyboardAvoidingView>
+      <ToastHost />
+    </LanguageProvider>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  frame: { flex: 1, backgroundColor: colors.background },
+}));

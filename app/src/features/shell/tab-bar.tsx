@@ -1,0 +1,84 @@
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
+import LifeBuoy from 'lucide-react-native/icons/life-buoy';
+import MapIcon from 'lucide-react-native/icons/map';
+import MessageCircle from 'lucide-react-native/icons/message-circle';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { commonMessages } from '../../i18n/common';
+import { useMessages } from '../../i18n/language-context';
+import { useAppStore } from '../../state/app-context';
+import { createLayoutStore } from '../../state/layout-store';
+import { Icon } from '../../ui/icon';
+import { Text } from '../../ui/text';
+import { createStyleHook, spacing } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { useIsKeyboardVisible } from '../../ui/use-bottom-inset';
+
+const TABS = [
+  { routeName: 'index', labelKey: 'map', icon: MapIcon },
+  { routeName: 'help', labelKey: 'help', icon: LifeBuoy },
+  { routeName: 'guardian', labelKey: 'guardian', icon: MessageCircle },
+  { routeName: 'guides', labelKey: 'guides', icon: BookOpen },
+  { routeName: 'profile', labelKey: 'profile', icon: CircleUserRound },
+] as const;
+
+interface TabBarProps extends BottomTabBarProps {
+  /** Status banners, shown above the tabs on every tab. */
+  children?: ReactNode;
+}
+
+export function TabBar({ state, navigation, insets, children }: TabBarProps): ReactElement {
+  const t = useMessages(commonMessages);
+  const styles = useStyles();
+  const isKeyboardVisible = useIsKeyboardVisible();
+  const setTabBarHeight = useAppStore(createLayoutStore, (layout) => layout.setTabBarHeight);
+
+  return (
+    <View onLayout={(event) => setTabBarHeight(event.nativeEvent.layout.height)}>
+      {children}
+      {!isKeyboardVisible && (
+        <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+          {TABS.map(({ routeName, labelKey, icon }) => {
+            const isSelected = state.routes[state.index]?.name === routeName;
+            const color = isSelected ? 'primary' : 'textMuted';
+            return (
+              <Touchable
+                key={routeName}
+                role="tab"
+                aria-selected={isSelected}
+                onPress={() => navigation.navigate(routeName)}
+                style={[styles.tab, isSelected && styles.selectedTab]}
+              >
+                <Icon glyph={icon} size={24} color={color} />
+                <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1}>
+                  {t.tabs[labelKey]}
+                </Text>
+              </Touchable>
+            );
+          })}
+        </View>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  bar: {
+    flexDirection: 'row',
+    backgroundColor: colors.surface,
+    borderTopWidth: 1,
+    borderTopColor: colors.rule,
+  },
+  tab: {
+    flexGrow: 1,
+    alignItems: 'center',
+    gap: 2,
+    paddingTop: 6,
+    paddingBottom: spacing.sm,
+    borderTopWidth: 2,
+    borderTopColor: 'transparent',
+  },
+  selectedTab: { borderTopColor: colors.primary, backgroundColor: colors.primarySoft },
+}));

@@ -1,0 +1,66 @@
+import { useSegments } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import type { ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import { useMessages } from '../../i18n/language-context';
+import { sosMessages } from '../../i18n/sos';
+import { useAppStore } from '../../state/app-context';
+import { createLayoutStore } from '../../state/layout-store';
+import { createSosStore } from '../../state/sos-store';
+import { Icon } from '../../ui/icon';
+import { Text } from '../../ui/text';
+import { createStyleHook, FLOATING_SHADOW, radii, sizes, spacing } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+import { useBottomInset } from '../../ui/use-bottom-inset';
+
+export function SosButton(): ReactElement {
+  const t = useMessages(sosMessages);
+  const styles = useStyles();
+  const { isHighlighted, isDiscreet, openSheet } = useAppStore(createSosStore, (sos) => sos);
+  const tabBarHeight = useAppStore(createLayoutStore, (layout) => layout.tabBarHeight);
+  const bottomInset = useBottomInset();
+  const isTabScreen = useSegments()[0] === '(tabs)';
+  const bottom = (isTabScreen ? tabBarHeight : bottomInset) + spacing.md;
+
+  function handlePress(): void {
+    Keyboard.dismiss();
+    openSheet();
+  }
+
+  return (
+    <Touchable
+      aria-label="SOS"
+      accessibilityHint={t.buttonHint}
+      testID={isHighlighted ? 'sos-button-highlighted' : 'sos-button'}
+      onPress={handlePress}
+      style={[styles.button, { bottom }, isHighlighted && styles.highlighted, isDiscreet && styles.discreet]}
+    >
+      {isDiscreet ? (
+        <Icon glyph={Ellipsis} color="onHeader" />
+      ) : (
+        <Text variant="heading" color="onDanger" maxFontSizeMultiplier={1.2} style={styles.label}>
+          SOS
+        </Text>
+      )}
+    </Touchable>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  button: {
+    position: 'absolute',
+    right: spacing.md,
+    width: sizes.sosButton,
+    height: sizes.sosButton,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.full,
+    borderWidth: 2,
+    borderColor: colors.onDanger,
+    backgroundColor: colors.danger,
+    boxShadow: FLOATING_SHADOW,
+  },
+  highlighted: { boxShadow: `0 0 0 4px ${colors.danger}, 0 0 0 11px ${colors.danger}55` },
+  discreet: { backgroundColor: 'transparent', borderWidth: 0, boxShadow: 'none' },
+  label: { letterSpacing: 0.5 },
+}));

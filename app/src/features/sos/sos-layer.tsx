@@ -1,0 +1,17 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useAppStore } from '../../state/app-context';
+import { createSosStore } from '../../state/sos-store';
+import { OverlayHost } from '../../ui/overlay-host';
+import { SosButton } from './sos-button';
+import { SosSheet } from './sos-sheet';
+
+/** Draws the SOS button and its sheet above `children`. The sheet is not a route, so it opens without navigation. */
+export function SosLayer({ children }: { children: ReactNode }): ReactElement {
+  const isSheetOpen = useAppStore(createSosStore, (sos) => sos.isSheetOpen);
+  return (
+    <OverlayHost overlay={isSheetOpen ? <SosSheet /> : null}>
+      {children}
+      {!isSheetOpen && <SosButton />}
+    </OverlayHost>
+  );
+}
