@@ -1,0 +1,22 @@
+import '@expo/metro-runtime';
+import { createApp } from '@travel-safety/app/src/create-app';
+import { registerRootComponent } from 'expo';
+import type { ReactElement } from 'react';
+import { createBrowserServices } from './create-browser-services';
+import { DesktopFrame } from './panel/desktop-frame';
+import { registerFonts } from './register-fonts';
+import { startClockSync } from './stand-ins/clock';
+
+registerFonts();
+startClockSync();
+const App = createApp(createBrowserServices());
+
+function BrowserRoot(): ReactElement {
+  return (
+    <DesktopFrame>
+      <App />
+    </DesktopFrame>
+  );
+}
+
+registerRootComponent(BrowserRoot);
