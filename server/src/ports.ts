@@ -6,16 +6,32 @@ export interface SmsMessage {
   to: string;
   body: string;
   purpose: 'alert' | 'all-clear' | 'sign-in';
+  /** Where the provider reports whether the message was delivered. */
+  statusCallbackUrl?: string;
 }
 
-export type SmsResult =
-  | { ok: true; providerMessageId: string }
+export interface SmsFailure {
   /** `recipient`: this number cannot receive it. `provider`: temporary. `configuration`: our account or settings. */
-  | { ok: false; fault: 'recipient' | 'provider' | 'configuration'; errorCode: string };
+  fault: 'recipient' | 'provider' | 'configuration';
+  errorCode: string;
+}
+
+export type SmsResult = { ok: true; providerMessageId: string } | ({ ok: false } & SmsFailure);
+
+/** The provider's HTTP request to a message's `statusCallbackUrl`. */
+export interface SmsStatusCallback {
+  url: string;
+  headers: Record<string, string | string[] | undefined>;
+  body: unknown;
+}
+
+export type SmsStatusReport = { status: 'in-transit' | 'delivered' } | ({ status: 'failed' } & SmsFailure);
 
 export interface SmsSender {
   /** Resolves when the provider accepts or rejects `message`, or when `signal` aborts. Never rejects. */
   send(message: SmsMessage, signal: AbortSignal): Promise<SmsResult>;
+  /** Returns `undefined` unless the provider signed `callback`. Omitted by a sender without status reports. */
+  parseStatusCallback?(callback: SmsStatusCallback): SmsStatusReport | undefined;
 }
 
 export interface MailMessage {

@@ -1,0 +1,21 @@
+import { z } from 'zod';
+import { configSchema, parseSettings } from './config';
+import { createServer } from './create-server';
+import { createTwilioSmsSender, twilioSettingsSchema } from './providers/twilio-sms-sender';
+import { listenUntilSignal, runEntryPoint } from './run-server';
+
+// One schema, so that one error names every missing setting.
+const settingsSchema = z.object({
+  ...configSchema.shape,
+  ...twilioSettingsSchema.shape,
+});
+
+await runEntryPoint(async () => {
+  const settings = parseSettings(settingsSchema, process.env);
+  const app = await createServer({
+    config: settings,
+    clock: { now: () => new Date() },
+    smsSender: createTwilioSmsSender(settings),
+  });
+  await listenUntilSignal(app, settings);
+});
