@@ -1,5 +1,8 @@
 import type { ContentPack } from '@travel-safety/domain/content/pack';
+import { occupiedAreaSchema } from '@travel-safety/domain/content/occupied-area';
+import { placeSchema } from '@travel-safety/domain/content/place';
 import { sourceSchema } from '@travel-safety/domain/content/source';
+import { zoneSchema } from '@travel-safety/domain/content/zone';
 import { z } from 'zod';
 import { DataReader, type LocatedRecord } from '../check/data-reader';
 import type { Problem } from '../check/problem';
@@ -19,6 +22,9 @@ export function compileContent(dataDirectory: string): CompiledContent {
   const pack: ContentPack = {
     manifest: reader.readFile('manifest.json', manifestSchema) ?? { dataVersion: 0 },
     sources: reader.readRecords(['sources.json'], sourceSchema).map(({ value }) => value),
+    zones: reader.readRecords(reader.listFiles('zones'), zoneSchema).map(({ value }) => value),
+    places: reader.readRecords(reader.listFiles('places'), placeSchema).map(({ value }) => value),
+    occupiedAreas: reader.readRecords(['occupied-areas.json'], occupiedAreaSchema).map(({ value }) => value),
   };
   const problems = [...reader.problems, ...checkSourceReferences(reader.records, pack.sources)];
   return { pack, records: reader.records, problems };

@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { localizedTextSchema, recordIdSchema, sourceIdsSchema } from './common';
+import { regionSchema } from './geography';
+import { PLACE_CATEGORIES } from './place-category';
+
+const sightSchema = z.strictObject({
+  kind: z.enum([
+    'worship',
+    'fortress',
+    'ruins',
+    'museum',
+    'monument',
+    'street',
+    'market',
+    'park',
+    'cave',
+    'nature',
+    'hike',
+    'resort',
+    'village',
+  ]),
+  /** 1: see it on a first visit. 2: worth a stop. 3: for a longer stay. */
+  rank: z.literal([1, 2, 3]),
+  /** The town that the sight is in, or is usually visited from. */
+  town: localizedTextSchema,
+  region: regionSchema,
+  /** From the centre of `town`: on foot, by a short ride, or as a trip of half a day or more. */
+  access: z.enum(['walk', 'ride', 'day-trip']),
+  /** True when it is isolated or rough underfoot, so it must not be suggested for after dark. */
+  isDaylightOnly: z.boolean(),
+});
+
+export const placeSchema = z.strictObject({
+  id: recordIdSchema,
+  category: z.enum(PLACE_CATEGORIES),
+  name: localizedTextSchema,
+  /** Other names and spellings that search accepts, in any language. */
+  aliases: z.array(z.string().trim().min(1)).optional(),
+  lat: z.number(),
+  lng: z.number(),
+  phone: z.e164('must be in E.164 format, such as +995322123456').optional(),
+  /** OpenStreetMap `opening_hours` syntax, such as `24/7`. */
+  hours: z.string().trim().min(1).optional(),
+  /** Shown with Premium only. */
+  details: localizedTextSchema.optional(),
+  /** Set on a landmark that a day plan may include. */
+  sight: sightSchema.optional(),
+  /** Set on a landmark that is an airport or a station. */
+  terminal: z.enum(['airport', 'railway-station', 'bus-station']).optional(),
+  sourceIds: sourceIdsSchema,
+});
+
+export type Place = z.infer<typeof placeSchema>;
