@@ -63,6 +63,50 @@ export interface Haptics {
 
 export interface RandomSource {
   createUuid(): string;
+  /** Returns an unguessable token of 22 base64url characters. */
+  createToken(): string;
+}
+
+export interface LocalNotification {
+  /** Scheduling the same `id` again replaces the earlier notification. */
+  id: string;
+  /** By the phone's clock. A time in the past delivers at once. */
+  at: Date;
+  title: string;
+  body: string;
+  /** The route that a tap opens. */
+  route: string;
+  /** A `ringing` notification is not presented in the foreground, where the app uses `Ringer`. */
+  sound: 'reminder' | 'ringing';
+}
+
+export interface Notifications {
+  getPermission(): Promise<Permission>;
+  requestPermission(): Promise<Permission>;
+  /** False when the system may deliver a notification late. */
+  isTimingExact(): boolean;
+  /** Opens the system setting that allows exact timing. Only for when `isTimingExact` is false. */
+  openTimingSettings(): Promise<void>;
+  schedule(notification: LocalNotification): Promise<void>;
+  /** Removes the notification, whether it is pending or delivered. */
+  cancel(id: string): Promise<void>;
+  /** Also reports the tap that launched the app. */
+  subscribeToTaps(listener: (route: string) => void): Unsubscribe;
+}
+
+export interface Battery {
+  /** An integer from 0 to 100, or `null` when the level is unknown. */
+  getPercent(): Promise<number | null>;
+}
+
+export interface KeepAwake {
+  /** Keeps the display on until the returned function is called. */
+  acquire(): Unsubscribe;
+}
+
+export interface Ringer {
+  /** Loops the ringtone and the vibration until the returned function is called. */
+  start(): Unsubscribe;
 }
 
 /** Everything outside the app's own code. An entry point passes these to `createApp`. */
@@ -78,6 +122,10 @@ export interface Services {
   system: SystemActions;
   haptics: Haptics;
   random: RandomSource;
+  notifications: Notifications;
+  battery: Battery;
+  keepAwake: KeepAwake;
+  ringer: Ringer;
   /** BCP 47 tags in order of preference. */
   deviceLanguageTags: readonly string[];
 }

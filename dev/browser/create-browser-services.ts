@@ -1,8 +1,11 @@
 import type { Services } from '@travel-safety/app/src/ports';
 import { recordEvent } from './simulated-device';
 import { clock } from './stand-ins/clock';
+import { battery, keepAwake, ringer } from './stand-ins/hardware';
 import { location } from './stand-ins/location';
 import { http, network } from './stand-ins/network';
+import { notifications } from './stand-ins/notifications';
+import { random } from './stand-ins/random';
 import { secrets, storage } from './stand-ins/storage';
 import { dialler, smsComposer, system } from './stand-ins/system';
 
@@ -18,7 +21,11 @@ export function createBrowserServices(): Services {
     smsComposer,
     system,
     haptics: { playImpact: () => recordEvent({ kind: 'haptics' }) },
-    random: { createUuid: () => crypto.randomUUID() },
+    random,
+    notifications,
+    battery,
+    keepAwake,
+    ringer,
     deviceLanguageTags: navigator.languages,
   };
 }

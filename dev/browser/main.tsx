@@ -6,9 +6,11 @@ import { createBrowserServices } from './create-browser-services';
 import { DesktopFrame } from './panel/desktop-frame';
 import { registerFonts } from './register-fonts';
 import { startClockSync } from './stand-ins/clock';
+import { startNotificationDelivery } from './stand-ins/notifications';
 
 registerFonts();
 startClockSync();
+startNotificationDelivery();
 const App = createApp(createBrowserServices());
 
 function BrowserRoot(): ReactElement {

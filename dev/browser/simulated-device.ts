@@ -1,4 +1,4 @@
-import type { ComposerResult, Permission } from '@travel-safety/app/src/ports';
+import type { ComposerResult, LocalNotification, Permission } from '@travel-safety/app/src/ports';
 import type { LatLng } from '@travel-safety/domain/geo/coordinates';
 import { createStore } from 'zustand';
 
@@ -10,7 +10,11 @@ export interface DeviceEvent {
   kind: string;
   target?: string;
   text?: string;
+  /** The route that a tap on a notification opens. */
+  route?: string;
 }
+
+export type PendingNotification = Omit<LocalNotification, 'at'> & { atMs: number };
 
 export interface SimulatedDevice {
   apiUrl?: string;
@@ -22,6 +26,9 @@ export interface SimulatedDevice {
   isGpsResponsive: boolean;
   locationPermission: Permission;
   notificationPermission: Permission;
+  isNotificationTimingExact: boolean;
+  pendingNotifications: PendingNotification[];
+  batteryPercent: number | null;
   /** `error` makes the composer reject. */
   composerResult: ComposerResult | 'error';
   serverClockOffsetMs: number;
@@ -38,6 +45,9 @@ const DEFAULT_DEVICE: SimulatedDevice = {
   isGpsResponsive: true,
   locationPermission: 'undetermined',
   notificationPermission: 'undetermined',
+  isNotificationTimingExact: true,
+  pendingNotifications: [],
+  batteryPercent: 80,
   composerResult: 'unknown',
   serverClockOffsetMs: 0,
   clockSkewMinutes: 0,

@@ -1,6 +1,7 @@
 import type { Services } from '@travel-safety/app/src/ports';
 import { createAppContext } from '@travel-safety/app/src/state/app-context';
-import { randomUUID } from 'node:crypto';
+import { createUrlToken } from '@travel-safety/domain/text/url-token';
+import { randomFillSync, randomUUID } from 'node:crypto';
 
 export function createMemoryStorage() {
   const values = new Map<string, string>();
@@ -28,7 +29,7 @@ export function createTestContext(services: Partial<Services> = {}) {
     storage: createMemoryStorage(),
     secrets: createMemorySecrets(),
     network: { subscribe: () => () => undefined },
-    random: { createUuid: randomUUID },
+    random: { createUuid: randomUUID, createToken: () => createUrlToken(randomFillSync) },
     deviceLanguageTags: ['en'],
     ...services,
   } as Services);

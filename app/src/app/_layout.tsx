@@ -5,11 +5,13 @@ import { CrashScreen } from '../features/shell/crash-screen';
 import { RootStack } from '../features/shell/root-stack';
 import { SosLayer } from '../features/sos/sos-layer';
 import { useLocationTracking } from '../state/use-location-tracking';
+import { useNotificationTaps } from '../state/use-notification-taps';
 import { ConfirmProvider } from '../ui/confirm-dialog';
 
 /** Hooks that run for the life of the app. A separate component, so their updates re-render nothing else. */
 function BackgroundTasks(): null {
   useLocationTracking();
+  useNotificationTaps();
   return null;
 }
 

@@ -34,6 +34,8 @@ export function DevicePanel(): ReactElement {
           options={['unknown', 'sent', 'cancelled', 'error']}
         />
         <DeviceSelect label="Notifications" field="notificationPermission" options={PERMISSIONS} />
+        <DeviceCheckbox label="Exact alarms" field="isNotificationTimingExact" />
+        <DeviceSelect label="Battery, %" field="batteryPercent" options={[80, 15, 3, null]} />
         <button onClick={reinstallApp}>Reinstall the app</button>
         <a href={`${getApiUrl()}/dev`} target="_blank" rel="noreferrer">
           Server outbox
