@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { DataReader, type LocatedRecord } from '../check/data-reader';
 import type { Problem } from '../check/problem';
 import { checkSourceReferences } from '../check/source-references';
+import { compileGuides } from './compile-guides';
 
 const manifestSchema = z.strictObject({ dataVersion: z.int().positive() });
 
@@ -25,6 +26,7 @@ export function compileContent(dataDirectory: string): CompiledContent {
     zones: reader.readRecords(reader.listFiles('zones'), zoneSchema).map(({ value }) => value),
     places: reader.readRecords(reader.listFiles('places'), placeSchema).map(({ value }) => value),
     occupiedAreas: reader.readRecords(['occupied-areas.json'], occupiedAreaSchema).map(({ value }) => value),
+    ...compileGuides(reader),
   };
   const problems = [...reader.problems, ...checkSourceReferences(reader.records, pack.sources)];
   return { pack, records: reader.records, problems };

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { localizedTextSchema, recordIdSchema, sourceIdsSchema } from './common';
 import { regionSchema } from './geography';
+import { validPhoneSchema } from './phone-number';
 import { PLACE_CATEGORIES } from './place-category';
 
 const sightSchema = z.strictObject({
@@ -38,7 +39,12 @@ export const placeSchema = z.strictObject({
   aliases: z.array(z.string().trim().min(1)).optional(),
   lat: z.number(),
   lng: z.number(),
-  phone: z.e164('must be in E.164 format, such as +995322123456').optional(),
+  phone: validPhoneSchema.optional(),
+  /** Set when the phone number rests on fewer of the record's sources than the rest does. */
+  phoneSource: z.strictObject({ sourceIds: sourceIdsSchema }).optional(),
+  address: localizedTextSchema.optional(),
+  /** For a clinic or hospital: which urgent care a source states, and when. Shown to everyone. */
+  careNote: localizedTextSchema.optional(),
   /** OpenStreetMap `opening_hours` syntax, such as `24/7`. */
   hours: z.string().trim().min(1).optional(),
   /** Shown with Premium only. */
