@@ -46,6 +46,7 @@ export function createExpoConfig({ idSuffix = '', assetDirectory }: AppVariant):
         ...USAGE_DESCRIPTIONS.en,
         CFBundleLocalizations: [...LANGUAGES],
         CFBundleAllowMixedLocalizations: true,
+        NSAppTransportSecurity: { NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true },
       },
       entitlements: { 'com.apple.developer.usernotifications.time-sensitive': true },
     },

@@ -3,5 +3,10 @@ import type { KeyValueStorage } from '../ports';
 
 export function createStorage(): KeyValueStorage {
   // By default, MMKV discards every key when the file's checksum fails.
-  return createMMKV({ id: 'device-store', recoveryStrategy: 'recover-on-error' });
+  const mmkv = createMMKV({ id: 'device-store', recoveryStrategy: 'recover-on-error' });
+  return {
+    get: (key) => mmkv.getString(key),
+    set: (key, value) => mmkv.set(key, value),
+    remove: (key) => void mmkv.remove(key),
+  };
 }
