@@ -3,7 +3,7 @@ import { isFreshFix } from '@travel-safety/domain/geo/fix-quality';
 import { latLngSchema } from '@travel-safety/domain/input/schemas';
 import { z } from 'zod';
 import { createStore, type StoreApi } from 'zustand';
-import type { Permission } from '../ports';
+import type { Permission, Unsubscribe } from '../ports';
 import type { AppContext } from './app-context';
 import { defineStoredKey } from './device-store';
 
@@ -24,17 +24,27 @@ interface LocationState {
   refreshPermission(): Promise<void>;
   requestPermission(): Promise<Permission>;
   /**
-   * Returns a fresh `lastFix` at once. Otherwise asks the device, prompting for permission if it is undetermined,
-   * and returns `lastFix` when the device answers, after FIX_TIMEOUT_MS, or when `signal` aborts.
+   * Returns a fresh `lastFix` at once. Otherwise asks the device and returns `lastFix` as soon as it is fresh, the
+   * device answers, FIX_TIMEOUT_MS passes or `signal` aborts. Prompts for permission at most once per launch.
    */
   acquireFix(signal?: AbortSignal): Promise<Fix | null>;
 }
 
 export function createLocationStore({ location, clock, deviceStore }: AppContext): StoreApi<LocationState> {
-  return createStore<LocationState>()((set, get) => {
+  return createStore<LocationState>()((set, get, store) => {
+    // Android's prompt pauses the app. A caller that runs on each return to the foreground would reopen it.
+    let hasPrompted = false;
+
+    function isFresh(fix: Fix | null): boolean {
+      return fix !== null && isFreshFix(fix, clock.now());
+    }
+
     async function queryDeviceFixes(): Promise<void> {
       await get().refreshPermission();
-      if (get().permission === 'undetermined') await get().requestPermission();
+      if (get().permission === 'undetermined' && !hasPrompted) {
+        hasPrompted = true;
+        await get().requestPermission();
+      }
       if (get().permission !== 'granted') return;
       const lastKnownQuery = location.getLastKnownFix().then(
         (fix) => fix && get().recordFix(fix),
@@ -66,16 +76,21 @@ export function createLocationStore({ location, clock, deviceStore }: AppContext
       },
 
       async acquireFix(signal) {
-        const { lastFix } = get();
-        if (lastFix && isFreshFix(lastFix, clock.now())) return lastFix;
+        if (isFresh(get().lastFix)) return get().lastFix;
 
         let timer: ReturnType<typeof setTimeout> | undefined;
+        let unsubscribe: Unsubscribe | undefined;
         await new Promise<unknown>((resolve) => {
           timer = setTimeout(resolve, FIX_TIMEOUT_MS);
           signal?.addEventListener('abort', resolve);
+          // A single position request can take 10 s on iOS, long after the watch has delivered a fix.
+          unsubscribe = store.subscribe(({ lastFix }) => {
+            if (isFresh(lastFix)) resolve(lastFix);
+          });
           queryDeviceFixes().then(resolve, resolve);
         });
         clearTimeout(timer);
+        unsubscribe?.();
         return get().lastFix;
       },
     };
