@@ -34,6 +34,8 @@ export function Screen({
       {isScrollable ? (
         <ScrollView
           tabIndex={0}
+          // On iOS, a bounce would open a gap between the status bar and the large header.
+          bounces={kind === 'stack'}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.scrollContainer}
         >

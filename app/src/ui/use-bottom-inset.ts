@@ -1,17 +1,22 @@
-import { useSyncExternalStore } from 'react';
-import { Keyboard } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Keyboard, Platform } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-function subscribeToKeyboard(listener: () => void): () => void {
-  const subscriptions = [
-    Keyboard.addListener('keyboardDidShow', listener),
-    Keyboard.addListener('keyboardDidHide', listener),
-  ];
-  return () => subscriptions.forEach((subscription) => subscription.remove());
-}
+// The same event as KeyboardAvoidingView uses, so the SOS button moves once, with the keyboard.
+const SHOW_EVENT = Platform.OS === 'ios' ? 'keyboardWillShow' : 'keyboardDidShow';
 
 export function useIsKeyboardVisible(): boolean {
-  return useSyncExternalStore(subscribeToKeyboard, () => Keyboard.isVisible());
+  const [isVisible, setVisible] = useState(() => Keyboard.isVisible());
+  useEffect(() => {
+    const subscriptions = [
+      Keyboard.addListener(SHOW_EVENT, () => setVisible(true)),
+      Keyboard.addListener('keyboardWillHide', () => setVisible(false)),
+      // Android sends only this one. On iOS it covers a component that mounts while the keyboard is closing.
+      Keyboard.addListener('keyboardDidHide', () => setVisible(false)),
+    ];
+    return () => subscriptions.forEach((subscription) => subscription.remove());
+  }, []);
+  return isVisible;
 }
 
 /** Returns the height of the home bar, or 0 while the keyboard covers it. */

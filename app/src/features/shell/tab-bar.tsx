@@ -5,7 +5,7 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import MapIcon from 'lucide-react-native/icons/map';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 import { commonMessages } from '../../i18n/common';
 import { useMessages } from '../../i18n/language-context';
 import { useAppStore } from '../../state/app-context';
@@ -24,6 +24,11 @@ const TABS = [
   { routeName: 'profile', labelKey: 'profile', icon: CircleUserRound },
 ] as const;
 
+// iOS has no trait for `tab` or `tablist`. VoiceOver announces the buttons inside a `tabbar` as tabs.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
+const TAB_LIST_PROPS: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
+
 interface TabBarProps extends BottomTabBarProps {
   /** Status banners, shown above the tabs on every tab. */
   children?: ReactNode;
@@ -39,14 +44,16 @@ export function TabBar({ state, navigation, insets, children }: TabBarProps): Re
     <View onLayout={(event) => setTabBarHeight(event.nativeEvent.layout.height)}>
       {children}
       {!isKeyboardVisible && (
-        <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+        <View {...TAB_LIST_PROPS} collapsable={false} style={[styles.bar, { paddingBottom: insets.bottom }]}>
           {TABS.map(({ routeName, labelKey, icon }) => {
             const isSelected = state.routes[state.index]?.name === routeName;
             const color = isSelected ? 'primary' : 'textMuted';
             return (
               <Touchable
                 key={routeName}
-                role="tab"
+                role={TAB_ROLE}
+                accessibilityShowsLargeContentViewer
+                accessibilityLargeContentTitle={t.tabs[labelKey]}
                 aria-selected={isSelected}
                 onPress={() => navigation.navigate(routeName)}
                 style={[styles.tab, isSelected && styles.selectedTab]}
