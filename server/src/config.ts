@@ -30,15 +30,17 @@ export const configSchema = z.object({
   TRUSTED_PROXIES: z.string().optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
-  /** Bearer token of `GET /metrics`. Without it the route does not exist. */
-  METRICS_TOKEN: z.string().min(16, 'must have at least 16 characters').optional(),
   /** Messages that one node has in flight at the SMS provider. */
   SMS_CONCURRENCY: countSchema.default(50),
-  /** The spending cap: new check-ins are refused after this many alerts in 24 h. */
+  /** The spending cap: new check-ins are refused after this many alerts and all-clears in 24 h. */
   MAX_ALERTS_PER_DAY: countSchema.default(5000),
-  MAX_ALERTS_PER_INSTALL_PER_DAY: countSchema.default(50),
+  MAX_ALERTS_PER_INSTALL_PER_DAY: countSchema.default(100),
   MAX_ALERTS_PER_ADDRESS_PER_DAY: countSchema.default(500),
-  MAX_ALERTS_PER_RECIPIENT_PER_DAY: countSchema.default(30),
+  MAX_ALERTS_PER_RECIPIENT_PER_DAY: countSchema.default(50),
+  MAX_NUMBERS_PER_INSTALL_PER_DAY: countSchema.default(30),
+  MAX_NUMBERS_PER_ADDRESS_PER_DAY: countSchema.default(1000),
+  /** High enough for an airport's Wi-Fi or a carrier's NAT, where many travellers share one address. */
+  MAX_INSTALLS_PER_ADDRESS_PER_HOUR: countSchema.default(300),
   MAX_CHECK_INS_PER_INSTALL_PER_DAY: countSchema.default(500),
 });
 

@@ -5,7 +5,10 @@ import { connectClient } from './db/connect-client';
 import { createDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
 import { createRateLimiter } from './db/rate-limiter';
+import { getAlertBacklog } from './features/check-ins/delivery/backlog-queries';
+import { registerCheckIns } from './features/check-ins/register-check-ins';
 import { registerInstallRoutes } from './features/installs/routes';
+import { registerLocationShares } from './features/location-shares/routes';
 import { registerMonitoringRoutes } from './features/monitoring/routes';
 import { createHttpServer } from './http/create-http-server';
 import { schedulePeriodicJob } from './periodic-job';
@@ -35,6 +38,8 @@ export async function createServer(deps: ServerDeps): Promise<FastifyInstance> {
 
   const context: ServerContext = { config, clock, db, log: app.log, rateLimiter };
   registerInstallRoutes(app, context);
-  registerMonitoringRoutes(app, context);
+  registerCheckIns(app, context, deps.smsSender);
+  registerLocationShares(app, context);
+  registerMonitoringRoutes(app, context, () => getAlertBacklog(db, clock.now()));
   return app;
 }

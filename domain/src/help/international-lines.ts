@@ -22,10 +22,8 @@ export function listInternationalLines({ missions, emergencyLines }: Embassy): I
     mission.lines.filter(isInternational).map((line) => ({ line, mission })),
   );
   const otherLines = emergencyLines.filter(isInternational).map((line) => ({ line }));
-  return [...missionLines.slice(0, 1), ...otherLines]
-    .slice(0, MAX_LINE_COUNT)
-    .map((entry) => ({
-      ...entry,
-      displayNumber: parsePhoneNumberWithError(entry.line.phone).formatInternational(),
-    }));
+  return [...missionLines.slice(0, 1), ...otherLines].slice(0, MAX_LINE_COUNT).map((entry) => ({
+    ...entry,
+    displayNumber: parsePhoneNumberWithError(entry.line.phone).formatInternational(),
+  }));
 }

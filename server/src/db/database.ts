@@ -1,8 +1,9 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import type { CheckInTables } from './tables/check-ins';
 import type { IdentityTables } from './tables/identity';
 
-export type Tables = IdentityTables;
+export type Tables = IdentityTables & CheckInTables;
 
 /** A connection pool or a transaction. */
 export type Database = Kysely<Tables>;

@@ -2,6 +2,7 @@ import { type Migration, Migrator, sql } from 'kysely';
 import { StartupError } from '../startup-error';
 import type { Database } from './database';
 import { identitySql } from './migrations/001-identity';
+import { checkInsSql } from './migrations/002-check-ins';
 
 function createMigration(statements: string): Migration {
   return {
@@ -14,6 +15,7 @@ function createMigration(statements: string): Migration {
 // A released migration is never edited; a change to the schema is a new entry.
 const MIGRATIONS: Record<string, Migration> = {
   '001-identity': createMigration(identitySql),
+  '002-check-ins': createMigration(checkInsSql),
 };
 
 /** Safe when several nodes start at once: Kysely's migrator holds an advisory lock. */

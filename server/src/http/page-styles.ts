@@ -1,3 +1,5 @@
+import { CONTACT_PAGE_STYLES } from './contact-page/styles';
+
 export const PAGE_STYLES = `
 :root { color-scheme: light dark; --background: #F5F3ED; --surface: #FFFEFB; --text: #17232B; --muted: #4F5E68;
   --rule: #D8D5CB; --primary: #1F4E6B; --on-primary: #FFFFFF; --danger: #C2261F; }
@@ -23,4 +25,4 @@ button, .button { display: block; width: 100%; min-height: 48px; padding: .75rem
 .danger { color: #FFFFFF; background: var(--danger); }
 .muted { color: var(--muted); font-size: .9375rem; }
 .user-text { white-space: pre-wrap; }
-`;
+${CONTACT_PAGE_STYLES}`;

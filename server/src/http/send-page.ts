@@ -26,16 +26,13 @@ interface Page {
 
 /** Sends a complete page that needs no JavaScript. */
 export function sendPage(reply: FastifyReply, { lang, title, bodyHtml, refreshSeconds }: Page): FastifyReply {
-  const refreshElement = refreshSeconds
-    ? html`<meta http-equiv="refresh" content="${refreshSeconds}" />`
-    : '';
+  if (refreshSeconds) reply.header('refresh', refreshSeconds);
   return reply.headers(PAGE_HEADERS).send(
     html`<!doctype html>
       <html lang="${lang}">
         <head>
           <meta charset="utf-8" />
           <meta name="viewport" content="width=device-width, initial-scale=1" />
-          !${refreshElement}
           <title>${title}</title>
           !${STYLE_ELEMENT}
         </head>

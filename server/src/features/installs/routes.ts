@@ -7,14 +7,19 @@ import { registerEndpoint } from '../../http/register-endpoint';
 import { generateToken } from '../../secrets';
 import { findCaller, insertInstall } from './queries';
 
-// High enough for an airport's Wi-Fi or a carrier's NAT, where many travellers share one address.
-const INSTALLS_PER_ADDRESS: RateLimit = { name: 'installs-per-address', maxCount: 300, windowMs: HOUR_MS };
-
-export function registerInstallRoutes(app: FastifyInstance, { db, clock, rateLimiter }: ServerContext): void {
+export function registerInstallRoutes(
+  app: FastifyInstance,
+  { db, clock, config, rateLimiter }: ServerContext,
+): void {
+  const installLimit: RateLimit = {
+    name: 'installs-per-address',
+    maxCount: config.MAX_INSTALLS_PER_ADDRESS_PER_HOUR,
+    windowMs: HOUR_MS,
+  };
   app.decorate('findCaller', (token: string) => findCaller(db, token));
 
   registerEndpoint(app, createInstallEndpoint, async ({ clientAddress }) => {
-    const limit = await rateLimiter.consume(db, INSTALLS_PER_ADDRESS, clientAddress);
+    const limit = await rateLimiter.consume(db, installLimit, clientAddress);
     if (!limit.ok) return limit;
     const token = generateToken();
     await insertInstall(db, token, clock.now());

@@ -1,0 +1,77 @@
+import { RUNNING_STATES } from '@travel-safety/domain/check-in/state';
+import { type Insertable, sql, type Updateable } from 'kysely';
+import type { Database } from '../../db/database';
+import type { CheckInRow, CheckInTables } from '../../db/tables/check-ins';
+
+export interface CheckInKey {
+  id: string;
+  installId: string;
+}
+
+/** Use for every transaction that locks a check-in: the sweep skips locked rows, so a frozen node must not keep one. */
+export function runInTransaction<Result>(
+  db: Database,
+  run: (transaction: Database) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction().execute(async (transaction) => {
+    await sql`SET LOCAL idle_in_transaction_session_timeout = '5s'`.execute(transaction);
+    return run(transaction);
+  });
+}
+
+export async function lockInstall(db: Database, installId: string): Promise<void> {
+  await db.selectFrom('installs').select('id').where('id', '=', installId).forNoKeyUpdate().execute();
+}
+
+export function findCheckIn(db: Database, id: string): Promise<CheckInRow | undefined> {
+  return db.selectFrom('check_ins').selectAll().where('id', '=', id).executeTakeFirst();
+}
+
+export function lockCheckIn(db: Database, { id, installId }: CheckInKey): Promise<CheckInRow | undefined> {
+  return db
+    .selectFrom('check_ins')
+    .selectAll()
+    .where('id', '=', id)
+    .where('install_id', '=', installId)
+    .forNoKeyUpdate()
+    .executeTakeFirst();
+}
+
+export type CheckInOwner = { installId: string } | { userId: string };
+
+/** Lists the running check-ins of one install, or of every install of a user, earliest deadline first. */
+export function listRunningCheckIns(
+  db: Database,
+  owner: CheckInOwner,
+): Promise<Pick<CheckInRow, 'id' | 'state'>[]> {
+  const installIds =
+    'installId' in owner
+      ? [owner.installId]
+      : db.selectFrom('installs').select('id').where('user_id', '=', owner.userId);
+  return db
+    .selectFrom('check_ins')
+    .select(['id', 'state'])
+    .where('install_id', 'in', installIds)
+    .where('state', 'in', RUNNING_STATES)
+    .orderBy('deadline')
+    .execute();
+}
+
+export async function hasRunningCheckIn(db: Database, owner: CheckInOwner): Promise<boolean> {
+  return (await listRunningCheckIns(db, owner)).length > 0;
+}
+
+export async function insertCheckIn(
+  db: Database,
+  row: Insertable<CheckInTables['check_ins']>,
+): Promise<void> {
+  await db.insertInto('check_ins').values(row).execute();
+}
+
+export async function updateCheckIn(
+  db: Database,
+  id: string,
+  changes: Updateable<CheckInTables['check_ins']>,
+): Promise<void> {
+  await db.updateTable('check_ins').set(changes).where('id', '=', id).execute();
+}
