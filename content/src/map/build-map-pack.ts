@@ -1,0 +1,89 @@
+import type { ContentPack } from '@travel-safety/domain/content/pack';
+import type { MapPack } from '@travel-safety/domain/map/pack/map-pack';
+import { createHash } from 'node:crypto';
+import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { writePack } from '../compile/write-pack';
+import { REPOSITORY_ROOT } from '../paths';
+import type { Basemap } from './compile-basemap';
+import type { ExcludedPlaces } from './excluded-places';
+import { EMPTY_MAP_DATA, MapDataError, readMapData } from './map-data';
+
+// The source files on which the output depends, relative to the repository root.
+const COMPILER_PATHS = [
+  'content/src/map',
+  'content/src/compile/write-pack.ts',
+  'domain/src/map/pack',
+  'domain/src/text/transliterate.ts',
+];
+
+const IMPORT_ADVICE = 'To get streets, run `npm run map:import`, or set MAP_DATA_DIR to an existing extract.';
+
+interface BuildOptions {
+  mapDataDirectory: string;
+  outputDirectory: string;
+  content: Pick<ContentPack, 'places' | 'occupiedAreas'>;
+  excludedPlaces: ExcludedPlaces[];
+  isMapDataRequired: boolean;
+}
+
+function listFiles(fileOrDirectory: string): string[] {
+  if (!existsSync(fileOrDirectory)) return [];
+  if (!statSync(fileOrDirectory).isDirectory()) return [fileOrDirectory];
+  return readdirSync(fileOrDirectory)
+    .filter((name) => !name.endsWith('.test.ts'))
+    .sort()
+    .map((name) => path.join(fileOrDirectory, name));
+}
+
+function hashValue(value: unknown): string {
+  return createHash('sha256').update(JSON.stringify(value)).digest('hex');
+}
+
+function hashBasemapInputs(mapDataFiles: string[]): string {
+  const compilerFiles = COMPILER_PATHS.flatMap((entry) => listFiles(path.join(REPOSITORY_ROOT, entry)));
+  return hashValue([
+    compilerFiles.map((file) => readFileSync(file, 'utf8')),
+    mapDataFiles.map((file) => [file, statSync(file).size, statSync(file).mtimeMs]),
+  ]);
+}
+
+/** Writes the map pack. It does nothing when no input changed, and reuses the tiles when only the content did. */
+export async function buildMapPack(options: BuildOptions): Promise<void> {
+  const { mapDataDirectory, outputDirectory, content, excludedPlaces } = options;
+  const mapDataFiles = listFiles(mapDataDirectory);
+  if (mapDataFiles.length === 0) {
+    const cause = `No map data in ${mapDataDirectory}`;
+    if (options.isMapDataRequired)
+      throw new MapDataError(`${cause}, and the store build needs it. ${IMPORT_ADVICE}`);
+    console.error(`${cause}: the map will show only zones and pins. ${IMPORT_ADVICE}`);
+  }
+
+  const basemapHash = hashBasemapInputs(mapDataFiles);
+  const fingerprint = `${basemapHash} ${hashValue([content.places, content.occupiedAreas, excludedPlaces])}`;
+  const fingerprintPath = path.join(outputDirectory, 'fingerprint.txt');
+  const previousFingerprint = existsSync(fingerprintPath) ? readFileSync(fingerprintPath, 'utf8') : '';
+  if (fingerprint === previousFingerprint) return;
+
+  // Imported late, because loading the geometry libraries takes longer than the rest of an up-to-date build.
+  const { compileBasemap } = await import('./compile-basemap');
+  const { mergePlaces } = await import('./merge-places');
+  const { matchOccupiedOutlines } = await import('./occupied-outlines');
+
+  const data = mapDataFiles.length > 0 ? readMapData(mapDataDirectory) : EMPTY_MAP_DATA;
+  const basemapCachePath = path.join(outputDirectory, 'basemap.cache');
+  const basemap = previousFingerprint.startsWith(basemapHash)
+    ? (JSON.parse(readFileSync(basemapCachePath, 'utf8')) as Basemap)
+    : compileBasemap(data);
+  const mapPack: MapPack = {
+    ...basemap,
+    ...mergePlaces(data, content.places, excludedPlaces),
+    occupiedOutlines: matchOccupiedOutlines(content.occupiedAreas, data.occupied),
+  };
+
+  // The fingerprint is absent while the pack is incomplete, so an interrupted build starts again.
+  rmSync(fingerprintPath, { force: true });
+  writePack(outputDirectory, 'mapPack', mapPack);
+  writeFileSync(basemapCachePath, JSON.stringify(basemap));
+  writeFileSync(fingerprintPath, fingerprint);
+}

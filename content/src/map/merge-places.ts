@@ -1,0 +1,111 @@
+import type { Place } from '@travel-safety/domain/content/place';
+import { PLACE_CATEGORIES, type PlaceCategory } from '@travel-safety/domain/content/place-category';
+import { parsePhone } from '@travel-safety/domain/input/phone';
+import { LANGUAGES, type LocalizedText } from '@travel-safety/domain/language';
+import { getMapPlaceId, type MapPack, type PackedPlace } from '@travel-safety/domain/map/pack/map-pack';
+import { foldText } from '@travel-safety/domain/text/normalize';
+import { distance } from '@turf/turf';
+import type { ExcludedPlaces } from './excluded-places';
+import type { MapData, MapProperties } from './map-data';
+import { capitalize, NameTable } from './name-table';
+
+interface Candidate extends Pick<Place, 'category' | 'lat' | 'lng'> {
+  name?: LocalizedText;
+}
+
+// Within this distance of an editor's place of the same kind, a place is its duplicate whatever its name.
+const DUPLICATE_RADIUS_M: Record<PlaceCategory, number> = {
+  police: 60,
+  hospital: 80,
+  clinic24: 80,
+  pharmacy: 10,
+  atm: 10,
+  toilet: 20,
+  metro: 150,
+  landmark: 50,
+};
+
+// A fortress or a hospital is large, so two records of it can be far apart.
+const LARGE_SITE_RADIUS_M = 400;
+const NAME_STEM_LENGTH = 5;
+
+function getKind({ category }: Candidate): PlaceCategory {
+  return category === 'clinic24' ? 'hospital' : category;
+}
+
+function isNear(first: Candidate, second: Candidate, radiusM: number): boolean {
+  if (Math.abs(first.lat - second.lat) > 0.01 || getKind(first) !== getKind(second)) return false;
+  return distance([first.lng, first.lat], [second.lng, second.lat], { units: 'meters' }) <= radiusM;
+}
+
+/** Compares the first `length` letters, in each language. */
+function isSameLargeSite(first: Candidate, second: Candidate, length: number): boolean {
+  const [firstName, secondName] = [first.name, second.name];
+  if (!firstName || !secondName || !['hospital', 'landmark'].includes(getKind(first))) return false;
+  return (
+    isNear(first, second, LARGE_SITE_RADIUS_M) &&
+    LANGUAGES.some(
+      (lang) => foldText(firstName[lang]).slice(0, length) === foldText(secondName[lang]).slice(0, length),
+    )
+  );
+}
+
+function isExcluded({ kind, name = '' }: MapProperties, exclusions: ExcludedPlaces[]): boolean {
+  return exclusions.some(
+    ({ category, nameParts }) =>
+      category === kind && nameParts.some((part) => name.toLowerCase().includes(part.toLowerCase())),
+  );
+}
+
+function getContact({ phone = '', opening_hours: hours }: MapProperties): PackedPlace[5] {
+  // OpenStreetMap separates several numbers with semicolons.
+  const parsedPhone = parsePhone(phone.split(';')[0] ?? '');
+  if (parsedPhone.ok) return { phone: parsedPhone.value, hours };
+  return hours ? { hours } : undefined;
+}
+
+/** Packs the map data's places, less the excluded ones and those that duplicate another or an editor's place. */
+export function mergePlaces(
+  { places: features, manifest }: Pick<MapData, 'places' | 'manifest'>,
+  editorPlaces: Place[],
+  exclusions: ExcludedPlaces[],
+): Pick<MapPack, 'places' | 'placeNames'> {
+  const nameTable = new NameTable(features);
+  const placeById = new Map<string, PackedPlace>();
+  const accepted: Candidate[] = [];
+  for (const feature of features) {
+    const category = PLACE_CATEGORIES.find((candidate) => candidate === feature.properties.kind);
+    if (!category || isExcluded(feature.properties, exclusions)) continue;
+    const [lng, lat] = feature.geometry.coordinates as [number, number];
+    const nameIndex = nameTable.getNameIndex(feature);
+    const candidate = { category, lat, lng, name: nameTable.names[nameIndex] };
+    const id = getMapPlaceId(category, candidate);
+    const isDuplicate =
+      placeById.has(id) ||
+      accepted.some((place) => isSameLargeSite(candidate, place, Infinity)) ||
+      editorPlaces.some(
+        (place) =>
+          isNear(candidate, place, DUPLICATE_RADIUS_M[category]) ||
+          isSameLargeSite(candidate, place, NAME_STEM_LENGTH),
+      );
+    if (isDuplicate) continue;
+
+    const place: PackedPlace = [
+      category,
+      lat,
+      lng,
+      nameIndex,
+      feature.properties.as_of ?? manifest?.asOf ?? 'undated',
+    ];
+    const contact = getContact(feature.properties);
+    if (contact) place.push(contact);
+    placeById.set(id, place);
+    accepted.push(candidate);
+  }
+  const placeNames = nameTable.names.map(({ en, ka, ru }) => ({
+    en: capitalize(en),
+    ka,
+    ru: capitalize(ru),
+  }));
+  return { places: [...placeById.values()], placeNames };
+}

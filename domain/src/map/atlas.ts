@@ -1,0 +1,42 @@
+import type { OccupiedArea } from '../content/occupied-area';
+import type { ContentPack } from '../content/pack';
+import type { Zone } from '../content/zone';
+import type { MapPack } from './pack/map-pack';
+import { listMapPlaces, type MapPlace } from './places';
+import { type AreaReader, createAreaReader } from './reading';
+import { type Outline, projectOutline } from './scene/outline';
+import { groupPlaces, type PlaceGroup } from './scene/place-groups';
+import { TileSource } from './scene/tile-source';
+
+/** The editor's content and the map data, merged and indexed for readings and scenes. */
+export interface Atlas {
+  mapPack: MapPack;
+  places: MapPlace[];
+  readArea: AreaReader;
+  zoneOutlines: Outline<Zone>[];
+  occupiedOutlines: Outline<OccupiedArea>[];
+  placeGroups: PlaceGroup[];
+  tiles: TileSource;
+}
+
+/** Replaces each coarse outline by the map data's, where it has one. */
+export function sharpenOccupiedAreas(areas: OccupiedArea[], mapPack: MapPack): OccupiedArea[] {
+  return areas.map((area) => ({ ...area, polygon: mapPack.occupiedOutlines[area.id] ?? area.polygon }));
+}
+
+export function createAtlas(
+  content: Pick<ContentPack, 'zones' | 'places' | 'occupiedAreas'>,
+  mapPack: MapPack,
+): Atlas {
+  const places = listMapPlaces(content.places, mapPack);
+  const occupiedAreas = sharpenOccupiedAreas(content.occupiedAreas, mapPack);
+  return {
+    mapPack,
+    places,
+    readArea: createAreaReader(content.zones, occupiedAreas),
+    zoneOutlines: content.zones.map(projectOutline),
+    occupiedOutlines: occupiedAreas.map(projectOutline),
+    placeGroups: groupPlaces(places),
+    tiles: new TileSource(mapPack),
+  };
+}

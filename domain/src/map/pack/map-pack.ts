@@ -1,0 +1,40 @@
+import type { Polygon } from '../../content/geography';
+import type { PlaceCategory } from '../../content/place-category';
+import type { LatLng } from '../../geo/coordinates';
+import type { Lang, LocalizedText } from '../../language';
+import type { TileSetName } from './tile-sets';
+
+export interface MapManifest {
+  attribution: string;
+  licenceUrls: string[];
+  asOf: string;
+}
+
+/** `nameIndex` is an index into `placeNames`, or NO_NAME. */
+export type PackedPlace = [
+  category: PlaceCategory,
+  lat: number,
+  lng: number,
+  nameIndex: number,
+  asOf: string,
+  contact?: { phone?: string; hours?: string },
+];
+
+/**
+ * The third-party map data as bundled. Each property is parsed on first access. A tile set maps a tile key to an
+ * encoded tile. Names are kept apart from tiles, because Hermes stores a string with one non-ASCII letter as UTF-16.
+ */
+export interface MapPack
+  extends Record<TileSetName, Record<string, string>>, Record<`${Lang}Names`, string[]> {
+  /** `null` when the pack was built without map data. All other parts are then empty. */
+  manifest: MapManifest | null;
+  places: PackedPlace[];
+  placeNames: LocalizedText[];
+  /** Detailed outlines, by the id of the content's occupied area. */
+  occupiedOutlines: Record<string, Polygon>;
+}
+
+/** Reviews are stored under this id, so it depends only on the category and the position, to about 10 m. */
+export function getMapPlaceId(category: PlaceCategory, { lat, lng }: LatLng): string {
+  return `osm-${category}-${Math.round(lat * 1e4)}-${Math.round(lng * 1e4)}`;
+}

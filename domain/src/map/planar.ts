@@ -1,0 +1,90 @@
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export interface Box {
+  minX: number;
+  minY: number;
+  maxX: number;
+  maxY: number;
+}
+
+export interface Segment {
+  start: Point;
+  end: Point;
+}
+
+export function getBoundingBox(points: Point[]): Box {
+  const xs = points.map(({ x }) => x);
+  const ys = points.map(({ y }) => y);
+  return { minX: Math.min(...xs), minY: Math.min(...ys), maxX: Math.max(...xs), maxY: Math.max(...ys) };
+}
+
+export function isInBox({ x, y }: Point, box: Box): boolean {
+  return x >= box.minX && x <= box.maxX && y >= box.minY && y <= box.maxY;
+}
+
+export function doBoxesOverlap(first: Box, second: Box): boolean {
+  return (
+    first.minX <= second.maxX &&
+    first.maxX >= second.minX &&
+    first.minY <= second.maxY &&
+    first.maxY >= second.minY
+  );
+}
+
+/** Converts `[x0, y0, x1, y1, …]` to points. */
+export function toPoints(coordinates: number[]): Point[] {
+  const points: Point[] = [];
+  for (let index = 0; index < coordinates.length; index += 2) {
+    points.push({ x: coordinates[index] as number, y: coordinates[index + 1] as number });
+  }
+  return points;
+}
+
+export function listRingSegments(ring: Point[]): Segment[] {
+  return ring.map((start, index) => ({ start, end: ring[(index + 1) % ring.length] as Point }));
+}
+
+/** Tests `point` against a ring. `segments` need only include those that span `point.y`. */
+export function isInRing({ x, y }: Point, segments: Segment[]): boolean {
+  const crossings = segments.filter(
+    ({ start, end }) =>
+      start.y > y !== end.y > y && x < start.x + ((y - start.y) * (end.x - start.x)) / (end.y - start.y),
+  );
+  return crossings.length % 2 === 1;
+}
+
+/** Positive when the ring winds clockwise on a screen, where y grows downwards. */
+export function getSignedArea(segments: Segment[]): number {
+  return segments.reduce((area, { start, end }) => area + ((start.x - end.x) * (start.y + end.y)) / 2, 0);
+}
+
+export function getCentroid(segments: Segment[]): Point {
+  const sum = { x: 0, y: 0, weight: 0 };
+  for (const { start, end } of segments) {
+    const weight = start.x * end.y - end.x * start.y;
+    sum.x += (start.x + end.x) * weight;
+    sum.y += (start.y + end.y) * weight;
+    sum.weight += 3 * weight;
+  }
+  return { x: sum.x / sum.weight, y: sum.y / sum.weight };
+}
+
+export function getPointDistance(first: Point, second: Point): number {
+  return Math.hypot(first.x - second.x, first.y - second.y);
+}
+
+export function interpolatePoint(start: Point, end: Point, fraction: number): Point {
+  return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
+}
+
+export function getSegmentDistance(point: Point, { start, end }: Segment): number {
+  const deltaX = end.x - start.x;
+  const deltaY = end.y - start.y;
+  const squaredLength = deltaX * deltaX + deltaY * deltaY;
+  if (squaredLength === 0) return getPointDistance(point, start);
+  const fraction = ((point.x - start.x) * deltaX + (point.y - start.y) * deltaY) / squaredLength;
+  return getPointDistance(point, interpolatePoint(start, end, Math.max(0, Math.min(1, fraction))));
+}

@@ -1,0 +1,118 @@
+import { createScreenTransform, type Viewport } from '../camera';
+import { NO_NAME } from '../pack/tile-codec';
+import type { LayerId } from '../pack/tile-sets';
+import { getPointDistance, interpolatePoint, type Point, toPoints } from '../planar';
+import type { LabelLayout } from './label-layout';
+import { abbreviateStreetName, type LabelKind, measureLabel } from './label-text';
+import type { SceneLayers } from './tile-source';
+
+const LINE_LABEL_RULES: { layerId: LayerId; kind: LabelKind; minZoom: number }[] = [
+  { layerId: 'highway', kind: 'street', minZoom: 13 },
+  { layerId: 'mainRoad', kind: 'street', minZoom: 13 },
+  { layerId: 'river', kind: 'water', minZoom: 10 },
+  { layerId: 'collector', kind: 'street', minZoom: 14 },
+  { layerId: 'street', kind: 'street', minZoom: 14.5 },
+  { layerId: 'path', kind: 'street', minZoom: 17 },
+];
+
+// All in screen pixels.
+const MIN_LINE_LENGTH = 50;
+const ANCHOR_SPACING = 40;
+const MIN_REPEAT_DISTANCE = 260;
+const MAX_BEND_DEPTH = 6;
+
+// Bounds the work in a dense town. The longest lines of a layer are tried first.
+const MAX_LINE_COUNT = 80;
+// A label may overhang the ends of a short street by this ratio.
+const MAX_OVERHANG_RATIO = 1.15;
+
+function getPointAlong(line: Point[], offsets: number[], offset: number): Point {
+  let index = 1;
+  while (index < line.length - 1 && (offsets[index] as number) < offset) index++;
+  const startOffset = offsets[index - 1] as number;
+  const segmentLength = (offsets[index] as number) - startOffset;
+  return interpolatePoint(
+    line[index - 1] as Point,
+    line[index] as Point,
+    (offset - startOffset) / segmentLength,
+  );
+}
+
+/** Lists the centre and angle of each nearly straight run of `runLength` on `line`, from its middle outwards. */
+function listStraightRuns(
+  line: Point[],
+  runLength: number,
+  isUsable: (middle: Point) => boolean,
+): (Point & { angle: number })[] {
+  let lineLength = 0;
+  const offsets = line.map(
+    (point, index) => (lineLength += getPointDistance(point, line[index - 1] ?? point)),
+  );
+  const halfRun = Math.min(runLength, lineLength) / 2;
+  const runs: (Point & { angle: number })[] = [];
+  for (
+    let shift = 0;
+    Math.abs(shift) <= lineLength / 2 - halfRun;
+    shift = shift > 0 ? -shift : ANCHOR_SPACING - shift
+  ) {
+    const offset = lineLength / 2 + shift;
+    const middle = getPointAlong(line, offsets, offset);
+    if (!isUsable(middle)) continue;
+    const start = getPointAlong(line, offsets, offset - halfRun);
+    const end = getPointAlong(line, offsets, offset + halfRun);
+    const chordMiddle = interpolatePoint(start, end, 0.5);
+    const isStraight =
+      getPointDistance(middle, chordMiddle) < MAX_BEND_DEPTH && getPointDistance(start, end) > 1.94 * halfRun;
+    if (!isStraight) continue;
+    const angle = (Math.atan((end.y - start.y) / (end.x - start.x)) * 180) / Math.PI;
+    runs.push({ ...interpolatePoint(middle, chordMiddle, 0.4), angle });
+  }
+  return runs;
+}
+
+/** Places the names of streets and rivers along their lines. */
+export function addLineLabels(
+  layout: LabelLayout,
+  layers: SceneLayers,
+  names: string[],
+  viewport: Viewport,
+): void {
+  const centresByText = new Map<string, Point[]>();
+  const { minX, minY, maxX, maxY } = layout.bounds;
+
+  function addLineLabel(line: Point[], kind: LabelKind, text: string, width: number, height: number): void {
+    const centres = centresByText.get(text) ?? [];
+    centresByText.set(text, centres);
+    const isUsable = ({ x, y }: Point): boolean =>
+      layout.isFree({ x, y, width: 0, height: 0 }) &&
+      centres.every((centre) => getPointDistance(centre, { x, y }) > MIN_REPEAT_DISTANCE);
+    for (const run of listStraightRuns(line, width, isUsable)) {
+      const key = `${kind}:${text}:${centres.length}`;
+      if (isUsable(run) && layout.addLabel({ key, kind, lines: [text], width, height, ...run }))
+        centres.push(run);
+    }
+  }
+
+  for (const { layerId, kind, minZoom } of LINE_LABEL_RULES) {
+    const layer = layers[layerId];
+    if (!layer || viewport.zoom < minZoom) continue;
+    const scale = 2 ** (viewport.zoom - layer.unitZoom);
+    const toScreen = createScreenTransform(viewport, layer.unitZoom);
+    const shapes = layer.batches
+      .flatMap((batch) =>
+        batch.filter((shape) => shape.nameIndex !== NO_NAME && shape.length * scale >= MIN_LINE_LENGTH),
+      )
+      .filter(({ coordinates, length }) => {
+        const { x, y } = toScreen({ x: coordinates[0] as number, y: coordinates[1] as number });
+        const distanceToBounds = Math.max(minX - x, x - maxX, minY - y, y - maxY);
+        return distanceToBounds < length * scale;
+      })
+      .sort((first, second) => second.length - first.length);
+    for (const shape of shapes.slice(0, MAX_LINE_COUNT)) {
+      const text = abbreviateStreetName(names[shape.nameIndex] as string);
+      const { width, height } = measureLabel(kind, [text]);
+      if (width > shape.length * scale * MAX_OVERHANG_RATIO) continue;
+      addLineLabel(toPoints(shape.coordinates).map(toScreen), kind, text, width, height);
+    }
+  }
+}

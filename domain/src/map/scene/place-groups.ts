@@ -1,0 +1,66 @@
+import KDBush from 'kdbush';
+import type { PlaceCategory } from '../../content/place-category';
+import type { MapPlace } from '../places';
+import type { Box, Point } from '../planar';
+import { project } from '../projection';
+
+/** In world pixels at zoom 0. */
+export interface PlacePoint extends Point {
+  place: MapPlace;
+}
+
+export interface PlaceGroup {
+  category: PlaceCategory;
+  /** The zoom from which the group is shown when no filter is set. */
+  minZoom: number;
+  /** Returns the places in `box`, most important first. */
+  searchPlaces(box: Box): PlacePoint[];
+}
+
+// Most important first: a cluster shows the symbol of its first member.
+const GROUP_RULES: [category: PlaceCategory, origin: 'editor' | 'mapData', minZoom: number][] = [
+  ['police', 'editor', 12.5],
+  ['clinic24', 'editor', 12],
+  ['hospital', 'editor', 12.5],
+  ['metro', 'editor', 13.5],
+  ['metro', 'mapData', 13.5],
+  ['landmark', 'editor', 0],
+  ['police', 'mapData', 13.5],
+  ['hospital', 'mapData', 14],
+  ['pharmacy', 'editor', 14],
+  ['pharmacy', 'mapData', 15],
+  ['atm', 'editor', 15],
+  ['toilet', 'editor', 15],
+  ['landmark', 'mapData', 15.5],
+  ['atm', 'mapData', 16],
+  ['toilet', 'mapData', 16],
+];
+
+const DEFAULT_RANK = 3;
+
+function indexPlaces(places: MapPlace[]): PlaceGroup['searchPlaces'] {
+  const points = places
+    .sort((first, second) => (first.sight?.rank ?? DEFAULT_RANK) - (second.sight?.rank ?? DEFAULT_RANK))
+    .map((place): PlacePoint => {
+      const { x, y } = project(place, 0);
+      return { x, y, place };
+    });
+  const index = new KDBush(points.length);
+  for (const { x, y } of points) index.add(x, y);
+  index.finish();
+  return (box) =>
+    Array.from(new Uint32Array(index.range(box.minX, box.minY, box.maxX, box.maxY)).sort()).map(
+      (pointIndex) => points[pointIndex] as PlacePoint,
+    );
+}
+
+/** Each group builds its index on its first search. */
+export function groupPlaces(places: MapPlace[]): PlaceGroup[] {
+  return GROUP_RULES.map(([category, origin, minZoom]) => {
+    const members = places.filter(
+      (place) => place.category === category && (place.mapDataAsOf === undefined) === (origin === 'editor'),
+    );
+    let search: PlaceGroup['searchPlaces'] | undefined;
+    return { category, minZoom, searchPlaces: (box) => (search ??= indexPlaces(members))(box) };
+  });
+}

@@ -1,0 +1,80 @@
+import type { OccupiedArea } from '../../content/occupied-area';
+import type { Zone } from '../../content/zone';
+import type { Lang } from '../../language';
+import type { Period } from '../../time/period';
+import type { Atlas } from '../atlas';
+import { getViewportBox, type Viewport } from '../camera';
+import { doBoxesOverlap } from '../planar';
+import { LabelLayout, type SceneLabel } from './label-layout';
+import { addLineLabels } from './line-labels';
+import { type Outline, OUTLINE_UNIT_ZOOM } from './outline';
+import { buildPins, PIN_RADIUS, type PinRequest, type ScenePin } from './pins';
+import {
+  addOccupiedLabels,
+  addPinLabels,
+  addSeaLabel,
+  addSettlementLabels,
+  addZoneLabels,
+} from './point-labels';
+import type { SceneLayers } from './tile-source';
+
+export interface SceneRequest extends PinRequest {
+  period: Period;
+  lang: Lang;
+}
+
+/** Everything that a map view draws for one viewport. */
+export interface Scene {
+  viewport: Viewport;
+  margin: number;
+  period: Period;
+  /** When false there is no land layer, and the whole background is land. */
+  hasMapData: boolean;
+  layers: SceneLayers;
+  zones: Outline<Zone>[];
+  occupiedAreas: Outline<OccupiedArea>[];
+  /** Most important first. */
+  pins: ScenePin[];
+  /** Most important first. No label overlaps another label or a pin. */
+  labels: SceneLabel[];
+}
+
+function buildLabels(scene: Omit<Scene, 'labels'>, names: string[], lang: Lang): SceneLabel[] {
+  const { viewport, margin, layers, pins } = scene;
+  const layout = new LabelLayout({
+    minX: -margin,
+    minY: -margin,
+    maxX: viewport.width + margin,
+    maxY: viewport.height + margin,
+  });
+  for (const { x, y } of pins) layout.reserveBox({ x, y, width: 2 * PIN_RADIUS, height: 2 * PIN_RADIUS });
+
+  const context = { layout, viewport, lang };
+  addSettlementLabels(context, 'city', layers.city, names);
+  addOccupiedLabels(context, scene.occupiedAreas);
+  addSettlementLabels(context, 'town', layers.town, names);
+  addZoneLabels(context, scene.zones);
+  addLineLabels(layout, layers, names, viewport);
+  addPinLabels(context, pins);
+  // Zones name the neighbourhoods themselves.
+  if (scene.zones.length === 0) addSettlementLabels(context, 'district', layers.district, names);
+  addSettlementLabels(context, 'village', layers.village, names);
+  if (scene.hasMapData) addSeaLabel(context);
+  return layout.labels;
+}
+
+export function buildScene(atlas: Atlas, request: SceneRequest): Scene {
+  const { viewport, margin, period, lang } = request;
+  const box = getViewportBox(viewport, margin, OUTLINE_UNIT_ZOOM);
+  const scene = {
+    viewport,
+    margin,
+    period,
+    hasMapData: atlas.mapPack.manifest !== null,
+    layers: atlas.tiles.getLayers(viewport, margin),
+    zones: atlas.zoneOutlines.filter((outline) => doBoxesOverlap(outline.box, box)),
+    occupiedAreas: atlas.occupiedOutlines.filter((outline) => doBoxesOverlap(outline.box, box)),
+    pins: buildPins(atlas.placeGroups, request),
+  };
+  return { ...scene, labels: buildLabels(scene, atlas.mapPack[`${lang}Names`], lang) };
+}
