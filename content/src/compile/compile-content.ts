@@ -7,6 +7,7 @@ import { z } from 'zod';
 import { DataReader, type LocatedRecord } from '../check/data-reader';
 import type { Problem } from '../check/problem';
 import { checkSourceReferences } from '../check/source-references';
+import { type ExcludedPlaces, excludedPlacesSchema } from '../map/excluded-places';
 import { compileGuides } from './compile-guides';
 
 const manifestSchema = z.strictObject({ dataVersion: z.int().positive() });
@@ -14,6 +15,8 @@ const manifestSchema = z.strictObject({ dataVersion: z.int().positive() });
 export interface CompiledContent {
   /** Complete only when `problems` is empty. */
   pack: ContentPack;
+  /** An input of the map pack; it is not bundled. */
+  excludedPlaces: ExcludedPlaces[];
   records: LocatedRecord<unknown>[];
   problems: Problem[];
 }
@@ -28,6 +31,9 @@ export function compileContent(dataDirectory: string): CompiledContent {
     occupiedAreas: reader.readRecords(['occupied-areas.json'], occupiedAreaSchema).map(({ value }) => value),
     ...compileGuides(reader),
   };
+  const excludedPlaces = reader
+    .readRecords(['excluded-map-places.json'], excludedPlacesSchema)
+    .map(({ value }) => value);
   const problems = [...reader.problems, ...checkSourceReferences(reader.records, pack.sources)];
-  return { pack, records: reader.records, problems };
+  return { pack, excludedPlaces, records: reader.records, problems };
 }
