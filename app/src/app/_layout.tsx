@@ -1,5 +1,6 @@
 import type { ErrorBoundaryProps } from 'expo-router';
 import type { ReactElement } from 'react';
+import { FakeCallLayer } from '../features/fake-call/fake-call-layer';
 import { AppFrame } from '../features/shell/app-frame';
 import { CrashScreen } from '../features/shell/crash-screen';
 import { RootStack } from '../features/shell/root-stack';
@@ -19,9 +20,11 @@ export default function RootLayout(): ReactElement {
   return (
     <AppFrame>
       <SosLayer>
-        <ConfirmProvider>
-          <RootStack />
-        </ConfirmProvider>
+        <FakeCallLayer>
+          <ConfirmProvider>
+            <RootStack />
+          </ConfirmProvider>
+        </FakeCallLayer>
       </SosLayer>
       <BackgroundTasks />
     </AppFrame>

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { ContactsSection } from '../../features/contacts/contacts-section';
+import { NationalitySection } from '../../features/help/nationality-section';
 import { LanguageSection } from '../../features/profile/language-section';
 import { ProfileScreen } from '../../features/profile/profile-screen';
 
@@ -8,6 +9,7 @@ export default function ProfileRoute(): ReactElement {
     <ProfileScreen>
       <ContactsSection />
       <LanguageSection />
+      <NationalitySection />
     </ProfileScreen>
   );
 }

@@ -1,0 +1,1 @@
+export { ClinicsScreen as default } from '../features/help/clinics-screen';

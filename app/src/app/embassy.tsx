@@ -1,0 +1,1 @@
+export { EmbassyScreen as default } from '../features/help/embassy-screen';

@@ -1,0 +1,1 @@
+export { EmergencyNumbersScreen as default } from '../features/help/emergency-numbers-screen';

@@ -1,0 +1,1 @@
+export { TransportAppsScreen as default } from '../features/guides/transport-apps-screen';

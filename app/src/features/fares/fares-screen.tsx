@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { fareMessages } from '../../i18n/fares';
+import { useMessages } from '../../i18n/language-context';
+import { Button } from '../../ui/button';
+import { Screen } from '../../ui/screen';
+import { ScreenTips } from '../../ui/screen-tips';
+import { FareFields } from './fare-fields';
+import { ExpectedFareCard, FareVerdict } from './fare-result';
+import { FareTables } from './fare-tables';
+import { useFareForm } from './use-fare-form';
+
+export function FaresScreen(): ReactElement {
+  const t = useMessages(fareMessages);
+  const form = useFareForm();
+  // The verdict is in the footer, which stays visible above the keyboard.
+  const footer = form.check ? (
+    <FareVerdict check={form.check} />
+  ) : (
+    <Button label={t.check} onPress={form.submitForm} />
+  );
+  return (
+    <Screen title={t.title} footer={footer}>
+      <FareFields form={form} />
+      <ExpectedFareCard form={form} />
+      <ScreenTips screen="fares" />
+      <FareTables />
+    </Screen>
+  );
+}

@@ -1,0 +1,68 @@
+import { pack } from '@travel-safety/content/pack';
+import type { FareRule } from '@travel-safety/domain/content/transport';
+import {
+  checkFare,
+  estimateFare,
+  type FareCheck,
+  type FareEstimate,
+  parseKilometres,
+} from '@travel-safety/domain/guides/fare';
+import { selectFareRule } from '@travel-safety/domain/guides/fare-rule';
+import { type AmountError, parseAmount } from '@travel-safety/domain/input/amount';
+import type { Result } from '@travel-safety/domain/result';
+import { type Period, periodAt } from '@travel-safety/domain/time/period';
+import { useState } from 'react';
+import { useClockValue } from '../../state/use-clock-value';
+import { useRecentFix } from '../../state/use-recent-fix';
+
+interface FareValues {
+  rule: FareRule;
+  period: Period;
+  kmText: string;
+  quoteText: string;
+}
+
+export interface FareForm extends FareValues {
+  kmError?: AmountError;
+  quoteError?: AmountError;
+  /** Set when the distance is valid. */
+  estimate?: FareEstimate;
+  /** Set when the distance and the quote are valid. */
+  check?: FareCheck;
+  setValues(values: Partial<FareValues>): void;
+  /** Reports empty fields. Every other result is computed as she types. */
+  submitForm(): void;
+}
+
+export function useFareForm(): FareForm {
+  const fix = useRecentFix();
+  const currentPeriod = useClockValue(periodAt);
+  const [editedValues, setEditedValues] = useState<Partial<FareValues>>({});
+  const [isSubmitted, setSubmitted] = useState(false);
+
+  // A value that she has not edited follows her position, the clock or the rule.
+  const {
+    rule = selectFareRule(pack.fareRules, fix),
+    period = currentPeriod,
+    kmText = String(rule.typicalKm ?? ''),
+    quoteText = '',
+  } = editedValues;
+  const km = parseKilometres(kmText);
+  const quote = parseAmount(quoteText);
+
+  const getError = (result: Result<number, AmountError>): AmountError | undefined =>
+    result.ok || (result.reason === 'empty' && !isSubmitted) ? undefined : result.reason;
+
+  return {
+    rule,
+    period,
+    kmText,
+    quoteText,
+    kmError: getError(km),
+    quoteError: getError(quote),
+    estimate: km.ok ? estimateFare(rule, { km: km.value, period }) : undefined,
+    check: km.ok && quote.ok ? checkFare(rule, { km: km.value, period, quoteGel: quote.value }) : undefined,
+    setValues: (values) => setEditedValues((previous) => ({ ...previous, ...values })),
+    submitForm: () => setSubmitted(true),
+  };
+}

@@ -1,0 +1,46 @@
+import type { Clinic } from '@travel-safety/domain/help/clinics';
+import { formatDistance } from '@travel-safety/domain/text/format';
+import { router } from 'expo-router';
+import MapPin from 'lucide-react-native/icons/map-pin';
+import type { ReactElement } from 'react';
+import { helpMessages } from '../../i18n/help';
+import { useLang, useMessages } from '../../i18n/language-context';
+import { Button } from '../../ui/button';
+import { ListCard } from '../../ui/card';
+import { SourceNote } from '../../ui/source-note';
+import { Text } from '../../ui/text';
+import { CardBlock } from './card-block';
+import { PhoneRow } from './phone-row';
+
+export function ClinicCard({ clinic: { place, distanceM } }: { clinic: Clinic }): ReactElement {
+  const t = useMessages(helpMessages);
+  const lang = useLang();
+  const location = [distanceM !== null && formatDistance(distanceM, lang), place.address?.[lang]]
+    .filter(Boolean)
+    .join(' · ');
+  return (
+    <ListCard>
+      <CardBlock>
+        <Text role="heading" aria-level={3} variant="heading">
+          {place.name[lang]}
+        </Text>
+        {location !== '' && (
+          <Text variant="label" color="primary">
+            {location}
+          </Text>
+        )}
+        {place.careNote && <Text variant="detail">{place.careNote[lang]}</Text>}
+        <SourceNote sourceIds={place.sourceIds} />
+        <Button
+          variant="secondary"
+          icon={MapPin}
+          label={t.showOnMap}
+          onPress={() => router.dismissTo(`/?placeId=${place.id}`)}
+        />
+      </CardBlock>
+      {place.phone && (
+        <PhoneRow phone={place.phone} label={t.phone} sourceIds={(place.phoneSource ?? place).sourceIds} />
+      )}
+    </ListCard>
+  );
+}

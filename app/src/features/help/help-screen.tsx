@@ -1,0 +1,93 @@
+import { pack } from '@travel-safety/content/pack';
+import { formatPhone } from '@travel-safety/domain/help/format-phone';
+import { router } from 'expo-router';
+import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
+import Hospital from 'lucide-react-native/icons/hospital';
+import Landmark from 'lucide-react-native/icons/landmark';
+import Languages from 'lucide-react-native/icons/languages';
+import Phone from 'lucide-react-native/icons/phone';
+import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
+import Siren from 'lucide-react-native/icons/siren';
+import Timer from 'lucide-react-native/icons/timer';
+import type { ReactElement } from 'react';
+import { commonMessages } from '../../i18n/common';
+import { embassyMessages } from '../../i18n/embassy';
+import { fakeCallMessages } from '../../i18n/fake-call';
+import { helpMessages } from '../../i18n/help';
+import { useLang, useMessages } from '../../i18n/language-context';
+import { phraseMessages } from '../../i18n/phrases';
+import { useDial } from '../../state/use-dial';
+import { ListCard } from '../../ui/card';
+import { Icon } from '../../ui/icon';
+import { ListRow } from '../../ui/list-row';
+import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { ShortcutTile, TileGrid } from '../../ui/shortcut-tile';
+import { EmergencyCallTile } from './emergency-call-tile';
+import { useNationality } from './use-nationality';
+
+export function HelpScreen(): ReactElement {
+  const t = useMessages(helpMessages);
+  const lang = useLang();
+  const dial = useDial();
+  const country = useNationality();
+  const violenceLine = pack.emergencyNumbers.find(({ id }) => id === 'violence');
+
+  return (
+    <Screen kind="tab" title={commonMessages[lang].tabs.help}>
+      <EmergencyCallTile />
+      <TileGrid>
+        <ShortcutTile
+          isWide
+          icon={Timer}
+          title={t.checkIn}
+          detail={t.checkInDetail}
+          onPress={() => router.push('/check-in')}
+        />
+        <ShortcutTile
+          icon={PhoneIncoming}
+          title={fakeCallMessages[lang].title}
+          detail={t.fakeCallDetail}
+          onPress={() => router.push('/fake-call')}
+        />
+        <ShortcutTile
+          icon={Languages}
+          title={phraseMessages[lang].title}
+          detail={t.phrasesDetail}
+          onPress={() => router.push('/phrases')}
+        />
+      </TileGrid>
+      <Section title={t.whoCanHelp}>
+        <ListCard>
+          {violenceLine && (
+            <ListRow
+              icon={HeartHandshake}
+              title={t.call(formatPhone(violenceLine.number))}
+              detail={violenceLine.label[lang]}
+              trailing={<Icon glyph={Phone} size={20} color="primary" />}
+              onPress={() => dial(violenceLine.number)}
+            />
+          )}
+          <ListRow
+            icon={Siren}
+            title={t.numbers}
+            detail={t.numbersDetail}
+            onPress={() => router.push('/emergency-numbers')}
+          />
+          <ListRow
+            icon={Hospital}
+            title={t.clinics}
+            detail={t.clinicsDetail}
+            onPress={() => router.push('/clinics')}
+          />
+          <ListRow
+            icon={Landmark}
+            title={embassyMessages[lang].title}
+            detail={country?.name[lang] ?? embassyMessages[lang].choose}
+            onPress={() => router.push('/embassy')}
+          />
+        </ListCard>
+      </Section>
+    </Screen>
+  );
+}
