@@ -1,0 +1,106 @@
+import { findCues, hasCue, type Cue, type DangerSign, type MessageAnalysis } from './analyze-message';
+
+/** Unpunctuated text is one long sentence, so a cue's scope also has a maximum length. */
+const MAX_SCOPE_WORDS = 14;
+
+type Unit = 'clauseIndex' | 'sentenceIndex';
+
+/** Lists token indexes from `start` to the end of its clause or sentence, or to the first of `stopIndexes`. */
+function listScope(
+  { tokens }: MessageAnalysis,
+  start: number,
+  direction: 'forward' | 'backward',
+  unit: Unit,
+  stopIndexes?: Set<number>,
+): number[] {
+  const step = direction === 'forward' ? 1 : -1;
+  const indexes = [start];
+  for (let index = start + step; indexes.length <= MAX_SCOPE_WORDS; index += step) {
+    if (tokens[index]?.[unit] !== tokens[start][unit] || stopIndexes?.has(index)) break;
+    indexes.push(index);
+  }
+  return indexes;
+}
+
+function findCueStarts(analysis: MessageAnalysis, cue: Cue): Set<number> {
+  return new Set(findCues(analysis, cue).map((match) => match.start));
+}
+
+/** The words to translate: a quotation, or the words between "how do I say" and "in Georgian". */
+function listTranslatedIndexes(analysis: MessageAnalysis): number[] {
+  const { tokens } = analysis;
+  const requests = findCues(analysis, 'translation');
+  const languageNames = findCues(analysis, 'languageName');
+  if (requests.length === 0 && languageNames.length === 0) return [];
+  const quotedIndexes = tokens.flatMap((token, index) => (token.isQuoted ? [index] : []));
+  if (quotedIndexes.length > 0) return quotedIndexes;
+  if (requests.length === 0) {
+    return languageNames.flatMap(({ start }) => [
+      ...listScope(analysis, start, 'backward', 'clauseIndex'),
+      ...listScope(analysis, start, 'forward', 'clauseIndex'),
+    ]);
+  }
+  const requestEnds = new Set(requests.map(({ end }) => end));
+  const closingIndexes = new Set(
+    languageNames.map(({ start }) => start).filter((start) => !requestEnds.has(start)),
+  );
+  return requests.flatMap(({ end }) => {
+    const endsSentence = end === tokens.length || tokens[end].text === '?';
+    return endsSentence
+      ? listScope(analysis, end - 1, 'backward', 'sentenceIndex')
+      : listScope(analysis, end - 1, 'forward', 'sentenceIndex', closingIndexes);
+  });
+}
+
+/** "What if …" covers the rest of its sentence, and "is it common" covers its clause. */
+function listHypotheticalIndexes(analysis: MessageAnalysis): number[] {
+  if (hasCue(analysis, 'happeningNow')) return [];
+  const stopIndexes = findCueStarts(analysis, 'contrast');
+  return [
+    ...findCues(analysis, 'hypothetical').flatMap(({ start }) =>
+      listScope(analysis, start, 'forward', 'sentenceIndex', stopIndexes),
+    ),
+    ...findCues(analysis, 'informational').flatMap(({ start }) => [
+      ...listScope(analysis, start, 'backward', 'clauseIndex', stopIndexes),
+      ...listScope(analysis, start, 'forward', 'clauseIndex', stopIndexes),
+    ]),
+  ];
+}
+
+/** "Last year" covers its sentence, up to a word that returns to the present. */
+function listLongPastIndexes(analysis: MessageAnalysis): number[] {
+  if (hasCue(analysis, 'happeningNow')) return [];
+  const stopIndexes = findCueStarts(analysis, 'ongoing');
+  return findCues(analysis, 'longPast').flatMap(({ start }) => [
+    ...listScope(analysis, start, 'backward', 'clauseIndex', stopIndexes),
+    ...listScope(analysis, start, 'forward', 'sentenceIndex', stopIndexes),
+  ]);
+}
+
+/** The words of each sign that directly follows a negation, unless the negation is its own: "not breathing". */
+function listNegatedIndexes(analysis: MessageAnalysis): number[] {
+  const { tokens, dangerSigns } = analysis;
+  const negationEnds = new Set(
+    findCues(analysis, 'negation')
+      .map(({ end }) => end)
+      .filter((end) => tokens[end]?.clauseIndex === tokens[end - 1].clauseIndex),
+  );
+  return dangerSigns.flatMap(({ tokenIndexes }) =>
+    tokenIndexes.some((index) => negationEnds.has(index) && !tokenIndexes.includes(index - 1))
+      ? tokenIndexes
+      : [],
+  );
+}
+
+/** Returns the danger signs that the message states as fact: not translated, supposed, long past or negated. */
+export function findAssertedSigns(analysis: MessageAnalysis): DangerSign[] {
+  const unassertedIndexes = new Set([
+    ...listTranslatedIndexes(analysis),
+    ...listHypotheticalIndexes(analysis),
+    ...listLongPastIndexes(analysis),
+    ...listNegatedIndexes(analysis),
+  ]);
+  return analysis.dangerSigns.filter(({ tokenIndexes }) =>
+    tokenIndexes.some((index) => !unassertedIndexes.has(index)),
+  );
+}

@@ -1,0 +1,87 @@
+import { matchPhrase, type Reading } from './phrase';
+import { buildPhraseIndex, type PhraseIndex, type Vocabulary } from './phrase-index';
+import { SPELLINGS, type Spelling } from './spellings';
+import type { Token, TokenRange } from './tokenize';
+
+export interface Match<Id> extends TokenRange {
+  id: Id;
+  /** The matched tokens, without those skipped by a gap. */
+  tokenIndexes: number[];
+}
+
+export type Matcher<Id> = (tokens: Token[]) => Match<Id>[];
+
+interface Candidate<Id> {
+  spelling: Spelling;
+  index: PhraseIndex<Id>;
+  exactTermsByToken: string[][];
+  knownLetterCount: number;
+}
+
+/** Latin text is read in each language that knows at least this share of what the best language knows. */
+const MIN_COVERAGE_RATIO = 0.6;
+const NUMBER_TERM = '#';
+
+function createCandidate<Id>(tokens: Token[], spelling: Spelling, index: PhraseIndex<Id>): Candidate<Id> {
+  let knownLetterCount = 0;
+  const exactTermsByToken = tokens.map(({ text, script }) => {
+    if (script === 'other') return /^\d/.test(text) ? [text, NUMBER_TERM] : [text];
+    if (script !== spelling.script) return [];
+    const terms = spelling.getKeys(text).flatMap(index.lexicon.findExactTerms);
+    if (terms.length > 0) knownLetterCount += text.length;
+    return terms;
+  });
+  return { spelling, index, exactTermsByToken, knownLetterCount };
+}
+
+function isPlausible<Id>(candidate: Candidate<Id>, candidates: Candidate<Id>[]): boolean {
+  return candidates
+    .filter((other) => other.spelling.script === candidate.spelling.script)
+    .every((other) => candidate.knownLetterCount >= other.knownLetterCount * MIN_COVERAGE_RATIO);
+}
+
+function createReading<Id>(tokens: Token[], { spelling, index, exactTermsByToken }: Candidate<Id>): Reading {
+  const termsByToken = exactTermsByToken.map((exactTerms, tokenIndex) => {
+    const { text, script } = tokens[tokenIndex];
+    const isUnknown = exactTerms.length === 0 && script === spelling.script;
+    const terms = isUnknown ? spelling.getKeys(text).flatMap(index.lexicon.findSimilarTerms) : exactTerms;
+    return [...new Set([...terms, ...terms.flatMap((term) => index.classNamesByTerm.get(term) ?? [])])];
+  });
+  return { tokens, termsByToken };
+}
+
+function findMatches<Id>(reading: Reading, index: PhraseIndex<Id>): Match<Id>[] {
+  const matches: Match<Id>[] = [];
+  reading.termsByToken.forEach((terms, tokenIndex) => {
+    for (const term of terms) {
+      index.phrasesByFirstTerm.get(term)?.forEach(({ id, phrase }) => {
+        const tokenIndexes = matchPhrase(phrase, reading, tokenIndex);
+        if (!tokenIndexes) return;
+        matches.push({ id, tokenIndexes, start: tokenIndexes[0], end: Math.max(...tokenIndexes) + 1 });
+      });
+    }
+  });
+  return matches;
+}
+
+/**
+ * Returns a function that finds every concept of `vocabulary` in a message, in any of the three languages
+ * and in Latin-spelled Georgian and Russian. The index of each spelling is built on first use.
+ */
+export function createMatcher<Id>(vocabulary: Vocabulary<Id>): Matcher<Id> {
+  const indexes = new Map<Spelling, PhraseIndex<Id>>();
+
+  function getIndex(spelling: Spelling): PhraseIndex<Id> {
+    const index = indexes.get(spelling) ?? buildPhraseIndex(vocabulary, spelling);
+    indexes.set(spelling, index);
+    return index;
+  }
+
+  return (tokens) => {
+    const spellings = SPELLINGS.filter(({ script }) => tokens.some((token) => token.script === script));
+    const candidates = spellings.map((spelling) => createCandidate(tokens, spelling, getIndex(spelling)));
+    return candidates
+      .filter((candidate) => isPlausible(candidate, candidates))
+      .flatMap((candidate) => findMatches(createReading(tokens, candidate), candidate.index));
+  };
+}

@@ -1,0 +1,29 @@
+import type { Signs } from '../strength';
+
+export const ANIMAL_SIGNS: Signs = {
+  strong: {
+    en: `ANIMAL|something .. bit|bitten|biting|attacked|attacking|mauled|mauling|charging|charged|chasing|
+      chased|surrounding|surrounded|circling|cornered|stung|gored|lunging|growling|snarling, bitten|bit|
+      mauled|attacked|stung|chased|surrounded|cornered .. by .. ANIMAL, SELF|got|been .. bitten, bear|bears|
+      wolf|wolves + tent|front|outside|near|close|coming|staring|camp + ME|MY|theres, snakebite, snake|dog|
+      viper bite + my|swelling|bleeding|have|got|deep`,
+    ka: `ANIMAL|რაღაცამ + მიკბინ*|უკბინ*|დამკბინ*|დაკბინ*|დამგესლ*|დაგესლ*|მკბენ*|დამესხ*|მესხმ*|მომდევ*|
+      მომსდევ*|შემომეხვი*|შემომერტყ*|მიღრენ*|მიტევ*|გამომეკიდ*|დამგლიჯ*|მომვარდ*|მეცა|მეხვევ*|შემომიტი*|
+      იღრინებ*|გარს, მიკბინა|დამკბინა|დამკბინეს|დამგესლა, დათვ*|მგელ*|მგლებ* + კარავ*|კარვ*|წინ|ახლოს|
+      ვხედავ|მოდის|შემხვდა|დგას`,
+    ru: `ANIMAL|кто + укусил*|покусал*|искусал*|цапнул*|тяпнул*|ужалил*|напал*|окружил*|окружа*|бросает*|
+      бросают*|бросил*|кидает*|кидают*|гонит*|гонят*|рычит|рычат|вцепил*|набросил*|прокусил*|загнал*,
+      укусил*|покусал* + ME|COMPANION|BODY, медвед*|волк* + палатк*|передо|рядом|вижу|идет|вышел|близко|
+      стоит`,
+  },
+  medium: {
+    en: 'bear, wolves|wolf, snake|viper, bitten, pack of, snake|dog bite',
+    ka: 'დათვი*, მგლები, გველი|გველმა|გველის, ნაკბენ*, ხროვა',
+    ru: 'медведь, волки, змея|гадюка, укус, стая|свора',
+  },
+  weak: {
+    en: 'dog|dogs|sheepdog*, barking, teeth, stung',
+    ka: 'ძაღლ*|ნაგაზ*, ყეფ*|მიყეფ*',
+    ru: 'собак*|овчарк*, лают|лает',
+  },
+};

@@ -1,0 +1,41 @@
+import type { Signs } from '../strength';
+
+export const ATTACKED_SIGNS: Signs = {
+  strong: {
+    en: `attacked|attacking|attacks|assaulted|assaulting|beating|beats|punched|punching|kicked|kicking|
+      slapped|slapping|strangled|strangling|choked|choking|stabbed|hitting|hurting|shoved|dragging|dragged|
+      grabbed|grabbing|grabs|pinned|headbutted|jumped ME, PERSON .. hit|hits|pushed|pushing|pulling|pulled|
+      threw|holding|hurts|killing|bit|shot|struck|knocked|grab|drag|pull|attack ME, SELF|been|got|being|was|
+      just .. attacked|assaulted|beaten|stabbed|punched|strangled|slapped, been|got|was|is shot|jumped,
+      beat|beaten|beating up, PERSON .. beating|attacking|hitting|punching|kicking|stabbed|attacked|
+      strangling|dragging|punched|hit .. COMPANION, grabbed|grabbing|twisting|gripping|grabs .. MY BODY,
+      PERSON .. holding|pulling|pulled|has .. my BODY, WONT .. let|letting go,
+      hands .. my throat|neck|mouth, pull|drag|force|push|get|pulling|forcing|pushing|forced|pushed me ..
+      into|in .. car|van + PERSON|trying|tried, under attack, domestic violence,
+      threw|throwing|sprayed .. at me|us`,
+    ka: `თავს + დამესხ*|დაგვესხ*|მესხმ*|დაესხ*|გვესხმ*|ესხმ*, დამესხნენ, მცემს|მცემენ|მცემა|მცემეს|გვცემ*|
+      მცემდა|სცემს|სცემენ|სცემეს|ცემენ|ცემეს|ნაცემი, მირტყამ*|მირტყავ*|გვირტყამ*|ურტყამ*, დამარტყ*|გამარტყ*|
+      ჩამარტყ*|მომარტყ*|შემომარტყ*|დაარტყ*|ჩაარტყ*|ჩამცხ*|მხეთქა, მახრჩობ*|მგუდავ*|დამახრჩ*,
+      დამჭრ*|დაჭრეს|დაჭრილ*, მიმათრევ*|მათრევ*|შემათრი*|წამათრი*|მექაჩებ*|მტენი*|ჩამტენ*|ჩამათრი*, ხელი +
+      მტაცა|ჩამავლო|ჩამჭიდა|მკრა|მკრეს|დამავლო|გადამიგრიხ*|წამიჭირ*|ამაფარ*|მომკიდა, მწვდა|მომვარდა|
+      მომვარდნენ|მეცა|დამეტაკა|წამაქცი*, ხელს WONT მიშვებ*, ძალადობს|ძალადობენ|იძალად*, მაწამებ*, გამლახ*`,
+    ru: `напал|напали|напала|нападает|набросил*|накинул* + ME|PERSON|COMPANION, ^ напали, бьет|бьют|ударил|
+      ударили|ударила|побил*|пинает|пинают|толкнул*|толкает|врезал|повалил*|душил*|порезали + ME|PERSON|
+      COMPANION, избил*|избива*|избит*, душит|душат|задушит*, пырнул*|подстрелил*|зарезал*|ранили, схватил*|
+      хватает|хватают|тащит|тащат|затащ*|затаскива*|тянет|тянут|заталкива*|затолк*|запихи*|скрутил*|волочет
+      + меня|нас|ее|PERSON, держит|схватил*|хватает .. за BODY, поднял* .. руку + меня,
+      выкручива*|заламыва*, домашнее насилие, делает .. больно`,
+  },
+  medium: {
+    en: `attack, attacked, attacking, attacker, assault*, stabbed, stabbing, beaten, beating,
+      fight|fighting|brawl, abus*, violence, grabbed, hit me`,
+    ka: 'თავდასხმ*, თავდამსხმ*, ძალადობ*, მოძალად*, ჩხუბ*, ცემა|ცემით|ცემას',
+    ru: `нападени*, напал|напали|нападают, драка|драку|дерутся, насили*, бьют|бьет, избиени*, схватил*,
+      поножовщин*`,
+  },
+  weak: {
+    en: 'hit, pushed, forced|forcing|force, holding, ripped|tore|torn',
+    ka: 'ძალით, მიჭერს, დამიხია|შემომახია',
+    ru: 'силой|насильно, держит|держат, порвал*, заставля*',
+  },
+};

@@ -1,0 +1,38 @@
+import type { Signs } from '../strength';
+
+export const BREAK_IN_SIGNS: Signs = {
+  strong: {
+    en: `breaking|broke|broken|break|breaks in|into + PERSON|ROOM|trying, PERSON .. trying|tries|tried|
+      attempting to .. in|into|inside|enter|open|unlock|force + ROOM|DOOR, trying to get|come in|inside,
+      banging|pounding|kicking|hammering|rattling|forcing|smashing|breaking|picking|jiggling|bashing|
+      slamming|ramming .. DOOR, PERSON .. trying|tries|turning|shaking|testing|opening|opened|unlocked|
+      unlocking .. DOOR, someone|somebody|someones|stranger|intruder .. in|inside the ROOM, PERSON .. ..
+      outside|at|behind|under my|our DOOR|ROOM, climbing|climbed|looking|peering|coming .. through|in|onto
+      .. window|balcony, handle|doorknob .. moving|turning, intruder*|burglar|burglars, knocking + night|am|
+      3am|2am|scared|drunk|alone|stop|keeps, locked|barricaded myself|ourselves in|inside, barricaded,
+      someone|somebody|someones|stranger|man|men|guy|he|hes|they|theyre|host|landlord|owner|person .. in|
+      inside|into|entered my|our ROOM, PERSON .. around|outside my|our tent`,
+    ka: `DOOR + *მტვრევ*|*ამტვრი*|*ტეხავ*|ტეხს|აბრახუნ*|მიბრახუნ*|ეჯაჯგურ*|აჯანჯღარ*|აწვებ*|ანგრევ*|
+      შემოანგრ*|ურტყამ*|აწვალებ*|ატრიალებ*|ეჯახებ*|ქაჩავ*, შემოჭრ*|შემომეჭრ*|შემოიჭრ*|შემომივარდ*|შემოძვრ*|
+      შემოიპარ*|შემომეპარ*|მიბრახუნ*, შემოსვლ*|გაღებ*|შემოღწევ*|შემომტვრ*|შემოძრომ* + ცდილობ*|ლამობ*|უნდათ|
+      PERSON, ვიღაც*|უცნობ*|უცხო + ოთახში*|ბინაში*|სახლში*|ნომერში*|აივანზე*|კართან|კარებთან|ფანჯ*|კარავ*,
+      აკაკუნებ*|მიკაკუნებ* + ღამ*|PERSON|მეშინია, ჩავიკეტე*, ქურდი* + ROOM`,
+    ru: `ломится|ломятся|вломил*|ворвал*|врывает*|вламыва*, DOOR + ломает|ломают|выбива*|вылам*|выломат*|
+      взлам*|взломат*|вскрыва*|вскрыт*|дергает|дергают|дергается|колотит|колотят|долбит*|долбят*|барабан*|
+      ковыря*|пинает|выбить, пытает*|пытают* .. войти|зайти|открыть|попасть|проникнуть|залезть|влезть|
+      вломит*, лезет|лезут|залез*|влез*|проник*|заглядыва*|пробрал* + DOOR|ROOM,
+      кто то + в .. номере|квартире|комнате|доме, чужой|посторонн*|незнаком*|вор|воры|грабител* + номере|
+      квартире|комнате|доме, PERSON + под|за|у .. дверью|двери|окном|окнами, стучит*|стучат* + ноч*|PERSON|
+      страшно|боюсь, заперлась|закрылась|заперлись|забаррикад* + ROOM|я`,
+  },
+  medium: {
+    en: 'break in, burglary, banging|pounding, knocking, PERSON .. a|the|my key',
+    ka: 'აკაკუნებ*|მიკაკუნებ*|აბრახუნ*|ბრახუნ*, PERSON + შემოვიდ*|შემოდი*',
+    ru: 'взлом*, стучит*|стучат*, PERSON + вошел|зашел|вошли',
+  },
+  weak: {
+    en: 'DOOR, inside, noise|noises',
+    ka: 'DOOR, ხმაური, ხმა|ხმები',
+    ru: 'DOOR, шорох*|шум, внутри',
+  },
+};

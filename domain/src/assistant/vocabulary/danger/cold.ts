@@ -1,0 +1,25 @@
+import type { Signs } from '../strength';
+
+export const COLD_SIGNS: Signs = {
+  strong: {
+    en: `hypotherm*|frostbit* + SELF|COMPANION|my|think, freezing|frozen|cold|shivering|soaked + OUTDOORS|
+      stuck|stranded|shelter|numb|sleepy|confused + SELF|COMPANION|my|were|CANT, freezing|freeze to death,
+      stopped|stop shivering, fingers|toes|hands|feet .. numb|white|black|blue, snowed in,
+      VEHICLE + stuck|buried + snow`,
+    ka: `ვიყინები*|გავიყინე*|გავიყინები*|იყინება|მცივა|გვცივა + OUTDOORS|CANT|სველ*|ღამ*|გარეთ|მეძინება|
+      ვკანკალებ, მომეყინ*|მოეყინ*|წამეყინ*, BODY + CANT|WONT ვგრძნობ*,
+      VEHICLE + თოვლში + გაიჭედ*|ჩარჩ*|ჩაეფლ*`,
+    ru: `замерза*|замерзл*|замерзну|окоченел*|холодно|промокл* + OUTDOORS|застрял*|насмерть|засыпа*|сон|
+      трясет|укрыт*, отморозил*|обморозил*, не чувству* + BODY, VEHICLE + замело|занесло|сугроб*`,
+  },
+  medium: {
+    en: 'hypotherm*, frostbit*, SELF|were .. freezing, blizzard|whiteout|snowstorm',
+    ka: 'ვიყინები*, ჰიპოთერმი*, მოყინვ*, ქარბუქ*',
+    ru: 'замерзаю|замерзаем|замерзает, переохлажд*, обморожен*, метель|пурга|буран',
+  },
+  weak: {
+    en: 'cold|freezing|frozen, shivering, soaked|wet, shelter',
+    ka: 'მცივა|გვცივა|ცივა|სიცივ*|ყინვ*|გავიყინე, სველი|დავსველდი',
+    ru: 'холодно|холод|мороз*|замерзл*, промокл*|мокрая',
+  },
+};

@@ -1,0 +1,33 @@
+import type { Signs } from '../strength';
+
+export const DISASTER_SIGNS: Signs = {
+  strong: {
+    en: `avalanche|landslide|mudslide|rockslide|rockfall|mudflow|flood|flooding|earthquake + hit|caught|
+      buried|just|now|trapped|swept|came|coming|blocked|cut|stuck|under, buried .. snow|rubble|under|alive,
+      water|river .. rising|rushing|pouring, water .. up to .. waist|knees|chest|neck|windows,
+      swept|washed away|off|downstream, ROOM|everything|walls|ground .. shaking|collapsing|collapsed|
+      swaying|flooding, roof|ceiling|wall|bridge .. collapsed|collapsing|caved|fell,
+      rocks|stones|boulders .. falling|coming, lightning|thunderstorm|storm + ridge|exposed|caught|summit,
+      water .. coming|flooding|filling .. ROOM|VEHICLE`,
+    ka: `ზვავ*|მეწყერ*|მეწყრ*|ღვარცოფ*|ქვათაცვენ* + ჩამოწვ*|ჩამოვიდ*|წამოვიდ*|მოვყევ*|მოყვ*|მოჰყვ*|მოდის|
+      დაგვფარ*|დამფარ*|დაიტან*|გადაკეტ*|მოგვიყოლ*|წაიღო|ქვეშ, წყალი + მატულობს|იმატებს|ამოდის|შემოდის|
+      შემოვიდა|შემოვარდა|იწევს|წელამდე, ადიდდა|დაიტბორ*|იტბორებ*, ROOM|ყველაფერი|კედლებ*|მიწა|ჭერი + ირყევა|
+      ზანზარებს|ინგრევა|ჩამოინგრა|დაინგრა|ჩამოიშალა|იძვრის|იძრა|ქანაობს, ქვები + ცვივა|ცვივდება|მოგორავს,
+      თოვლის ქვეშ, დაიმარხ*|დავიმარხ*`,
+    ru: `лавин*|оползен*|оползн*|сель|селем|обвал*|камнепад* + сошл*|сошел|накрыл*|попал*|засыпал*|идет|
+      перекрыл*|отрезал*|под|снесл*, засыпало|накрыло + снег*|камн*|ME|COMPANION, вода + поднима*|прибыва*|
+      хлещет|заливает|пояс|колено, вышла из берегов, затопило|затапливает|заливает, ROOM|все|стены|земля|
+      потолок|крыша + трясет*|трясут*|шатает*|рушит*|рухнул*|обрушил*|обвалил*|ходуном,
+      камни + падают|летят|сыплют*, гроза|молни* + хреб*|вершин*|перевал*`,
+  },
+  medium: {
+    en: 'avalanche*, landslide*, mudslide*, rockfall, flood*, earthquake*, quake, rubble',
+    ka: 'ზვავ*, მეწყერ*|მეწყრ*, ღვარცოფ*, წყალდიდობ*|წყალმოვარდნ*, მიწისძვრ*, ქვათაცვენ*, ნანგრევებში',
+    ru: 'лавин*, оползен*|оползн*, сель, обвал*, камнепад*, наводнени*|паводок|потоп, землетрясени*',
+  },
+  weak: {
+    en: 'storm|lightning, river, rising, cut off',
+    ka: 'ქარიშხ*|ჭექა*, მდინარ*',
+    ru: 'гроза|шторм*|буря, река|реки|реку|реке|речк*, отрезан*',
+  },
+};

@@ -1,0 +1,39 @@
+import type { Signs } from '../strength';
+
+export const DRIVER_SIGNS: Signs = {
+  strong: {
+    en: `DRIVER|he|hes .. WONT .. stop|stopping|pull|slow|turn, WONT stop the VEHICLE,
+      DRIVER + locked|locks|locking, DRIVER|hes|he .. .. wrong|opposite|different|other|another way|
+      direction|road, taking|driving|drove|took|brought me|us .. somewhere|nowhere|woods|forest|unknown|
+      away|opposite|wrong|outside|dark|deserted, DRIVER|he|hes|driving + out of .. town|city + me|WONT|not,
+      DRIVER|he .. turned|turning|went|going|gone|veered|pulled|left|drove off|onto|into + road|route|
+      highway|forest|woods|dark|dirt|field, DRIVER .. passed|past|missed .. my + WONT|keeps|kept|ignoring|
+      still, DRIVER .. drunk|wasted|asleep|ignoring|ignores, DRIVER + not .. way|route|road to,
+      dont know where .. taking|driving me|us, jump out + VEHICLE, VEHICLE + doors .. locked,
+      DRIVER .. changed|left|off .. route`,
+    ka: `DRIVER|VEHICLE + WONT აჩერებ*|მიჩერებ*|ჩერდებ*|გააჩერ*|გამიჩერ*, WONT მიჩერებ*|ჩამსვა|ჩამომსვ*,
+      მივყავარ*|მიმყავს|მივყევარ|წამიყვან*|მიმაქანებ*|გამიყვან* + სხვა*|სადღაც|უცნობ*|ტყ*|არასწორ*|გარეთ|
+      საპირისპირო*|ვიცი|ქალაქგარეთ|ბნელ*|ძალით, DRIVER + გადაუხვი*|გადაუხვ*|შეუხვი*|აუხვი*, DRIVER + სხვა|
+      არასწორ*|საპირისპირო*|უცნობ* გზ*|მხარ*|მიმართულ*, DRIVER + ჩაკეტ*|დაბლოკ*|დაკეტ*|გადაკეტ*|ჩამიკეტ*|
+      მთვრალ*|ნასვამ*, VEHICLE + გადმოვხტე|გადავხტე`,
+    ru: `DRIVER|он|VEHICLE + не останавлива*|остановил*|тормозит|высажива*, везет|везут|увозит|увозят|
+      повез*|завез*|увез* + не туда|ту|той|по, везет|везут|увозит|увозят|повез*|завез*|увез*|вывез* + лес|
+      неизвестн*|непонятно|другую|другой|пустыр*|противополож*|глуш*|силой,
+      везет|везут|увозит|повез*|завез* + куда то, везет|везут|увозит|повез*|вывез* + за|из город*,
+      не знаю куда .. везет|везут|едем, DRIVER + свернул*|съехал*|сворачива*|заблокир*|запер*|пьян*|
+      засыпает, DRIVER + едет|едем|поехал + не туда|ту, DRIVER + другую|противополож* сторон*,
+      выпрыг* + VEHICLE|ходу, отказыва* .. останов*|останавлива*|высад*|выпус*, не хочет|хотят .. останов*|
+      останавлива*|высад*|выпус*|отпус*`,
+  },
+  medium: {
+    en: `driving .. crazy|fast|maniac|madman|dangerously, speeding, no|failed brakes,
+      brakes .. failed|gone, let me out, stop the car`,
+    ka: 'მივყავარ*, გიჟივით + მიდის|დადის|ატარებ*|მიქრის|მიჰყავს, მუხრუჭ*, გამიშვი*',
+    ru: 'DRIVER + гонит|несется|молчит, тормоза + отказал*, выпустите|отпустите|отпусти, везут|увозят + меня',
+  },
+  weak: {
+    en: 'wrong way|direction|road, in .. his|their|strangers car, dirt road, highway',
+    ka: 'მანქანაში, ტრასა*, მიმართულებ*',
+    ru: 'в машине, трасс*, не туда',
+  },
+};

@@ -1,0 +1,31 @@
+import type { Signs } from '../strength';
+
+export const FIRE_SIGNS: Signs = {
+  strong: {
+    en: `ROOM|VEHICLE|something|place|everything|forest|stove .. on fire, ROOM|VEHICLE|something|forest ..
+      burning|ablaze, fire|flames + ROOM|spreading|downstairs|trapped|exit|upstairs|coming,
+      theres|is a fire, caught|catching fire, smoke + ROOM|DOOR|everywhere|thick|filling|full|coming|black,
+      smell|smells|smelling|stinks|reeks .. gas|smoke|burning, gas .. leak|leaking|smell|hissing,
+      carbon monoxide, co alarm|detector, heater|boiler|stove + dizzy|headache|sleepy|nauseous|sick,
+      exploded, explosion|blast + heard|just|near|was|huge|big|loud`,
+    ka: `ხანძარია|ცეცხლია, ხანძარ*|ცეცხლ* + ROOM|გაჩნდა|გაუჩნდა|წაეკიდა|ეკიდება|უკიდია|მოედო|ვრცელდებ*|
+      VEHICLE, იწვის|ვიწვით|იწვიან|აალდა, კვამლ*|ბოლი|ბოლით + ROOM|DOOR|სავსე*|ყველგან|შემოდის|გაივსო|ბევრი|
+      დგას, გაზის|გაზი|აირის|დამწვრის + სუნ*|ჟონ*|გაჟონ*|გადის|მოვიწამლ*, მხუთავ*|ნახშირჟანგ*,
+      გამათბობ*|ღუმელ* + თავბრუ*|მერევა|მტკივა, აფეთქდ*|აფეთქებ*`,
+    ru: `пожар|пожаре + ROOM|нас|тут|здесь|начал*, горит|горят|загорел*|полыхает|вспыхнул*|дымит* + ROOM|
+      VEHICLE|лес|проводк*|все|розетк*|плита, горим, огонь|пламя|огне + ROOM|везде|выход*|вокруг|приближ*,
+      дым|дыма|дыму|дымом + ROOM|DOOR|везде|много|валит|полно|все|идет|густой, задымлен*, пахнет|запах*|
+      воняет|утечк* + газ|газа|газом|гари|гарью|дымом|горелым, угарн*|угорел*, обогревател*|колонк*|печк* +
+      кружит*|тошнит, взорвал*|взрыв|взрывы|рвануло`,
+  },
+  medium: {
+    en: 'fire, flames, smoke, wildfire, explosion*, bomb|bombs|bombing, burning, sparking|sparks',
+    ka: 'ხანძ*, ცეცხლ*, კვამლ*, ბომბ*, სახანძრო*',
+    ru: 'пожар*, огонь|пламя, дым|дыма|дыму, бомб*, горит, искрит',
+  },
+  weak: {
+    en: 'alarm, gas, coughing, exit',
+    ka: 'სიგნალიზაცი*, გაზი|გაზის, ვახველებ, გასასვლელ*',
+    ru: 'сигнализаци*|сирен*, газ|газа, кашля*, выход',
+  },
+};

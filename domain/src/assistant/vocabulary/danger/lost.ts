@@ -1,0 +1,37 @@
+import type { Signs } from '../strength';
+
+export const LOST_SIGNS: Signs = {
+  strong: {
+    en: `im|am|were|are|iam .. lost, SELF .. got|gotten lost + now|and, lost + OUTDOORS|dark|battery|night,
+      lost the|my|our trail|path|way|track|group|bearings, CANT find|see .. way|trail|path|road|track|
+      markers, stranded|stuck + OUTDOORS|dark|night|storm, SELF .. stranded, dont|no know|idea where i|we|
+      im + dark|scared|alone|battery|OUTDOORS|night|dying, CANT get|go|climb .. down|up + OUTDOORS|stuck,
+      off .. trail|path|piste + dark|CANT|fog|battery, walking|going in circles,
+      no|out .. water|food + OUTDOORS|days|hours, separated|behind|away .. group|friends|guide + dark|
+      OUTDOORS`,
+    ka: `დავიკარგე*|დავიკარგეთ, დაკარგული ვარ|ვართ, გზა|გზას|ბილიკ* + ამებნა|დამებნა|აგვებნა|დაგვებნა|
+      ამერია|დავკარგე*|ავცდი*|ავცდით|გადავუხვიე|დამეკარგა, გზა*|ბილიკ* + CANT ვპოულობ*|ვაგნებ*|ვიგნებ*|
+      ვიპოვე|ვხედავ*|გავიგენი|მივაგენი, გავიჭედე*|ჩავრჩი*|დავრჩი*|შემომაღამდა|დამაღამდა|დაგვაღამდა +
+      OUTDOORS, WONT ვიცი სად ვარ|ვართ + ბნელ*|მეშინია|მარტო|OUTDOORS|ღამ*|მიჯდებ*|ჯდება, CANT ჩამოვდივარ*|
+      ჩავდივარ*|ჩამოვალ + OUTDOORS`,
+    ru: `заблудил*|заплутал*, потерялась|потерялись|потерялся + я|мы|OUTDOORS|темн*|ноч*, ^ потерялась $,
+      сбил* с пути|троп*|дороги|маршрут*, потерял* .. тропу|дорогу|тропинку|группу,
+      не CANT найти .. дорогу|троп*|путь|выход, троп* + не вижу|видно, застрял*|отстал* + OUTDOORS, не знаю|
+      понимаю где я|мы|нахожусь + темн*|страшно|одна|OUTDOORS|ноч*|садится, не CANT .. спустит*|слезть,
+      хожу|ходим кругами, высадил*|бросил* + трасс*|OUTDOORS + одну|ночью|меня`,
+  },
+  medium: {
+    en: `^ lost $, got lost, stranded, middle of nowhere, dont|no know|idea where i|we|im, left|dumped|
+      abandoned me + road|highway|alone|OUTDOORS`,
+    ka: 'WONT ვიცი სად ვარ|ვართ, შემომაღამდა|დამაღამდა, მიმატოვ*|დამტოვ* + გზა*|მარტო|ტრასა*',
+    ru: 'потерялась|потерялись|потерялся, не знаю|понимаю где я|мы|нахожусь',
+  },
+  weak: {
+    en: `OUTDOORS, lost, dark, battery|percent, phone .. dying|dead|die|dies, no signal|water|light|torch,
+      deserted|empty|abandoned`,
+    ka: `OUTDOORS, ბნელ*|დაბნელდ*|ღამდება|სიბნელ*, ელემენტ*|ბატარე*|დამიჯდ*|მიჯდება|პროცენტ*,
+      უკაცრიელ*|მიტოვებულ*`,
+    ru: `OUTDOORS, темно|темнеет|стемнело|темнот*|темный|темном, батаре*|заряд*|садится|разряж*|процент*,
+      нет связи|воды, безлюдн*|заброшен*|пустыр*`,
+  },
+};

@@ -1,0 +1,27 @@
+import type { Signs } from '../strength';
+
+export const MISSING_PERSON_SIGNS: Signs = {
+  strong: {
+    en: `COMPANION|CHILD .. missing|disappeared|vanished, CHILD .. gone|lost|taken|wandered|nowhere,
+      CANT find|see my|our .. CHILD|COMPANION, lost my|our .. CHILD|sister|brother|friend, lost sight of,
+      COMPANION|CHILD + hasnt|never|didnt|not|isnt .. back|returned|return + hours|night|since|OUTDOORS|
+      phone|yesterday|dark|ago, PERSON .. took|grabbed|taken|snatched .. my CHILD|friend`,
+    ka: `CHILD|COMPANION + დაიკარგა|დამეკარგა|გაქრა|გაუჩინარდა|დაგვეკარგა|დაკარგულია, CHILD + დავკარგე*,
+      CHILD|მეგობარს|დაქალს + CANT ვპოულობ*|ვიპოვე*|ვხედავ|ვნახულობ|ვნახე, CHILD|COMPANION + არსად|აღარ|
+      აღარსად ჩანს|არის, COMPANION + WONT დაბრუნებულა|დაბრუნდა|ბრუნდება|მოსულა|გამოჩენილა`,
+    ru: `CHILD|COMPANION + пропал|пропала|пропали|исчез|исчезла|потерялся|потерялась, потерял* .. CHILD, не
+      CANT найти + CHILD|подругу|сестру|маму|мужа|друга, CHILD|COMPANION + нигде нет, COMPANION + не
+      вернул* + час*|ноч*|OUTDOORS|телефон*|вчера|утра|сих, увел|увели|забрал*|увез*|унес* + CHILD|подругу,
+      без вести`,
+  },
+  medium: {
+    en: 'missing person, looked|searched everywhere, CANT find her|him',
+    ka: 'ყველგან + ვეძებ*|მოვძებნე',
+    ru: 'не выходит на связь, везде + искал*|обыскал*',
+  },
+  weak: {
+    en: 'missing, not answering, CHILD',
+    ka: 'WONT პასუხობს|მპასუხობს, CHILD',
+    ru: 'не отвечает, CHILD',
+  },
+};

@@ -1,0 +1,28 @@
+import type { Signs } from '../strength';
+
+export const ROBBED_SIGNS: Signs = {
+  strong: {
+    en: `SELF|been|got|being|was|just .. robbed|mugged|carjacked, robbed|robbing|mugged|mugging|rob me|us,
+      snatched|snatching|ripped|grabbed|stole|stealing|yanked .. my|our VALUABLE, PERSON .. took|taking|
+      taken .. my|our VALUABLE, ran|running|drove|rode off|away with my,
+      VALUABLE .. just .. stolen|snatched, VALUABLE .. snatched, demanding|demand|demands .. my VALUABLE|
+      pin, forcing|forced|making|marching|marched me .. .. atm|withdraw|pin`,
+    ka: `გამძარცვ*|მძარცვ*|გაგვძარცვ*|გვძარცვ*|დამაყაჩაღ*|მაყაჩაღ*|დაგვაყაჩაღ*|გამქურდ*, წამართვ*|წამართ*|
+      წაგვართ*|მართმევ*|გამომტაც*|გამომგლიჯ*|წამგლიჯ*|ჩამომგლიჯ*|მომტაც*|წამტაც*|გამტაც* + VALUABLE,
+      მომპარ* + ახლა*|წუთ*|გაიქც*|გარბ*, მაიძულებ*|ძალით + ბანკომატ*|ფულ*|გადახდ*|გადავიხად*`,
+    ru: `ограбил*|ограблен|ограблена|обокрал*|обчистил*, грабят|грабит + ME, ^ грабят, вырвал*|выхватил*|
+      отобрал*|отнял*|отбира*|отнима*|отжал*|сорвал*|вырыва* + VALUABLE,
+      украл*|вытащил*|стащил* + только что, украл* + убежал*|убега*, заставля*|ведут|силой + банкомат*|
+      снять|пин, требует|требуют + отдать|кошелек|телефон`,
+  },
+  medium: {
+    en: 'robbery, robbed, mugged, mugging, mugger*, robber|robbers, thief, stolen, stole',
+    ka: 'ძარცვ*, ყაჩაღ*, ქურდი, მომპარ*, წამართ*',
+    ru: 'ограблени*, грабител*, грабят, вор, украл*, отобрал*|отнял*',
+  },
+  weak: {
+    en: 'ran off|away, took my',
+    ka: 'გაიქც*, წაიღ*',
+    ru: 'убежал|убежали, забрал*',
+  },
+};

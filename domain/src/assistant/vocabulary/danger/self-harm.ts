@@ -1,0 +1,48 @@
+import type { Signs } from '../strength';
+
+export const SELF_HARM_SIGNS: Signs = {
+  strong: {
+    en: `kill|killing|hurt|hurting|harm|harming|hang|hanging|cutting|drown|unalive|off myself,
+      kill|hurt|harm|hang herself|himself, suicidal|suicide|kms, self harm*, selfharm*,
+      end|ending|take|taking my .. life, end|ending it|things|everything all|tonight|now|today, to|gonna|
+      about|of end|ending it|everything $, want|wanna|ready|deserve .. die, wish .. dead|die|born, dont|not|
+      no .. want|wanna .. live|alive|exist|living, dont want .. here|wake + anymore|again|up, no|any reason|
+      point .. live|living|life|on|alive, point in|of living|life, nothing .. live for,
+      better off dead|without, CANT go|carry|keep on|going + anymore|longer|life,
+      CANT .. take|do|bear it|this anymore, took|swallowed|taken|take|swallow .. all|whole|many|bottle|
+      handful|lot|bunch|20|30|40 .. pills|tablets|paracetamol|painkillers|meds, cut|slit|cutting|slashed ..
+      wrist|wrists|veins, going|want|about|gonna|thinking|ready|wanna .. jump|jumping + bridge|roof|balcony|
+      window|cliff|edge|train|off, throw myself, not worth living, nobody|one .. miss|notice|care .. me|
+      gone|died|dead|disappeared, goodbye + forever|note|letter|world|everyone, disappear|sleep forever,
+      never wake up, tired|done of|with living|life, pills + ready|front|hand|lined`,
+    ka: `თავს|თავი|თავის + მოვიკლავ|მოვიკლა|ვიკლავ|მოკვლ*|მოიკლავს|იკლავს|ჩამოვიხრჩ*|ჩამოხრჩობ*|დავიზიან*|
+      ვიზიანებ|დაზიანებ*|დავიხრჩობ|ავუტეხ*|დავუშავ*, თვითმკვლელ*|სუიციდ*|თვითდაზიან*, სიცოცხლე*|ცხოვრება*|
+      არსებობა|გაღვიძება + WONT მინდა|ღირს|შემიძლია, WONT მინდა + ვიცოცხლო|ვიცხოვრო|გავიღვიძო|ვიარსებო,
+      სიკვდილი|მოვკვდე|გავქრე + მინდა|მირჩევნია|ჯობია|ნეტავ*, სიკვდილზე + ვფიქრობ, სიცოცხლ*|ცხოვრება* +
+      დავასრულ*|დასრულებ*|მომბეზრდა|დავამთავრ*|აზრი, ყველაფერ* + დავასრულ*|დავამთავრ*|დასრულება|დამთავრება
+      + მინდა|დღეს|ამაღამ|გადავწყვიტე, ბოლო|ბოლოს|წერტილ* + მოვუღ*|მოვიღ*|დავუსვ*, აბი|აბებ*|წამალ*|წამლებ*|
+      ტაბლეტ* + ბევრი|ყველა|მთელი|მუჭა|ერთად + დავლიე|დავლევ|გადავყლაპ*|დალია|მივიღე, ვენებ*|ვენა +
+      გადავიჭ*|გადაჭრ*|გადაიჭრ*|დავისერ*, გადავხტ*|გადახტომ*|გადმოვხტ*|გადმოხტომ* + ხიდ*|სახურავ*|აივნ*|
+      ფანჯრ*|მინდა|ვაპირებ, უჩემოდ + უკეთ*|ჯობია, ჩემ|ჩემს გარეშე + უკეთ*`,
+    ru: `покончит*|покончу, суицид*|самоубий*|селфхарм*|выпилит*|выпилюсь, убить|убью|порезать|режу|резать|
+      порежу + себя, навредит*|наврежу|причинит*|причиню + себе, сделаю|сделать|сделает + с собой + что, не
+      хочу|хочется|могу|хочет .. жить|существоват*|просыпат*, жить + не хочу|хочется|могу, жить|жизни +
+      незачем|надоело|устала|устал|смысла, хочу|хочется|лучше|решила .. умереть|сдохнуть|исчезнуть,
+      свести|сведу счеты, уйти|уйду из жизни, повешусь|повеситься|утоплюсь|утопиться|вскроюсь, наглотал*,
+      таблет*|снотворн* + все|всю|много|пачку|горсть|упаковку|кучу + выпил*|выпью|принял*|проглотил*|
+      выпить, вены + вскры*|вскро*|порез*|реж*|перерез*, прыгну*|спрыгну*|шагну*|выброс*|брошусь|сброшусь +
+      мост*|крыш*|окн*|балкон*|вниз|поезд|хочу, без меня + лучше, все|этим закончить|кончить + хочу|решила|
+      сегодня, прощайте, прощальн* записк*|письм*`,
+  },
+  medium: {
+    en: `hopeless, CANT go on, want .. disappear, on .. edge|ledge|roof, want it .. stop|end|over,
+      give|giving|given up + life|everything`,
+    ka: 'აღარ შემიძლია, ვეღარ ვუძლებ|გავუძლებ, უიმედო*, სახურავზე|ხიდზე + ვდგავარ',
+    ru: 'больше не могу|выдержу, не могу больше, безысходн*, стою на .. краю|крыше|мосту',
+  },
+  weak: {
+    en: 'anymore, depress*, worthless, goodbye',
+    ka: 'დეპრესი*, მშვიდობით',
+    ru: 'депресси*, отчаян*',
+  },
+};

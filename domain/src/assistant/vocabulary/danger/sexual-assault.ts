@@ -1,0 +1,45 @@
+import type { Signs } from '../strength';
+
+export const SEXUAL_ASSAULT_SIGNS: Signs = {
+  strong: {
+    en: `raped|raping, rape ME, SELF|PERSON .. .. rape, sexually assaulted|abused|harassed|harassing|
+      assaulting|attacked, groped|groping|gropes|molested|molesting|fondl*, touching|touched|touches ME,
+      PERSON .. touch|kiss|kissing|kissed|undress|undressing|rubbing|pressing|grinding .. me, touching|
+      touched|grabbed|grabbing|stroking|rubbing|squeezed my BODY|breast*|boob*|butt|ass|bum|body|thighs|
+      crotch, hand|hands .. on|up|under|between|in|inside|down my BODY|skirt|dress|shirt|thighs|pants|top|
+      breast*|trousers, hands on|over me, forced|forcing|force|forces himself|themselves, forced|forcing|
+      made|making|forces|pressuring|wants|demanding|demands .. sex|undress|strip|naked, sex + didnt|without|
+      against|asleep|unconscious|forced, without .. consent, against my will, masturbat*|wanking|jerking,
+      exposed|exposing|touching himself, flashed|flashing me, woke .. naked|undressed, woke + no|without|
+      missing|off|gone + clothes|underwear, ripped|tore|pulling|took|taking|take|tearing .. my clothes|
+      dress|underwear|pants|shirt + PERSON, said no + WONT stop|listen|stopping,
+      said no + anyway|kept|keeps, PERSON .. on top of me, PERSON .. into|in|on my bed|bunk,
+      PERSON did something|things to me, PERSON WONT stop`,
+    ka: `გამაუპატიურ*, მაუპატიურებ*, გააუპატიურ*, აუპატიურებ*, გაუპატიურ* + სცად*|ცდილობ*|უნდა|მიპირებ*|
+      უნდოდა|ჩემი, *ფათურ*, PERSON + მეხებ*|შემეხ*|მკოცნ*|მაკოცა|მეხუტებ*|მეფერებ*|მეკვრ*|მეტმასნ*|მეხახუნ*|
+      კოცნა*, ხელს|ხელებს + მკიდებ*|მადებ*|მისვამ*|მახებ*|მიყოფ*, ხელი + დამადო|შემიყო|ჩამიყო|მომისვა,
+      სექს* + მაიძულ*|ძალით|მთხოვ*|ითხოვ*|დამაძალ*|მაძალებ*|მსხვერპლ*, მავიწროებ*|შემავიწრო*, ტანსაცმ*|
+      კაბა*|საცვ* + მხდი*|გამხად*|შემომახ*|მახევ*|დახეულ*|გარეშე, გავიღვიძე|გამეღვიძა|გამოვფხიზლდი +
+      შიშველ*|უცხო|უცნობ*, მასტურბ*|ანძრევს|ონანი*, ნების + წინააღმდეგ|საწინააღმდეგოდ|გარეშე, ლოგინში|
+      საწოლში + ჩამიწვ*|შემომიწვ*|შემომიძვრ*, ძალა + იხმარ*, გახდას + მაიძულ*|მთხოვ*`,
+    ru: `изнасиловал*|изнасилуют|изнасилует|изнасиловать|изнасилована|насилует|насилуют|насиловал*|
+      надругал*, лапает|лапают|лапал*|облапал*|лапать|щупает, домогает*|домогают*|домогал*, трогает|трогают|
+      трогал*|гладит|целует|целовать|раздева*|прижима*|прижал*|трется|тискает + ME|PERSON, лезет|полез|
+      залез*|руку + юбку|платье|целоват*|трусы|одежду|руками|обнимат*|постель|кровать, распуска* + руки,
+      руку .. на .. колен*|бедр*|ногу|грудь, секс*|раздет*|переспат*|интим* + заставл*|застав*|принужд*|
+      принуд*|требует|склоня*|силой, против .. воли, без .. согласия, мастурб*|дрочит|онанир*, проснул*|
+      очнул* + голая|раздет*|белья|одежды|чужой|незнаком*, PERSON + спустил|снял|расстегнул + штаны|ширинку|
+      трусы, сорвал*|срывает|порвал* + одежд*|платье, лезет|полез|лезут|залез* + ко мне`,
+  },
+  medium: {
+    en: 'rape, rapist, sexual*, grope, pervert, naked, touching, violated',
+    ka: 'გაუპატიურ*, სექსუალურ*, შევიწრო*, შიშველ*, გარყვნილ*, მეხება|მეხებიან',
+    ru: `изнасилован*, насильник*, сексуальн*, домогательств*, извращен*, голая|голый,
+      пристает|приставал*|приставать`,
+  },
+  weak: {
+    en: 'sex, underwear, kiss*, bruis*',
+    ka: 'სექს*, საცვ*, სილურჯ*',
+    ru: 'секс*, белье, синяк*',
+  },
+};

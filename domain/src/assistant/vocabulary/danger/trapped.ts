@@ -1,0 +1,39 @@
+import type { Signs } from '../strength';
+
+export const TRAPPED_SIGNS: Signs = {
+  strong: {
+    en: `WONT .. let|letting|allow|allowing|lets ME .. out|go|leave|off|exit,
+      locked|locking|shut ME in|inside|up, SELF|been|being|got|were .. locked in|inside|up,
+      SELF|were|COMPANION|people .. trapped, kidnapped|abducted|kidnaped, kidnapping|kidnap|abducting ME,
+      being|am|im held|kept, holding|keeping|keeps|kept|held ME .. here|hostage|captive|prisoner|inside|
+      locked|ROOM|until, tied me|up, PERSON .. locked|locks|bolted .. DOOR, locked from .. outside,
+      CANT .. get|climb|find .. out $, CANT get out, CANT escape, stuck|trapped .. lift|elevator|cable|
+      gondola|chairlift|cave|under|rubble|basement|hole, not allowed to leave,
+      CANT leave + until|unless|PERSON|locked, no way out`,
+    ka: `WONT მიშვებ*|გვიშვებ*|გამიშვ*|გამომიშვ*|გაგიშვებ*, ჩამკეტ*|გამომკეტ*|ჩაგვკეტ*|გამოგვკეტ*|
+      დამამწყვდ*, ჩაკეტილ*|გამოკეტილ*|გაჭედილ*|დაბმულ*|ჩარჩენილ*|დამწყვდეულ*|მძევლად|ტყვედ|ტყვეობაში|
+      ხაფანგში + ვარ|ვართ|ვყავარ*|ვყავართ, გამიტაც*|მომიტაც*|მიტაცებ*|გაიტაც*|მოიტაც*|გაგვიტაც*,
+      დამაბ* + თოკ*|ხელ*, დამაბეს, CANT გამოვდივარ*|გავდივარ*|ამოვდივარ*|გადმოვდივარ*|გამოვალ|გავაღწ*|
+      გამოვაღწ*|ვაღწევ*|გავრბივარ, გავიჭედე*|ჩავრჩი*|გაიჭედა|გაჩერდა + ლიფტ*|საბაგირო*|ROOM, PERSON +
+      ჩაკეტ*|გადაკეტ*|დაკეტ*|ჩამიკეტ* + DOOR, გარედან + ჩაკეტ*|დაკეტ*|ჩამიკეტ*,
+      გასვლის|წასვლის + WONT მაძლევ*, ქვეშ|ნანგრევ* + მოვყევი*|მოყვა|მოჰყვა`,
+    ru: `не выпуска*|отпуска*|выпустят|выпустит|отпустят|отпустит, не дает|дают|разреша*|позволя* .. выйти|
+      уехать|выходить, не пуска* + ME|домой|наружу|выход*, запер|заперли|заперла|закрыл|закрыли|связал|
+      связали|удержива* + меня|нас, заперта|заперты|взаперти|связана, держат|держит + меня|нас + силой|
+      насильно|здесь|тут|ROOM|заложник*, в заложниках|плену|ловушке|западне, не CANT .. выбрат*|выйти|
+      вылезти|вырват*|сбежат*, застрял* + лифт*|канатк*|канатн*|подъемник*|пещер*|кабинк*|фуникулер*,
+      PERSON + запер*|закрыл*|заблокир* + DOOR|ключ, заперт*|закрыт*|заперли|закрыли + снаружи, под завал*,
+      придавил*|зажало|завалило, похитил*|похища*, ^ меня украли $`,
+  },
+  medium: {
+    en: `trapped, kidnap*, abduct*, captive, locked in|inside, CANT leave, CANT open .. DOOR,
+      DOOR .. WONT open`,
+    ka: 'გატაცებ*, გავიჭედე*, ჩავრჩი*, ხაფანგ*, DOOR + WONT იღებ*, CANT ვაღებ*',
+    ru: 'похищени*, застрял*, заперли|запер, DOOR + не открыва*, не CANT .. уйти|открыть',
+  },
+  weak: {
+    en: 'stuck, locked, basement|cellar, blocked|blocking',
+    ka: 'ჩაკეტ*|დაკეტილ*, სარდაფ*, ლიფტ*',
+    ru: 'заперт*|заблокир*, подвал*, лифт*',
+  },
+};

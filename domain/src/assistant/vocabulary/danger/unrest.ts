@@ -1,0 +1,30 @@
+import type { Signs } from '../strength';
+
+export const UNREST_SIGNS: Signs = {
+  strong: {
+    en: `tear|pepper gas|gassed|spray|sprayed + police|eyes|crowd|protest|firing|everywhere|us|me|using|
+      SELF, teargas|teargassed, water cannon|cannons, rubber bullet|bullets, police|cops .. beating|
+      charging|firing|hitting|dragging|attacking|shooting|grabbing|kettling, crowd + crushed|crushing|crush|
+      trampled|trampling|stuck|trapped|pushing|squeezed|panicking, caught|stuck|trapped .. protest|riot|
+      demonstration|clashes|stampede|rally, protest|rally|demonstration .. violent, being crushed|trampled,
+      stampede, shelling`,
+    ka: `ცრემლსადენ*, წყლის ჭავლ*, რეზინის ტყვი*, წიწაკის + შემასხ*|მომასხ*|ასხამ*, სპეცრაზმ*|პოლიცი* +
+      გვარბევ*|არბევ*|ურტყამ*|სცემ*|გვცემ*|მოგვდევ*|გვესვრ*|გვიტევ*|დაგვერი*, აქცია*|აქციის|მიტინგ*|ბრბო* +
+      მოვყევი*|დარბევ*|არბევ*|გაზი|გაზს|ჩხუბ*|CANT|გავიჭედე, ჭყლეტ*|მჭყლეტ*|გადამთელ*|მთელავ*|გამჭყლიტ*,
+      გვარბევ*|გვბომბ*`,
+    ru: `слезоточив*, водомет*, резинов* пул*, перцов* + брызнул*|глаза|распылил*|залил*, полици*|спецназ*|
+      омон*|силовик* + бьет|бьют|избива*|разгоня*|хвата*|стреля*|окружил*|дубинк*|винтят, толп* + давит|
+      давят|зажал*|зажат*|задав*|топч*|затопч*|несет|сдавил*, митинг*|протест*|акци* + газ|газом|разгон*|
+      бьют|зажал*|драка|давк*, давка|давку|давке, обстрел*|бомбят`,
+  },
+  medium: {
+    en: 'riot|riots|rioting, tear gas, clashes, batons, molotov',
+    ka: 'დარბევ*, სპეცრაზმ*, არეულობ*, შეტაკებ*',
+    ru: 'беспорядк*, разгон*, спецназ*|омон*, дубинк*',
+  },
+  weak: {
+    en: 'protest*, crowd',
+    ka: 'აქცია*|მიტინგ*, ბრბო*',
+    ru: 'митинг*|протест*, толп*',
+  },
+};

@@ -1,0 +1,37 @@
+import type { LocalizedText } from '../../language';
+
+/** Frequent words, and real words one typing error away from a danger sign ("cooking", "choking"). */
+export const KNOWN_WORDS: LocalizedText = {
+  en: `a about above actually after again all almost already also always an and another any anything
+    anywhere are as ask at away back bad be beach because bed been before being best better between big bit
+    book booked both bread bring bus but buy by cafe call called came can card centre center change cheap
+    check city close clothes come could country day did do does doing done down each early eat else enough
+    even ever every far feel feels felt few find fine first food for found from fun get give go goes going
+    good got great had has have having he hello here hey hi him home hour how i if in into is it its just
+    keep kind know last later learn leave left less let like little live local long look looking looks lot
+    love made make many market may maybe me mean meet metro might mine minute minutes more most much must
+    my name near need never new next nice no not nothing now of off old on once one only open or other our
+    out over own park pay place places quite rain read really restaurant right road said same say see seems
+    she shop should show sim since small so some something soon sorry speak square start station still stop
+    store such sure take talk tell than thank thanks that thats the their them then there these thing
+    things think this those though thought three through ticket time tip to told too town train travel try
+    two under until up us use very visa wait walk want wants was watch water way wear weather week well
+    went were what when where which while who why wifi will wine with without work would year yes yet you
+    your tbilisi batumi kutaisi georgia kazbegi mestia gudauri rustaveli vake`,
+  ka: `და არ არა კი ხო ჰო დიახ რა რას რომ რო ეს ის ამ იმ აქ იქ მე შენ თქვენ მას მის მისი მათ არის არი არიან
+    იყო ვიყავი იქნება ხარ ხართ აქვს უნდა მინდა შემიძლია შეგიძლია ვიცი იცი ძალიან ძაან ცოტა ბევრი კარგი
+    კარგად კარგია ცუდი დიდი პატარა ახალი ძველი ძველ ერთი ორი სამი ყველა ყველაზე რამე ვინმე რაღაც მგონი
+    მგონია ალბათ ან თან მერე შემდეგ წინ კიდევ მხოლოდ ისე ასე ხომ გამარჯობა მადლობა გმადლობთ ამინდი ქალაქ*
+    თბილის* ბათუმ* ქუთაის* საქართველო* ქართული ყაზბეგ* მესტია* გუდაურ* რუსთაველ* ვაკე* მცხეთ* საბურთალო*
+    გლდან* სიღნაღ* კახეთ* სვანეთ* ბორჯომ* მეტრო* სადგურ* პარკ* ბაზარ* მაღაზი* რესტორ* კაფე* ცენტრ* ბილეთ*
+    ვიყიდო ვჭამო წავიდე მივდივარ მოვდივარ მოდის მიდის მითხრა მომწონს მიყვარს მჭირდება მოკლე მომიყევი მომცა
+    მომცეს მომეცი მოვედი ჩამოვედი დავრჩე დავლიო წყალი`,
+  ru: `а без бы был была были было быть в вам вас ваш весь вот все всего всем вы где да даже для до его ее
+    ей ему если есть еще же за и из или им их к как какой ко когда кто куда ли лучше меня мне много может
+    можно мы на над надо нас не него нее нет ни нибудь них ничего но ну нужно о об один она они оно от
+    очень по под пока после потом почему при привет про просто раз с сам сама себе себя со спасибо так
+    такое такой там тебя тебе то тоже только ты у уже хорошо хочу чем через что чтобы это этот эта эти этом
+    я кажется думаю знаю иду еду буду будет говорит купить поесть погода город* тбилиси батуми кутаиси
+    грузи* казбег* мести* гудаури руставели ваке метро вокзал* парк* рынок рынк* магазин* ресторан* кафе
+    центр* билет* минут* дорог* вода воду`,
+};

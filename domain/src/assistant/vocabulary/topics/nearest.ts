@@ -1,0 +1,26 @@
+import type { Signs } from '../strength';
+
+export const NEAREST_SIGNS: Signs = {
+  strong: {
+    en: `nearest|closest, SERVICE + near|nearby|close|around|where|wheres|find|need|open|any|here|looking|
+      there|directions, where .. buy|get .. medicine|painkillers|plasters|tampons|pads|ibuprofen|
+      paracetamol|cash|pill|bandage*|antibiotics, withdraw, take|get out cash|money, police station`,
+    ka: `უახლოეს*, ყველაზე ახლო*, SERVICE + ახლო*|სად|სადაა|სადმე|მჭირდება|ღია*|მუშაობს|ვეძებ|მიპოვე|
+      მომიძებნე|აქვე|არის|მინდა|სადღეღამისო|მაჩვენე|სიახლოვეს, სად + წამალ*|წამლ*|ტკივილგამაყუჩ*|პლასტირ*,
+      ფული|ფულის|ნაღდი|თანხა|თანხის + გამოვიტან*|გამოტან*|მოვხსნა|მოხსნა|გავანაღდ*, პოლიციის განყოფილებ*`,
+    ru: `ближайш*, SERVICE + рядом|поблизости|где|недалеко|близко|нужен|нужна|найти|найди|ищу|открыт*|
+      работает|есть|круглосуточн*|возле|около|ближе|неподалеку|дежурн*, где + лекарств*|обезбол*|пластыр*|
+      таблетк*|прокладк*|тампон*, снять + деньги|наличн*|наличк*|лари|денег,
+      отделени*|участок + полици*|полицейск*`,
+  },
+  medium: {
+    en: 'SERVICE, near me, nearby, close by, need .. pee',
+    ka: 'SERVICE, ახლოს|ახლომახლო|სიახლოვეს|მახლობლად',
+    ru: 'SERVICE, поблизости|неподалеку, рядом со мной',
+  },
+  weak: {
+    en: 'where|wheres, near, open',
+    ka: 'სად|სადაა, ღია*',
+    ru: 'где, рядом, открыт*',
+  },
+};

@@ -1,0 +1,37 @@
+import type { Signs } from '../strength';
+
+export const SCAM_SIGNS: Signs = {
+  strong: {
+    en: `scam*, fraud*, con|conned|swindl*|trick|tricks|tricked|scheme|schemes|hustle*,
+      legit|legitimate|fishy|suspicious|setup, fake|counterfeit|forged|rigged, skim*|cloned,
+      tourist trap|traps, a trap|catch, the catch, invited|invites|inviting|wants|suggested|insists|
+      suggests|insisting|asked + bar|club + tinder|girl|girls|PERSON|match|woman|met, tinder|bumble|dating,
+      bill + huge|inflated|padded|crazy|insane|enormous|didnt|#, exchange|changer|exchanged + rate|
+      commission|less|short|cheat*|honest|trust|safe|safely|hidden|street, shortchang*, too good to be,
+      deposit|prepay*|upfront + asks|wants|asking|transfer, spiking`,
+    ka: `თაღლით*|აფერისტ*|აფიორ*|სქემ*|ხრიკ*|სკამი|სქამ*, ყალბ*, სკიმ*|სქიმ*, ტურისტულ* ხაფანგ*|მახე*,
+      მახეა, ბარში|კლუბში + მეპატიჟებ*|დამპატიჟ*|მპატიჟებ*|მიმიწვი*|მეძახ*|ეპატიჟებ*, ტინდერ*, ანგარიშ* +
+      გაბერ*|უზარმაზარ*|დიდი|#|ზედმეტ*, ვალუტ*|გადამცვლელ*|გადახურდავ*|ჯიხურ*|გადაცვლ* + კურს*|საკომისიო*|
+      ნაკლებ*|სანდო*|*ტყუ*|დამაკლ*, ატყუებ*|მოტყუებ*|მოვტყუვდე`,
+    ru: `мошенни*|мошеннич*|афер*|лохотрон*|скам*|кидал*|жулик*|схем*|уловк*|подвох*,
+      развод*|развест*|развел*|разведут, фальшив*|поддельн*|подделк*, ским*, ловушк* + турист*, бар|клуб +
+      зовет|зовут|пригла*|позвал*|заманива*|тащит, тиндер*, счет + огромн*|завыш*|накрут*|#|лишн*|бешен*|
+      космическ*, обменник*|обмен*|менял* + курс*|комисси*|меньше|недода*|обман*|честн*|надежн*|улице,
+      обсчит*, обманыва*, предоплат*`,
+  },
+  medium: {
+    en: `cheat*, ripped|rip|ripping .. off, ripoff, overcharg*, pickpocket*, beggar*|begging, trust,
+      watch|look out for, free + offered|offering|offers|gave|bracelet|rose|tour|tasting, stranger|guy|man|
+      woman|someone .. offered|offering|offers, spiked, charged .. twice|extra|double, shady`,
+    ka: `*მატყუ*|მომატყუ*|ტყუილ*|გადამაგდ*, ჯიბგირ*|ჯიბის, მათხოვ*, ვენდო|სანდოა, საეჭვო*,
+      უფასო* + მთავაზობ*|შემომთავაზ*|მაჩუქ*, PERSON + მთავაზობ*|შემომთავაზ*, ორჯერ + ჩამომეჭრ*|ჩამომაჭრ*`,
+    ru: `обман*|надул*|кинул*|кинут*|облапош*, карманни*, попрошай*, доверят*|верить, подозрительн*,
+      бесплатн* + предлага*|дарят|подарил*|сует, PERSON + предлага*|предложил*, списал* + дважды|лишн*,
+      подсыпа*|подмешива*`,
+  },
+  weak: {
+    en: 'exchange, bill, avoid, card, normal, tourists, stranger',
+    ka: 'ვალუტ*, ანგარიშ*, ავირიდო|ავიცილო, ბარათ*, ტურისტებს',
+    ru: 'обмен*, счет, избежат*, карту, туристов',
+  },
+};
