@@ -1,3 +1,4 @@
+export { isEmergency } from './assistant/emergency';
 export { mapLink } from './geo/map-link';
 export { parseAmount } from './input/amount';
 export { parsePhone } from './input/phone';
