@@ -9,8 +9,8 @@ const MIN_TOPIC_SCORE = 2;
 
 /** The strongest sign sets the score. Each further sign adds 1, so that wordiness does not outweigh it. */
 function scoreTopic({ topicSigns }: MessageAnalysis, topic: KnownTopic): number {
-  const signs = selectDistinctSigns(topicSigns.filter(({ id }) => id.topic === topic));
-  return signs.length === 0 ? 0 : SIGN_SCORES[signs[0].id.strength] + signs.length - 1;
+  const [strongest, ...others] = selectDistinctSigns(topicSigns.filter(({ id }) => id.topic === topic));
+  return strongest ? SIGN_SCORES[strongest.id.strength] + others.length : 0;
 }
 
 export function classifyTopic(text: string): Topic {
@@ -19,7 +19,10 @@ export function classifyTopic(text: string): Topic {
   if (hasCue(analysis, 'translation')) return 'phrase';
   const scores = KNOWN_TOPICS.map((topic) => scoreTopic(analysis, topic));
   const bestScore = Math.max(...scores);
-  return bestScore >= MIN_TOPIC_SCORE ? KNOWN_TOPICS[scores.indexOf(bestScore)] : 'other';
+  // "What is the weather tomorrow" names a day and is still no request for a plan.
+  const minScore = hasCue(analysis, 'otherSubject') ? SIGN_SCORES.strong : MIN_TOPIC_SCORE;
+  if (bestScore < minScore) return 'other';
+  return KNOWN_TOPICS[scores.indexOf(bestScore)] ?? 'other';
 }
 
 /** Returns the category of place that `text` asks for first, or null if it names none. */

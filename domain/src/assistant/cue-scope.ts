@@ -16,7 +16,7 @@ function listScope(
   const step = direction === 'forward' ? 1 : -1;
   const indexes = [start];
   for (let index = start + step; indexes.length <= MAX_SCOPE_WORDS; index += step) {
-    if (tokens[index]?.[unit] !== tokens[start][unit] || stopIndexes?.has(index)) break;
+    if (tokens[index]?.[unit] !== tokens[start]?.[unit] || stopIndexes?.has(index)) break;
     indexes.push(index);
   }
   return indexes;
@@ -45,7 +45,7 @@ function listTranslatedIndexes(analysis: MessageAnalysis): number[] {
     languageNames.map(({ start }) => start).filter((start) => !requestEnds.has(start)),
   );
   return requests.flatMap(({ end }) => {
-    const endsSentence = end === tokens.length || tokens[end].text === '?';
+    const endsSentence = end === tokens.length || tokens[end]?.text === '?';
     return endsSentence
       ? listScope(analysis, end - 1, 'backward', 'sentenceIndex')
       : listScope(analysis, end - 1, 'forward', 'sentenceIndex', closingIndexes);
@@ -83,7 +83,7 @@ function listNegatedIndexes(analysis: MessageAnalysis): number[] {
   const negationEnds = new Set(
     findCues(analysis, 'negation')
       .map(({ end }) => end)
-      .filter((end) => tokens[end]?.clauseIndex === tokens[end - 1].clauseIndex),
+      .filter((end) => tokens[end]?.clauseIndex === tokens[end - 1]?.clauseIndex),
   );
   return dangerSigns.flatMap(({ tokenIndexes }) =>
     tokenIndexes.some((index) => negationEnds.has(index) && !tokenIndexes.includes(index - 1))

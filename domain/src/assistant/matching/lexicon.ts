@@ -25,7 +25,7 @@ function insertTerm(root: TrieNode, term: string): void {
   const end = isStem ? term.length - 1 : term.length;
   let node = root;
   for (let index = term.startsWith('*') ? 1 : 0; index < end; index++) {
-    node = node.children[term[index]] ??= { children: {} };
+    node = node.children[term.charAt(index)] ??= { children: {} };
   }
   if (isStem) node.stem = term;
   else node.word = term;
@@ -33,7 +33,7 @@ function insertTerm(root: TrieNode, term: string): void {
 
 /** Adds to `terms` each term reached by following `key` from `offset`, starting at `start`. */
 function collectTerms(start: TrieNode | undefined, key: string, offset: number, terms: string[]): void {
-  for (let node = start, index = offset; node; node = node.children[key[index++]]) {
+  for (let node = start, index = offset; node; node = node.children[key.charAt(index++)]) {
     if (node.stem) terms.push(node.stem);
     if (index < key.length) continue;
     if (node.word) terms.push(node.word);
@@ -48,11 +48,16 @@ function isCorrectable(term: string, minWordLength: number): boolean {
 function findTermsWithinOneEdit(root: TrieNode, key: string): string[] {
   const transposed: string[] = [];
   const edited: string[] = [];
-  let node = root.children[key[0]];
-  for (let index = 1; node && index <= key.length; node = node.children[key[index++]]) {
+  let node = root.children[key.charAt(0)];
+  for (let index = 1; node && index <= key.length; node = node.children[key.charAt(index++)]) {
     const hasLetter = index < key.length;
     if (index + 1 < key.length) {
-      collectTerms(node.children[key[index + 1]]?.children[key[index]], key, index + 2, transposed);
+      collectTerms(
+        node.children[key.charAt(index + 1)]?.children[key.charAt(index)],
+        key,
+        index + 2,
+        transposed,
+      );
     }
     if (hasLetter) collectTerms(node, key, index + 1, edited);
     for (const letter in node.children) {

@@ -41,8 +41,8 @@ function isPlausible<Id>(candidate: Candidate<Id>, candidates: Candidate<Id>[]):
 }
 
 function createReading<Id>(tokens: Token[], { spelling, index, exactTermsByToken }: Candidate<Id>): Reading {
-  const termsByToken = exactTermsByToken.map((exactTerms, tokenIndex) => {
-    const { text, script } = tokens[tokenIndex];
+  const termsByToken = tokens.map(({ text, script }, tokenIndex) => {
+    const exactTerms = exactTermsByToken[tokenIndex] ?? [];
     const isUnknown = exactTerms.length === 0 && script === spelling.script;
     const terms = isUnknown ? spelling.getKeys(text).flatMap(index.lexicon.findSimilarTerms) : exactTerms;
     return [...new Set([...terms, ...terms.flatMap((term) => index.classNamesByTerm.get(term) ?? [])])];
@@ -57,7 +57,12 @@ function findMatches<Id>(reading: Reading, index: PhraseIndex<Id>): Match<Id>[] 
       index.phrasesByFirstTerm.get(term)?.forEach(({ id, phrase }) => {
         const tokenIndexes = matchPhrase(phrase, reading, tokenIndex);
         if (!tokenIndexes) return;
-        matches.push({ id, tokenIndexes, start: tokenIndexes[0], end: Math.max(...tokenIndexes) + 1 });
+        matches.push({
+          id,
+          tokenIndexes,
+          start: Math.min(...tokenIndexes),
+          end: Math.max(...tokenIndexes) + 1,
+        });
       });
     }
   });

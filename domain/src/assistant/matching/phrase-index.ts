@@ -47,7 +47,7 @@ export function buildPhraseIndex<Id>(vocabulary: Vocabulary<Id>, spelling: Spell
   for (const { id, phrases } of concepts) {
     for (const phrase of parsePhrases(spelling.foldPhrases(phrases[spelling.lang]))) {
       const entry = { id, phrase };
-      phrase[0].slots[0].terms.forEach((term) => appendValue(phrasesByFirstTerm, term, entry));
+      phrase[0]?.slots[0]?.terms.forEach((term) => appendValue(phrasesByFirstTerm, term, entry));
       phrase.forEach(({ slots }) => slots.forEach((slot) => slot.terms.forEach((term) => terms.add(term))));
     }
   }

@@ -48,24 +48,17 @@ export function parsePhrases(source: string): Phrase[] {
     .map((phrase) => phrase.split(' + ').map(parseSequence));
 }
 
-function fillsSlot(slot: Slot, tokenTerms: string[]): boolean {
-  for (let index = 0; index < tokenTerms.length; index++) {
-    if (slot.terms.includes(tokenTerms[index])) return true;
-  }
-  return false;
+function isSameClause({ tokens }: Reading, leftIndex: number, rightIndex: number): boolean {
+  return tokens[leftIndex]?.clauseIndex === tokens[rightIndex]?.clauseIndex;
 }
 
 function matchSlots(sequence: Sequence, slotIndex: number, reading: Reading, index: number): number[] | null {
-  const { tokens, termsByToken } = reading;
-  if (!fillsSlot(sequence.slots[slotIndex], termsByToken[index])) return null;
-  if (slotIndex === sequence.slots.length - 1) {
-    return sequence.endsClause && tokens[index + 1]?.clauseIndex === tokens[index].clauseIndex
-      ? null
-      : [index];
-  }
-  const lastIndex = index + 1 + sequence.slots[slotIndex + 1].maxGap;
-  for (let next = index + 1; next <= lastIndex; next++) {
-    if (tokens[next]?.sentenceIndex !== tokens[index].sentenceIndex) break;
+  const slot = sequence.slots[slotIndex];
+  if (!slot || !reading.termsByToken[index]?.some((term) => slot.terms.includes(term))) return null;
+  const nextSlot = sequence.slots[slotIndex + 1];
+  if (!nextSlot) return sequence.endsClause && isSameClause(reading, index, index + 1) ? null : [index];
+  for (let next = index + 1; next <= index + 1 + nextSlot.maxGap; next++) {
+    if (reading.tokens[next]?.sentenceIndex !== reading.tokens[index]?.sentenceIndex) break;
     const rest = matchSlots(sequence, slotIndex + 1, reading, next);
     if (rest) return [index, ...rest];
   }
@@ -73,14 +66,13 @@ function matchSlots(sequence: Sequence, slotIndex: number, reading: Reading, ind
 }
 
 function matchSequence(sequence: Sequence, reading: Reading, index: number): number[] | null {
-  const { tokens } = reading;
-  if (sequence.startsClause && tokens[index - 1]?.clauseIndex === tokens[index].clauseIndex) return null;
+  if (sequence.startsClause && isSameClause(reading, index - 1, index)) return null;
   return matchSlots(sequence, 0, reading, index);
 }
 
 function matchNearby(sequence: Sequence, reading: Reading, usedIndexes: number[]): number[] | null {
-  const first = Math.max(0, usedIndexes[0] - MAX_DISTANCE_WORDS);
-  const last = Math.min(reading.tokens.length - 1, usedIndexes[usedIndexes.length - 1] + MAX_DISTANCE_WORDS);
+  const first = Math.max(0, Math.min(...usedIndexes) - MAX_DISTANCE_WORDS);
+  const last = Math.min(reading.tokens.length - 1, Math.max(...usedIndexes) + MAX_DISTANCE_WORDS);
   for (let index = first; index <= last; index++) {
     const indexes = matchSequence(sequence, reading, index);
     if (indexes?.every((matchedIndex) => !usedIndexes.includes(matchedIndex))) return indexes;
@@ -88,12 +80,16 @@ function matchNearby(sequence: Sequence, reading: Reading, usedIndexes: number[]
   return null;
 }
 
-/** Returns the ascending indexes of the matched tokens if the first sequence of `phrase` starts at `index`. */
+/** Returns the indexes of the matched tokens if the first sequence of `phrase` starts at `index`. */
 export function matchPhrase(phrase: Phrase, reading: Reading, index: number): number[] | null {
-  let indexes = matchSequence(phrase[0], reading, index);
-  for (let sequenceIndex = 1; indexes && sequenceIndex < phrase.length; sequenceIndex++) {
-    const nearbyIndexes = matchNearby(phrase[sequenceIndex], reading, indexes);
-    indexes = nearbyIndexes && [...indexes, ...nearbyIndexes].sort((left, right) => left - right);
+  const usedIndexes: number[] = [];
+  for (const sequence of phrase) {
+    const indexes =
+      usedIndexes.length === 0
+        ? matchSequence(sequence, reading, index)
+        : matchNearby(sequence, reading, usedIndexes);
+    if (!indexes) return null;
+    usedIndexes.push(...indexes);
   }
-  return indexes;
+  return usedIndexes;
 }

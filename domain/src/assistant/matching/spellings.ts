@@ -40,21 +40,24 @@ function foldCyrillic(text: string): string {
 }
 
 function romanizeGeorgian(text: string): string {
-  return text.replace(/[ა-ჰ]/g, (letter) => GEORGIAN_LATIN_KEYS[GEORGIAN_ALPHABET.indexOf(letter)]);
+  return text.replace(/[ა-ჰ]/g, (letter) => GEORGIAN_LATIN_KEYS.charAt(GEORGIAN_ALPHABET.indexOf(letter)));
 }
 
 function foldLatinGeorgian(text: string): string {
   return removeRepeatedLetters(
-    text.replace(/tch|[cszkgp]h|t[sz]|d[jz]|[whfqy]/g, (letters) => GEORGIAN_CHAT_KEYS[letters]),
+    text.replace(/tch|[cszkgp]h|t[sz]|d[jz]|[whfqy]/g, (letters) => GEORGIAN_CHAT_KEYS[letters] ?? letters),
   );
 }
 
 function romanizeRussian(text: string): string {
-  return text.replace(/[а-я]/g, (letter) => RUSSIAN_ROMANIZATION[letter]);
+  return text.replace(/[а-я]/g, (letter) => RUSSIAN_ROMANIZATION[letter] ?? letter);
 }
 
 function foldLatinRussian(text: string): string {
-  const keys = text.replace(/shch|s[ch]h|s4|[sczk]h|t[sz]|[hjywq]/g, (letters) => RUSSIAN_CHAT_KEYS[letters]);
+  const keys = text.replace(
+    /shch|s[ch]h|s4|[sczk]h|t[sz]|[hjywq]/g,
+    (letters) => RUSSIAN_CHAT_KEYS[letters] ?? letters,
+  );
   // е and ё are written e, ye, je, yo or jo.
   return removeRepeatedLetters(removeRepeatedLetters(keys).replace(/i[eo]/g, 'e'));
 }

@@ -1,6 +1,6 @@
 import type { LocalizedText } from '../../language';
 
-/** Cues that raise or lower the emergency score of the whole message. */
+/** Cues that apply to the whole message. */
 export const CONTEXT_CUES = {
   firstPerson: {
     en: 'SELF, me|us, my|our, shes|she',
@@ -64,5 +64,15 @@ export const CONTEXT_CUES = {
       обошлось|норм|отлично, я в порядке|безопасности, просто интересно|спрашиваю|любопытно|интересуюсь|
       уточняю, на всякий, на будущее, из любопытства, для страховк*|страховой, ложная тревога, слегка|
       немножко|легкий|легкая|небольшой|небольшая|царапин*, случайно нажал*, обошлось|нашлась|нашелся`,
+  },
+  /** Outweighs every topic that has no strong sign. */
+  otherSubject: {
+    en: `weather|forecast, sim|esim|wifi, visa, tap water, tipping, premium|subscription,
+      plug|socket|adapter, what .. wear|pack|eat, good night|evening, insurance, safe to drink|eat,
+      im|am|got|arrived|home safe $`,
+    ka: `ამინდ*|იწვიმებს, სიმ|ინტერნეტ*, ვიზა*, ონკანის, პრემიუმ*, რა ჩავიცვა|ვჭამო,
+      ღამე|საღამო მშვიდობის*, დაზღვევ*`,
+    ru: `погод*|прогноз*, симк*|сим|вайфай, виза|визу|визы, из .. крана, чаевы*, премиум*|подписк*,
+      розетк*, что надеть|поесть|попробовать, спокойной ночи, добрый вечер, страховк*`,
   },
 } satisfies Record<string, LocalizedText>;

@@ -136,7 +136,7 @@ export const WORD_CLASSES: Record<string, LocalizedText> = {
   SERVICE: {
     en: `pharmacy pharmacies chemist chemists drugstore atm atms cashpoint bankomat hospital hospitals
       clinic clinics doctor dentist er police toilet toilets restroom restrooms bathroom wc loo embassy
-      consulate`,
+      consulate supermarket`,
     ka: `აფთიაქ* ბანკომატ* საავადმყოფო* კლინიკ* ექიმ* სტომატოლოგ* პოლიცი* ტუალეტ* საპირფარეშო* საელჩო*
       საკონსულო* ჰოსპიტ* ტრავმპუნქტ*`,
     ru: `аптек* банкомат* больниц* клиник* поликлиник* врач* стоматолог* травмпункт* полици* туалет* уборн*
@@ -146,5 +146,18 @@ export const WORD_CLASSES: Record<string, LocalizedText> = {
     en: 'night nights nighttime evening late midnight dark pm',
     ka: 'საღამო* გვიან* შუაღამ* სიბნელ* ღამე ღამეა ღამეს ღამით ღამის ღამღამობით',
     ru: 'ночь ночью ночи ночам ночн* вечер вечером вечера вечерам поздно поздн* полуноч* полночь темнот*',
+  },
+  TOWN: {
+    en: `tbilisi batumi kutaisi rustavi zugdidi gori telavi poti kobuleti borjomi mestia kazbegi
+      stepantsminda gudauri bakuriani mtskheta sighnaghi signagi kakheti svaneti tusheti vake vera
+      saburtalo sololaki gldani didube avlabari chugureti marjanishvili mtatsminda varketili isani samgori
+      nadzaladevi digomi rustaveli ortachala abanotubani`,
+    ka: `თბილის* ბათუმ* ქუთაის* რუსთავ* ზუგდიდ* გორი გორში თელავ* ფოთი ფოთში ქობულეთ* ბორჯომ* მესტია*
+      ყაზბეგ* გუდაურ* ბაკურიან* მცხეთ* სიღნაღ* კახეთ* სვანეთ* თუშეთ* ვაკე ვაკეში ვაკეზე ვერაზე საბურთალო*
+      სოლოლაკ* გლდან* დიდუბ* ავლაბ* ჩუღურეთ* მარჯანიშვილ* მთაწმინდ* ვარკეთილ* ისანი ისანში სამგორ*
+      ნაძალადევ* დიღომ* ორთაჭალ*`,
+    ru: `тбилиси батуми кутаиси рустави зугдиди гори телави поти кобулети боржоми мести* казбег* гудаури
+      бакуриани мцхет* сигнахи кахети* сванети* тушети* ваке сабуртало сололаки глдани дидубе авлабар*
+      чугурети марджанишвили мтацминд* варкетили исани самгори надзаладеви дигоми руставели ортачал*`,
   },
 };

@@ -6,15 +6,16 @@ export const ANIMAL_SIGNS: Signs = {
       chased|surrounding|surrounded|circling|cornered|stung|gored|lunging|growling|snarling, bitten|bit|
       mauled|attacked|stung|chased|surrounded|cornered .. by .. ANIMAL, SELF|got|been .. bitten, bear|bears|
       wolf|wolves + tent|front|outside|near|close|coming|staring|camp + ME|MY|theres, snakebite, snake|dog|
-      viper bite + my|swelling|bleeding|have|got|deep`,
+      viper bite + my|swelling|bleeding|have|got|deep, ANIMAL + lunging|growling|snarling|snapping|teeth|
+      blocking + ME|MY|CANT, ANIMAL .. coming|running .. ME`,
     ka: `ANIMAL|რაღაცამ + მიკბინ*|უკბინ*|დამკბინ*|დაკბინ*|დამგესლ*|დაგესლ*|მკბენ*|დამესხ*|მესხმ*|მომდევ*|
       მომსდევ*|შემომეხვი*|შემომერტყ*|მიღრენ*|მიტევ*|გამომეკიდ*|დამგლიჯ*|მომვარდ*|მეცა|მეხვევ*|შემომიტი*|
       იღრინებ*|გარს, მიკბინა|დამკბინა|დამკბინეს|დამგესლა, დათვ*|მგელ*|მგლებ* + კარავ*|კარვ*|წინ|ახლოს|
-      ვხედავ|მოდის|შემხვდა|დგას`,
+      ვხედავ|მოდის|შემხვდა|დგას, ANIMAL + WONT მიშვებ*|მატარებ*, ANIMAL + ჩემკენ|ჩემსკენ|მკბენ*|მგლეჯ*`,
     ru: `ANIMAL|кто + укусил*|покусал*|искусал*|цапнул*|тяпнул*|ужалил*|напал*|окружил*|окружа*|бросает*|
       бросают*|бросил*|кидает*|кидают*|гонит*|гонят*|рычит|рычат|вцепил*|набросил*|прокусил*|загнал*,
       укусил*|покусал* + ME|COMPANION|BODY, медвед*|волк* + палатк*|передо|рядом|вижу|идет|вышел|близко|
-      стоит`,
+      стоит, ANIMAL + не дают|дает|пуска*|подпуска*, ANIMAL + бежит|бегут|несет*|несут* + меня|мне|нас`,
   },
   medium: {
     en: 'bear, wolves|wolf, snake|viper, bitten, pack of, snake|dog bite',

@@ -11,19 +11,24 @@ export const BREAK_IN_SIGNS: Signs = {
       .. window|balcony, handle|doorknob .. moving|turning, intruder*|burglar|burglars, knocking + night|am|
       3am|2am|scared|drunk|alone|stop|keeps, locked|barricaded myself|ourselves in|inside, barricaded,
       someone|somebody|someones|stranger|man|men|guy|he|hes|they|theyre|host|landlord|owner|person .. in|
-      inside|into|entered my|our ROOM, PERSON .. around|outside my|our tent`,
+      inside|into|entered my|our ROOM, PERSON .. around|outside my|our tent,
+      PERSON .. let himself|themselves in, PERSON .. .. standing .. over|by|next .. bed,
+      PERSON .. on my balcony, PERSON .. under my|the bed, DOOR .. forced|smashed|kicked, ransacked, hear|
+      heard .. PERSON|footsteps .. inside|downstairs|ROOM, key .. turning`,
     ka: `DOOR + *მტვრევ*|*ამტვრი*|*ტეხავ*|ტეხს|აბრახუნ*|მიბრახუნ*|ეჯაჯგურ*|აჯანჯღარ*|აწვებ*|ანგრევ*|
       შემოანგრ*|ურტყამ*|აწვალებ*|ატრიალებ*|ეჯახებ*|ქაჩავ*, შემოჭრ*|შემომეჭრ*|შემოიჭრ*|შემომივარდ*|შემოძვრ*|
       შემოიპარ*|შემომეპარ*|მიბრახუნ*, შემოსვლ*|გაღებ*|შემოღწევ*|შემომტვრ*|შემოძრომ* + ცდილობ*|ლამობ*|უნდათ|
       PERSON, ვიღაც*|უცნობ*|უცხო + ოთახში*|ბინაში*|სახლში*|ნომერში*|აივანზე*|კართან|კარებთან|ფანჯ*|კარავ*,
-      აკაკუნებ*|მიკაკუნებ* + ღამ*|PERSON|მეშინია, ჩავიკეტე*, ქურდი* + ROOM`,
+      აკაკუნებ*|მიკაკუნებ* + ღამ*|PERSON|მეშინია, ჩავიკეტე*, ქურდი* + ROOM, PERSON + საწოლთან|თავზე + დგას|
+      მადგას|დამადგა, ნაბიჯებ* + ROOM|მესმის, DOOR + გატეხილი*|შემტვრეული*|შემოტეხ*`,
     ru: `ломится|ломятся|вломил*|ворвал*|врывает*|вламыва*, DOOR + ломает|ломают|выбива*|вылам*|выломат*|
       взлам*|взломат*|вскрыва*|вскрыт*|дергает|дергают|дергается|колотит|колотят|долбит*|долбят*|барабан*|
       ковыря*|пинает|выбить, пытает*|пытают* .. войти|зайти|открыть|попасть|проникнуть|залезть|влезть|
       вломит*, лезет|лезут|залез*|влез*|проник*|заглядыва*|пробрал* + DOOR|ROOM,
       кто то + в .. номере|квартире|комнате|доме, чужой|посторонн*|незнаком*|вор|воры|грабител* + номере|
       квартире|комнате|доме, PERSON + под|за|у .. дверью|двери|окном|окнами, стучит*|стучат* + ноч*|PERSON|
-      страшно|боюсь, заперлась|закрылась|заперлись|забаррикад* + ROOM|я`,
+      страшно|боюсь, заперлась|закрылась|заперлись|забаррикад* + ROOM|я, PERSON + своим ключом,
+      PERSON + открыва* + DOOR, шаги + ROOM|слышу, PERSON + над|у кроват*`,
   },
   medium: {
     en: 'break in, burglary, banging|pounding, knocking, PERSON .. a|the|my key',

@@ -18,7 +18,7 @@ export const CRASH_SIGNS: Signs = {
   },
   medium: {
     en: 'crash, crashed, accident, collision',
-    ka: 'ავარი*, ავტოავარი*, შეჯახებ*',
+    ka: 'ავტოავარი*, შეჯახებ*, ავარია*|ავარიის',
     ru: 'авари*, дтп, столкновени*',
   },
   weak: {

@@ -10,12 +10,16 @@ export const DRIVER_SIGNS: Signs = {
       highway|forest|woods|dark|dirt|field, DRIVER .. passed|past|missed .. my + WONT|keeps|kept|ignoring|
       still, DRIVER .. drunk|wasted|asleep|ignoring|ignores, DRIVER + not .. way|route|road to,
       dont know where .. taking|driving me|us, jump out + VEHICLE, VEHICLE + doors .. locked,
-      DRIVER .. changed|left|off .. route`,
+      DRIVER .. changed|left|off .. route, DRIVER .. picked up .. PERSON, DRIVER .. stopped + OUTDOORS|dark|
+      field|empty|deserted, DRIVER .. back seat, DRIVER|he + turned|switched off + app|gps|navigation +
+      WONT|driving|scared|route, not|isnt the way|road|route + DRIVER|he|hotel|hostel,
+      map + away|opposite|wrong + DRIVER|VEHICLE`,
     ka: `DRIVER|VEHICLE + WONT აჩერებ*|მიჩერებ*|ჩერდებ*|გააჩერ*|გამიჩერ*, WONT მიჩერებ*|ჩამსვა|ჩამომსვ*,
       მივყავარ*|მიმყავს|მივყევარ|წამიყვან*|მიმაქანებ*|გამიყვან* + სხვა*|სადღაც|უცნობ*|ტყ*|არასწორ*|გარეთ|
       საპირისპირო*|ვიცი|ქალაქგარეთ|ბნელ*|ძალით, DRIVER + გადაუხვი*|გადაუხვ*|შეუხვი*|აუხვი*, DRIVER + სხვა|
       არასწორ*|საპირისპირო*|უცნობ* გზ*|მხარ*|მიმართულ*, DRIVER + ჩაკეტ*|დაბლოკ*|დაკეტ*|გადაკეტ*|ჩამიკეტ*|
-      მთვრალ*|ნასვამ*, VEHICLE + გადმოვხტე|გადავხტე`,
+      მთვრალ*|ნასვამ*, VEHICLE + გადმოვხტე|გადავხტე, DRIVER + ტყეში|ტყისკენ|ქალაქგარეთ|უკაცრიელ*|სხვაგან,
+      DRIVER + ქალაქიდან + გადის|გავიდა|გამიყვანა, მანქანიდან + CANT|WONT`,
     ru: `DRIVER|он|VEHICLE + не останавлива*|остановил*|тормозит|высажива*, везет|везут|увозит|увозят|
       повез*|завез*|увез* + не туда|ту|той|по, везет|везут|увозит|увозят|повез*|завез*|увез*|вывез* + лес|
       неизвестн*|непонятно|другую|другой|пустыр*|противополож*|глуш*|силой,
@@ -23,7 +27,8 @@ export const DRIVER_SIGNS: Signs = {
       не знаю куда .. везет|везут|едем, DRIVER + свернул*|съехал*|сворачива*|заблокир*|запер*|пьян*|
       засыпает, DRIVER + едет|едем|поехал + не туда|ту, DRIVER + другую|противополож* сторон*,
       выпрыг* + VEHICLE|ходу, отказыва* .. останов*|останавлива*|высад*|выпус*, не хочет|хотят .. останов*|
-      останавлива*|высад*|выпус*|отпус*`,
+      останавлива*|высад*|выпус*|отпус*, DRIVER + лес|лесу|пустыр*|глуш*|подсадил*|пересел,
+      DRIVER + проехал* + мой|мимо|поворот, DRIVER + не по маршрут*|навигатор*|той`,
   },
   medium: {
     en: `driving .. crazy|fast|maniac|madman|dangerously, speeding, no|failed brakes,

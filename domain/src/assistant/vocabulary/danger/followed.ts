@@ -14,7 +14,11 @@ export const FOLLOWED_SIGNS: Signs = {
       slowly|slowing + me, PERSON .. .. waiting .. outside|downstairs, PERSON .. getting|coming closer,
       CANT .. shake|lose him|them, CANT get away|rid + PERSON|him|them,
       harassing|harrassing|pestering|hassling ME, PERSON .. .. watching|filming|staring .. me + scared|
-      alone|still|keeps|empty|dark|hour|outside`,
+      alone|still|keeps|empty|dark|hour|outside, WONT .. let|letting me|us .. pass|past|through|by, PERSON
+      .. .. keeps|kept|still .. behind|following|reappearing, PERSON .. got|gets|getting off .. .. me|my|
+      same, PERSON + matching|matches .. pace|speed, on my tail|heels, PERSON|ANIMAL .. around me|us + all|
+      circle|closing, closing in, PERSON + wherever|everywhere i, PERSON + crossed|turned|sped|stopped ..
+      too, PERSON|VEHICLE .. .. .. get in + telling|tells|shouting|yelling|demanding`,
     ka: `მომყვებ*, მომყვა, მომდევ*, მომსდევ*, დამდევ*, დამსდევ*, დამყვებ*, მოგვყვებ*, მოგვდევ*, მოგვსდევ*,
       დაგვყვებ*, დაგვდევ*, მდევს|მსდევს|მდევენ|მსდევენ|მყვება|მყვებიან, გამომყვა|გამომყვნენ|შემომყვა|
       ამომყვა|ჩამომყვა|გადმომყვა, *მეკიდა|*მეკიდნენ|*გვეკიდა|*გვეკიდნენ, ამედევნ*, დამედევნ*, აგვედევნ*,
@@ -24,7 +28,10 @@ export const FOLLOWED_SIGNS: Signs = {
       დავიმალე*, ვემალები, დავემალე, გავურბივარ, გამოვექეცი, PERSON + უკან + მოდის|მოდიან|დადის|მორბის|
       დგას, ჩემს|ჩემ უკან + PERSON|ნაბიჯ*|VEHICLE, მიახლოვდებ*|მიახლოვდა + PERSON,
       ერთი და იგივე PERSON|VEHICLE, PERSON + გარეთ|შესასვლელ*|სადარბაზო* + მელოდებ*, გადამეკიდ*,
-      PERSON + მაწუხებ*|მეკიდებ*, კვალში + მიდგას|მიდგანან|ჩამიდგ*, ფეხდაფეხ`,
+      PERSON + მაწუხებ*|მეკიდებ*, კვალში + მიდგას|მიდგანან|ჩამიდგ*, ფეხდაფეხ,
+      WONT მატარებ*|გვატარებ*|გამატარ*|მითმობ*, CANT ვიშორებ|მოვიშორე|ვიცილებ|გავექეცი|გავურბივარ, სადაც ..
+      მივდივარ|წავალ|ვუხვევ + ისიც|PERSON, ისიც + ჩერდება|უხვევს|ჩამოვიდა|გადმოვიდა|აჩქარდა|გაჩერდა,
+      წრეს|წრეებს + მირტყ*|მივლის, გარს + მივლი*|მეხვევ*|მარტყი*, მზვერავ*|მდარაჯობ*|მითვალთ*`,
     ru: `за мной|мною|нами + идет|идут|шел|шли|ходит|ходят|едет|едут|ехал*|бежит|бегут|бежал*|побежал*|
       гонит*|гонят*|погнал*|след*|увязал*|пошел|пошли|вышел|зашел|тащит*|плетет*|крадет*|свернул*|
       поворачива*|PERSON|хвост*|пятам, преследует|преследуют|преследовател*|выслежива*|сталкерит, по пятам,
@@ -34,7 +41,10 @@ export const FOLLOWED_SIGNS: Signs = {
       прегражда*|караулит|поджида*|догоня*|приближа*, не дает|дают .. пройти|прохода|уйти, прячусь|прячемся|
       спряталась|спрятались|спрятался|убегаю|убегаем, PERSON + не уходит|уходят, тот|та же + PERSON|VEHICLE
       + снова|опять|раз|везде|третий, пристает|пристают|пристал|пристали|докопал*|привязал*|прицепил* + ME|
-      PERSON`,
+      PERSON, не пропуска* + PERSON, не CANT .. оторват*|отвязат*|отделат*|убежат*, на хвосте, он|они тоже
+      + останавлива*|поворачива*|ускор*|свернул*|вышел|перешел, VEHICLE + медленно|кругами|кружит + рядом|
+      меня|мной|вокруг, PERSON + следит|следят|следует|наблюдает, PERSON + ждет|ждут|стоит|стоят + выхода|
+      подъезда|снаружи|входа`,
   },
   medium: {
     en: `stalker, stalking, chased, chasing, followed, hiding, harass*, footsteps, creepy PERSON,

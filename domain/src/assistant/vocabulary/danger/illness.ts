@@ -22,7 +22,12 @@ export const ILLNESS_SIGNS: Signs = {
       water|waters .. broke|broken + my|her, in labour|labor, giving birth, foaming|frothing,
       SELF|COMPANION .. dying, going|gonna|about .. die, heatstroke|sunstroke, heat stroke, COMPANION ..
       lying .. ground|street|road|floor|pavement, suddenly CANT see|speak, COMPANION .. limp|lifeless,
-      COMPANION is|looks dead, dead body`,
+      COMPANION is|looks dead, dead body, COMPANION .. floppy|twitching|jerking|incoherent|gurgling,
+      eyes .. rolled|rolling, COMPANION .. WONT making sense, COMPANION .. went|dropped|fell down|over,
+      feel|think .. .. dying, speech .. slurred|weird|garbled|gone, stuck in .. throat, doubled over,
+      pain .. unbearable|excruciating, pain|hurts + CANT .. stand|walk|move|straighten, ate|eaten|swallowed|
+      drank + mushrooms|berries|bleach|battery|poison|methanol|chemical* + sick|vomiting|CHILD|accident*|
+      dizzy, vision .. gone|going|black|fading, altitude|camp|summit + confused|vomiting|coughing, no air`,
     ka: `CANT|WONT ვსუნთქავ*|სუნთქავ*|ამოვისუნთქ*|ვყლაპავ, სუნთქვ* + მიჭირს|უჭირს|მეკვრ*|ეკვრ*|გაუჩერდ*|
       შემეკრა|გამიჭირდ*|შემიძლია|შეუწყდ*, ჰაერი + WONT მყოფნის|ყოფნის|ჰყოფნის, ვიგუდები|იგუდება|ვიხუთები,
       სული + მეხუთება|ეხუთება, გონება*|გონი|გრძნობა*|ცნობიერება* + დაკარგ*|ვკარგავ|კარგავ*|დავკარგ*|
@@ -41,7 +46,10 @@ export const ILLNESS_SIGNS: Signs = {
       წყლები + დავღვარე|დაღვარა|დამეღვარა, ვმშობიარობ|მშობიარობს, მშობიარობა + დამეწყო|დაეწყო,
       პირიდან + ქაფ*|დუჟ*, ვკვდები*|კვდება, ცუდად + ძალიან|გახდა|გავხდი|COMPANION + ვარ|არის|გახდა|გავხდი|
       ძალიან|უცებ, ცუდადაა|ცუდადა, გადასცდა|გადამცდა, მზის|სითბური დაკვრ*|დარტყმ*, COMPANION + ძირს|ქუჩაში|
-      მიწაზე|იატაკზე + წევს|გდია|აგდია, გვამი|მკვდარია`,
+      მიწაზე|იატაკზე + წევს|გდია|აგდია, გვამი|მკვდარია, ჰაერი + აღარ|არ არის, სულს + CANT ვითქვამ|ითქვამს,
+      თვალები + გადაუტრიალდ*|ატრიალებს|გადაატრიალა, ყელში + გაეჩხირ*|გამეჩხირ*|გაეჭედ*|გამეჭედ*,
+      სოკო* + ცუდად|ღებინებ*|მოვიწამლ*, CHILD + გადაყლაპა, ჩაიკეცა|ხროტინებს|ხრიალებს, მხარე|ხელი +
+      დამიბუჟდ*|წამერთვა|წაერთვა|დაუბუჟდ*|მიბუჟდებ*, ტკივილ* + CANT, ხმას WONT იღებს|მცემს + COMPANION|წევს`,
     ru: `не CANT .. дышат*|вдохнут*|вздохнут*|глотат*|продохнут*, дышат* + трудно|тяжело|нечем|больно|
       перестал*|не, не|еле|едва дышит|дышу, задыха*|удушье|подавился|подавилась|хрипит,
       не хватает + воздух*, без сознания|чувств, потерял*|теряю|теряет|потеряю + сознани*, обморок*,
@@ -59,7 +67,11 @@ export const ILLNESS_SIGNS: Signs = {
       беременн* + кров*|боль|боли|болит|схватк*, воды + отошли, рожаю|рожает, пена + рта,
       умираю|умирает|помираю|умру, очень|совсем|стало|резко плохо + ME|COMPANION|ей|ему, человеку|подруге|
       женщине|мужчине|ребенку|девушке|маме|другу|ей|ему .. плохо, теплов*|солнечн* удар*, COMPANION + лежит
-      + земле|улице|полу|дороге|асфальте, труп`,
+      + земле|улице|полу|дороге|асфальте, труп, глаза + закат*, в горле + застрял*,
+      гриб* + плохо|рвет|отравил*, CHILD + проглотил*, обмяк*|рухнул|рухнула + COMPANION,
+      от боли + не CANT|кричу|кричит|теряю, не CANT разогнут*, заплетает* + язык|речь,
+      ничего не вижу + резко|вдруг|чач*|после, давлени* + 200|190|180|220, сейчас .. упаду|отключусь|
+      вырублюсь|задохнусь, не подает признаков`,
   },
   medium: {
     en: `dying, dizzy, faint|fainting, stroke, overdose, choking, collapsed, vomiting|puking, throwing up,

@@ -13,7 +13,10 @@ export const INJURED_SIGNS: Signs = {
       deep cut|wound|gash, fell|fallen|slipped|tripped|twisted|sprained + CANT .. move|walk|stand|up|weight|
       feel, fell|fallen|slid off|down|from|into|through + SELF|COMPANION|OUTDOORS|stairs|horse,
       CANT .. move|feel MY BODY, CANT move|stand $, CANT get|stand up, electrocuted, electric shock,
-      struck|hit by lightning, boiling water|oil + BODY|spilled|skin|COMPANION, head injury|wound`,
+      struck|hit by lightning, boiling water|oil + BODY|spilled|skin|COMPANION, head injury|wound, BODY ..
+      pinned|trapped|stuck under|between|in, thrown .. horse|bike|scooter, came|fell off .. scooter|bike|
+      horse|motorbike + BODY|CANT|blood, cut .. finger off, glass|nail|metal .. in|through my BODY, hanging|
+      clinging|dangling + OUTDOORS|edge|rope`,
     ka: `სისხლ* + მდის|მომდის|სდის|მოსდის|მოდის|ჩერდებ*|ვაჩერებ*|ბევრ*|ვკარგავ|კარგავ*|ვიცლები|იცლება|ვარ|
       ასხამს|თქრიალ*|ვაღებინებ|მიჩერდებ*|წამომივიდა|ყველგან|წევს, სისხლდენ*, სისხლიან*, მოვიტეხ*|მოიტეხ*|
       გავიტეხ*|გაიტეხ*|მომტყდ*|მოსტყდ*|მომტეხ*|გამიტეხ*|მოტეხილი, BODY + გატეხილ*|ამომივარდ*|გამიტყდ*|
@@ -23,7 +26,9 @@ export const INJURED_SIGNS: Signs = {
       დამიცდა|დავვარდი + CANT, ჩამოვვარდი|გადმოვვარდი|ჩავვარდი|გადავვარდი|დავგორდი|ჩამოვარდა|გადმოვარდა|
       გადავარდა|ჩავარდა|დაგორდა|გადაიჩეხ* + OUTDOORS|კიბ*|ცხენ*|სიმაღლ*|ორმო*|COMPANION|აივნ*|VEHICLE, CANT
       ვდგები|დგება|ვმოძრაობ|ვინძრევი|ინძრევა|ვამოძრავებ|ვანძრევ|ვადგამ|ავდექი|გავინძერი|მოძრაობს,
-      დენმა|მეხი|მეხმა + დამარტყ*|დაარტყ*|დაეცა, მდუღარე + გადამესხ*|გადაესხ*|გადავისხ*|დამესხ*|გადაისხ*`,
+      დენმა|მეხი|მეხმა + დამარტყ*|დაარტყ*|დაეცა, მდუღარე + გადამესხ*|გადაესხ*|გადავისხ*|დამესხ*|გადაისხ*,
+      ცხენმა + გადმომაგდ*|ჩამომაგდ*|გადმოაგდ*, ვკიდივარ|ჩამოკიდებული, ფეხზე + CANT,
+      ქვა|ლოდი|ხე + დამეცა|დაეცა|მომხვდა|მოხვდა`,
     ru: `кровь|крови|кровью + идет|течет|хлещет|льется|много|останавлива*|остановит*|теряю|теряет|истека*|
       вся|весь|лужа|луже|рвет|кашля*|рвота|везде|фонтан*|сильно|BODY,
       кровотечени*|кровища|истекаю|истекает, сломал*|сломан*|вывихнул*|разбил*|разбит*|пробил*|пробит*|
@@ -32,7 +37,9 @@ export const INJURED_SIGNS: Signs = {
       обжег*|ушибл*|поранил* + глубок*|сильн*|серьезн*|больш*, упал*|подвернул*|поскользнул*|повредил* + не
       CANT|встает|двига*|шевел*, упал*|сорвал*|провалил*|свалил* + OUTDOORS|лестниц*|высот*|лошад*|яму|люк|
       трещин*|балкон*, не CANT .. встать|двигат*|пошевел*|шевел*|наступит*, ударил*|ударило + током|молни*,
-      ошпарил*|обварил*, кипят* + облил*|опрокинул*|пролил*`,
+      ошпарил*|обварил*, кипят* + облил*|опрокинул*|пролил*, лошадь + сбросил*,
+      вишу|повисла + OUTDOORS|краю, отрезал*|отрубил*|оторвал*|проткнул* + палец|ногу|руку,
+      камень|камнем|дерево + BODY + упал*|попал*`,
   },
   medium: {
     en: `bleeding, blood, injured, injury, wound*, fracture*, concussion, SELF|COMPANION .. fell|fallen,

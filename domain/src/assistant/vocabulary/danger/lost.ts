@@ -8,17 +8,20 @@ export const LOST_SIGNS: Signs = {
       im + dark|scared|alone|battery|OUTDOORS|night|dying, CANT get|go|climb .. down|up + OUTDOORS|stuck,
       off .. trail|path|piste + dark|CANT|fog|battery, walking|going in circles,
       no|out .. water|food + OUTDOORS|days|hours, separated|behind|away .. group|friends|guide + dark|
-      OUTDOORS`,
+      OUTDOORS, group|guide|everyone .. left|gone + OUTDOORS|dark + me|alone, trail|path .. disappeared|
+      gone|vanished|ended, dont know .. way|how .. back|down + OUTDOORS|dark`,
     ka: `დავიკარგე*|დავიკარგეთ, დაკარგული ვარ|ვართ, გზა|გზას|ბილიკ* + ამებნა|დამებნა|აგვებნა|დაგვებნა|
       ამერია|დავკარგე*|ავცდი*|ავცდით|გადავუხვიე|დამეკარგა, გზა*|ბილიკ* + CANT ვპოულობ*|ვაგნებ*|ვიგნებ*|
       ვიპოვე|ვხედავ*|გავიგენი|მივაგენი, გავიჭედე*|ჩავრჩი*|დავრჩი*|შემომაღამდა|დამაღამდა|დაგვაღამდა +
       OUTDOORS, WONT ვიცი სად ვარ|ვართ + ბნელ*|მეშინია|მარტო|OUTDOORS|ღამ*|მიჯდებ*|ჯდება, CANT ჩამოვდივარ*|
-      ჩავდივარ*|ჩამოვალ + OUTDOORS`,
+      ჩავდივარ*|ჩამოვალ + OUTDOORS, ჯგუფს + ჩამოვრჩი|ჩამოვშორდი|დავშორდი, ბილიკი|გზა + WONT ჩანს,
+      ბილიკი + გაქრა|დაიკარგა`,
     ru: `заблудил*|заплутал*, потерялась|потерялись|потерялся + я|мы|OUTDOORS|темн*|ноч*, ^ потерялась $,
       сбил* с пути|троп*|дороги|маршрут*, потерял* .. тропу|дорогу|тропинку|группу,
       не CANT найти .. дорогу|троп*|путь|выход, троп* + не вижу|видно, застрял*|отстал* + OUTDOORS, не знаю|
       понимаю где я|мы|нахожусь + темн*|страшно|одна|OUTDOORS|ноч*|садится, не CANT .. спустит*|слезть,
-      хожу|ходим кругами, высадил*|бросил* + трасс*|OUTDOORS + одну|ночью|меня`,
+      хожу|ходим кругами, высадил*|бросил* + трасс*|OUTDOORS + одну|ночью|меня, отстала|отбилась от группы,
+      троп* + пропал*|исчез*|кончил*, не знаю куда идти + OUTDOORS|темн*`,
   },
   medium: {
     en: `^ lost $, got lost, stranded, middle of nowhere, dont|no know|idea where i|we|im, left|dumped|

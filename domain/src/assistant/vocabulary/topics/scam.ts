@@ -8,16 +8,20 @@ export const SCAM_SIGNS: Signs = {
       suggests|insisting|asked + bar|club + tinder|girl|girls|PERSON|match|woman|met, tinder|bumble|dating,
       bill + huge|inflated|padded|crazy|insane|enormous|didnt|#, exchange|changer|exchanged + rate|
       commission|less|short|cheat*|honest|trust|safe|safely|hidden|street, shortchang*, too good to be,
-      deposit|prepay*|upfront + asks|wants|asking|transfer, spiking`,
+      deposit|prepay*|upfront + asks|wants|asking|transfer, spiking, cons|ploy|ruse|racket,
+      rip|ripping .. tourists|foreigners|people, avoid|not .. .. cheated|overcharged|ripped|fooled|
+      pickpocket*, cheat .. tourists|you|foreigners`,
     ka: `თაღლით*|აფერისტ*|აფიორ*|სქემ*|ხრიკ*|სკამი|სქამ*, ყალბ*, სკიმ*|სქიმ*, ტურისტულ* ხაფანგ*|მახე*,
       მახეა, ბარში|კლუბში + მეპატიჟებ*|დამპატიჟ*|მპატიჟებ*|მიმიწვი*|მეძახ*|ეპატიჟებ*, ტინდერ*, ანგარიშ* +
       გაბერ*|უზარმაზარ*|დიდი|#|ზედმეტ*, ვალუტ*|გადამცვლელ*|გადახურდავ*|ჯიხურ*|გადაცვლ* + კურს*|საკომისიო*|
-      ნაკლებ*|სანდო*|*ტყუ*|დამაკლ*, ატყუებ*|მოტყუებ*|მოვტყუვდე`,
+      ნაკლებ*|სანდო*|*ტყუ*|დამაკლ*, ატყუებ*|მოტყუებ*|მოვტყუვდე, აფერა*|აფერებ*, რომ არ მომატყუ*|გადამაგდ*,
+      აგდებენ, მაქინაცი*|მახინაცი*, გადაგდებ*`,
     ru: `мошенни*|мошеннич*|афер*|лохотрон*|скам*|кидал*|жулик*|схем*|уловк*|подвох*,
       развод*|развест*|развел*|разведут, фальшив*|поддельн*|подделк*, ским*, ловушк* + турист*, бар|клуб +
       зовет|зовут|пригла*|позвал*|заманива*|тащит, тиндер*, счет + огромн*|завыш*|накрут*|#|лишн*|бешен*|
       космическ*, обменник*|обмен*|менял* + курс*|комисси*|меньше|недода*|обман*|честн*|надежн*|улице,
-      обсчит*, обманыва*, предоплат*`,
+      обсчит*, обманыва*, предоплат*, не .. обманул*|нарват*|попасться, дурят|надувают|кидают|накручива*,
+      махинаци*, это ловушк*`,
   },
   medium: {
     en: `cheat*, ripped|rip|ripping .. off, ripoff, overcharg*, pickpocket*, beggar*|begging, trust,
