@@ -10,6 +10,8 @@ import { registerCheckIns } from './features/check-ins/register-check-ins';
 import { registerInstallRoutes } from './features/installs/routes';
 import { registerLocationShares } from './features/location-shares/routes';
 import { registerMonitoringRoutes } from './features/monitoring/routes';
+import { registerPremiumRoutes } from './features/premium/routes';
+import { createPremiumService } from './features/premium/service';
 import { createHttpServer } from './http/create-http-server';
 import { schedulePeriodicJob } from './periodic-job';
 import type { ServerDeps } from './ports';
@@ -38,6 +40,8 @@ export async function createServer(deps: ServerDeps): Promise<FastifyInstance> {
 
   const context: ServerContext = { config, clock, db, log: app.log, rateLimiter };
   registerInstallRoutes(app, context);
+  const premium = createPremiumService(context);
+  registerPremiumRoutes(app, context, premium, deps.purchaseVerifiers);
   registerCheckIns(app, context, deps.smsSender);
   registerLocationShares(app, context);
   registerMonitoringRoutes(app, context, () => getAlertBacklog(db, clock.now()));

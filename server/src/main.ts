@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { configSchema, parseSettings } from './config';
 import { createServer } from './create-server';
+import { createPurchaseVerifiers } from './providers/stores/create-purchase-verifiers';
 import { createTwilioSmsSender, twilioSettingsSchema } from './providers/twilio-sms-sender';
 import { listenUntilSignal, runEntryPoint } from './run-server';
 
@@ -12,9 +13,11 @@ const settingsSchema = z.object({
 
 await runEntryPoint(async () => {
   const settings = parseSettings(settingsSchema, process.env);
+  const clock = { now: () => new Date() };
   const app = await createServer({
     config: settings,
-    clock: { now: () => new Date() },
+    clock,
+    purchaseVerifiers: createPurchaseVerifiers(process.env, clock),
     smsSender: createTwilioSmsSender(settings),
   });
   await listenUntilSignal(app, settings);

@@ -1,5 +1,6 @@
 import type { Clock } from '@travel-safety/domain/time/clock';
 import type { Config } from './config';
+import type { PurchaseVerifiers } from './purchase-verifier';
 
 export interface SmsMessage {
   /** E.164. */
@@ -51,6 +52,8 @@ export interface ServerDeps {
   smsSender: SmsSender;
   /** Without it, sign-in by e-mail answers "unavailable". */
   mailSender?: MailSender;
+  /** Purchases from a store that has no verifier answer "unavailable". */
+  purchaseVerifiers?: PurchaseVerifiers;
   /** Receives one JSON line for each log entry. Defaults to standard output. */
   logStream?: { write(line: string): void };
 }

@@ -2,8 +2,9 @@ import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
 import type { CheckInTables } from './tables/check-ins';
 import type { IdentityTables } from './tables/identity';
+import type { PremiumTables } from './tables/premium';
 
-export type Tables = IdentityTables & CheckInTables;
+export type Tables = IdentityTables & CheckInTables & PremiumTables;
 
 /** A connection pool or a transaction. */
 export type Database = Kysely<Tables>;

@@ -3,6 +3,7 @@ import { StartupError } from '../startup-error';
 import type { Database } from './database';
 import { identitySql } from './migrations/001-identity';
 import { checkInsSql } from './migrations/002-check-ins';
+import { premiumSql } from './migrations/003-premium';
 
 function createMigration(statements: string): Migration {
   return {
@@ -16,6 +17,7 @@ function createMigration(statements: string): Migration {
 const MIGRATIONS: Record<string, Migration> = {
   '001-identity': createMigration(identitySql),
   '002-check-ins': createMigration(checkInsSql),
+  '003-premium': createMigration(premiumSql),
 };
 
 /** Safe when several nodes start at once: Kysely's migrator holds an advisory lock. */
