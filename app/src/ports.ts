@@ -1,5 +1,6 @@
 import type { Fix } from '@travel-safety/domain/geo/coordinates';
 import type { Clock } from '@travel-safety/domain/time/clock';
+import type { PurchaseService } from './purchase-service';
 
 export type Unsubscribe = () => void;
 
@@ -109,9 +110,15 @@ export interface Ringer {
   start(): Unsubscribe;
 }
 
+/** Unaffected by the phone's date. It may pause during sleep, and restarts with the phone or the app. */
+export interface MonotonicClock {
+  nowMs(): number;
+}
+
 /** Everything outside the app's own code. An entry point passes these to `createApp`. */
 export interface Services {
   clock: Clock;
+  monotonicClock: MonotonicClock;
   storage: KeyValueStorage;
   secrets: SecretStorage;
   http: HttpTransport;
@@ -126,6 +133,7 @@ export interface Services {
   battery: Battery;
   keepAwake: KeepAwake;
   ringer: Ringer;
+  purchases: PurchaseService;
   /** BCP 47 tags in order of preference. */
   deviceLanguageTags: readonly string[];
 }

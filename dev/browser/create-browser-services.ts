@@ -1,5 +1,6 @@
 import type { Services } from '@travel-safety/app/src/ports';
-import { recordEvent } from './simulated-device';
+import { createSandboxPurchaseService } from '@travel-safety/dev-sandbox-store/purchase-service';
+import { recordEvent, simulatedDevice } from './simulated-device';
 import { clock } from './stand-ins/clock';
 import { battery, keepAwake, ringer } from './stand-ins/hardware';
 import { location } from './stand-ins/location';
@@ -12,6 +13,7 @@ import { dialler, smsComposer, system } from './stand-ins/system';
 export function createBrowserServices(): Services {
   return {
     clock,
+    monotonicClock: { nowMs: () => performance.now() },
     storage,
     secrets,
     http,
@@ -26,6 +28,7 @@ export function createBrowserServices(): Services {
     battery,
     keepAwake,
     ringer,
+    purchases: createSandboxPurchaseService({ http, system }, simulatedDevice.getState),
     deviceLanguageTags: navigator.languages,
   };
 }

@@ -1,4 +1,8 @@
 import type { ComposerResult, LocalNotification, Permission } from '@travel-safety/app/src/ports';
+import {
+  DEFAULT_SANDBOX_SETTINGS,
+  type SandboxSettings,
+} from '@travel-safety/dev-sandbox-store/purchase-service';
 import type { LatLng } from '@travel-safety/domain/geo/coordinates';
 import { createStore } from 'zustand';
 
@@ -16,7 +20,7 @@ export interface DeviceEvent {
 
 export type PendingNotification = Omit<LocalNotification, 'at'> & { atMs: number };
 
-export interface SimulatedDevice {
+export interface SimulatedDevice extends SandboxSettings {
   apiUrl?: string;
   isOnline: boolean;
   position: LatLng;
@@ -38,6 +42,7 @@ export interface SimulatedDevice {
 }
 
 const DEFAULT_DEVICE: SimulatedDevice = {
+  ...DEFAULT_SANDBOX_SETTINGS,
   isOnline: true,
   position: { lat: 41.6934, lng: 44.8015 },
   accuracyM: 12,

@@ -5,6 +5,9 @@ import type { FastifyInstance } from 'fastify';
 import type { DevClock } from './dev-clock';
 import { registerDevRoutes } from './dev-routes';
 import { createLoggingMailSender, createLoggingSmsSender, type OutboxMessage } from './outbox';
+import { createPurchaseTable } from './sandbox-store/purchase-table';
+import { registerSandboxStoreRoutes } from './sandbox-store/routes';
+import { createSandboxVerifier } from './sandbox-store/verifier';
 
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
@@ -18,9 +21,11 @@ export async function createDevServer(
   deps: Partial<ServerDeps> & Pick<ServerDeps, 'config'> & { clock: DevClock },
 ): Promise<DevServer> {
   const outbox: OutboxMessage[] = [];
+  const sandboxPurchases = createPurchaseTable(deps.config.DATABASE_URL);
   const app = await createServer({
     smsSender: createLoggingSmsSender(outbox),
     mailSender: createLoggingMailSender(outbox),
+    purchaseVerifiers: { 'app-store': createSandboxVerifier(sandboxPurchases, deps.clock) },
     ...deps,
   });
   await app.register(cors, {
@@ -29,5 +34,6 @@ export async function createDevServer(
     maxAge: 600,
   });
   registerDevRoutes(app, deps.clock, outbox);
+  registerSandboxStoreRoutes(app, sandboxPurchases, deps.clock);
   return { app, outbox };
 }

@@ -26,6 +26,7 @@ export function createMemorySecrets() {
 export function createTestContext(services: Partial<Services> = {}) {
   return createAppContext({
     clock: { now: () => new Date() },
+    monotonicClock: { nowMs: () => performance.now() },
     storage: createMemoryStorage(),
     secrets: createMemorySecrets(),
     network: { subscribe: () => () => undefined },

@@ -7,12 +7,14 @@ import { RootStack } from '../features/shell/root-stack';
 import { SosLayer } from '../features/sos/sos-layer';
 import { useLocationTracking } from '../state/use-location-tracking';
 import { useNotificationTaps } from '../state/use-notification-taps';
+import { usePremiumSync } from '../state/use-premium-sync';
 import { ConfirmProvider } from '../ui/confirm-dialog';
 
 /** Hooks that run for the life of the app. A separate component, so their updates re-render nothing else. */
 function BackgroundTasks(): null {
   useLocationTracking();
   useNotificationTaps();
+  usePremiumSync();
   return null;
 }
 

@@ -9,6 +9,7 @@ import { createKeepAwake } from './keep-awake';
 import { createLocationProvider } from './location';
 import { createNetworkMonitor } from './network';
 import { createNotifications } from './notifications';
+import { purchases } from './purchases';
 import { random } from './random';
 import { ringer } from './ringer';
 import { secrets } from './secrets';
@@ -20,6 +21,7 @@ export function createDeviceServices(apiUrl: string | undefined): Services {
   const deviceLanguageTags = getLocales().map((locale) => locale.languageTag);
   return {
     clock: { now: () => new Date() },
+    monotonicClock: { nowMs: () => performance.now() },
     storage: createStorage(),
     secrets,
     http: createHttpTransport(apiUrl),
@@ -34,6 +36,7 @@ export function createDeviceServices(apiUrl: string | undefined): Services {
     battery,
     keepAwake: createKeepAwake(),
     ringer,
+    purchases,
     deviceLanguageTags,
   };
 }

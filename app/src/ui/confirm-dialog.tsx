@@ -12,6 +12,8 @@ interface ConfirmRequest {
   body: string;
   confirmLabel: string;
   isDestructive?: boolean;
+  /** Aborting it closes the dialog as if she had cancelled. */
+  signal?: AbortSignal;
 }
 
 type Confirm = (request: ConfirmRequest) => Promise<boolean>;
@@ -33,7 +35,13 @@ export function ConfirmProvider({ children }: { children: ReactNode }): ReactEle
 
   const confirm = useCallback<Confirm>((request) => {
     Keyboard.dismiss();
-    return new Promise((resolve) => setPending({ ...request, resolve }));
+    return new Promise((resolve) => {
+      setPending({ ...request, resolve });
+      request.signal?.addEventListener('abort', () => {
+        resolve(false);
+        setPending((current) => (current?.resolve === resolve ? null : current));
+      });
+    });
   }, []);
 
   function resolveRequest(isConfirmed: boolean): void {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { getApiUrl } from '../simulated-device';
+import { useStore } from 'zustand';
+import { getApiUrl, simulatedDevice } from '../simulated-device';
 import { reinstallApp } from '../stand-ins/storage';
 import { ClockControls } from './clock-controls';
 import { DeviceCheckbox, DeviceSelect } from './device-inputs';
@@ -9,6 +10,7 @@ import { PositionControls } from './position-controls';
 const PERMISSIONS = ['undetermined', 'granted', 'denied'] as const;
 
 export function DevicePanel(): ReactElement {
+  const storeAccount = useStore(simulatedDevice, (device) => device.storeAccount);
   return (
     <aside className="panel" aria-label="Simulated phone">
       <h1>Simulated phone</h1>
@@ -39,6 +41,18 @@ export function DevicePanel(): ReactElement {
         <button onClick={reinstallApp}>Reinstall the app</button>
         <a href={`${getApiUrl()}/dev`} target="_blank" rel="noreferrer">
           Server outbox
+        </a>
+      </fieldset>
+      <fieldset>
+        <legend>Sandbox store</legend>
+        <DeviceSelect label="Account" field="storeAccount" options={['first', 'second']} />
+        <DeviceSelect
+          label="Payment"
+          field="paymentResult"
+          options={['paid', 'pending', 'cancelled', 'error']}
+        />
+        <a href={`${getApiUrl()}/dev/store/${storeAccount}`} target="_blank" rel="noreferrer">
+          Approve, cancel or refund
         </a>
       </fieldset>
       <EventLog />

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { ContactsSection } from '../../features/contacts/contacts-section';
 import { NationalitySection } from '../../features/help/nationality-section';
+import { SubscriptionSection } from '../../features/premium/subscription-section';
 import { LanguageSection } from '../../features/profile/language-section';
 import { ProfileScreen } from '../../features/profile/profile-screen';
 
@@ -8,6 +9,7 @@ export default function ProfileRoute(): ReactElement {
   return (
     <ProfileScreen>
       <ContactsSection />
+      <SubscriptionSection />
       <LanguageSection />
       <NationalitySection />
     </ProfileScreen>
