@@ -1,7 +1,9 @@
 import { expect as playwrightExpect } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
 import { afterAll, expect, inject, onTestFinished } from 'vitest';
 import type { SimulatedDevice } from '../../dev/browser/simulated-device';
 import { launchChromium } from './launch-chromium';
+import { grantLapsedPremium, grantPremium } from './premium';
 import { startTestServer, type TestServer, type TestServerOptions } from './test-server';
 
 const UI_TIMEOUT_MS = 20_000;
@@ -16,6 +18,8 @@ export interface OpenAppOptions {
   isFreshInstall?: boolean;
   /** Device store values by key name, written at version 1. */
   stored?: Record<string, unknown>;
+  /** Starts with an install that has a running or an expired 5-day pass on the server. */
+  premium?: 'active' | 'lapsed';
   device?: Partial<SimulatedDevice>;
   /** An existing server, for a second phone. Otherwise one is started with `serverOptions`. */
   server?: TestServer;
@@ -35,6 +39,7 @@ function buildLocalStorage(
   const permission = isFreshInstall ? 'undetermined' : 'granted';
   const simulatedDevice = {
     apiUrl: server.url,
+    storeAccount: randomUUID(),
     serverClockOffsetMs: server.clock.now().getTime() - Date.now(),
     locationPermission: permission,
     notificationPermission: permission,
@@ -55,6 +60,13 @@ function buildLocalStorage(
   ];
 }
 
+/** Returns the local storage entry that holds the new install's token. */
+async function createPremiumInstall(server: TestServer, premium: 'active' | 'lapsed') {
+  const install = await server.createInstall();
+  await (premium === 'active' ? grantPremium(install) : grantLapsedPremium(install));
+  return { name: 'app.secret.install-token', value: install.token };
+}
+
 /** Opens the exported app in Chromium against the real server. An uncaught page error fails the test. */
 export async function openApp(options: OpenAppOptions = {}) {
   const appUrl = inject('appUrl');
@@ -70,12 +82,14 @@ export async function openApp(options: OpenAppOptions = {}) {
     hasTouch: true,
   });
   context.setDefaultTimeout(UI_TIMEOUT_MS);
+  const entries = buildLocalStorage(server, options);
+  if (options.premium) entries.push(await createPremiumInstall(server, options.premium));
   await context.addInitScript(
     ({ origin, entries }) => {
       const isFirstLoad = window.location.origin === origin && localStorage.getItem('dev.device') === null;
       if (isFirstLoad) for (const { name, value } of entries) localStorage.setItem(name, value);
     },
-    { origin: appUrl, entries: buildLocalStorage(server, options) },
+    { origin: appUrl, entries },
   );
 
   const page = await context.newPage();
