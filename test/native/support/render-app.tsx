@@ -1,0 +1,41 @@
+// Comes first, because it installs the mocks for Reanimated and the gesture handler.
+import 'expo-router/testing-library';
+import { renderAsync } from '@testing-library/react-native';
+import { createApp } from '@travel-safety/app/src/create-app';
+import { createDeviceServices } from '@travel-safety/app/src/device/create-device-services';
+import * as Location from 'expo-location';
+import { NINO } from '../../support/sample-contacts';
+
+jest.mock('@travel-safety/app/src/route-context', () => ({
+  routeContext: require('expo-router/testing-library').getMockContext(`${__dirname}/../../../app/src/app`),
+}));
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('expo-audio', () => require('./library-mocks').createAudioMock());
+jest.mock('expo-location');
+jest.mock('expo-notifications', () => require('./library-mocks').createNotificationsMock());
+jest.mock('expo-sms');
+jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
+jest.mock('react-native-nitro-modules', () => ({}));
+
+function mockPositionInTbilisi() {
+  const library = jest.mocked(Location);
+  library.getForegroundPermissionsAsync.mockResolvedValue({ status: 'granted', canAskAgain: true });
+  library.watchPositionAsync.mockResolvedValue({ remove: jest.fn() });
+  library.getLastKnownPositionAsync.mockResolvedValue(null);
+  library.getCurrentPositionAsync.mockResolvedValue({
+    coords: { latitude: 41.6934, longitude: 44.8015, accuracy: 12 },
+    timestamp: Date.now(),
+  });
+}
+
+/** Renders the app with its real device adapters and no server address, after onboarding with one contact. */
+export async function renderApp() {
+  mockPositionInTbilisi();
+  const services = createDeviceServices(undefined);
+  services.storage.set('settings.isOnboarded', JSON.stringify({ version: 1, value: true }));
+  services.storage.set('contacts', JSON.stringify({ version: 1, value: [NINO] }));
+  const App = createApp(services);
+  await renderAsync(<App />);
+}
