@@ -7,7 +7,7 @@ import type { SmsSender } from '../../../ports';
 import { createDispatcher } from './dispatcher';
 import { expireDueCheckIns } from './queue-queries';
 
-const SWEEP_INTERVAL_MS = 250;
+const SWEEP_INTERVAL_MS = 100;
 const LEASE_RENEWAL_INTERVAL_MS = 1000;
 /** One connection each to expire, claim, save and renew. */
 const POOL_SIZE = 4;

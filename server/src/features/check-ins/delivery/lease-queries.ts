@@ -15,6 +15,8 @@ export interface ClaimedDelivery {
   phoneE164: string;
   lang: Lang;
   isOptedOut: boolean;
+  /** After a duress alert, the alert at the deadline repeats its warning not to call. */
+  hasDuressAlert: boolean;
   travellerName: string;
   position: Position | null;
 }
@@ -48,6 +50,7 @@ export async function claimDeliveries(
     )
     SELECT d.id, d.attempt_count AS attempt, d.kind, r.id AS "recipientId", r.phone_e164 AS "phoneE164", r.lang,
       EXISTS (SELECT FROM opt_outs WHERE phone_hash = r.phone_hash) AS "isOptedOut",
+      EXISTS (SELECT FROM deliveries WHERE recipient_id = r.id AND kind = 'duress') AS "hasDuressAlert",
       c.traveller_name AS "travellerName", c.position
     FROM claimed d JOIN recipients r ON r.id = d.recipient_id JOIN check_ins c ON c.id = r.check_in_id
   `.execute(db);

@@ -22,7 +22,7 @@ function buildSms({ config, clock }: ServerContext, delivery: ClaimedDelivery): 
     pageUrl: `${config.PUBLIC_URL}/a/${derivePageToken(config.SECRET_KEY, delivery.recipientId)}`,
     now: clock.now(),
     lang,
-    isDuress: kind === 'duress',
+    isDuress: delivery.hasDuressAlert,
   });
   return { ...envelope, purpose: 'alert', body };
 }

@@ -7,13 +7,13 @@ export const alertPageMessages = defineMessages({
       badge: 'Missed check-in',
       title: (name: string) => `${name} hasn't checked in`,
       summary: (time: string) =>
-        `You are a trusted contact for this trip to Georgia. A safety timer ran out at ${time}. It may only be a flat battery or no signal, but please check now.`,
+        `You are a trusted contact for this trip to Georgia. A safety timer ran out at ${time}. It may only be a flat battery or no signal, but please call now.`,
     },
     duress: {
       badge: 'Silent alarm',
       title: (name: string) => `${name} may be in danger`,
       summary: (time: string) =>
-        `At ${time}, a secret PIN was entered that means "I am being forced". The phone shows no sign of this alarm.`,
+        `At ${time}, a secret PIN was entered that means "I am being forced". Do not call or text the traveller. Call the police.`,
     },
     safe: {
       badge: 'All clear',
@@ -71,13 +71,13 @@ export const alertPageMessages = defineMessages({
       badge: 'ტაიმერი ამოიწურა',
       title: (name) => `${name} დროულად არ გამოგვეხმაურა`,
       summary: (time) =>
-        `თქვენ მისი სანდო კონტაქტი ხართ. უსაფრთხოების ტაიმერი ამოიწურა: ${time}. შესაძლოა, ტელეფონი დაჯდა ან კავშირი არ არის, მაგრამ გთხოვთ, ახლავე გადაამოწმოთ.`,
+        `თქვენ მისი სანდო კონტაქტი ხართ. უსაფრთხოების ტაიმერი ამოიწურა: ${time}. შესაძლოა, ტელეფონი დაჯდა ან კავშირი არ არის, მაგრამ გთხოვთ, ახლავე დაურეკოთ.`,
     },
     duress: {
       badge: 'ფარული განგაში',
       title: (name) => `${name} შესაძლოა საფრთხეში იყოს`,
       summary: (time) =>
-        `შეყვანილია საიდუმლო PIN-კოდი, რომელიც ნიშნავს: „მაიძულებენ“ (${time}). ტელეფონზე ეს განგაში არ ჩანს.`,
+        `შეყვანილია საიდუმლო PIN-კოდი, რომელიც ნიშნავს: „მაიძულებენ“ (${time}). მას ნუ დაურეკავთ და ნუ მისწერთ. დარეკეთ პოლიციაში.`,
     },
     safe: {
       badge: 'განგაში გაუქმებულია',
@@ -133,13 +133,13 @@ export const alertPageMessages = defineMessages({
       badge: 'Таймер истёк',
       title: (name) => `${name} не выходит на связь`,
       summary: (time) =>
-        `Вы — доверенный контакт в этой поездке по Грузии. Таймер безопасности истёк: ${time}. Возможно, просто сел телефон или нет сети, но, пожалуйста, проверьте сейчас.`,
+        `Вы — доверенный контакт в этой поездке по Грузии. Таймер безопасности истёк: ${time}. Возможно, просто сел телефон или нет сети, но, пожалуйста, позвоните сейчас.`,
     },
     duress: {
       badge: 'Скрытая тревога',
       title: (name) => `${name} может быть в опасности`,
       summary: (time) =>
-        `Введён секретный PIN-код, который означает «меня заставляют» (${time}). На телефоне эта тревога не видна.`,
+        `Введён секретный PIN-код, который означает «меня заставляют» (${time}). Не звоните и не пишите на этот телефон. Звоните в полицию.`,
     },
     safe: {
       badge: 'Отбой тревоги',
@@ -168,8 +168,7 @@ export const alertPageMessages = defineMessages({
     policeNowTitle: 'Сразу звоните в полицию',
     embassyTitle: 'Позвоните в посольство',
     embassyDetail: (country) => `Гражданство: ${country}. Консульство может связаться с полицией Грузии.`,
-    noEmbassy:
-      'У нас нет номера. Найдите экстренную линию МИД страны, гражданство которой имеет человек, или её посольства в Грузии.',
+    noEmbassy: 'У нас нет номера. Найдите экстренную линию МИД или посольства страны этого человека.',
     source: (source) => `Источник: ${source}`,
     detailsStep: {
       title: 'Расскажите, что знаете',
