@@ -5,6 +5,7 @@ import { NINO } from './sample-contacts';
 import { startTestServer, type TestServer, type TestServerOptions } from './test-server';
 
 export const FREEDOM_SQUARE = { lat: 41.6934, lng: 44.8015 };
+export const WEEK_MINUTES = 7 * 24 * 60;
 export const PIN = '2580';
 export const DURESS_PIN = '9111';
 
@@ -32,8 +33,6 @@ export async function startCheckIn(
       install.post(`${path}/extend`, { extensionId, pin }),
     refresh: (report: object) => install.post(`${path}/refresh`, report),
     replaceContacts: (contacts: object[], pin?: string) => install.put(`${path}/contacts`, { contacts, pin }),
-    waitForStatuses: (expected: string[]) =>
-      waitUntil(async () => expect((await getView()).contacts.map(({ status }) => status)).toEqual(expected)),
   };
 }
 
@@ -75,4 +74,13 @@ export async function startCheckInServer(options?: TestServerOptions) {
       return dump;
     },
   };
+}
+
+/** Starts a server and a check-in of an install that has PIN and DURESS_PIN. */
+export async function startGuardedCheckIn(settings?: Record<string, string>) {
+  const server = await startCheckInServer({ settings });
+  await server.install.put('/v1/check-in-pin', { newPin: PIN, newDuressPin: DURESS_PIN });
+  const checkIn = await startCheckIn(server.install);
+  const lockPin = () => Promise.all(Array.from({ length: 5 }, () => checkIn.confirm('0000')));
+  return { server, checkIn, lockPin };
 }

@@ -1,0 +1,71 @@
+import { expect, test } from 'vitest';
+import { startCheckIn, startCheckInServer } from '../support/check-ins';
+import { MUM, NINO } from '../support/sample-contacts';
+
+test.each(['INSTALL', 'ADDRESS', 'RECIPIENT'].map((subject) => `MAX_ALERTS_PER_${subject}_PER_DAY`))(
+  '%s refuses a start until 24 h after the counted alert',
+  async (setting) => {
+    const server = await startCheckInServer({ settings: { [setting]: '1' } });
+    await startCheckIn(server.install);
+    await server.advanceAndSend(15);
+    expect(await startCheckIn(server.install)).toMatchObject({
+      status: 429,
+      body: { message: expect.stringContaining(setting) },
+    });
+    server.clock.advanceMinutes(24 * 60);
+    expect((await startCheckIn(server.install)).status).toBe(200);
+  },
+);
+
+test('concurrent installs cannot exceed the limit of one recipient', async () => {
+  const server = await startCheckInServer({ settings: { MAX_ALERTS_PER_RECIPIENT_PER_DAY: '3' } });
+  await Promise.all(Array.from({ length: 20 }, async () => startCheckIn(await server.createInstall())));
+  await server.advanceAndSend(15);
+  expect(server.listMessages()).toHaveLength(3);
+});
+
+test('a check-in confirmed in time does not count as an alert', async () => {
+  const { install } = await startCheckInServer({ settings: { MAX_ALERTS_PER_RECIPIENT_PER_DAY: '1' } });
+  await (await startCheckIn(install)).confirm();
+  expect((await startCheckIn(install)).status).toBe(200);
+});
+
+test('swapping contacts after an alert counts against the limits', async () => {
+  const server = await startCheckInServer({ settings: { MAX_ALERTS_PER_RECIPIENT_PER_DAY: '1' } });
+  const checkIn = await startCheckIn(server.install);
+  await server.advanceAndSend(15);
+  await checkIn.replaceContacts([MUM]);
+  expect((await checkIn.replaceContacts([NINO])).status).toBe(429);
+  expect((await checkIn.getView()).contacts).toMatchObject([{ name: 'Mum' }]);
+});
+
+test('the spending cap refuses new check-ins and never an accepted alert', async () => {
+  const server = await startCheckInServer({ settings: { MAX_ALERTS_PER_DAY: '1' } });
+  await startCheckIn(server.install);
+  await startCheckIn(server.install, { minutes: 30 });
+  await server.advanceAndSend(15);
+  expect((await startCheckIn(server.install)).body.code).toBe('spending_cap_reached');
+  await server.advanceAndSend(15);
+  expect(server.listMessages()).toHaveLength(2);
+});
+
+test('opt-outs are disclosed for a limited set of numbers, through lookups and starts alike', async () => {
+  const { install } = await startCheckInServer({ settings: { MAX_NUMBERS_PER_INSTALL_PER_DAY: '1' } });
+  const lookUpContact = ({ phoneE164 }) => install.post('/v1/opt-outs/lookup', { phones: [phoneE164] });
+  const responses = [
+    await lookUpContact(NINO),
+    await lookUpContact(MUM),
+    await startCheckIn(install, { contacts: [MUM] }),
+    await lookUpContact(NINO),
+  ];
+  expect(responses.map(({ status }) => status)).toEqual([200, 429, 429, 200]);
+});
+
+test('a new install does not reset the numbers that one address can look up', async () => {
+  const server = await startCheckInServer({ settings: { MAX_NUMBERS_PER_ADDRESS_PER_DAY: '1' } });
+  await startCheckIn(server.install);
+  const response = await (
+    await server.createInstall()
+  ).post('/v1/opt-outs/lookup', { phones: [MUM.phoneE164] });
+  expect(response.status).toBe(429);
+});
