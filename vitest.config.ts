@@ -33,6 +33,7 @@ export default defineConfig({
         test: {
           name: 'faults',
           include: ['test/faults/**/*.test.ts'],
+          globalSetup: 'test/support/build-server.ts',
           testTimeout: 120_000,
           hookTimeout: 60_000,
           // Runs after the other projects, so lease deadlines do not compete with Chromium for CPU.
