@@ -4,6 +4,7 @@ import { placeSchema } from '@travel-safety/domain/content/place';
 import { sourceSchema } from '@travel-safety/domain/content/source';
 import { zoneSchema } from '@travel-safety/domain/content/zone';
 import { z } from 'zod';
+import { type NativeReviews, nativeReviewsSchema } from '../check/advisories';
 import { DataReader, type LocatedRecord } from '../check/data-reader';
 import type { Problem } from '../check/problem';
 import { checkSourceReferences } from '../check/source-references';
@@ -17,6 +18,7 @@ export interface CompiledContent {
   pack: ContentPack;
   /** An input of the map pack; it is not bundled. */
   excludedPlaces: ExcludedPlaces[];
+  nativeReviews: NativeReviews;
   records: LocatedRecord<unknown>[];
   problems: Problem[];
 }
@@ -34,6 +36,7 @@ export function compileContent(dataDirectory: string): CompiledContent {
   const excludedPlaces = reader
     .readRecords(['excluded-map-places.json'], excludedPlacesSchema)
     .map(({ value }) => value);
+  const nativeReviews = reader.readFile('native-reviews.json', nativeReviewsSchema) ?? {};
   const problems = [...reader.problems, ...checkSourceReferences(reader.records, pack.sources)];
-  return { pack, excludedPlaces, records: reader.records, problems };
+  return { pack, nativeReviews, excludedPlaces, records: reader.records, problems };
 }
