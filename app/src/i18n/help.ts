@@ -35,7 +35,7 @@ export const helpMessages = defineMessages({
     whoCanHelp: 'ვინ დაგეხმარებათ',
     numbers: 'საგანგებო ნომრები',
     numbersDetail: 'ცხელი ხაზები და ჩუმი გამოძახება',
-    clinics: 'კლინიკები და საავადმყოფოები',
+    clinics: 'საავადმყოფოები',
     clinicsDetail: 'სადღეღამისო და უახლოესი',
     call: (number) => `დარეკვა: ${number}`,
     phone: 'ტელეფონი',

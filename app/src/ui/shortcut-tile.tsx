@@ -1,7 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { ContourLines } from './contour-lines';
 import { Icon } from './icon';
 import { Text } from './text';
 import { createStyleHook, radii, spacing } from './theme';
@@ -29,7 +28,6 @@ export function ShortcutTile({ icon, title, detail, isWide, onPress }: ShortcutT
   const isFullRow = isWide || fontScale > MAX_TWO_COLUMN_FONT_SCALE;
   return (
     <Touchable onPress={() => onPress()} style={[styles.tile, isFullRow && styles.fullRow]}>
-      {isWide && <ContourLines color="surfaceMuted" />}
       <View style={styles.symbol}>
         <Icon glyph={icon} size={24} color="onPrimary" />
       </View>

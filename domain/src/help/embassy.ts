@@ -65,10 +65,10 @@ export function formatLineName(line: PhoneLine, lang: Lang): string {
   return line.is24h ? `${name} · 24/7` : name;
 }
 
-/** Returns a mission in Georgia that has career staff and a known phone number. */
+/** Returns a mission in Georgia that has career staff and a known address. */
 export function findStaffedMission(embassy: Embassy): Mission | undefined {
   return embassy.missions.find(
-    ({ isInGeorgia, kind, lines }) => isInGeorgia && kind !== 'honorary-consulate' && lines.length > 0,
+    ({ isInGeorgia, kind, address }) => isInGeorgia && kind !== 'honorary-consulate' && address !== undefined,
   );
 }
 

@@ -9,6 +9,10 @@ import { ChoiceGroup } from '../../ui/choice-group';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 
+function getFirstSentence(text: string): string {
+  return text.replace(/\. .*/u, '.');
+}
+
 export function ScamsScreen({ initialCategory }: { initialCategory?: string }): ReactElement {
   const t = useMessages(guideMessages);
   const lang = useLang();
@@ -25,7 +29,7 @@ export function ScamsScreen({ initialCategory }: { initialCategory?: string }): 
           <ListRow
             key={id}
             title={title[lang]}
-            detail={body[lang]}
+            detail={getFirstSentence(body[lang])}
             onPress={() => router.push(`/scams/${id}`)}
           />
         ))}

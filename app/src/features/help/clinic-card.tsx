@@ -5,8 +5,8 @@ import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { helpMessages } from '../../i18n/help';
 import { useLang, useMessages } from '../../i18n/language-context';
-import { Button } from '../../ui/button';
 import { ListCard } from '../../ui/card';
+import { ListRow } from '../../ui/list-row';
 import { SourceNote } from '../../ui/source-note';
 import { Text } from '../../ui/text';
 import { CardBlock } from './card-block';
@@ -31,16 +31,11 @@ export function ClinicCard({ clinic: { place, distanceM } }: { clinic: Clinic })
         )}
         {place.careNote && <Text variant="detail">{place.careNote[lang]}</Text>}
         <SourceNote sourceIds={place.sourceIds} />
-        <Button
-          variant="secondary"
-          icon={MapPin}
-          label={t.showOnMap}
-          onPress={() => router.dismissTo(`/?placeId=${place.id}`)}
-        />
       </CardBlock>
       {place.phone && (
         <PhoneRow phone={place.phone} label={t.phone} sourceIds={(place.phoneSource ?? place).sourceIds} />
       )}
+      <ListRow icon={MapPin} title={t.showOnMap} onPress={() => router.dismissTo(`/?placeId=${place.id}`)} />
     </ListCard>
   );
 }

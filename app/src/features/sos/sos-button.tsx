@@ -20,7 +20,8 @@ export function SosButton(): ReactElement {
   const tabBarHeight = useAppStore(createLayoutStore, (layout) => layout.tabBarHeight);
   const bottomInset = useBottomInset();
   const isTabScreen = useSegments()[0] === '(tabs)';
-  const bottom = (isTabScreen ? tabBarHeight : bottomInset) + spacing.md;
+  // A fake call covers the tab bar, and its Answer button is where the raised SOS button would be.
+  const bottom = (isTabScreen && !isDiscreet ? tabBarHeight : bottomInset) + spacing.md;
 
   function handlePress(): void {
     Keyboard.dismiss();
