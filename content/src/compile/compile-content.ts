@@ -1,14 +1,12 @@
 import type { ContentPack } from '@travel-safety/domain/content/pack';
-import { occupiedAreaSchema } from '@travel-safety/domain/content/occupied-area';
-import { placeSchema } from '@travel-safety/domain/content/place';
 import { sourceSchema } from '@travel-safety/domain/content/source';
-import { zoneSchema } from '@travel-safety/domain/content/zone';
 import { z } from 'zod';
 import { type NativeReviews, nativeReviewsSchema } from '../check/advisories';
 import { DataReader, type LocatedRecord } from '../check/data-reader';
 import type { Problem } from '../check/problem';
 import { checkSourceReferences } from '../check/source-references';
 import { type ExcludedPlaces, excludedPlacesSchema } from '../map/excluded-places';
+import { compileGeography } from './compile-geography';
 import { compileGuides } from './compile-guides';
 
 const manifestSchema = z.strictObject({ dataVersion: z.int().positive() });
@@ -28,9 +26,7 @@ export function compileContent(dataDirectory: string): CompiledContent {
   const pack: ContentPack = {
     manifest: reader.readFile('manifest.json', manifestSchema) ?? { dataVersion: 0 },
     sources: reader.readRecords(['sources.json'], sourceSchema).map(({ value }) => value),
-    zones: reader.readRecords(reader.listFiles('zones'), zoneSchema).map(({ value }) => value),
-    places: reader.readRecords(reader.listFiles('places'), placeSchema).map(({ value }) => value),
-    occupiedAreas: reader.readRecords(['occupied-areas.json'], occupiedAreaSchema).map(({ value }) => value),
+    ...compileGeography(reader),
     ...compileGuides(reader),
   };
   const excludedPlaces = reader

@@ -1,6 +1,7 @@
 import { NO_NAME } from '@travel-safety/domain/map/pack/tile-codec';
 import type { LayerId } from '@travel-safety/domain/map/pack/tile-sets';
-import { area, length } from '@turf/turf';
+import { area } from '@turf/area';
+import { length } from '@turf/length';
 import type { Feature, Geometry, LineString, Position } from 'geojson';
 import { BLACK_SEA } from './black-sea';
 import { joinLines } from './join-lines';

@@ -4,7 +4,7 @@ import { parsePhone } from '@travel-safety/domain/input/phone';
 import { LANGUAGES, type LocalizedText } from '@travel-safety/domain/language';
 import { getMapPlaceId, type MapPack, type PackedPlace } from '@travel-safety/domain/map/pack/map-pack';
 import { foldText } from '@travel-safety/domain/text/normalize';
-import { distance } from '@turf/turf';
+import { distance } from '@turf/distance';
 import type { ExcludedPlaces } from './excluded-places';
 import type { MapData, MapProperties } from './map-data';
 import { capitalize, NameTable } from './name-table';

@@ -1,17 +1,15 @@
 import type { Polygon } from '@travel-safety/domain/content/geography';
 import type { OccupiedArea } from '@travel-safety/domain/content/occupied-area';
-import {
-  area,
-  booleanPointInPolygon,
-  buffer,
-  centerOfMass,
-  featureCollection,
-  flatten,
-  polygon,
-  simplify,
-  truncate,
-} from '@turf/turf';
+import { area } from '@turf/area';
+import { booleanPointInPolygon } from '@turf/boolean-point-in-polygon';
+import { buffer } from '@turf/buffer';
+import { centerOfMass } from '@turf/center-of-mass';
+import { featureCollection } from '@turf/helpers';
+import { flatten } from '@turf/flatten';
+import { simplify } from '@turf/simplify';
+import { truncate } from '@turf/truncate';
 import type { Position } from 'geojson';
+import { toGeoJsonPolygon } from '../geojson';
 import type { MapData } from './map-data';
 
 // Simplifying moves the line by up to 110 m either way. The buffer then makes the whole error outward.
@@ -29,8 +27,7 @@ export function matchOccupiedOutlines(
   );
   const outlines: Record<string, Polygon> = {};
   for (const { id, polygon: coarseRing } of areas) {
-    const positions = coarseRing.map(([lat, lng]) => [lng, lat]);
-    const coarse = polygon([[...positions, ...positions.slice(0, 1)]]);
+    const coarse = toGeoJsonPolygon(coarseRing);
     const match = polygons.find((candidate) => booleanPointInPolygon(centerOfMass(candidate), coarse));
     const widened =
       match &&
