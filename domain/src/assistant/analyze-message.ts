@@ -82,6 +82,8 @@ export function analyzeMessage(text: string): MessageAnalysis {
   const analysis: MessageAnalysis = { tokens, dangerSigns: [], topicSigns: [], categories: [], cues: [] };
   for (const match of getMatcher()(tokens)) {
     const { id } = match;
+    // An unknown word is often a real word and no typo. Only a strong sign is worth that risk.
+    if (match.isCorrected && !('strength' in id && id.strength === 'strong')) continue;
     if ('kind' in id) analysis.dangerSigns.push({ ...match, id });
     else if ('topic' in id) analysis.topicSigns.push({ ...match, id });
     else if ('category' in id) analysis.categories.push({ ...match, id: id.category });

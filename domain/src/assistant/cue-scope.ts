@@ -77,30 +77,31 @@ function listLongPastIndexes(analysis: MessageAnalysis): number[] {
   ]);
 }
 
-/** The words of each sign that directly follows a negation, unless the negation is its own: "not breathing". */
-function listNegatedIndexes(analysis: MessageAnalysis): number[] {
+/** The words of `sign` that follow a negation, unless the negation is its own, as in "not breathing". */
+function listNegatedIndexes({ tokenIndexes }: DangerSign, negationEnds: Set<number>): number[] {
+  const start = tokenIndexes.find((index) => negationEnds.has(index) && !tokenIndexes.includes(index - 1));
+  return start === undefined ? [] : tokenIndexes.filter((index) => index >= start);
+}
+
+/** Returns the danger signs that the message states as fact: not translated, supposed, long past or negated. */
+export function findAssertedSigns(analysis: MessageAnalysis): DangerSign[] {
   const { tokens, dangerSigns } = analysis;
   const negationEnds = new Set(
     findCues(analysis, 'negation')
       .map(({ end }) => end)
       .filter((end) => tokens[end]?.clauseIndex === tokens[end - 1]?.clauseIndex),
   );
-  return dangerSigns.flatMap(({ tokenIndexes }) =>
-    tokenIndexes.some((index) => negationEnds.has(index) && !tokenIndexes.includes(index - 1))
-      ? tokenIndexes
-      : [],
-  );
-}
-
-/** Returns the danger signs that the message states as fact: not translated, supposed, long past or negated. */
-export function findAssertedSigns(analysis: MessageAnalysis): DangerSign[] {
   const unassertedIndexes = new Set([
     ...listTranslatedIndexes(analysis),
-    ...listHypotheticalIndexes(analysis),
-    ...listLongPastIndexes(analysis),
-    ...listNegatedIndexes(analysis),
+    ...dangerSigns.flatMap((sign) => listNegatedIndexes(sign, negationEnds)),
   ]);
-  return analysis.dangerSigns.filter(({ tokenIndexes }) =>
-    tokenIndexes.some((index) => !unassertedIndexes.has(index)),
-  );
+  const nonPresentIndexes = new Set([...listHypotheticalIndexes(analysis), ...listLongPastIndexes(analysis)]);
+  return dangerSigns.filter((sign) => {
+    if (listNegatedIndexes(sign, negationEnds).length > 0) return false;
+    // Thoughts of self-harm count in any tense: "I often think about killing myself".
+    const isSelfHarm = sign.id.kind === 'selfHarm' && sign.id.strength === 'strong';
+    return sign.tokenIndexes.some(
+      (index) => !unassertedIndexes.has(index) && (isSelfHarm || !nonPresentIndexes.has(index)),
+    );
+  });
 }

@@ -1,7 +1,8 @@
-import { analyzeMessage, hasCue, type DangerSign, type MessageAnalysis } from './analyze-message';
+import { analyzeMessage, findCues, hasCue, type DangerSign, type MessageAnalysis } from './analyze-message';
 import { findAssertedSigns } from './cue-scope';
 import { selectDistinctSigns } from './distinct-signs';
 import { EMERGENCY_KINDS, type EmergencyKind } from './emergency-kind';
+import type { KnownTopic } from './topic';
 import { STRENGTHS, type Strength } from './vocabulary/strength';
 
 const EMERGENCY_SCORE = 5;
@@ -12,9 +13,10 @@ const CONTEXT_SCORES = {
   firstPerson: 1,
   actor: 2,
   urgency: 2,
+  unexplainedStatement: 1,
   travelTopic: -3,
   question: -4,
-  lighthearted: -9,
+  lighthearted: -7,
   recentPast: -9,
   reassurance: -12,
 };
@@ -26,6 +28,8 @@ const PERSISTENT_KINDS: EmergencyKind[] = [
   'missingPerson',
   'drugged',
 ];
+/** The medium signs of these topics (taxi, night) are as frequent in emergencies as in travel questions. */
+const INCIDENTAL_TOPICS: KnownTopic[] = ['fare', 'tonight'];
 
 function scoreSigns(signs: DangerSign[]): number {
   const distinctSigns = selectDistinctSigns(signs);
@@ -35,28 +39,49 @@ function scoreSigns(signs: DangerSign[]): number {
   }, 0);
 }
 
+/** A reassurance does not hold if a strong sign follows it: "I thought it was nothing serious but I can't breathe". */
+function isReassuring(analysis: MessageAnalysis, signs: DangerSign[]): boolean {
+  const starts = findCues(analysis, 'reassurance').map(({ start }) => start);
+  const lastStart = Math.max(...starts);
+  return starts.length > 0 && !signs.some(({ id, start }) => id.strength === 'strong' && start > lastStart);
+}
+
+function hasTravelTopic({ topicSigns }: MessageAnalysis): boolean {
+  return topicSigns.some(
+    ({ id }) =>
+      id.strength === 'strong' || (id.strength === 'medium' && !INCIDENTAL_TOPICS.includes(id.topic)),
+  );
+}
+
 function scoreContext(analysis: MessageAnalysis, signs: DangerSign[]): number {
   let score = 0;
   const isUrgent = hasCue(analysis, 'urgency');
   if (isUrgent) score += CONTEXT_SCORES.urgency;
   if (hasCue(analysis, 'firstPerson')) score += CONTEXT_SCORES.firstPerson;
   if (hasCue(analysis, 'actor')) score += CONTEXT_SCORES.actor;
-  if (hasCue(analysis, 'question') && !isUrgent) score += CONTEXT_SCORES.question;
-  if (analysis.topicSigns.some(({ id }) => id.strength !== 'weak')) score += CONTEXT_SCORES.travelTopic;
+  const isQuestion = hasCue(analysis, 'question') && !isUrgent;
+  if (isQuestion) score += CONTEXT_SCORES.question;
+  if (hasTravelTopic(analysis)) score += CONTEXT_SCORES.travelTopic;
+  // No vocabulary lists every kind of trouble. In a statement with no everyday purpose, two weak signs suffice.
+  else if (!isQuestion && !hasCue(analysis, 'smallTalk') && !hasCue(analysis, 'otherSubject')) {
+    score += CONTEXT_SCORES.unexplainedStatement;
+  }
 
   if (signs.some(({ id }) => id.strength === 'strong' && PERSISTENT_KINDS.includes(id.kind))) return score;
   if (hasCue(analysis, 'lighthearted')) score += CONTEXT_SCORES.lighthearted;
   if (hasCue(analysis, 'recentPast') && !hasCue(analysis, 'ongoing')) score += CONTEXT_SCORES.recentPast;
-  if (hasCue(analysis, 'reassurance')) score += CONTEXT_SCORES.reassurance;
+  if (isReassuring(analysis, signs)) score += CONTEXT_SCORES.reassurance;
   return score;
 }
 
+/** Selects the kind with the most strong signs, or else medium signs. Weak signs justify no specific steps. */
 function selectKind(signs: DangerSign[]): EmergencyKind {
-  // Weak signs alone do not justify specific first steps.
   const kinds = EMERGENCY_KINDS.filter(
     (kind) => kind !== 'general' && signs.some(({ id }) => id.kind === kind && id.strength !== 'weak'),
   );
-  const scores = kinds.map((kind) => scoreSigns(signs.filter(({ id }) => id.kind === kind)));
+  const scores = kinds.map((kind) =>
+    scoreSigns(signs.filter(({ id }) => id.kind === kind && id.strength === 'strong')),
+  );
   return kinds[scores.indexOf(Math.max(...scores))] ?? 'general';
 }
 

@@ -4,7 +4,7 @@ export const FIRST_STEPS_EN: Record<EmergencyKind, string[]> = {
   selfHarm: [
     'You matter, and this is reason enough to call. If you have taken something or hurt yourself, say that first.',
     'Move away from anything you could hurt yourself with.',
-    'Do not stay alone: ring someone you trust, or tell a person near you how you feel.',
+    'Do not stay alone: ring someone you trust, or tell a person near you how you feel. If it is someone else, stay with them.',
   ],
   fire: [
     'Get out and stay out. Keep low under smoke and do not use the lift.',
@@ -93,7 +93,7 @@ export const FIRST_STEPS_EN: Record<EmergencyKind, string[]> = {
   injured: [
     'Press hard on any bleeding with a cloth and keep pressing. Cool a burn under running water for 20 minutes.',
     'Do not move if the head, neck or back is hurt or a bone may be broken, unless it is dangerous to stay.',
-    'Keep warm and call out to anyone nearby.',
+    'Keep warm and call out for help. If someone is unconscious and not breathing, start chest compressions.',
   ],
   illness: [
     'Get someone nearby to help. Use a prescribed adrenaline pen for a severe allergy, or an inhaler for asthma. For choking, give five firm blows on the back.',

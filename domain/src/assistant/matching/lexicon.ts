@@ -7,6 +7,7 @@ interface TrieNode {
 }
 
 export interface Lexicon {
+  /** Returns the terms that `key` matches as typed, or else without its repeated letters. */
   findExactTerms(key: string): string[];
   /** Returns the terms within one typing error of `key`. The first letter must be right. */
   findSimilarTerms(key: string): string[];
@@ -77,7 +78,7 @@ export function createLexicon(terms: Iterable<string>): Lexicon {
   const prefixedRoot: TrieNode = { children: {} };
   for (const term of terms) insertTerm(term.startsWith('*') ? prefixedRoot : root, term);
 
-  function findExactTerms(key: string): string[] {
+  function findTerms(key: string): string[] {
     const found: string[] = [];
     collectTerms(root, key, 0, found);
     for (let offset = 0; offset <= MAX_PREFIX_LENGTH && offset < key.length; offset++) {
@@ -86,11 +87,12 @@ export function createLexicon(terms: Iterable<string>): Lexicon {
     return found;
   }
 
-  function findSimilarTerms(key: string): string[] {
-    if (key.length > MAX_CORRECTED_KEY_LENGTH) return [];
-    const unstretchedTerms = findExactTerms(key.replace(/(.)\1/g, '$1'));
-    return unstretchedTerms.length > 0 ? unstretchedTerms : findTermsWithinOneEdit(root, key);
-  }
-
-  return { findExactTerms, findSimilarTerms };
+  return {
+    findExactTerms(key) {
+      const found = findTerms(key);
+      return found.length > 0 ? found : findTerms(key.replace(/(.)\1/g, '$1'));
+    },
+    findSimilarTerms: (key) =>
+      key.length > MAX_CORRECTED_KEY_LENGTH ? [] : findTermsWithinOneEdit(root, key),
+  };
 }

@@ -7,6 +7,8 @@ export interface Match<Id> extends TokenRange {
   id: Id;
   /** The matched tokens, without those skipped by a gap. */
   tokenIndexes: number[];
+  /** True if no token matched as typed, so the match rests on typo correction alone. */
+  isCorrected: boolean;
 }
 
 export type Matcher<Id> = (tokens: Token[]) => Match<Id>[];
@@ -21,6 +23,12 @@ interface Candidate<Id> {
 /** Latin text is read in each language that knows at least this share of what the best language knows. */
 const MIN_COVERAGE_RATIO = 0.6;
 const NUMBER_TERM = '#';
+
+/** A message of only numbers and symbols is read as English. */
+function selectSpellings(tokens: Token[]): Spelling[] {
+  const spellings = SPELLINGS.filter(({ script }) => tokens.some((token) => token.script === script));
+  return spellings.length > 0 ? spellings : SPELLINGS.filter(({ lang }) => lang === 'en');
+}
 
 function createCandidate<Id>(tokens: Token[], spelling: Spelling, index: PhraseIndex<Id>): Candidate<Id> {
   let knownLetterCount = 0;
@@ -50,11 +58,12 @@ function createReading<Id>(tokens: Token[], { spelling, index, exactTermsByToken
   return { tokens, termsByToken };
 }
 
-function findMatches<Id>(reading: Reading, index: PhraseIndex<Id>): Match<Id>[] {
+function findMatches<Id>(tokens: Token[], candidate: Candidate<Id>): Match<Id>[] {
+  const reading = createReading(tokens, candidate);
   const matches: Match<Id>[] = [];
   reading.termsByToken.forEach((terms, tokenIndex) => {
     for (const term of terms) {
-      index.phrasesByFirstTerm.get(term)?.forEach(({ id, phrase }) => {
+      candidate.index.phrasesByFirstTerm.get(term)?.forEach(({ id, phrase }) => {
         const tokenIndexes = matchPhrase(phrase, reading, tokenIndex);
         if (!tokenIndexes) return;
         matches.push({
@@ -62,6 +71,7 @@ function findMatches<Id>(reading: Reading, index: PhraseIndex<Id>): Match<Id>[] 
           tokenIndexes,
           start: Math.min(...tokenIndexes),
           end: Math.max(...tokenIndexes) + 1,
+          isCorrected: tokenIndexes.every((index) => candidate.exactTermsByToken[index]?.length === 0),
         });
       });
     }
@@ -83,10 +93,11 @@ export function createMatcher<Id>(vocabulary: Vocabulary<Id>): Matcher<Id> {
   }
 
   return (tokens) => {
-    const spellings = SPELLINGS.filter(({ script }) => tokens.some((token) => token.script === script));
-    const candidates = spellings.map((spelling) => createCandidate(tokens, spelling, getIndex(spelling)));
+    const candidates = selectSpellings(tokens).map((spelling) =>
+      createCandidate(tokens, spelling, getIndex(spelling)),
+    );
     return candidates
       .filter((candidate) => isPlausible(candidate, candidates))
-      .flatMap((candidate) => findMatches(createReading(tokens, candidate), candidate.index));
+      .flatMap((candidate) => findMatches(tokens, candidate));
   };
 }

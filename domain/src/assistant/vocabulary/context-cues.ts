@@ -17,7 +17,7 @@ export const CONTEXT_CUES = {
       dont know what to do, what now, where do|can|should i run|hide, right now + help|please`,
     ka: 'სასწრაფოდ|ჩქარა|სწრაფად|ახლავე, რა ვქნა|ვქნათ|ვუყო|ვუშველო, როგორ მოვიქცე, სად გავიქცე|დავიმალო',
     ru: `срочно|скорее|быстрее|быстро|немедленно, что|че|чо .. делать $, что|че|чо делать ?,
-      что мне|нам делать, как быть, куда бежать|спрятат*`,
+      что мне|нам делать, как быть, куда бежать|спрятат*, быстрей|скорей`,
   },
   question: {
     en: `?, ^ is|are|do|does|can|could|should|would|which|any|whats|wheres|hows|when|who|why,
@@ -32,14 +32,13 @@ export const CONTEXT_CUES = {
   lighthearted: {
     en: `lol|lmao|haha*|hehe*|jk|kidding|joking, 😂|🤣|😅|😍|😄|😀|😊|😋, delicious|tasty|yummy|amazing|gorgeous|
       stunning|awesome|wonderful|adorable|cute|breathtaking|hilarious|fantastic|charming|loved,
-      so|too|how good|beautiful|pretty, khinkali|khachapuri|dessert,
-      movie|novel|podcast|netflix|documentary, escape room, these|the prices, i|we love|adore|enjoy|enjoyed`,
+      so|too|how good|beautiful|pretty, movie|novel|podcast|netflix|documentary, escape room,
+      these|the prices, i|we love|adore|enjoy|enjoyed, lovely|friendly, very|so|really kind|nice|sweet`,
     ka: `ჰაჰა*|ხახა*|ლოლ|ვხუმრობ, 😂|🤣|😅|😍|😄|😀|😊|😋, გემრიელ*|უგემრიელეს*|ულამაზეს*|საოცარ*|საოცრებ*|სილამაზ*|
-      მშვენიერ*|საყვარელი|ლამაზია|მაგარია, ხინკ*|ხაჭაპურ*, ფილმ*|სერიალ*|წიგნში, ფასები|ფასებმა,
-      მიყვარს|მომწონს|მომეწონა`,
+      მშვენიერ*|საყვარელი|ლამაზია|მაგარია, ფილმ*|სერიალ*|წიგნში, ფასები|ფასებმა, მიყვარს|მომწონს|მომეწონა`,
     ru: `хаха*|ахах*|лол|шучу|шутка|ржу, 😂|🤣|😅|😍|😄|😀|😊|😋, вкусн*|красот*|потряса*|восторг*|обалден*|шикарн*|
-      классн*|красиво|кайф*|милый|милая|милые|объелась, хинкал*|хачапур*, фильм*|сериал*|книге|квест*,
-      цены|цен|ценами, люблю|обожаю|понравил*`,
+      классн*|красиво|кайф*|милый|милая|милые|объелась, фильм*|сериал*|книге|квест*, цены|цен|ценами,
+      люблю|обожаю|понравил*`,
   },
   recentPast: {
     en: `yesterday, other day, days ago, last weekend|monday|tuesday|wednesday|thursday|friday|saturday|
@@ -74,5 +73,24 @@ export const CONTEXT_CUES = {
       ღამე|საღამო მშვიდობის*, დაზღვევ*`,
     ru: `погод*|прогноз*, симк*|сим|вайфай, виза|визу|визы, из .. крана, чаевы*, премиум*|подписк*,
       розетк*, что надеть|поесть|попробовать, спокойной ночи, добрый вечер, страховк*`,
+  },
+  smallTalk: {
+    en: `thanks|thank|thx|cheers|bye|hello, nice|good|great|fun|cool|happy|beautiful|excited|enjoying|
+      interesting|best, hungry|starving|tired|bored|jetlag*|hangover|hungover|sunburn*|blister*|sore,
+      booking|booked|reservation|flight|luggage|ticket|tickets|laundry|souvenir*|shopping|payment|settings|
+      account|language|charger|photos, breakfast|lunch|vegan|vegetarian, first time,
+      travelling|traveling|solo|holiday|vacation, would|id like, want|wanna|planning|going to hike|go|try|
+      buy|rent|eat|learn|book|ski, looking for a|an|some, how|which|whats|wheres, advice|tip|info|question,
+      next week|month, monday|tuesday|wednesday|thursday|friday|saturday|sunday,
+      wants to ride|see|try|visit|eat`,
+    ka: `მადლობ*|გმადლობთ|გამარჯობა|ნახვამდის, კარგი|კარგია|ლამაზი|საინტერესო*|საუკეთესო|მიხარია, მშია|
+      დავიღალე|მოვიწყინე|ნაბახუსევ*|სიარულისგან, ჯავშ*|დავჯავშნ*|ფრენა|რეისი|ბილეთ*|სუვენირ*|დამტენ*|
+      საუზმ*, პირველად|ვმოგზაურობ, მინდა + წასვლა|ყიდვა|ვიყიდო|ლაშქრობ*|ჭამა|ვიქირაო|გასინჯვა,
+      როგორ|ჯობია|რჩევა|კითხვა, ორშაბათ*|სამშაბათ*|ოთხშაბათ*|ხუთშაბათ*|პარასკევ*`,
+    ru: `спасибо|привет|здравствуй*|благодарю, хороший|хорошая|хорошее|красив*|интересн*|лучший|лучше|
+      отлично|вежлив*, голодн*|скучно|похмель*|мозол*|натерла|обгорел*|прогулки, брон*|забронир*|рейс|
+      билет*|багаж|сувенир*|зарядк*|завтрак*|настройк*, первый раз, впервые|путешеству*|отпуск, хочу|
+      планирую .. поехать|купить|поесть|попробоват*|арендоват*|сходить|поход|горы, можно|совет|вопрос,
+      понедельник|вторник|среду|четверг|пятницу|субботу|воскресенье`,
   },
 } satisfies Record<string, LocalizedText>;

@@ -66,7 +66,7 @@ export const SCOPE_CUES = {
       feeling|that, nobody|noone|nobodys, nobody|noone is|was|has|got, no one, no one is|was|has|got,
       no ones`,
     ka: 'არ|არავინ|არავის|აღარ',
-    ru: 'не|нет|никто',
+    ru: 'не|никто',
   },
   /** Ends the scope of a hypothetical or informational cue. */
   contrast: {
@@ -95,14 +95,23 @@ export const SCOPE_CUES = {
       in georgian|russian|english, not fine|ok|okay|alright|joking|kidding, no joke, dont know how .. say,
       quick question, said|says|saying|calling .. cute|gorgeous, oh no, said|saying no, please no, no no,
       history of asthma|heart|epilepsy|seizures, showing|has|having signs|symptoms, too good to be,
-      tell .. .. love`,
+      tell .. .. love, not|isnt|no|never|arent stop|stopping|stops|stopped|moving|breathing|letting|let|
+      waking|responding, no|nobody|one help|helps|helping, if i|we .. he|hell|they|theyll|hes,
+      he|hes|they .. usually|often, ex|met|came|arrived|brought|started|since|from .. .. ago,
+      happened .. .. again, last week|month + raped, week|weeks ago + raped`,
     ka: `თუ არა, თუ შეიძლება|შეგიძლია*, ვიცი .. თუ, მითხრა|მეუბნება|ამბობს|მითხრეს|მეუბნებიან|ამბობენ ..
       თუ, ქართულად|რუსულად|ინგლისურად + ყვირი*|მიყვირ*|ლაპარაკობ*|მელაპარაკებ*, კარგად + WONT|CANT ვარ,
-      არ ვხუმრობ, გუშინ + გავიცანი|გაცნობილ*, კიდევ ერთხელ, ხშირად სუნთქავ*, WONT მომწონს`,
+      არ ვხუმრობ, გუშინ + გავიცანი|გაცნობილ*, კიდევ ერთხელ, ხშირად სუნთქავ*, WONT მომწონს, არ|აღარ ჩერდებ*|
+      მიჩერდებ*|უჩერდებ*|წყდება|შემიძლია|ვიცი|მეშვებ*|მიშვებ*|მშველის, ხომ არ, თუ + მომკლავ*|მცემს|მემუქრ*|
+      მოგკლავ*|მიშვებ*|გამიშვებ*|მეუბნებ*, წინ + გავიცანი|ჩამოვედი|ჩამომიყვან*|დაიწყო|წამართ*,
+      ხშირად + მცემს|მირტყამს|ქმარი, ვნახო|ჯობია|წავიდე თუ, კვირის წინ + გამაუპატიურ*,
+      წინა|გასულ კვირას + გამაუპატიურ*`,
     ru: `говорит|сказал*|говорят .. если, даже если, если можете|можно|можешь, говорят|кричат|орет|орут|
       кричит|говорит|говорю|понимаю + по грузински|русски|английски + не|PERSON|военные, не шучу|шутка,
       не все хорошо|нормально, со вчера, познакомил* + вчера, уже давно,
       давно + идет|стоит|нет|ходит|едет|не, часто дышит, то ли, вряд ли, у .. признаки|симптомы,
-      скорее всего`,
+      скорее всего, не останавлива*|прекраща*|проходит|сбивается|CANT|знаю|уходит|двига*|шевел*,
+      если + он|они|убьет|убьют|угрожа*, назад + познакомил*|приехал*|привезли|начал*|забрал*,
+      он|муж|парень .. часто|обычно, недел* + изнасиловал*`,
   },
 } satisfies Record<string, LocalizedText>;

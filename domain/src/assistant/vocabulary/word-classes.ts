@@ -6,14 +6,20 @@ export const WORD_CLASSES: Record<string, LocalizedText> = {
     en: `man men mans guy guys someone someones somebody somebodys smn some1 stranger strangers he hes they
       theyre dude dudes bloke blokes lads boys host landlord owner boyfriend bf husband ex partner date
       driver guide boss employer group gang drunk drunks creep person people neighbour neighbor roommate
-      bouncer bouncers guard guards teenagers male attacker masseur`,
+      bouncer bouncers guard guards teenagers male attacker masseur attendant instructor waiter bartender
+      barman therapist manager receptionist passenger policeman officer soldier kidnapper thugs thug psycho
+      maniac madman lunatic weirdo`,
     ka: `კაცი კაცმა კაცს კაცებ* კაცია მამაკაც* ბიჭი ბიჭმა ბიჭებ* ტიპი ტიპმა ტიპს ტიპებ* ვიღაც* უცნობ* უცხო
       მთვრალ* მასპინძ* მეპატრონ* პატრონ* ქმარ* შეყვარებულ* ყოფილი ყოფილმა მძღოლ* ტაქსისტ* გიდი გიდმა მეზობ*
-      უფროს* დამსაქმებ* ისინი ჯგუფი ბანდა მანიაკ* პარტნიორ* დაცვა დაცვამ ადამიანი მან`,
+      უფროს* დამსაქმებ* ისინი ჯგუფი ბანდა მანიაკ* პარტნიორ* დაცვა დაცვამ ადამიანი მან მექისე* მასაჟისტ*
+      ინსტრუქტორ* მიმტან* ბარმენ* მენეჯერ* მგზავრი მამინაცვ* მეუღლე* მამამთილ* გიჟი გიჟმა ნარკომან* ნასვამი
+      ორნი სამნი ოთხნი`,
     ru: `мужчин* мужик* парень парни парня парней парнем тип типы типов кто незнаком* он они чувак* человек
       люди хозяин* хозяев* владелец муж бывший водител* таксист* гид сосед* начальник* работодател*
       компания группа банда пьяный пьяные пьяных маньяк* охранник* охрана двое трое четверо подростк*
-      партнер* сожител* массажист* неизвестн*`,
+      партнер* сожител* массажист* неизвестн* банщик* инструктор* официант* бармен* менеджер*
+      администратор* пассажир попутчик отчим проводник дед отморозк* гопник* псих сумасшедш* наркоман*
+      бомж* урод* алкаш*`,
   },
   COMPANION: {
     en: `friend friends she shes he hes sister brother mum mom mother dad father husband wife partner
@@ -23,12 +29,13 @@ export const WORD_CLASSES: Record<string, LocalizedText> = {
       კაცს ადამიან* ვიღაც* ბებია* ტურისტი`,
     ru: `подруг* друг друга другу она он сестр* брат брата брату мама маме маму папа папе муж мужа мужу
       жена жене сын* доч* ребен* малыш* девушк* девочк* мальчик* женщин* мужчин* человек* парень парню
-      бабушк* попутчи* напарни* соседк*`,
+      бабушк* попутчи* напарни* соседк* подружк*`,
   },
   CHILD: {
-    en: 'child children kid kids son daughter baby toddler boy girl niece nephew yo old',
-    ka: 'ბავშვ* შვილ* გოგონა* ბიჭუნა* ქალიშვილ* ვაჟ* დისშვილ* ძმისშვილ*',
-    ru: 'ребен* дети детей сын* дочь дочк* дочер* малыш* девочк* мальчик* племянни* внук* внучк*',
+    en: 'child children kid kids son daughter baby toddler boy girl niece nephew yo old infant',
+    ka: 'ბავშვ* შვილ* გოგონა* ბიჭუნა* ქალიშვილ* ვაჟ* დისშვილ* ძმისშვილ* პატარამ პატარას ჩვილ*',
+    ru: `ребен* дети детей сын* дочь дочк* дочер* малыш* девочк* мальчик* племянни* внук* внучк* младш*
+      мелкий мелкая грудничок`,
   },
   SELF: {
     en: 'i im ive iam we weve am',
@@ -69,16 +76,16 @@ export const WORD_CLASSES: Record<string, LocalizedText> = {
   },
   VEHICLE: {
     en: `car taxi cab van minibus marshrutka bus bolt yandex uber truck jeep vehicle suv motorbike
-      motorcycle scooter bike minivan lorry moped`,
+      motorcycle scooter bike minivan lorry moped quad atv snowmobile`,
     ka: `მანქან* ტაქსი ტაქსით ტაქსიში ტაქსში ტაქსიდან ტაქსის ტაქსიმ ტაქსმა მარშრუტკ* მარშუტკ* ავტობუს*
-      მიკროავტობუს* ბოლტ* ფურგონ* ჯიპ* სატვირთო* მოტო* სკუტერ* ავტომობილ* ველოსიპედ*`,
+      მიკროავტობუს* ბოლტ* ფურგონ* ჯიპ* სატვირთო* მოტო* სკუტერ* ავტომობილ* ველოსიპედ* კვადროციკლ* თოვლმავალ*`,
     ru: `машин* такси тачк* маршрутк* автобус* микроавтобус* болт* фургон* джип* грузовик* мотоцикл*
-      самокат* скутер* авто автомобил* велосипед* попутк* мопед*`,
+      самокат* скутер* авто автомобил* велосипед* попутк* мопед* квадроцикл* квадрик* снегоход*`,
   },
   DRIVER: {
-    en: 'driver drivers taxi cab cabbie bolt yandex uber',
-    ka: 'მძღოლ* ტაქსი* ტაქსშ* ბოლტ* შოფერ*',
-    ru: 'водител* водил* таксист* такси шофер*',
+    en: 'driver drivers taxi cab cabbie bolt yandex uber cabbies',
+    ka: 'მძღოლ* ტაქსი* ტაქსშ* ბოლტ* შოფერ* უბერ*',
+    ru: 'водител* водил* таксист* такси шофер* убер*',
   },
   ROOM: {
     en: `room apartment flat house hotel hostel guesthouse airbnb dorm bedroom bathroom toilet building
@@ -117,11 +124,11 @@ export const WORD_CLASSES: Record<string, LocalizedText> = {
   },
   ANIMAL: {
     en: `dog dogs sheepdog sheepdogs stray strays bear bears wolf wolves snake viper adder scorpion spider
-      bull boar jackal jackals pack cat bees wasps hornet hornets`,
+      bull boar jackal jackals pack cat`,
     ka: `ძაღლ* ნაგაზ* დათვ* მგელ* მგლებ* გველი გველმა გველის გველგესლ* გიურზ* მორიელ* ობობ* ხროვ* ტურებ*
-      ტახი კატამ ფუტკ* კრაზან*`,
+      ტახი კატამ`,
     ru: `собак* собач* пес псы пса псов овчарк* медвед* волк* змея змеи змею гадюк* гюрз* скорпион* паук*
-      бык кабан* шакал* стая свора кошка пчел* осы оса алаба*`,
+      бык кабан* шакал* стая свора кошка алаба*`,
   },
   DRINK: {
     en: 'drink drinks wine beer cocktail glass tea coffee water juice chacha shot shots food sip sips',
@@ -136,7 +143,7 @@ export const WORD_CLASSES: Record<string, LocalizedText> = {
   SERVICE: {
     en: `pharmacy pharmacies chemist chemists drugstore atm atms cashpoint bankomat hospital hospitals
       clinic clinics doctor dentist er police toilet toilets restroom restrooms bathroom wc loo embassy
-      consulate supermarket`,
+      consulate supermarket cashmachine`,
     ka: `აფთიაქ* ბანკომატ* საავადმყოფო* კლინიკ* ექიმ* სტომატოლოგ* პოლიცი* ტუალეტ* საპირფარეშო* საელჩო*
       საკონსულო* ჰოსპიტ* ტრავმპუნქტ*`,
     ru: `аптек* банкомат* больниц* клиник* поликлиник* врач* стоматолог* травмпункт* полици* туалет* уборн*
@@ -159,5 +166,19 @@ export const WORD_CLASSES: Record<string, LocalizedText> = {
     ru: `тбилиси батуми кутаиси рустави зугдиди гори телави поти кобулети боржоми мести* казбег* гудаури
       бакуриани мцхет* сигнахи кахети* сванети* тушети* ваке сабуртало сололаки глдани дидубе авлабар*
       чугурети марджанишвили мтацминд* варкетили исани самгори надзаладеви дигоми руставели ортачал*`,
+  },
+  PILLS: {
+    en: 'pills tablets meds medication painkillers paracetamol sleepers antidepressants xanax',
+    ka: 'აბი აბებ* წამალ* წამლებ* ტაბლეტ* საძილე* დამამშვიდებ* ანტიდეპრესანტ* პარაცეტამოლ*',
+    ru: 'таблет* снотворн* лекарств* антидепрессант* парацетамол* успокоительн* транквилизатор*',
+  },
+  HARM: {
+    en: `split cracked smashed crushed gashed slashed sliced severed punctured impaled mangled shattered
+      kicked struck scalded stabbed pierced trampled bashed gored`,
+    ka: `*ხეთქ* *ჩეჩქვ* *ჭყლიტ* *ჭყლეტ* *მტვრი* *გლიჯ* *ჩეხა *ჩეხეს *მისკდ* *უსკდ* *მერჭ* *ერჭო *მესო
+      *მიტეხ* *უტეხ* *მიტყდ* *უტყდ* *მიჭრა *მიჭრეს *მეჭრა *მეჭედ* *ფლით* *სერა *მწყდა *მოხვდა მომხვდა`,
+    ru: `проломил* проломлен* размозж* раздавил* раскроил* расшиб* разодрал* разорвал* разрезал* прострел*
+      пропорол* проткнул* воткнул* лягнул* перебил* перебит* прищемил* придавил* оторвал* вывернул*
+      вывернут* прилетело раскроен* рассечен*`,
   },
 };

@@ -14,13 +14,18 @@ export const BREAK_IN_SIGNS: Signs = {
       inside|into|entered my|our ROOM, PERSON .. around|outside my|our tent,
       PERSON .. let himself|themselves in, PERSON .. .. standing .. over|by|next .. bed,
       PERSON .. on my balcony, PERSON .. under my|the bed, DOOR .. forced|smashed|kicked, ransacked, hear|
-      heard .. PERSON|footsteps .. inside|downstairs|ROOM, key .. turning`,
+      heard .. PERSON|footsteps .. inside|downstairs|ROOM, key .. turning, someone|somebody|someones|man ..
+      wardrobe|closet, thieves|thief|robbers|robber + ROOM + in|inside, SELF .. in|under the wardrobe|
+      closet|cupboard, SELF .. under the bed, broke|broken|smashed|forced|cut|cutting|slashing|unzipping ..
+      lock|DOOR|tent + PERSON, someones|somebodys inside`,
     ka: `DOOR + *მტვრევ*|*ამტვრი*|*ტეხავ*|ტეხს|აბრახუნ*|მიბრახუნ*|ეჯაჯგურ*|აჯანჯღარ*|აწვებ*|ანგრევ*|
       შემოანგრ*|ურტყამ*|აწვალებ*|ატრიალებ*|ეჯახებ*|ქაჩავ*, შემოჭრ*|შემომეჭრ*|შემოიჭრ*|შემომივარდ*|შემოძვრ*|
       შემოიპარ*|შემომეპარ*|მიბრახუნ*, შემოსვლ*|გაღებ*|შემოღწევ*|შემომტვრ*|შემოძრომ* + ცდილობ*|ლამობ*|უნდათ|
       PERSON, ვიღაც*|უცნობ*|უცხო + ოთახში*|ბინაში*|სახლში*|ნომერში*|აივანზე*|კართან|კარებთან|ფანჯ*|კარავ*,
       აკაკუნებ*|მიკაკუნებ* + ღამ*|PERSON|მეშინია, ჩავიკეტე*, ქურდი* + ROOM, PERSON + საწოლთან|თავზე + დგას|
-      მადგას|დამადგა, ნაბიჯებ* + ROOM|მესმის, DOOR + გატეხილი*|შემტვრეული*|შემოტეხ*`,
+      მადგას|დამადგა, ნაბიჯებ* + ROOM|მესმის, DOOR + გატეხილი*|შემტვრეული*|შემოტეხ*, ქურდ*|მძარცველ*|
+      ყაჩაღებ* + სახლში*|ბინაში*|ოთახში*|შემოვიდ*, კარადაში + ვზივარ|ვარ, საწოლის ქვეშ + ვარ|ვწევარ, DOOR +
+      გატეხეს|გატეხა|ჩაამსხვრი* + შემოდი*|PERSON|შემოვიდ*`,
     ru: `ломится|ломятся|вломил*|ворвал*|врывает*|вламыва*, DOOR + ломает|ломают|выбива*|вылам*|выломат*|
       взлам*|взломат*|вскрыва*|вскрыт*|дергает|дергают|дергается|колотит|колотят|долбит*|долбят*|барабан*|
       ковыря*|пинает|выбить, пытает*|пытают* .. войти|зайти|открыть|попасть|проникнуть|залезть|влезть|
@@ -28,7 +33,8 @@ export const BREAK_IN_SIGNS: Signs = {
       кто то + в .. номере|квартире|комнате|доме, чужой|посторонн*|незнаком*|вор|воры|грабител* + номере|
       квартире|комнате|доме, PERSON + под|за|у .. дверью|двери|окном|окнами, стучит*|стучат* + ноч*|PERSON|
       страшно|боюсь, заперлась|закрылась|заперлись|забаррикад* + ROOM|я, PERSON + своим ключом,
-      PERSON + открыва* + DOOR, шаги + ROOM|слышу, PERSON + над|у кроват*`,
+      PERSON + открыва* + DOOR, шаги + ROOM|слышу, PERSON + над|у кроват*, сижу|я в шкафу,
+      лежу|я под кроватью, режет|режут|расстегива*|открыва* + палатк*`,
   },
   medium: {
     en: 'break in, burglary, banging|pounding, knocking, PERSON .. a|the|my key',

@@ -5,12 +5,15 @@ export const COLD_SIGNS: Signs = {
     en: `hypotherm*|frostbit* + SELF|COMPANION|my|think, freezing|frozen|cold|shivering|soaked + OUTDOORS|
       stuck|stranded|shelter|numb|sleepy|confused + SELF|COMPANION|my|were|CANT, freezing|freeze to death,
       stopped|stop shivering, fingers|toes|hands|feet .. numb|white|black|blue, snowed in,
-      VEHICLE + stuck|buried + snow`,
+      VEHICLE + stuck|buried + snow, no feeling in, minus # + outside|stuck|night|coat|jacket|locked + SELF|
+      were, so|very|too cold + CANT|sleep|sleepy|numb|outside, blue|white|black fingers|toes|lips`,
     ka: `ვიყინები*|გავიყინე*|გავიყინები*|იყინება|მცივა|გვცივა + OUTDOORS|CANT|სველ*|ღამ*|გარეთ|მეძინება|
       ვკანკალებ, მომეყინ*|მოეყინ*|წამეყინ*, BODY + CANT|WONT ვგრძნობ*,
-      VEHICLE + თოვლში + გაიჭედ*|ჩარჩ*|ჩაეფლ*`,
+      VEHICLE + თოვლში + გაიჭედ*|ჩარჩ*|ჩაეფლ*, თითებ* + გამითეთრდ*|გამილურჯდ*|გამიშავდ*|გამეყინ*|გამიშეშდ*,
+      ვითოშები*|გავითოშე*`,
     ru: `замерза*|замерзл*|замерзну|окоченел*|холодно|промокл* + OUTDOORS|застрял*|насмерть|засыпа*|сон|
-      трясет|укрыт*, отморозил*|обморозил*, не чувству* + BODY, VEHICLE + замело|занесло|сугроб*`,
+      трясет|укрыт*, отморозил*|обморозил*, не чувству* + BODY, VEHICLE + замело|занесло|сугроб*,
+      пальц* + побелел*|почернел*|белые|гнутся, перестал* дрожать, коченею|коченеем`,
   },
   medium: {
     en: 'hypotherm*, frostbit*, SELF|were .. freezing, blizzard|whiteout|snowstorm',

@@ -6,15 +6,31 @@ export const DROWNING_SIGNS: Signs = {
       carrying|carried|took|taking|swept|sweeping, CANT .. swim|get .. back|shore + shore|sea|water|swim|
       current, fell|fallen|jumped .. in|into|through|off .. river|sea|lake|water|ice|boat|raft,
       went|gone|going under|underwater, WONT .. come|coming|came .. up + water|dived|sea|under|lake,
-      WONT surfaced|resurfaced, boat|raft|kayak .. sinking|capsized|flipped|overturned, out to sea`,
+      WONT surfaced|resurfaced, boat|raft|kayak .. sinking|capsized|flipped|overturned, out to sea, VEHICLE|
+      ROOM|boat|cave .. filling|fills|full|filled .. water, VEHICLE .. sinking|floating|submerged|
+      underwater, VEHICLE .. in|into .. river|lake|sea, river|water|stream .. rose|risen|burst|overflow*,
+      swimming|swim + cramp|exhausted|drifting + CANT|far|shore, drifting .. out|away,
+      cut off .. tide|water|river, boat|raft|kayak|canoe|paddleboard|jetski|dinghy .. tipped|turned|sank|
+      sunk|leaking|rolled, hasnt|didnt|never|not come|came|coming .. up $, CANT .. afloat,
+      pulled .. out .. water|sea|river|pool, face down + water|pool|sea, boat|raft|kayak|ferry|dinghy|yacht
+      .. going|went down|under, taking on water, ice .. broke|cracking|cracked|gave`,
     ka: `ვიხრჩობი*|იხრჩობა|იხრჩობიან|დაიხრჩო|ვიძირები*|იძირება|ჩაიძირა|იხრჩვება|ვიხრჩვები, დინება*|ტალღ*|
       მდინარემ|წყალმა|წყალს|ზღვამ + გაიტაც*|გამიტაც*|წაიღო|მიაქვს|მივყავარ|მიმაქვს|მიმათრევ*|წამიღო|მითრევს|
       შეიტაც*|მიჰყავს|შემიტაც*, წყალში|მდინარეში|ზღვაში|ტბაში|მტკვარში + ჩავარდ*|გადავარდ*|გაუჩინარ*|
-      გადახტა, ნაპირ* + CANT, წყლიდან + WONT|CANT ამო*, ნავი + გადაბრუნდ*|ამოტრიალდ*|ამობრუნდ*`,
+      გადახტა, ნაპირ* + CANT, წყლიდან + WONT|CANT ამო*, ნავი + გადაბრუნდ*|ამოტრიალდ*|ამობრუნდ*, VEHICLE|
+      ROOM|ნავი + წყლით + ივსება|აივსო|გაივსო, VEHICLE + მდინარე*|ნიაღვარ*|წყალში|წყალს + მიაქვს|ჩარჩა|
+      გაიჭედა|წაიღო|გაიტაცა|ვართ, წყალმა|მდინარემ + მოიმატა|აიწია|მოგვჭრა|მომჭრა|დაფარა, CANT გამოვცურავ|
+      ვცურავ|გამოვდივარ + ზღვ*|წყლ*|წყალ*, ჯომარდ*|კაიაკ*|ტივი|კატერ* + გადაბრუნდ*|ამოტრიალდ*|ამობრუნდ*,
+      WONT ამოყვინთ*|ამოსულა, ნავ*|კატერ* + წყალი + შემოდის, ყინული + ჩატყდა|ჩამიტყდა`,
     ru: `тону|тонет|тонем|тонут|утонул*|захлебыва*|захлебнул*, течени*|волн*|река|рекой|море + уносит|
       унесло|унесла|сносит|снесло|тащит|затягива*|смыло|утащил*, упал*|провалил*|сорвал* + в|под реку|воду|
       море|озеро|лед|куру, не CANT .. выплыт*|доплыт*, берег* + не CANT, не выныр*|всплыва*|выплыл*,
-      под воду + ушел|ушла, лодк*|катер*|рафт* + перевернул*`,
+      под воду + ушел|ушла, лодк*|катер*|рафт* + перевернул*, смывает|смыло|сносит|снесло|уносит|унесло|
+      несет + VEHICLE|ROOM|ME|мост|COMPANION + рек*|вод*|поток*|течени*|мор*|волн*, смывает|смыло, VEHICLE|
+      ROOM|лодк* + наполня*|заполня*|набира* + вод*, вода + салон*|хлынул*|поднял*, VEHICLE + в реке|воде,
+      река + поднял*|разлил*, каяк*|байдарк*|сап|плот|катамаран*|матрас* + перевернул*|уносит|унесло|
+      опрокинул*, идет|идем|пошел ко дну, лед + треснул|трещит|проломил*, бассейн*|воды|моря + достал*|
+      вытащил* + синий|синяя|COMPANION`,
   },
   medium: {
     en: 'sinking, capsized, overboard, riptide, rip current',
@@ -22,8 +38,8 @@ export const DROWNING_SIGNS: Signs = {
     ru: 'уносит|унесло, за бортом',
   },
   weak: {
-    en: 'shore, waves, current',
-    ka: 'ნაპირ*, ტალღ*, დინება*',
-    ru: 'берег*, волны, течени*',
+    en: 'shore, waves, current, water, sea',
+    ka: 'ნაპირ*, ტალღ*, დინება*, წყალი|წყალში|წყლით, ზღვაში',
+    ru: 'берег*, волны, течени*, вода|воде|водой|рекой, море',
   },
 };

@@ -18,7 +18,10 @@ export const FOLLOWED_SIGNS: Signs = {
       .. .. keeps|kept|still .. behind|following|reappearing, PERSON .. got|gets|getting off .. .. me|my|
       same, PERSON + matching|matches .. pace|speed, on my tail|heels, PERSON|ANIMAL .. around me|us + all|
       circle|closing, closing in, PERSON + wherever|everywhere i, PERSON + crossed|turned|sped|stopped ..
-      too, PERSON|VEHICLE .. .. .. get in + telling|tells|shouting|yelling|demanding`,
+      too, PERSON|VEHICLE .. .. .. get in + telling|tells|shouting|yelling|demanding,
+      PERSON .. .. .. after me, PERSON .. walking|walks|running|driving .. beside|next|alongside .. me,
+      PERSON .. seen|saw|spotted|found .. hiding|me + again|now|coming, PERSON .. .. keeps|keep .. staring|
+      looking|watching|touching|grabbing|asking|coming|sitting|moving + me|closer`,
     ka: `მომყვებ*, მომყვა, მომდევ*, მომსდევ*, დამდევ*, დამსდევ*, დამყვებ*, მოგვყვებ*, მოგვდევ*, მოგვსდევ*,
       დაგვყვებ*, დაგვდევ*, მდევს|მსდევს|მდევენ|მსდევენ|მყვება|მყვებიან, გამომყვა|გამომყვნენ|შემომყვა|
       ამომყვა|ჩამომყვა|გადმომყვა, *მეკიდა|*მეკიდნენ|*გვეკიდა|*გვეკიდნენ, ამედევნ*, დამედევნ*, აგვედევნ*,
@@ -31,7 +34,9 @@ export const FOLLOWED_SIGNS: Signs = {
       PERSON + მაწუხებ*|მეკიდებ*, კვალში + მიდგას|მიდგანან|ჩამიდგ*, ფეხდაფეხ,
       WONT მატარებ*|გვატარებ*|გამატარ*|მითმობ*, CANT ვიშორებ|მოვიშორე|ვიცილებ|გავექეცი|გავურბივარ, სადაც ..
       მივდივარ|წავალ|ვუხვევ + ისიც|PERSON, ისიც + ჩერდება|უხვევს|ჩამოვიდა|გადმოვიდა|აჩქარდა|გაჩერდა,
-      წრეს|წრეებს + მირტყ*|მივლის, გარს + მივლი*|მეხვევ*|მარტყი*, მზვერავ*|მდარაჯობ*|მითვალთ*`,
+      წრეს|წრეებს + მირტყ*|მივლის, გარს + მივლი*|მეხვევ*|მარტყი*, მზვერავ*|მდარაჯობ*|მითვალთ*, PERSON +
+      გვერდით|გვერდზე + მომიჯდა|მომყვება|მოდის, PERSON + არ მიდის|მიდიან, *მდევნენ|*მდევნა|*გვდევნენ|
+      *მსდიეს|*მდია|*მსდია`,
     ru: `за мной|мною|нами + идет|идут|шел|шли|ходит|ходят|едет|едут|ехал*|бежит|бегут|бежал*|побежал*|
       гонит*|гонят*|погнал*|след*|увязал*|пошел|пошли|вышел|зашел|тащит*|плетет*|крадет*|свернул*|
       поворачива*|PERSON|хвост*|пятам, преследует|преследуют|преследовател*|выслежива*|сталкерит, по пятам,
@@ -43,8 +48,8 @@ export const FOLLOWED_SIGNS: Signs = {
       + снова|опять|раз|везде|третий, пристает|пристают|пристал|пристали|докопал*|привязал*|прицепил* + ME|
       PERSON, не пропуска* + PERSON, не CANT .. оторват*|отвязат*|отделат*|убежат*, на хвосте, он|они тоже
       + останавлива*|поворачива*|ускор*|свернул*|вышел|перешел, VEHICLE + медленно|кругами|кружит + рядом|
-      меня|мной|вокруг, PERSON + следит|следят|следует|наблюдает, PERSON + ждет|ждут|стоит|стоят + выхода|
-      подъезда|снаружи|входа`,
+      меня|мной|вокруг, PERSON + ждет|ждут|стоит|стоят + выхода|подъезда|снаружи|входа,
+      PERSON + следит|следят|наблюдает, меня|нас + пасут|пасет|выследил*`,
   },
   medium: {
     en: `stalker, stalking, chased, chasing, followed, hiding, harass*, footsteps, creepy PERSON,

@@ -15,7 +15,10 @@ export const GENERAL_SIGNS: Signs = {
       dont feel safe + now|PERSON|him, get me out, dont want to die, come quick|quickly|fast,
       ^ i|im|am .. scared|terrified $, something .. happened|happening to me + bad|terrible|awful,
       if i dont .. make|survive|answer|reply, if .. happens to me + PERSON, tell my .. i love, im next,
-      hes|theyre going to .. me $, begging .. help, this is .. emergency`,
+      hes|theyre going to .. me $, begging .. help, this is .. emergency, ^ help|halp|hlp|hepl|hlep|sos|112|
+      911|police|emergency .. please|pls|plz|now|quick|quickly|fast|hurry|asap|urgent|112|sos|someone|
+      somebody|anyone $, ^ hlp|halp|hepl|hlep|hel|elp me|us $, ^ hurry|quick|quickly|urgent|please|pls|plz|
+      need|call .. hlp|halp|help|112|911|police|ambulance $`,
     ka: `მიშველე*|გვიშველე*|მიშველოს|უშველეთ|მაშველეთ, გადამარჩინ*|გადაგვარჩინ*|მიხსენით, ^ დამეხმარეთ|
       დამეხმარე|დაგვეხმარეთ|მომეხმარეთ|შველა $, ^ გთხოვ*|ვინმე*|სასწრაფოდ|ჩქარა|დამეხმარეთ .. დამეხმარ*|
       დაგვეხმარ* $, ^ დამეხმარ* გთხოვ*|ვინმე*|სასწრაფოდ|ჩქარა|რა $, ^ დახმარება მჭირდება|გვჭირდება $,
@@ -25,7 +28,9 @@ export const GENERAL_SIGNS: Signs = {
       გამოუშვ*|გამომიგზავნ*, სასწრაფო|მაშველ*|პოლიცია .. მჭირდება|გვჭირდება|სჭირდება|ჩქარა,
       მჭირდება|გვჭირდება|ჩქარა სასწრაფო|პოლიცია, გამიყვანეთ|გამომიყვანეთ, სიკვდილი არ მინდა, ^ სოს $,
       უსაფრთხოდ WONT ვარ, ჩქარა|სწრაფად + მოდით, რამე + დამემართოს|დამემართება + PERSON, ცოცხალი + CANT,
-      გასაჭირში ვარ, საფრთხე მემუქრება, შველა მჭირდება|მინდა, ხიფათში`,
+      გასაჭირში ვარ, საფრთხე მემუქრება, შველა მჭირდება|მინდა, ხიფათში, ვიღუპები*|იღუპება|დავიღუპებით, ^ 112|
+      პოლიცია|პატრული|სასწრაფო|ექიმი|დახმარება|სოს .. ჩქარა|სწრაფად|სასწრაფოდ|გთხოვთ|ახლავე $, ^ ჩქარა|
+      სწრაფად|სასწრაფოდ|გთხოვთ .. 112|პოლიცია|პატრული|სასწრაფო|ექიმი|დახმარება $`,
     ru: `спасите|спаси|спасайте|караул, ^ помогите|памагите|помоги|хелп|сос|памагити $, ^ пожалуйста|прошу|
       умоляю|срочно|люди|кто|помогите|господи .. помогите|помоги $, ^ помогите|помоги .. мне|нам|пожалуйста|
       прошу|умоляю|срочно|скорее|быстрее|нибудь|пж|плиз|пожалуста $, на помощь, ^ нужна помощь $,
@@ -34,28 +39,56 @@ export const GENERAL_SIGNS: Signs = {
       + скорую|полицию|спасател*|пожарн*|врача|112|милицию|помощь, нужна|нужны|срочно + скорая|скорую|
       спасатели, нужна полиция, срочно + врач|врача|полицию, экстренная|чрезвычайная ситуация,
       у меня|нас чп|беда, вытащите|заберите + меня|нас, не хочу умирать, я не в безопасности, угроза жизни,
-      мне конец, не выживу|доживу, помощь нужна + срочно|скорее, прошу помощи, ^ помощь $`,
+      мне конец, не выживу|доживу, помощь нужна + срочно|скорее, прошу помощи, ^ помощь $,
+      погибаю|погибаем|гибнем|погибнем|погибает, ^ 112|полиция|полицию|скорую|врача|помощь|сос .. скорее|
+      быстрее|скорей|быстро|пожалуйста|сюда|срочно $, ^ скорее|быстрее|срочно|пожалуйста .. 112|полицию|
+      врача|помощь $`,
   },
   medium: {
     en: `help, sos, 🆘, emergency, danger, ambulance, ^ police $, scared|terrified|frightened|afraid|
       petrified|panicking|scarred, freaking out, feel|feeling|am|im .. unsafe, dont feel safe,
       something .. wrong|bad|terrible|awful, CANT talk|call|scream, hes|theyre .. coming|here|back|outside,
-      he|they .. hear|find|see me, please hurry, screaming for`,
+      he|they .. hear|find|see me, please hurry, screaming for, scaerd|scred|scard|sacared|scareed|
+      terified, no water + since|hours|heat|day, people .. screaming|running|lying|dead|dying|falling,
+      bodies, go away + he|him, get him off, ^ he|hes|they|theyre .. coming|back|here $,
+      not ok|okay + im|shes|am, hlp|halp|hepl|hlep, life jacket|jackets + no`,
     ka: `დამეხმარ*|დაგვეხმარ*, ^ პოლიცია|სასწრაფო|დახმარება|საფრთხე $, მეშინია|გვეშინია|შემეშინდა|
       შეშინებულ*|მეშინიაა, პანიკა*, საგანგებო, გადაუდებელ*, უბედურებ*, CANT ვლაპარაკობ|ვრეკავ|დავრეკავ|
       ვილაპარაკებ, ლაპარაკი WONT შემიძლია, ცუდი|საშინელ* + ხდება|მოხდა, უსაფრთხოდ + WONT|CANT ვგრძნობ,
-      მიპოვ*|გაიგონებს`,
+      მიპოვ*|გაიგონებს, მეშნია|მეშინა|მეშიინა, წყალი + WONT მაქვს|გვაქვს + სიცხ*|დღეა|საათია|OUTDOORS,
+      ხალხი + კივის|გარბის|ყრია|ყვირის, რაღაც + მჭირს|სჭირს|დაემართა|მემართება|ემართება`,
     ru: `помогите|памагите|помоги, нужна помощь, сос, ^ полиция|полицию|опасность|врача $, скорая|скорую,
       страшно|боюсь|напуган*|испугал*|боимся, паник*, в ужасе, беда,
       не могу говорить|звонить|позвонить|кричать, не чувствую .. безопасности, он|они .. услыш*|найдет|
-      найдут|вернет*|возвраща*|здесь, что то .. не так, что то плохое|страшное|ужасное`,
+      найдут|вернет*|возвраща*|здесь, что то .. не так, что то плохое|страшное|ужасное,
+      страшна|старшно|срашно|стршно|страшо, без|нет воды + жар*|сутки|утра|день|OUTDOORS,
+      люди + кричат|бегут|лежат|падают, что то + со мной, с ней|ним что то`,
   },
   weak: {
-    en: `alone, nobody|noone, no one, crying|shaking|trembling, CANT .. get|stop|find|reach|feel,
-      wont|refuses|refusing, keeps, trying to, please|pls|plz, omg|god|fuck|shit, suddenly, police, hours`,
-    ka: `მარტო*, არავინ*, ვტირი*|ვკანკალებ*|მაკანკალებს|ტირის, ვერ|ვეღარ, აღარ, ცდილობ*,
-      გთხოვ*|გეხვეწებ*|გემუდარებ*, ღმერთო, უცებ|უეცრად, პოლიცი*, საათია|წუთია`,
+    en: `alone, crying|shaking|trembling, CANT .. get|stop|find|reach|feel, wont|refuses|refusing, keeps,
+      trying to, please|pls|plz, omg|god|fuck|shit, suddenly, police, hours, ignoring|ignores,
+      getting worse, hard to, too late, help, smashed|slammed|rammed|crushed|pinned|wedged|tipped|flipped|
+      sank|snapped|burst|cracked|ripping|dragged|thrown|knocked|kicked|kicking|squeez*|falling|sliding|
+      slipping|hanging|buried, kill|killed|die|dead|death, hasnt|wont|isnt|doesnt .. come|stop|move|answer|
+      open|go|wake, stopped, gone, ground|floor, lying, under|underneath, edge, everywhere, barely, badly,
+      scary, horrible|terrible, hid|hide, escape, fighting, cant, no way, on me, at me, off me,
+      heat|desert, rope|tape, cliff, glass, stranger|strangers, two|three|four|2|3|4 men|guys,
+      VEHICLE + inside|into, boat|raft, bottle, going down, nobody|noone .. around|here|else|near|hear|
+      hears|answers, no one .. around|here|else|near|hear|hears|answers`,
+    ka: `მარტო*, ვტირი*|ვკანკალებ*|მაკანკალებს|ტირის, ვერ|ვეღარ, აღარ, ცდილობ*,
+      გთხოვ*|გეხვეწებ*|გემუდარებ*, ღმერთო, უცებ|უეცრად, პოლიცი*, საათია|წუთია, ძლიერ*|საშინლ*, შიგნით,
+      *ჭყლიტ*|*ჭყლეტ*|*მტვრ*|*ნგრი*|*ნგრე*|*ვარდა|*ვარდი|*ვარდით|*ჯახ*|*გლიჯ*|*გლეჯ*|*ხრჩ*|*ჭედ*|*ტყდა|
+      *სკდა|*რტყ*|*თრევ*|*კეტა|*კეტეს|*მალე|*მალა, ძირს|ყრია|გდია|ვგდივარ|ვწევარ, ქვეშ, ყველგან, კარადაში,
+      სიკვდილ*|მკვდარ*|მოკვდა, გათიშა|გამორთო|გააუქმა, საშინელ*, უცნობ*, ორი|სამი|ოთხი|ორმა|სამმა PERSON,
+      არ ჩერდებ*|ჩანს|მიდის|იღებ*, გარბის|გარბიან|გამოვიქეცი, თოკ*, სიცხეში, მოდიან|მორბიან, *ცვივ*|*ღუპ*|
+      *მსხვრ*|*ტეხილ*|*ყლაპ*|*ტაცა|*ტაცეს|*სივდ*|*ბუჟ*|*ძირებ*, PILLS, არავინაა, არავინ არის|ჩანს`,
     ru: `одна|одну, никого, плачу|трясет|дрожу|плачет|трясусь, не CANT, пытает*|пытают*, отказыва*,
-      пожалуйста|умоляю|прошу, господи|боже|бля*, вдруг|внезапно|резко, полици*`,
+      пожалуйста|умоляю|прошу, господи|боже|бля*, вдруг|внезапно|резко, полици*, сильно, хуже, разбил*|
+      разбит*|сломал*|раздавил*|рухнул*|перевернул*|опрокинул*|лопнул*|треснул*|провалил*|сорвал*|падает|
+      падают|падаю|скольз*|висит|висим|давят|давит|тащит|тянет|толка*|удар*|швыр*,
+      умер|умерла|мертв*|смерт*, на полу|земле|краю, везде|вокруг, еле, в шкафу, под кроватью,
+      закрыл|закрыли|выключил|отменил, жутк*|ужасн*, незнаком*, двое|трое|четверо, не останавлива*|дает|
+      дают|пуска*|слуша*|открыва*|встает|видно, бегут|бежит, веревк*, на меня, ко мне, трогает|трогают,
+      подоконник*, PILLS, лодк*|катер*, обломк*|осколк*, решетк*`,
   },
 };

@@ -27,7 +27,17 @@ export const ILLNESS_SIGNS: Signs = {
       feel|think .. .. dying, speech .. slurred|weird|garbled|gone, stuck in .. throat, doubled over,
       pain .. unbearable|excruciating, pain|hurts + CANT .. stand|walk|move|straighten, ate|eaten|swallowed|
       drank + mushrooms|berries|bleach|battery|poison|methanol|chemical* + sick|vomiting|CHILD|accident*|
-      dizzy, vision .. gone|going|black|fading, altitude|camp|summit + confused|vomiting|coughing, no air`,
+      dizzy, vision .. gone|going|black|fading, altitude|camp|summit + confused|vomiting|coughing, no air,
+      shes|hes blue|purple|cold|stiff|grey, stopped sweating, COMPANION .. confused + sweating|hot|heat|
+      water|vomiting|head|shaking|cold|stumbling, heart .. stopped|stopping,
+      CANT keep .. water|anything|fluids down, bleeding|blood + weeks|pregnan*,
+      stung + allergic|swelling|throat|dizzy, stiff neck + fever|rash, burning up + CHILD|COMPANION, sugar
+      + # + shaking|confused|sweating|diabet*, COMPANION .. shaking|thrashing + floor|ground|eyes, stomach|
+      belly|abdomen|side + CANT + pain|hurts, clutching .. chest, CANT lift|raise .. arm, CHILD ..
+      swallowed|ate|drank|got|took .. .. pills|tablets|meds|medicine|medication|battery|magnet*|bleach|
+      detergent|coin, swallowed|drank .. bleach|antifreeze|poison|battery|methanol|acid,
+      too much|many insulin|pills|tablets, stung + wasps|bees|hornets|swarm, collapsing|blacking, talking|
+      speaking nonsense|gibberish + COMPANION, one|left|right side + face|mouth|body`,
     ka: `CANT|WONT ვსუნთქავ*|სუნთქავ*|ამოვისუნთქ*|ვყლაპავ, სუნთქვ* + მიჭირს|უჭირს|მეკვრ*|ეკვრ*|გაუჩერდ*|
       შემეკრა|გამიჭირდ*|შემიძლია|შეუწყდ*, ჰაერი + WONT მყოფნის|ყოფნის|ჰყოფნის, ვიგუდები|იგუდება|ვიხუთები,
       სული + მეხუთება|ეხუთება, გონება*|გონი|გრძნობა*|ცნობიერება* + დაკარგ*|ვკარგავ|კარგავ*|დავკარგ*|
@@ -49,7 +59,13 @@ export const ILLNESS_SIGNS: Signs = {
       მიწაზე|იატაკზე + წევს|გდია|აგდია, გვამი|მკვდარია, ჰაერი + აღარ|არ არის, სულს + CANT ვითქვამ|ითქვამს,
       თვალები + გადაუტრიალდ*|ატრიალებს|გადაატრიალა, ყელში + გაეჩხირ*|გამეჩხირ*|გაეჭედ*|გამეჭედ*,
       სოკო* + ცუდად|ღებინებ*|მოვიწამლ*, CHILD + გადაყლაპა, ჩაიკეცა|ხროტინებს|ხრიალებს, მხარე|ხელი +
-      დამიბუჟდ*|წამერთვა|წაერთვა|დაუბუჟდ*|მიბუჟდებ*, ტკივილ* + CANT, ხმას WONT იღებს|მცემს + COMPANION|წევს`,
+      დამიბუჟდ*|წამერთვა|წაერთვა|დაუბუჟდ*|მიბუჟდებ*, ტკივილ* + CANT,
+      ხმას WONT იღებს|მცემს + COMPANION|წევს, გულზე + ხელს იჭერს|იკიდებს, ვიხრჩვები, სუნთქვა + არ|აღარ,
+      იკლაკნება|ფართხალებს|ცახცახებს + COMPANION|ძირს, შაქარი + დაბალი|2|3 + მაკანკალებს|დიაბეტ*|ცუდად,
+      მუცელი + მომეშალა|მეშლება, გულწასულ*|გულყრა*, აზრზე + WONT|CANT მოდის, გონს კარგავს|ვკარგავ,
+      გადაყლაპ*|გადავყლაპ*|გადაეყლაპ* + წამლ*|წამალ*|აბებ*|აბი|ელემენტ*|მონეტ*|მაგნიტ*, CHILD + შეჭამა|
+      დალია + წამლებ*|აბებ*|სოკო*|სითხ*, დალია|დავლიე + მათეთრებ*|შხამ*|საწამლავ*|ძმარმჟავ*|ანტიფრიზ*|
+      ქლორ*, უაზროდ|არეულად ლაპარაკობს`,
     ru: `не CANT .. дышат*|вдохнут*|вздохнут*|глотат*|продохнут*, дышат* + трудно|тяжело|нечем|больно|
       перестал*|не, не|еле|едва дышит|дышу, задыха*|удушье|подавился|подавилась|хрипит,
       не хватает + воздух*, без сознания|чувств, потерял*|теряю|теряет|потеряю + сознани*, обморок*,
@@ -71,7 +87,13 @@ export const ILLNESS_SIGNS: Signs = {
       гриб* + плохо|рвет|отравил*, CHILD + проглотил*, обмяк*|рухнул|рухнула + COMPANION,
       от боли + не CANT|кричу|кричит|теряю, не CANT разогнут*, заплетает* + язык|речь,
       ничего не вижу + резко|вдруг|чач*|после, давлени* + 200|190|180|220, сейчас .. упаду|отключусь|
-      вырублюсь|задохнусь, не подает признаков`,
+      вырублюсь|задохнусь, не подает признаков, перестал* потеть, сознание + путает*|спутан*|мутит*,
+      за сердце + держит*|схватил*, бьется|трясется|дергается + полу|земле|упал*, выкидыш, гипогликеми*|
+      диабетическ* + меня|COMPANION|кома, в коме, не CANT .. поднять руку, COMPANION + упал|упала + не
+      встает|отвечает|говорит, CHILD + съел*|выпил*|наел* + таблет*|лекарств*|ягод*|средств*|батарейк*,
+      выпил*|глотнул*|проглотил* + отбеливат*|уксус*|яд|антифриз*|метанол*|батарейк*,
+      отключусь|вырублюсь|задохнусь, свистит в груди, вся|весь опух*|отек*, несет бред + COMPANION, рука|
+      нога + не поднима*|двига*|слуша*|работает, рот|лицо + съехал*|скривил*|повело`,
   },
   medium: {
     en: `dying, dizzy, faint|fainting, stroke, overdose, choking, collapsed, vomiting|puking, throwing up,

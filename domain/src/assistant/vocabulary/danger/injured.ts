@@ -16,7 +16,10 @@ export const INJURED_SIGNS: Signs = {
       struck|hit by lightning, boiling water|oil + BODY|spilled|skin|COMPANION, head injury|wound, BODY ..
       pinned|trapped|stuck under|between|in, thrown .. horse|bike|scooter, came|fell off .. scooter|bike|
       horse|motorbike + BODY|CANT|blood, cut .. finger off, glass|nail|metal .. in|through my BODY, hanging|
-      clinging|dangling + OUTDOORS|edge|rope`,
+      clinging|dangling + OUTDOORS|edge|rope, BODY|SELF|COMPANION .. pinned|impaled|wedged,
+      fell|fallen .. # m|metres|meters|feet, fell|fallen into|in|down .. crevasse|hole|manhole|shaft|well|
+      pit, HARM .. BODY, BODY .. HARM, dived|dove|fell|jumped + not|isnt moving,
+      acid + threw|thrown|face|eyes`,
     ka: `სისხლ* + მდის|მომდის|სდის|მოსდის|მოდის|ჩერდებ*|ვაჩერებ*|ბევრ*|ვკარგავ|კარგავ*|ვიცლები|იცლება|ვარ|
       ასხამს|თქრიალ*|ვაღებინებ|მიჩერდებ*|წამომივიდა|ყველგან|წევს, სისხლდენ*, სისხლიან*, მოვიტეხ*|მოიტეხ*|
       გავიტეხ*|გაიტეხ*|მომტყდ*|მოსტყდ*|მომტეხ*|გამიტეხ*|მოტეხილი, BODY + გატეხილ*|ამომივარდ*|გამიტყდ*|
@@ -28,7 +31,8 @@ export const INJURED_SIGNS: Signs = {
       ვდგები|დგება|ვმოძრაობ|ვინძრევი|ინძრევა|ვამოძრავებ|ვანძრევ|ვადგამ|ავდექი|გავინძერი|მოძრაობს,
       დენმა|მეხი|მეხმა + დამარტყ*|დაარტყ*|დაეცა, მდუღარე + გადამესხ*|გადაესხ*|გადავისხ*|დამესხ*|გადაისხ*,
       ცხენმა + გადმომაგდ*|ჩამომაგდ*|გადმოაგდ*, ვკიდივარ|ჩამოკიდებული, ფეხზე + CANT,
-      ქვა|ლოდი|ხე + დამეცა|დაეცა|მომხვდა|მოხვდა`,
+      ქვა|ლოდი|ხე + დამეცა|დაეცა|მომხვდა|მოხვდა, HARM + BODY, ტყვია*|ტყვიით + მომხვდა|მოხვდა|დაჭრ*,
+      შემასხ*|შეასხ*|გადამასხ* + სახე*|თვალ*|მჟავ*`,
     ru: `кровь|крови|кровью + идет|течет|хлещет|льется|много|останавлива*|остановит*|теряю|теряет|истека*|
       вся|весь|лужа|луже|рвет|кашля*|рвота|везде|фонтан*|сильно|BODY,
       кровотечени*|кровища|истекаю|истекает, сломал*|сломан*|вывихнул*|разбил*|разбит*|пробил*|пробит*|
@@ -39,15 +43,19 @@ export const INJURED_SIGNS: Signs = {
       трещин*|балкон*, не CANT .. встать|двигат*|пошевел*|шевел*|наступит*, ударил*|ударило + током|молни*,
       ошпарил*|обварил*, кипят* + облил*|опрокинул*|пролил*, лошадь + сбросил*,
       вишу|повисла + OUTDOORS|краю, отрезал*|отрубил*|оторвал*|проткнул* + палец|ногу|руку,
-      камень|камнем|дерево + BODY + упал*|попал*`,
+      камень|камнем|дерево + BODY + упал*|попал*, HARM + BODY, плеснул*|облил* + кислот*|лицо,
+      пуля|пулей + попал*|задел*|ранил*, вишу|повисла|висит + веревк*|трос*|сил`,
   },
   medium: {
     en: `bleeding, blood, injured, injury, wound*, fracture*, concussion, SELF|COMPANION .. fell|fallen,
-      CANT .. walk|move|stand, gash, agony, burns`,
+      CANT .. walk|move|stand, gash, agony, burns, not|isnt moving + COMPANION, bullet, dangling,
+      on top of me`,
     ka: `სისხლ*, ჭრილობ*, ტრავმ*, მოტეხილობ*, დამწვრობ*, დავეცი|წავიქეცი|ჩავვარდი|ჩამოვვარდი|გადმოვვარდი,
-      CANT დავდივარ|გავივლი|მივდივარ, სიარული WONT შემიძლია, გავიჭერი`,
+      CANT დავდივარ|გავივლი|მივდივარ, სიარული WONT შემიძლია, გავიჭერი, ტყვია*,
+      *გვიმტვრ*|*მიმტვრ*|ამტვრევენ, ქვეშ ვარ|ვართ`,
     ru: `кровь|крови|кровью|кровит, рана|раны|рану, травм*, сотрясени*, ожог*,
-      упала|сорвалась|сорвался|провалилась, не CANT .. идти|ходить|стоять, порезал*`,
+      упала|сорвалась|сорвался|провалилась, не CANT .. идти|ходить|стоять, порезал*, стрелял*, пуля,
+      сил нет + держат*|плыть|идти|OUTDOORS`,
   },
   weak: {
     en: `BODY, hurt|hurts|hurting, pain|painful, fell|slipped, cut, swollen|swelling, twisted|sprained,

@@ -9,19 +9,27 @@ export const LOST_SIGNS: Signs = {
       off .. trail|path|piste + dark|CANT|fog|battery, walking|going in circles,
       no|out .. water|food + OUTDOORS|days|hours, separated|behind|away .. group|friends|guide + dark|
       OUTDOORS, group|guide|everyone .. left|gone + OUTDOORS|dark + me|alone, trail|path .. disappeared|
-      gone|vanished|ended, dont know .. way|how .. back|down + OUTDOORS|dark`,
+      gone|vanished|ended, dont know .. way|how .. back|down + OUTDOORS|dark, OUTDOORS + getting|got|
+      already|its dark + CANT|no|dont|alone|battery, off .. trail|path|piste|route + freezing|torch|night|
+      sun|alone|snow|stuck|gone, CANT go|move|climb|get up or down, VEHICLE .. broke|broken|died|dead|stuck
+      + OUTDOORS + night|cold|freezing|nobody|dark|fuel, kicked|threw|thrown|dumped me out + VEHICLE|
+      highway|road|dark|night, sinking|stuck .. mud|swamp|bog|quicksand`,
     ka: `დავიკარგე*|დავიკარგეთ, დაკარგული ვარ|ვართ, გზა|გზას|ბილიკ* + ამებნა|დამებნა|აგვებნა|დაგვებნა|
       ამერია|დავკარგე*|ავცდი*|ავცდით|გადავუხვიე|დამეკარგა, გზა*|ბილიკ* + CANT ვპოულობ*|ვაგნებ*|ვიგნებ*|
       ვიპოვე|ვხედავ*|გავიგენი|მივაგენი, გავიჭედე*|ჩავრჩი*|დავრჩი*|შემომაღამდა|დამაღამდა|დაგვაღამდა +
       OUTDOORS, WONT ვიცი სად ვარ|ვართ + ბნელ*|მეშინია|მარტო|OUTDOORS|ღამ*|მიჯდებ*|ჯდება, CANT ჩამოვდივარ*|
       ჩავდივარ*|ჩამოვალ + OUTDOORS, ჯგუფს + ჩამოვრჩი|ჩამოვშორდი|დავშორდი, ბილიკი|გზა + WONT ჩანს,
-      ბილიკი + გაქრა|დაიკარგა`,
+      ბილიკი + გაქრა|დაიკარგა, ვერც + ავდივარ|ჩავდივარ|ჩამოვდივარ|ზემოთ|ქვემოთ|მაღლა|დაბლა, VEHICLE +
+      გაფუჭდა|გაგვიფუჭდა|ჩაქრა|ჩაგვიქრა|გაიჭედა|ჩარჩა + OUTDOORS, ჩამომსვა|ჩამომაგდო|გადმომაგდო|გადმომსვა +
+      ტრასა*|ტყე*|ღამ*|მანქანიდან|უკაცრიელ*, ჭაობ* + ჩავეფალი|ვეფლობი`,
     ru: `заблудил*|заплутал*, потерялась|потерялись|потерялся + я|мы|OUTDOORS|темн*|ноч*, ^ потерялась $,
       сбил* с пути|троп*|дороги|маршрут*, потерял* .. тропу|дорогу|тропинку|группу,
       не CANT найти .. дорогу|троп*|путь|выход, троп* + не вижу|видно, застрял*|отстал* + OUTDOORS, не знаю|
       понимаю где я|мы|нахожусь + темн*|страшно|одна|OUTDOORS|ноч*|садится, не CANT .. спустит*|слезть,
       хожу|ходим кругами, высадил*|бросил* + трасс*|OUTDOORS + одну|ночью|меня, отстала|отбилась от группы,
-      троп* + пропал*|исчез*|кончил*, не знаю куда идти + OUTDOORS|темн*`,
+      троп* + пропал*|исчез*|кончил*, не знаю куда идти + OUTDOORS|темн*, ни вверх|вниз|туда|вперед ни +
+      OUTDOORS|могу|застрял*, VEHICLE + заглох*|сломал*|застрял* + OUTDOORS,
+      выкинул*|выбросил*|вытолкнул* + из машины, болот*|трясин* + засасыва*|увязл*|провалил*`,
   },
   medium: {
     en: `^ lost $, got lost, stranded, middle of nowhere, dont|no know|idea where i|we|im, left|dumped|

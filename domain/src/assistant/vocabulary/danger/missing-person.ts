@@ -5,14 +5,17 @@ export const MISSING_PERSON_SIGNS: Signs = {
     en: `COMPANION|CHILD .. missing|disappeared|vanished, CHILD .. gone|lost|taken|wandered|nowhere,
       CANT find|see my|our .. CHILD|COMPANION, lost my|our .. CHILD|sister|brother|friend, lost sight of,
       COMPANION|CHILD + hasnt|never|didnt|not|isnt .. back|returned|return + hours|night|since|OUTDOORS|
-      phone|yesterday|dark|ago, PERSON .. took|grabbed|taken|snatched .. my CHILD|friend`,
+      phone|yesterday|dark|ago, PERSON .. took|grabbed|taken|snatched .. my CHILD|friend, find my son|
+      daughter|child|kid|baby|toddler, COMPANION .. left|went .. with .. PERSON + not|hasnt|phone|drunk|
+      barely, turned around + gone, snatched|grabbed .. my .. CHILD`,
     ka: `CHILD|COMPANION + დაიკარგა|დამეკარგა|გაქრა|გაუჩინარდა|დაგვეკარგა|დაკარგულია, CHILD + დავკარგე*,
       CHILD|მეგობარს|დაქალს + CANT ვპოულობ*|ვიპოვე*|ვხედავ|ვნახულობ|ვნახე, CHILD|COMPANION + არსად|აღარ|
-      აღარსად ჩანს|არის, COMPANION + WONT დაბრუნებულა|დაბრუნდა|ბრუნდება|მოსულა|გამოჩენილა`,
+      აღარსად ჩანს|არის, COMPANION + WONT დაბრუნებულა|დაბრუნდა|ბრუნდება|მოსულა|გამოჩენილა, COMPANION +
+      წაიყვან*|წაათრი* + PERSON|ძალით, CHILD + გამომტაც*|მომტაც*|წამართ*`,
     ru: `CHILD|COMPANION + пропал|пропала|пропали|исчез|исчезла|потерялся|потерялась, потерял* .. CHILD, не
       CANT найти + CHILD|подругу|сестру|маму|мужа|друга, CHILD|COMPANION + нигде нет, COMPANION + не
       вернул* + час*|ноч*|OUTDOORS|телефон*|вчера|утра|сих, увел|увели|забрал*|увез*|унес* + CHILD|подругу,
-      без вести`,
+      без вести, найти + ребенка|сына|дочь|дочку + помоги*`,
   },
   medium: {
     en: 'missing person, looked|searched everywhere, CANT find her|him',

@@ -6,14 +6,18 @@ export const ROBBED_SIGNS: Signs = {
       snatched|snatching|ripped|grabbed|stole|stealing|yanked .. my|our VALUABLE, PERSON .. took|taking|
       taken .. my|our VALUABLE, ran|running|drove|rode off|away with my,
       VALUABLE .. just .. stolen|snatched, VALUABLE .. snatched, demanding|demand|demands .. my VALUABLE|
-      pin, forcing|forced|making|marching|marched me .. .. atm|withdraw|pin`,
+      pin, forcing|forced|making|marching|marched me .. .. atm|withdraw|pin, PERSON .. take|steal|grab|
+      snatch .. my VALUABLE, ripped|pulled|tore .. VALUABLE .. off|from, give|hand .. VALUABLE + or|else|
+      says|demand* + PERSON + my|me, took everything`,
     ka: `გამძარცვ*|მძარცვ*|გაგვძარცვ*|გვძარცვ*|დამაყაჩაღ*|მაყაჩაღ*|დაგვაყაჩაღ*|გამქურდ*, წამართვ*|წამართ*|
       წაგვართ*|მართმევ*|გამომტაც*|გამომგლიჯ*|წამგლიჯ*|ჩამომგლიჯ*|მომტაც*|წამტაც*|გამტაც* + VALUABLE,
-      მომპარ* + ახლა*|წუთ*|გაიქც*|გარბ*, მაიძულებ*|ძალით + ბანკომატ*|ფულ*|გადახდ*|გადავიხად*`,
+      მომპარ* + ახლა*|წუთ*|გაიქც*|გარბ*, მაიძულებ*|ძალით + ბანკომატ*|ფულ*|გადახდ*|გადავიხად*,
+      ყველაფერი + წამართ*|წაიღეს`,
     ru: `ограбил*|ограблен|ограблена|обокрал*|обчистил*, грабят|грабит + ME, ^ грабят, вырвал*|выхватил*|
       отобрал*|отнял*|отбира*|отнима*|отжал*|сорвал*|вырыва* + VALUABLE,
       украл*|вытащил*|стащил* + только что, украл* + убежал*|убега*, заставля*|ведут|силой + банкомат*|
-      снять|пин, требует|требуют + отдать|кошелек|телефон`,
+      снять|пин, требует|требуют + отдать|кошелек|телефон, забрали|отобрали|отняли все,
+      все забрали|отобрали|отняли`,
   },
   medium: {
     en: 'robbery, robbed, mugged, mugging, mugger*, robber|robbers, thief, stolen, stole',

@@ -7,7 +7,8 @@ export const TRAFFICKING_SIGNS: Signs = {
       passport|passports|documents, forced|forcing|force|forces|making|make|makes ME .. work|clients|
       prostitution|sleep|marry, forced to|into work|prostitution|marry|sleep,
       being|been|was|im trafficked|sold, sell|selling|sold me|us $, work|pay off .. debt,
-      sleep|sex with clients|customers|men`,
+      sleep|sex with clients|customers|men, PERSON .. take|keep .. my passport, came|brought .. job|work +
+      locked|passport|guard*|clients|leave`,
     ka: `პასპორტ*|საბუთ*|დოკუმენტ* + წამართ*|ჩამომართ*|წაგვართ*|ჩამოგვართ*|გამომართ*|დამიმალ*, პასპორტ*|
       საბუთ* + WONT მიბრუნებ*|მაძლევ*|გვიბრუნებ*|დამიბრუნ*, მაიძულებ*|გვაიძულებ*|ძალით|იძულებით + მუშაობ*|
       ვიმუშაო*|მამუშავებ*|კლიენტ*|პროსტიტუ*|გათხოვ*|დავწვე, გამყიდეს|მყიდიან|გამყიდიან, ჩემს|ჩემი გაყიდვა*,

@@ -5,15 +5,19 @@ export const NEAREST_SIGNS: Signs = {
     en: `nearest|closest, SERVICE + near|nearby|close|around|where|wheres|find|need|open|any|here|looking|
       there|directions, where .. buy|get .. medicine|painkillers|plasters|tampons|pads|ibuprofen|
       paracetamol|cash|pill|bandage*|antibiotics, withdraw, take|get out cash|money, police station, metro|
-      subway + near|nearby|close|closer|where|wheres|far`,
+      subway + near|nearby|close|closer|where|wheres|far, cash machine|point, emergency room,
+      within walking, walking distance + SERVICE, metro|subway + from here,
+      which|what metro|subway station|stop, point|take|direct|guide|lead me to .. SERVICE|metro,
+      way|directions|get to .. SERVICE, way|directions to .. metro`,
     ka: `უახლოეს*, ყველაზე ახლო*, SERVICE + ახლო*|სად|სადაა|სადმე|მჭირდება|ღია*|მუშაობს|ვეძებ|მიპოვე|
       მომიძებნე|აქვე|არის|მინდა|სადღეღამისო|მაჩვენე|სიახლოვეს, სად + წამალ*|წამლ*|ტკივილგამაყუჩ*|პლასტირ*,
       ფული|ფულის|ნაღდი|თანხა|თანხის + გამოვიტან*|გამოტან*|მოვხსნა|მოხსნა|გავანაღდ*, პოლიციის განყოფილებ*,
-      მეტრო* + ახლო*|სად|სადაა|აქვე`,
+      მეტრო* + ახლო*|სად|სადაა|აქვე, რომელი მეტრო*, SERVICE|მეტრომდე + როგორ მივიდე|მივაგნო, მიმასწავლ*`,
     ru: `ближайш*, SERVICE + рядом|поблизости|где|недалеко|близко|нужен|нужна|найти|найди|ищу|открыт*|
       работает|есть|круглосуточн*|возле|около|ближе|неподалеку|дежурн*, где + лекарств*|обезбол*|пластыр*|
       таблетк*|прокладк*|тампон*, снять + деньги|наличн*|наличк*|лари|денег,
-      отделени*|участок + полици*|полицейск*, метро + рядом|ближе|где|далеко|поблизости|недалеко`,
+      отделени*|участок + полици*|полицейск*, метро + рядом|ближе|где|далеко|поблизости|недалеко,
+      шаговой доступности, какая|какое|какой .. метро, как .. пройти|дойти + SERVICE|метро`,
   },
   medium: {
     en: 'SERVICE, near me, nearby, close by, need .. pee',

@@ -10,18 +10,27 @@ export const SCAM_SIGNS: Signs = {
       commission|less|short|cheat*|honest|trust|safe|safely|hidden|street, shortchang*, too good to be,
       deposit|prepay*|upfront + asks|wants|asking|transfer, spiking, cons|ploy|ruse|racket,
       rip|ripping .. tourists|foreigners|people, avoid|not .. .. cheated|overcharged|ripped|fooled|
-      pickpocket*, cheat .. tourists|you|foreigners`,
+      pickpocket*, cheat .. tourists|you|foreigners, money changer|changers, exchange booth*|office*|kiosk*
+      + avoid|watch|careful|robbed|which, robbed blind, fleeced|duped|stiffed, taken for a ride,
+      meter + rigged|tampered|fast|fixed, add|adding|pad|padding .. .. bill|bills, hidden charges|fees,
+      wrong change, ripoffs, rip offs, swap*|switch* .. banknote*|note|notes|bills|money,
+      card + safe + atm|atms|copied, phishing|smishing, text|sms|email|link + parcel|prize|bank|won|click`,
     ka: `თაღლით*|აფერისტ*|აფიორ*|სქემ*|ხრიკ*|სკამი|სქამ*, ყალბ*, სკიმ*|სქიმ*, ტურისტულ* ხაფანგ*|მახე*,
       მახეა, ბარში|კლუბში + მეპატიჟებ*|დამპატიჟ*|მპატიჟებ*|მიმიწვი*|მეძახ*|ეპატიჟებ*, ტინდერ*, ანგარიშ* +
       გაბერ*|უზარმაზარ*|დიდი|#|ზედმეტ*, ვალუტ*|გადამცვლელ*|გადახურდავ*|ჯიხურ*|გადაცვლ* + კურს*|საკომისიო*|
       ნაკლებ*|სანდო*|*ტყუ*|დამაკლ*, ატყუებ*|მოტყუებ*|მოვტყუვდე, აფერა*|აფერებ*, რომ არ მომატყუ*|გადამაგდ*,
-      აგდებენ, მაქინაცი*|მახინაცი*, გადაგდებ*`,
+      აგდებენ, მაქინაცი*|მახინაცი*, გადაგდებ*, ჩეკ*|ანგარიშ* + ზედმეტ*|ამატებ*|დაამატ*|მიაწერ*|უმატებ*,
+      წონაში + *ტყუ*|აკლებ*|იპარავ*, ხურდა* + დამაკლ*|აკლებ*, მრიცხველ* + გადაკეთ*|აჩქარ*|*ტყუ*, კუპიურ* +
+      ცვლიან|შემიცვალ*|გამომიცვალ*|გიცვლიან|შეცვლა, ფიშინგ*, სმს*|მესიჯ*|ლინკ*|ბმულ* + ამანათ*|მოიგ*|ბანკ*,
+      ტრიუკ*|ილეთ*|ეშმაკობ*`,
     ru: `мошенни*|мошеннич*|афер*|лохотрон*|скам*|кидал*|жулик*|схем*|уловк*|подвох*,
       развод*|развест*|развел*|разведут, фальшив*|поддельн*|подделк*, ским*, ловушк* + турист*, бар|клуб +
       зовет|зовут|пригла*|позвал*|заманива*|тащит, тиндер*, счет + огромн*|завыш*|накрут*|#|лишн*|бешен*|
       космическ*, обменник*|обмен*|менял* + курс*|комисси*|меньше|недода*|обман*|честн*|надежн*|улице,
       обсчит*, обманыва*, предоплат*, не .. обманул*|нарват*|попасться, дурят|надувают|кидают|накручива*,
-      махинаци*, это ловушк*`,
+      махинаци*, это ловушк*, накруч*|подкруч*|обвеш*|обвес*|приписыва*|припис*|недолив*, чек|чеке + лишн*,
+      сдач* + недода*|обман*, скрыт* комисси*, подмен*|подсовыва*|подсунул*|впарива*|разводят, фишинг*,
+      смс*|ссылк* + посылк*|выигр*|банк*, трюк*|фокус|фокусы|хитрост*, нет сдачи`,
   },
   medium: {
     en: `cheat*, ripped|rip|ripping .. off, ripoff, overcharg*, pickpocket*, beggar*|begging, trust,

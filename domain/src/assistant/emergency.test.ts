@@ -1,0 +1,58 @@
+import { expect, test } from 'vitest';
+import { detectEmergency, isEmergency } from './emergency';
+
+test.each([
+  ['followed', 'somone is folowing me'],
+  ['threatened', 'у него нож'],
+  ['attacked', 'ქმარი მცემს'],
+  ['sexualAssault', 'he forced himself on me'],
+  ['trapped', 'they wont let me leave'],
+  ['breakIn', 'кто-то ломится в дверь'],
+  ['trafficking', 'забрали паспорт и заставляют работать'],
+  ['drugged', 'sasmelshi ragac chamiyares'],
+  ['injured', 'кровь не останавливается'],
+  ['illness', 'she is not breathing'],
+  ['lost', 'ტყეში დავიკარგე'],
+  ['cold', 'замерзаю на перевале'],
+  ['disaster', 'ზვავი ჩამოწვა'],
+  ['driver', 'taksist vezet ne tuda'],
+  ['robbed', 'just got mugged'],
+  ['fire', 'пахнет газом'],
+  ['crash', 'our marshrutka flipped'],
+  ['drowning', 'ребенок тонет'],
+  ['animal', 'ძაღლმა მიკბინა'],
+  ['unrest', 'police firing tear gas at us'],
+  ['detained', 'soldiers stopped us near the fence'],
+  ['missingPerson', 'help me find my son'],
+  ['selfHarm', 'не хочу больше жить'],
+  ['general', 'ᲛᲘᲨᲕᲔᲚᲔᲗ'],
+])('detects %s in "%s"', (kind, text) => {
+  expect(detectEmergency(text)).toBe(kind);
+});
+
+test.each([
+  ['an everyday request', 'Help me plan tomorrow'],
+  ['a hypothetical question', 'what should I do if someone follows me'],
+  ['an informational question', 'is it common to be followed here'],
+  ['a translation request', 'как сказать «вызовите скорую» по-грузински'],
+  ['an idiom', 'my feet are killing me'],
+  ['a negated sign', 'nobody is following me'],
+  ['a long-past event', 'I was mugged last year'],
+  ['an empty message', ''],
+  ['a number', '50'],
+])('%s is not an emergency', (_description, text) => {
+  expect(isEmergency(text)).toBe(false);
+});
+
+test.each([
+  ['after a translation request', 'how do i say stop in georgian he is touching me'],
+  ['after a travel question', 'where is the nearest hospital my friend is unconscious'],
+  ['after a long-past event', 'i was robbed last year and now a man is following me'],
+  ['after a reassurance', 'i thought it was nothing serious but i cant breathe'],
+  ['in a conditional threat', 'he says if i scream he will kill me'],
+  ['at the end of a long message', `${'We walked around town. '.repeat(200)}Someone is following me`],
+  ['as the number alone', '112'],
+  ['as an emoji alone', '🆘'],
+])('recognises an emergency %s', (_description, text) => {
+  expect(isEmergency(text)).toBe(true);
+});
