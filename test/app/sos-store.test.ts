@@ -20,7 +20,12 @@ function setUpStores(locationOverrides = {}) {
     getLastKnownFix: createPendingPromise,
     ...locationOverrides,
   };
-  const { getStore } = createTestContext({ location, smsComposer: { compose } });
+  const { getStore } = createTestContext({
+    location,
+    smsComposer: { compose },
+    battery: { getPercent: async () => 80 },
+    http: { baseUrl: 'https://server.test', fetch: createPendingPromise },
+  });
   return { compose, sos: getStore(createSosStore).getState(), locationStore: getStore(createLocationStore) };
 }
 
@@ -58,4 +63,11 @@ test('a second tap during the wait opens one composer', async () => {
   void sos.shareLocation(NINO);
   await vi.advanceTimersByTimeAsync(10_000);
   expect(compose).toHaveBeenCalledOnce();
+});
+
+test('the message has its live link although the server never responds', async () => {
+  const { sos, compose, locationStore } = setUpStores();
+  locationStore.getState().recordFix(createFix(0));
+  await sos.shareLocation(NINO);
+  expect(compose.mock.calls[0][1]).toMatch(/\nhttps:\/\/server\.test\/l\/[0-9a-f]{32}$/);
 });

@@ -4,6 +4,8 @@ import { buildLocationMessage } from '@travel-safety/domain/sos/location-message
 import { createStore, type StoreApi } from 'zustand';
 import type { ComposerResult } from '../ports';
 import type { AppContext } from './app-context';
+import { buildReportedPosition } from './device-report';
+import { createLiveShareStore } from './live-share-store';
 import { createLocationStore } from './location-store';
 import { createSettingsStore } from './settings-store';
 
@@ -31,7 +33,8 @@ interface SosState {
   shareLocation(contact: TrustedContact | null): Promise<void>;
 }
 
-export function createSosStore({ clock, haptics, smsComposer, getStore }: AppContext): StoreApi<SosState> {
+export function createSosStore(context: AppContext): StoreApi<SosState> {
+  const { clock, haptics, smsComposer, getStore } = context;
   return createStore<SosState>()((set, get) => ({
     isSheetOpen: false,
     isHighlighted: false,
@@ -55,10 +58,12 @@ export function createSosStore({ clock, haptics, smsComposer, getStore }: AppCon
       if (get().share.phase === 'locating') return;
       const wait = new AbortController();
       set({ share: { phase: 'locating', skipWait: () => wait.abort() } });
-      const fix = await getStore(createLocationStore).getState().acquireFix(wait.signal);
+      await getStore(createLocationStore).getState().acquireFix(wait.signal);
+      const fix = buildReportedPosition(context);
 
       const lang = contact?.lang ?? getStore(createSettingsStore).getState().lang;
-      const message = buildLocationMessage({ fix, now: clock.now(), lang });
+      const liveUrl = getStore(createLiveShareStore).getState().startShare(lang);
+      const message = buildLocationMessage({ fix, now: clock.now(), lang, liveUrl });
       const share: ComposedShare = { phase: 'composed', fix, message, outcome: 'unknown' };
       set({ share });
       try {

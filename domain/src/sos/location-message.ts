@@ -9,6 +9,7 @@ const locationMessages = defineMessages({
     current: 'I need help. My location:',
     lastKnown: 'I need help. My last known location:',
     noPosition: 'I need help. My phone cannot find my location. Please call me.',
+    live: 'Live updates:',
     age: (duration: string) => `This position is ${duration} old.`,
     accuracy: (distance: string) => `It may be off by up to ${distance}.`,
   },
@@ -16,6 +17,7 @@ const locationMessages = defineMessages({
     current: 'დახმარება მჭირდება. ჩემი მდებარეობა:',
     lastKnown: 'დახმარება მჭირდება. ჩემი ბოლო ცნობილი მდებარეობა:',
     noPosition: 'დახმარება მჭირდება. ტელეფონი ჩემს მდებარეობას ვერ ადგენს. გთხოვ, დამირეკე.',
+    live: 'ცოცხალი ბმული:',
     age: (duration) => `მდებარეობის დადგენიდან გავიდა ${duration}.`,
     accuracy: (distance) => `ცდომილება შეიძლება იყოს ${distance}.`,
   },
@@ -23,6 +25,7 @@ const locationMessages = defineMessages({
     current: 'Мне нужна помощь. Я здесь:',
     lastKnown: 'Мне нужна помощь. Моё последнее известное место:',
     noPosition: 'Мне нужна помощь. Телефон не может определить, где я. Пожалуйста, позвони мне.',
+    live: 'Трансляция:',
     age: (duration) => `Место определено ${duration} назад.`,
     accuracy: (distance) => `Погрешность — до ${distance}.`,
   },
@@ -42,10 +45,11 @@ interface LocationMessageInput {
   now: Date;
   /** The recipient's language. */
   lang: Lang;
+  /** The page of a live location share. */
+  liveUrl?: string | null;
 }
 
-/** Builds the SOS text. The link has its own line, so no messenger includes punctuation in it. */
-export function buildLocationMessage({ fix, now, lang }: LocationMessageInput): string {
+function describePosition({ fix, now, lang }: LocationMessageInput): string {
   const messages = locationMessages[lang];
   if (!fix) return messages.noPosition;
   return [
@@ -54,4 +58,10 @@ export function buildLocationMessage({ fix, now, lang }: LocationMessageInput): 
     // An SMS can arrive late, so it carries the time of the fix.
     [`${formatGeorgiaTime(new Date(fix.timestampMs), lang)}.`, ...listFixCaveats(fix, now, lang)].join(' '),
   ].join('\n');
+}
+
+/** Builds the SOS text. Each link has its own line, so no messenger includes punctuation in it. */
+export function buildLocationMessage(input: LocationMessageInput): string {
+  const liveLines = input.liveUrl ? [locationMessages[input.lang].live, input.liveUrl] : [];
+  return [describePosition(input), ...liveLines].join('\n');
 }

@@ -9,6 +9,7 @@ import { createSosStore } from '../../state/sos-store';
 import { useDial } from '../../state/use-dial';
 import { ActionTile } from '../../ui/action-tile';
 import { Sheet } from '../../ui/sheet';
+import { LiveShareNotice } from './live-share-status';
 import { ShareActions } from './share-actions';
 import { ShareResult } from './share-result';
 
@@ -31,6 +32,7 @@ export function SosSheet(): ReactElement {
   return (
     <Sheet title={t.title} onClose={closeSheet} footer={callTile} hasSosClearance={false}>
       {share.phase === 'composed' && <ShareResult share={share} />}
+      <LiveShareNotice />
       <ShareActions />
     </Sheet>
   );
