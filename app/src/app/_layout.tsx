@@ -5,15 +5,21 @@ import { AppFrame } from '../features/shell/app-frame';
 import { CrashScreen } from '../features/shell/crash-screen';
 import { RootStack } from '../features/shell/root-stack';
 import { SosLayer } from '../features/sos/sos-layer';
+import { useCheckInTasks } from '../state/check-in/use-check-in-tasks';
+import { startLiveShareSync } from '../state/live-share-sync';
+import { useForegroundTask } from '../state/use-foreground-task';
 import { useLocationTracking } from '../state/use-location-tracking';
 import { useNotificationTaps } from '../state/use-notification-taps';
 import { usePremiumSync } from '../state/use-premium-sync';
 import { ConfirmProvider } from '../ui/confirm-dialog';
+import { PinPromptProvider } from '../ui/pin-prompt';
 
 /** Hooks that run for the life of the app. A separate component, so their updates re-render nothing else. */
 function BackgroundTasks(): null {
   useLocationTracking();
   useNotificationTaps();
+  useCheckInTasks();
+  useForegroundTask(startLiveShareSync);
   usePremiumSync();
   return null;
 }
@@ -24,7 +30,9 @@ export default function RootLayout(): ReactElement {
       <SosLayer>
         <FakeCallLayer>
           <ConfirmProvider>
-            <RootStack />
+            <PinPromptProvider>
+              <RootStack />
+            </PinPromptProvider>
           </ConfirmProvider>
         </FakeCallLayer>
       </SosLayer>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { CheckInSection } from '../../features/check-in/check-in-section';
 import { ContactsSection } from '../../features/contacts/contacts-section';
 import { NationalitySection } from '../../features/help/nationality-section';
 import { SubscriptionSection } from '../../features/premium/subscription-section';
@@ -9,6 +10,7 @@ export default function ProfileRoute(): ReactElement {
   return (
     <ProfileScreen>
       <ContactsSection />
+      <CheckInSection />
       <SubscriptionSection />
       <LanguageSection />
       <NationalitySection />

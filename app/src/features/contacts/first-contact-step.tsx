@@ -17,8 +17,8 @@ export function FirstContactStep({ stepLabel, onDone }: FirstContactStepProps): 
   const common = useMessages(commonMessages);
   const form = useContactForm();
 
-  function handleSave(): void {
-    if (form.saveDraft()) onDone();
+  async function handleSave(): Promise<void> {
+    if (await form.saveDraft()) onDone();
   }
 
   const skipButton = <Button variant="secondary" label={t.skip} onPress={onDone} />;

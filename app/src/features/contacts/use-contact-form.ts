@@ -1,11 +1,14 @@
+import { upsertContact } from '@travel-safety/domain/contacts/contact-list';
 import { MAX_CONTACT_COUNT, type TrustedContact } from '@travel-safety/domain/contacts/trusted-contact';
 import { parsePersonName } from '@travel-safety/domain/input/person-name';
 import { parsePhone } from '@travel-safety/domain/input/phone';
 import type { Lang } from '@travel-safety/domain/language';
 import { useState } from 'react';
+import { commonMessages } from '../../i18n/common';
 import { contactMessages } from '../../i18n/contacts';
 import { useMessages } from '../../i18n/language-context';
 import { useAppContext, useAppStore } from '../../state/app-context';
+import { useContactSync } from '../../state/check-in/use-contact-sync';
 import { createContactsStore } from '../../state/contacts-store';
 import { createSettingsStore } from '../../state/settings-store';
 import { showToast } from '../../ui/toast';
@@ -27,14 +30,17 @@ export interface ContactForm {
   /** Empty until the first attempt to save. */
   errors: FieldErrors;
   isDirty: boolean;
+  isSaving: boolean;
   canChangePrimary: boolean;
   updateDraft(changes: Partial<ContactDraft>): void;
-  /** Returns false, and shows the errors, when a field is invalid. */
-  saveDraft(): boolean;
+  /** Resolves to false, and shows why, when a field is invalid or a running check-in was not updated. */
+  saveDraft(): Promise<boolean>;
 }
 
 export function useContactForm(existingContact?: TrustedContact): ContactForm {
   const t = useMessages(contactMessages);
+  const common = useMessages(commonMessages);
+  const { isSyncing, syncContacts } = useContactSync();
   const { random } = useAppContext();
   const settings = useAppStore(createSettingsStore, (state) => state);
   const { contacts, saveContact } = useAppStore(createContactsStore, (state) => state);
@@ -73,23 +79,26 @@ export function useContactForm(existingContact?: TrustedContact): ContactForm {
     draft,
     errors: isSubmitted ? errors : {},
     isDirty: draft !== initialDraft,
+    isSaving: isSyncing,
     canChangePrimary: otherContacts.length > 0 && !initialDraft.isPrimary,
     updateDraft: (changes) => setDraft((current) => ({ ...current, ...changes })),
-    saveDraft() {
+    async saveDraft() {
       setSubmitted(true);
       if (!name.ok || !phone.ok || !travellerName.ok || errors.phone || errors.hasConsent) {
         // The invalid field can be scrolled out of view or behind the keyboard.
         showToast(t.notSaved, 'info');
         return false;
       }
-      settings.setSetting('travellerName', travellerName.value);
-      saveContact({
+      const contact = {
         id: draft.id,
         name: name.value,
         phoneE164: phone.value,
         lang: draft.lang,
         isPrimary: draft.isPrimary,
-      });
+      };
+      if (!(await syncContacts(upsertContact(contacts, contact), common.save))) return false;
+      settings.setSetting('travellerName', travellerName.value);
+      saveContact(contact);
       return true;
     },
   };

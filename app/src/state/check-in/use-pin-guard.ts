@@ -9,10 +9,12 @@ import type { ActionResult } from './action-queue';
 import { createPinStore } from './pin-store';
 import { getRunningCheckIn } from './view-store';
 
+type GuardedAction<Result> = (pin: string | undefined) => Promise<Result>;
+
 /** `submitLabel` names the action on the PIN pad. Resolves to `null` when she closes the pad. */
 type RunWithPin = <Result extends ActionResult>(
   submitLabel: string,
-  action: (pin: string | undefined) => Promise<Result>,
+  action: GuardedAction<Result>,
   title?: string,
 ) => Promise<Result | null>;
 
@@ -29,8 +31,12 @@ export function usePinGuard(): RunWithPin {
     return t.locked(formatDuration(roundUpToMinute((result.retryAfterSeconds ?? 1) * SECOND_MS), lang));
   }
 
-  return async function runWithPin(submitLabel, action, title = t.enterPin) {
-    let result: Awaited<ReturnType<typeof action>> | null = null;
+  return async function runWithPin<Result extends ActionResult>(
+    submitLabel: string,
+    action: GuardedAction<Result>,
+    title = t.enterPin,
+  ) {
+    let result: Result | null = null;
     if (!getRunningCheckIn(context) || !context.getStore(createPinStore).getState().hasPin) {
       result = await action(undefined);
       if (result.ok || result.code !== 'pin_required') return result;

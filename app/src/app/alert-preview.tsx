@@ -1,0 +1,1 @@
+export { AlertPreviewScreen as default } from '../features/check-in/alert-preview-screen';

@@ -1,0 +1,95 @@
+import { MAX_CHECK_IN_MINUTES, MIN_CHECK_IN_MINUTES } from '@travel-safety/domain/check-in/duration';
+import { decreaseMinutes, increaseMinutes } from '@travel-safety/domain/check-in/duration-choice';
+import { formatDuration, formatGeorgiaTime } from '@travel-safety/domain/text/format';
+import { MINUTE_MS } from '@travel-safety/domain/time/units';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { reminderMessages } from '../../i18n/check-in-reminders';
+import { checkInSetupMessages } from '../../i18n/check-in-setup';
+import { useLang, useMessages } from '../../i18n/language-context';
+import { useServerClockValue } from '../../state/use-server-clock-value';
+import { Chip } from '../../ui/chip';
+import { IconButton } from '../../ui/icon-button';
+import { Text } from '../../ui/text';
+import { createStyleHook, radii, spacing } from '../../ui/theme';
+import { useAnnouncement } from '../../ui/use-announcement';
+import { HeroPanel } from './hero-panel';
+
+const PRESET_MINUTES = [MIN_CHECK_IN_MINUTES, 30, 60, 120, 240, 480];
+
+interface DurationPickerProps {
+  minutes: number;
+  /** Set when a check-in cannot start, so that the panel promises no alert. */
+  isReminderOnly: boolean;
+  onChange(minutes: number): void;
+}
+
+export function DurationPicker({ minutes, isReminderOnly, onChange }: DurationPickerProps): ReactElement {
+  const t = useMessages(checkInSetupMessages);
+  const reminders = useMessages(reminderMessages);
+  const lang = useLang();
+  const styles = useStyles();
+  const duration = formatDuration(minutes * MINUTE_MS, lang);
+  const deadline = useServerClockValue((nowMs) =>
+    formatGeorgiaTime(new Date(nowMs + minutes * MINUTE_MS), lang),
+  );
+  useAnnouncement(duration);
+
+  return (
+    <>
+      <HeroPanel caption={isReminderOnly ? reminders.localWarning : t.promise(deadline)}>
+        <Text variant="label" color="onHeaderMuted">
+          {t.question}
+        </Text>
+        <View style={styles.stepper}>
+          <IconButton
+            icon={Minus}
+            label={t.shorter}
+            color="onHeader"
+            isDisabled={minutes <= MIN_CHECK_IN_MINUTES}
+            onPress={() => onChange(decreaseMinutes(minutes))}
+            style={styles.stepButton}
+          />
+          <Text variant="display" color="onHeader" style={styles.value}>
+            {duration}
+          </Text>
+          <IconButton
+            icon={Plus}
+            label={t.longer}
+            color="onHeader"
+            isDisabled={minutes >= MAX_CHECK_IN_MINUTES}
+            onPress={() => onChange(increaseMinutes(minutes))}
+            style={styles.stepButton}
+          />
+        </View>
+      </HeroPanel>
+      <View role="radiogroup" aria-label={t.duration} style={styles.presets}>
+        {PRESET_MINUTES.map((preset) => (
+          <Chip
+            key={preset}
+            role="radio"
+            label={formatDuration(preset * MINUTE_MS, lang)}
+            isSelected={preset === minutes}
+            onPress={() => onChange(preset)}
+            style={styles.preset}
+          />
+        ))}
+      </View>
+    </>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  stepper: { flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch' },
+  stepButton: {
+    borderWidth: 1,
+    borderColor: colors.onHeaderMuted,
+    borderRadius: radii.md,
+    backgroundColor: colors.header,
+  },
+  value: { flex: 1, textAlign: 'center', fontVariant: ['tabular-nums'] },
+  presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  preset: { flexGrow: 1, minWidth: '30%' },
+}));
