@@ -29,3 +29,10 @@ export function createAudioMock() {
     })),
   };
 }
+
+export function createUnreachableStoreMock() {
+  return {
+    initConnection: jest.fn().mockRejectedValue(new Error('The store is unreachable.')),
+    purchaseUpdatedListener: jest.fn(() => ({ remove: jest.fn() })),
+  };
+}

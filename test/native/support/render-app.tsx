@@ -13,6 +13,7 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('expo-audio', () => require('./library-mocks').createAudioMock());
+jest.mock('expo-iap', () => require('./library-mocks').createUnreachableStoreMock());
 jest.mock('expo-location');
 jest.mock('expo-notifications', () => require('./library-mocks').createNotificationsMock());
 jest.mock('expo-sms');
@@ -36,6 +37,7 @@ export async function renderApp() {
   const services = createDeviceServices(undefined);
   services.storage.set('settings.isOnboarded', JSON.stringify({ version: 1, value: true }));
   services.storage.set('contacts', JSON.stringify({ version: 1, value: [NINO] }));
-  const App = createApp(services);
+  // The map views load through import(), which Jest's CommonJS runtime does not support.
+  const App = createApp({ ...services, mapViews: { drawn: () => null } });
   await renderAsync(<App />);
 }
