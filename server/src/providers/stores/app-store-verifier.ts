@@ -6,6 +6,7 @@ import {
 } from '@apple/app-store-server-library';
 import type { LedgerEntry } from '@travel-safety/domain/premium/ledger';
 import { isProductId } from '@travel-safety/domain/premium/products';
+import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 import { z } from 'zod';
 import type { PurchaseVerifier, Verification } from '../../purchase-verifier';
 import { AppStoreApi, type SignedTransaction } from './app-store-api';
@@ -37,6 +38,8 @@ async function decodeReports(
   const reports: LedgerEntry[] = [];
   for (const { signedTransactionInfo, signedRenewalInfo } of items) {
     if (!signedTransactionInfo) continue;
+    // Each verification blocks for milliseconds, so a long history would otherwise delay alerts.
+    await yieldToEventLoop();
     const transaction = transactionSchema.parse(
       await decoder.verifyAndDecodeTransaction(signedTransactionInfo),
     );
