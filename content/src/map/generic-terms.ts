@@ -10,6 +10,8 @@ export const GENERIC_TERMS: [ka: string, en: string, ru: string][] = [
   ['გამზირი', 'Avenue', 'проспект'],
   ['გამზ.', 'Avenue', 'проспект'],
   ['გზატკეცილი', 'Highway', 'шоссе'],
+  ['მარცხენა სანაპირო', 'Left Embankment', 'Левая набережная'],
+  ['მარჯვენა სანაპირო', 'Right Embankment', 'Правая набережная'],
   ['სანაპირო', 'Embankment', 'набережная'],
   ['აღმართი', 'Ascent', 'подъём'],
   ['დაღმართი', 'Descent', 'спуск'],

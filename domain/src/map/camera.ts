@@ -21,7 +21,8 @@ export interface Insets {
 
 export const MIN_ZOOM = 5.8;
 export const MAX_ZOOM = 18;
-const MAX_FIT_ZOOM = 17;
+const DEFAULT_MAX_FIT_ZOOM = 17;
+const MAX_COUNTRY_ZOOM = 7;
 const FIT_PADDING = 24;
 
 /** The corners of the box around Georgia. The centre of the camera stays inside it. */
@@ -96,12 +97,24 @@ export function centreCamera(position: LatLng, zoom: number, size: Size, insets:
 }
 
 /** Returns the closest camera that shows all of `positions` between `insets`. */
-export function fitCamera(positions: LatLng[], size: Size, insets: Insets): Camera {
+export function fitCamera(
+  positions: LatLng[],
+  size: Size,
+  insets: Insets,
+  maxZoom = DEFAULT_MAX_FIT_ZOOM,
+): Camera {
   const box = getBoundingBox(positions.map((position) => project(position, 0)));
   const freeWidth = size.width - 2 * FIT_PADDING;
   const freeHeight = Math.max(size.height / 4, size.height - insets.top - insets.bottom - 2 * FIT_PADDING);
   const scale = Math.min(freeWidth / (box.maxX - box.minX), freeHeight / (box.maxY - box.minY));
-  const zoom = Math.max(MIN_ZOOM, Math.min(MAX_FIT_ZOOM, Math.log2(scale)));
+  const zoom = Math.max(MIN_ZOOM, Math.min(maxZoom, Math.log2(scale)));
   const centre = unproject({ x: (box.minX + box.maxX) / 2, y: (box.minY + box.maxY) / 2 }, 0);
   return centreCamera(centre, zoom, size, insets);
+}
+
+/** Returns the camera after a zoom button. The last step out shows the whole country. */
+export function stepZoom(viewport: Viewport, zoomDelta: number): Camera {
+  const zoom = viewport.zoom + zoomDelta;
+  if (zoomDelta > 0 || zoom >= MAX_COUNTRY_ZOOM) return clampCamera({ ...viewport, zoom });
+  return fitCamera([NORTH_WEST_LIMIT, SOUTH_EAST_LIMIT], viewport, { top: 0, bottom: 0 }, viewport.zoom);
 }

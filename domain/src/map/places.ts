@@ -1,5 +1,7 @@
+import { getDistance } from 'geolib';
 import type { Place } from '../content/place';
 import type { PlaceCategory } from '../content/place-category';
+import type { LatLng } from '../geo/coordinates';
 import type { LocalizedText } from '../language';
 import { getMapPlaceId, type MapPack } from './pack/map-pack';
 
@@ -33,4 +35,8 @@ export function listMapPlaces(editorPlaces: Place[], { places, placeNames }: Map
     mapDataAsOf: asOf,
   }));
   return [...editorPlaces, ...mapDataPlaces];
+}
+
+export function getPlaceDistanceM(place: MapPlace, origin: LatLng): number {
+  return getDistance(origin, place);
 }

@@ -47,13 +47,16 @@ export function listRingSegments(ring: Point[]): Segment[] {
   return ring.map((start, index) => ({ start, end: ring[(index + 1) % ring.length] as Point }));
 }
 
+/** Lists the x of each point at which `segments` cross the horizontal line at `y`. */
+function listCrossings(segments: Segment[], y: number): number[] {
+  return segments
+    .filter(({ start, end }) => start.y > y !== end.y > y)
+    .map(({ start, end }) => start.x + ((y - start.y) * (end.x - start.x)) / (end.y - start.y));
+}
+
 /** Tests `point` against a ring. `segments` need only include those that span `point.y`. */
 export function isInRing({ x, y }: Point, segments: Segment[]): boolean {
-  const crossings = segments.filter(
-    ({ start, end }) =>
-      start.y > y !== end.y > y && x < start.x + ((y - start.y) * (end.x - start.x)) / (end.y - start.y),
-  );
-  return crossings.length % 2 === 1;
+  return listCrossings(segments, y).filter((crossingX) => x < crossingX).length % 2 === 1;
 }
 
 /** Positive when the ring winds clockwise on a screen, where y grows downwards. */
@@ -61,7 +64,7 @@ export function getSignedArea(segments: Segment[]): number {
   return segments.reduce((area, { start, end }) => area + ((start.x - end.x) * (start.y + end.y)) / 2, 0);
 }
 
-export function getCentroid(segments: Segment[]): Point {
+function getCentroid(segments: Segment[]): Point {
   const sum = { x: 0, y: 0, weight: 0 };
   for (const { start, end } of segments) {
     const weight = start.x * end.y - end.x * start.y;
@@ -70,6 +73,14 @@ export function getCentroid(segments: Segment[]): Point {
     sum.weight += 3 * weight;
   }
   return { x: sum.x / sum.weight, y: sum.y / sum.weight };
+}
+
+/** Returns the centroid of a ring, or a point level with it when the ring is so concave that it lies outside. */
+export function getInteriorPoint(segments: Segment[]): Point {
+  const centroid = getCentroid(segments);
+  if (isInRing(centroid, segments)) return centroid;
+  const [entryX = 0, exitX = 0] = listCrossings(segments, centroid.y).sort((first, second) => first - second);
+  return { x: (entryX + exitX) / 2, y: centroid.y };
 }
 
 export function getPointDistance(first: Point, second: Point): number {

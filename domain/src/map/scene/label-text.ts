@@ -41,6 +41,13 @@ export function abbreviateStreetName(name: string): string {
     .join(' ');
 }
 
+/** Reduces the first name to an initial when a street has a person's full name: "K. Abkhazi St". */
+export function shortenFirstName(abbreviatedName: string): string {
+  return abbreviatedName
+    .replace(/^(\p{L})\p{L}{2,}(?= \p{L}{5,} \S+$)/u, '$1.')
+    .replace(/^(\p{Ll}+\. \p{Lu})\p{L}{2,}(?= \p{L}{5,}$)/u, '$1.');
+}
+
 /** Breaks `text` into lines at spaces, and ends it with an ellipsis when it needs too many. */
 export function wrapLabel(text: string): string[] {
   const lines: string[] = [];

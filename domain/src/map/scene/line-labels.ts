@@ -3,7 +3,7 @@ import { NO_NAME } from '../pack/tile-codec';
 import type { LayerId } from '../pack/tile-sets';
 import { getPointDistance, interpolatePoint, type Point, toPoints } from '../planar';
 import type { LabelLayout } from './label-layout';
-import { abbreviateStreetName, type LabelKind, measureLabel } from './label-text';
+import { abbreviateStreetName, type LabelKind, measureLabel, shortenFirstName } from './label-text';
 import type { SceneLayers } from './tile-source';
 
 const LINE_LABEL_RULES: { layerId: LayerId; kind: LabelKind; minZoom: number }[] = [
@@ -14,6 +14,8 @@ const LINE_LABEL_RULES: { layerId: LayerId; kind: LabelKind; minZoom: number }[]
   { layerId: 'street', kind: 'street', minZoom: 14.5 },
   { layerId: 'path', kind: 'street', minZoom: 17 },
 ];
+
+const MIN_FULL_NAME_ZOOM = 17;
 
 // All in screen pixels.
 const MIN_LINE_LENGTH = 50;
@@ -109,7 +111,8 @@ export function addLineLabels(
       })
       .sort((first, second) => second.length - first.length);
     for (const shape of shapes.slice(0, MAX_LINE_COUNT)) {
-      const text = abbreviateStreetName(names[shape.nameIndex] as string);
+      const name = abbreviateStreetName(names[shape.nameIndex] as string);
+      const text = viewport.zoom < MIN_FULL_NAME_ZOOM ? shortenFirstName(name) : name;
       const { width, height } = measureLabel(kind, [text]);
       if (width > shape.length * scale * MAX_OVERHANG_RATIO) continue;
       addLineLabel(toPoints(shape.coordinates).map(toScreen), kind, text, width, height);

@@ -1,5 +1,12 @@
 import type { Polygon } from '../../content/geography';
-import { type Box, getBoundingBox, getCentroid, listRingSegments, type Point, type Segment } from '../planar';
+import {
+  type Box,
+  getBoundingBox,
+  getInteriorPoint,
+  listRingSegments,
+  type Point,
+  type Segment,
+} from '../planar';
 import { project } from '../projection';
 
 export const OUTLINE_UNIT_ZOOM = 17;
@@ -11,7 +18,8 @@ export interface Outline<Area> {
   coordinates: number[];
   segments: Segment[];
   box: Box;
-  centroid: Point;
+  /** A point inside the outline. */
+  anchor: Point;
 }
 
 export function projectOutline<Area extends { polygon: Polygon }>(area: Area): Outline<Area> {
@@ -21,5 +29,5 @@ export function projectOutline<Area extends { polygon: Polygon }>(area: Area): O
   });
   const segments = listRingSegments(ring);
   const coordinates = ring.flatMap(({ x, y }) => [x, y]);
-  return { area, coordinates, segments, box: getBoundingBox(ring), centroid: getCentroid(segments) };
+  return { area, coordinates, segments, box: getBoundingBox(ring), anchor: getInteriorPoint(segments) };
 }

@@ -7,6 +7,8 @@ import { project } from '../projection';
 import type { PlaceGroup, PlacePoint } from './place-groups';
 
 export const PIN_RADIUS = 13;
+/** The box of the count on a cluster, relative to the centre of its pin. */
+export const CLUSTER_BADGE = { x: 12, y: -11, width: 20, height: 13 };
 // Half of the minimum touch target.
 const PIN_TOUCH_RADIUS = 24;
 

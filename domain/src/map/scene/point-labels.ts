@@ -71,11 +71,11 @@ export function addOccupiedLabels(
   outlines: Outline<OccupiedArea>[],
 ): void {
   const toScreen = createScreenTransform(viewport, OUTLINE_UNIT_ZOOM);
-  for (const { area, centroid } of outlines) {
+  for (const { area, anchor } of outlines) {
     const nameLines = viewport.zoom >= 7.5 ? wrapLabel(area.name[lang]) : [];
     const label = describeLabel('occupied', area.id, [...nameLines, DO_NOT_TRAVEL[lang]]);
-    const anchor = toScreen(centroid);
-    layout.addLabelAt([anchor, ...offsetPoint(anchor, SIDE_STEPS, 12, 12)], label);
+    const centre = toScreen(anchor);
+    layout.addLabelAt([centre, ...offsetPoint(centre, SIDE_STEPS, 12, 12)], label);
   }
 }
 
@@ -84,15 +84,15 @@ export function addZoneLabels({ layout, viewport, lang }: LabelContext, outlines
   if (viewport.zoom < MIN_ZONE_BADGE_ZOOM) return;
   const toScreen = createScreenTransform(viewport, OUTLINE_UNIT_ZOOM);
   const scale = 2 ** (viewport.zoom - OUTLINE_UNIT_ZOOM);
-  for (const { area: zone, box, centroid, segments } of outlines) {
+  for (const { area: zone, box, anchor, segments } of outlines) {
     const [width, height] = [box.maxX - box.minX, box.maxY - box.minY];
     const sizePx = Math.sqrt(width * height) * scale;
     if (sizePx < 1.5 * SCORE_BADGE_SIZE) continue;
 
     const centres = [
-      centroid,
-      ...offsetPoint(centroid, SIDE_STEPS, width / 8, height / 8),
-      ...offsetPoint(centroid, CORNER_STEPS, width / 5, height / 5),
+      anchor,
+      ...offsetPoint(anchor, SIDE_STEPS, width / 8, height / 8),
+      ...offsetPoint(anchor, CORNER_STEPS, width / 5, height / 5),
     ]
       .filter((point) => isInRing(point, segments))
       .map(toScreen);

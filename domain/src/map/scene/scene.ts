@@ -1,14 +1,13 @@
 import type { OccupiedArea } from '../../content/occupied-area';
 import type { Zone } from '../../content/zone';
 import type { Lang } from '../../language';
-import type { Period } from '../../time/period';
 import type { Atlas } from '../atlas';
 import { getViewportBox, type Viewport } from '../camera';
 import { doBoxesOverlap } from '../planar';
 import { LabelLayout, type SceneLabel } from './label-layout';
 import { addLineLabels } from './line-labels';
 import { type Outline, OUTLINE_UNIT_ZOOM } from './outline';
-import { buildPins, PIN_RADIUS, type PinRequest, type ScenePin } from './pins';
+import { buildPins, CLUSTER_BADGE, PIN_RADIUS, type PinRequest, type ScenePin } from './pins';
 import {
   addOccupiedLabels,
   addPinLabels,
@@ -19,15 +18,13 @@ import {
 import type { SceneLayers } from './tile-source';
 
 export interface SceneRequest extends PinRequest {
-  period: Period;
   lang: Lang;
 }
 
-/** Everything that a map view draws for one viewport. */
+/** Everything that a map view draws for one viewport. It holds for both periods, so the toggle rebuilds nothing. */
 export interface Scene {
   viewport: Viewport;
   margin: number;
-  period: Period;
   /** When false there is no land layer, and the whole background is land. */
   hasMapData: boolean;
   layers: SceneLayers;
@@ -47,7 +44,11 @@ function buildLabels(scene: Omit<Scene, 'labels'>, names: string[], lang: Lang):
     maxX: viewport.width + margin,
     maxY: viewport.height + margin,
   });
-  for (const { x, y } of pins) layout.reserveBox({ x, y, width: 2 * PIN_RADIUS, height: 2 * PIN_RADIUS });
+  for (const { x, y, places } of pins) {
+    layout.reserveBox({ x, y, width: 2 * PIN_RADIUS, height: 2 * PIN_RADIUS });
+    if (places.length > 1)
+      layout.reserveBox({ ...CLUSTER_BADGE, x: x + CLUSTER_BADGE.x, y: y + CLUSTER_BADGE.y });
+  }
 
   const context = { layout, viewport, lang };
   addSettlementLabels(context, 'city', layers.city, names);
@@ -64,12 +65,11 @@ function buildLabels(scene: Omit<Scene, 'labels'>, names: string[], lang: Lang):
 }
 
 export function buildScene(atlas: Atlas, request: SceneRequest): Scene {
-  const { viewport, margin, period, lang } = request;
+  const { viewport, margin, lang } = request;
   const box = getViewportBox(viewport, margin, OUTLINE_UNIT_ZOOM);
   const scene = {
     viewport,
     margin,
-    period,
     hasMapData: atlas.mapPack.manifest !== null,
     layers: atlas.tiles.getLayers(viewport, margin),
     zones: atlas.zoneOutlines.filter((outline) => doBoxesOverlap(outline.box, box)),

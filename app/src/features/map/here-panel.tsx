@@ -1,0 +1,163 @@
+import type { Fix, LatLng } from '@travel-safety/domain/geo/coordinates';
+import { isImpreciseFix } from '@travel-safety/domain/geo/fix-quality';
+import type { Atlas } from '@travel-safety/domain/map/atlas';
+import { isWithinMapLimits } from '@travel-safety/domain/map/camera';
+import { getDaytimeDarkness } from '@travel-safety/domain/map/darkness';
+import { getScoreWord, hasLittleInformation } from '@travel-safety/domain/map/score';
+import { formatDistance } from '@travel-safety/domain/text/format';
+import { periodAt } from '@travel-safety/domain/time/period';
+import { memo, type ReactElement, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useLang, useMessages } from '../../i18n/language-context';
+import { mapMessages } from '../../i18n/map';
+import { readingMessages } from '../../i18n/reading';
+import { scoreMessages } from '../../i18n/score';
+import { useAppStore } from '../../state/app-context';
+import { useAtlas } from '../../state/atlas-store';
+import { createLocationStore } from '../../state/location-store';
+import { useClockValue } from '../../state/use-clock-value';
+import { useRecentFix } from '../../state/use-recent-fix';
+import { ContourLines } from '../../ui/contour-lines';
+import { Notice } from '../../ui/notice';
+import { ScoreBadge } from '../../ui/score';
+import { Text } from '../../ui/text';
+import { createStyleHook, sizes, spacing } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+
+const Ornament = memo(ContourLines);
+
+interface SummaryRowProps {
+  badge?: ReactElement;
+  overline?: string;
+  title: string;
+  detail?: string;
+  onPress(): void;
+}
+
+function SummaryRow({ badge, overline, title, detail, onPress }: SummaryRowProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Touchable testID="here-reading" onPress={() => onPress()} style={styles.row}>
+      {badge}
+      <View style={styles.texts}>
+        {overline !== undefined && (
+          <Text variant="caption" color="onHeaderMuted" maxFontSizeMultiplier={1.3}>
+            {overline}
+          </Text>
+        )}
+        <Text variant="bodyStrong" color="onHeader" maxFontSizeMultiplier={1.3}>
+          {title}
+        </Text>
+        {detail !== undefined && (
+          <Text variant="detail" color="onHeaderMuted" maxFontSizeMultiplier={1.3}>
+            {detail}
+          </Text>
+        )}
+      </View>
+    </Touchable>
+  );
+}
+
+/** Always shows the score that applies now, whichever period the map is set to. */
+function HereReading({ atlas, fix, onPress }: { atlas: Atlas; fix: Fix; onPress(): void }): ReactElement {
+  const t = useMessages(mapMessages);
+  const readingText = useMessages(readingMessages);
+  const { periods } = useMessages(scoreMessages);
+  const lang = useLang();
+  const styles = useStyles();
+  const darkness = useClockValue((now) => getDaytimeDarkness(fix, now));
+  const clockPeriod = useClockValue(periodAt);
+  const period = darkness ? 'night' : clockPeriod;
+  const reading = atlas.readArea(fix, period);
+  const whereabouts = isImpreciseFix(fix)
+    ? t.youAreWithin(formatDistance(fix.accuracyM, lang))
+    : t.youAreHere;
+  return (
+    <>
+      {reading.occupied && (
+        <View style={styles.extraRow}>
+          <Notice tone="danger" title={readingText.occupiedTitle[reading.occupied.kind]} isAnnounced />
+        </View>
+      )}
+      {reading.kind === 'unrated' ? (
+        <SummaryRow overline={whereabouts} title={readingText.unrated} onPress={onPress} />
+      ) : (
+        <SummaryRow
+          badge={
+            <ScoreBadge score={reading.score} isUncertain={hasLittleInformation(reading.zone)} isLarge />
+          }
+          overline={
+            reading.kind === 'approximate'
+              ? t.nearestZone(formatDistance(reading.distanceM, lang))
+              : whereabouts
+          }
+          title={reading.zone.name[lang]}
+          detail={`${darkness ? readingText.darkness[darkness] : periods[period]}: ${getScoreWord(reading.zone, period, lang)}`}
+          onPress={onPress}
+        />
+      )}
+    </>
+  );
+}
+
+interface HerePanelProps {
+  mapCentre: LatLng | null;
+  onOpenReading(position: LatLng): void;
+  onLocate(): void;
+  children?: ReactNode;
+}
+
+/** The reading for where she stands, without a tap. The SOS button floats over its free right end. */
+export function HerePanel({ mapCentre, onOpenReading, onLocate, children }: HerePanelProps): ReactElement {
+  const t = useMessages(mapMessages);
+  const styles = useStyles();
+  const atlas = useAtlas();
+  const fix = useRecentFix();
+  const permission = useAppStore(createLocationStore, (location) => location.permission);
+
+  function renderSummary(): ReactElement | null {
+    if (!atlas) return null;
+    if (fix && isWithinMapLimits(fix))
+      return <HereReading atlas={atlas} fix={fix} onPress={() => onOpenReading(fix)} />;
+    if (permission !== 'granted') {
+      return (
+        <SummaryRow
+          title={t.locationOffTitle}
+          detail={permission === 'denied' ? t.allowLocationInSettings : t.allowLocation}
+          onPress={onLocate}
+        />
+      );
+    }
+    // A screen reader cannot tap the map, so this row reads its centre.
+    return (
+      <SummaryRow
+        title={fix ? t.abroadTitle : t.locatingTitle}
+        detail={t.tapForReading}
+        onPress={() => mapCentre && onOpenReading(mapCentre)}
+      />
+    );
+  }
+
+  return (
+    <View style={styles.panel}>
+      <Ornament />
+      {children !== undefined && <View style={styles.extraRow}>{children}</View>}
+      {renderSummary()}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  panel: { minHeight: sizes.sosClearance, backgroundColor: colors.header },
+  extraRow: { paddingHorizontal: spacing.md, paddingTop: spacing.md },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    minHeight: sizes.sosClearance,
+    marginRight: sizes.sosClearance - spacing.sm,
+    paddingLeft: spacing.md,
+    paddingVertical: spacing.sm,
+  },
+  texts: { flex: 1 },
+}));

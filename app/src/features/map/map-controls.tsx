@@ -1,0 +1,144 @@
+import { MAX_ZOOM, stepZoom } from '@travel-safety/domain/map/camera';
+import { SCORES, scoreWords } from '@travel-safety/domain/map/score';
+import LocateFixed from 'lucide-react-native/icons/locate-fixed';
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useMessages } from '../../i18n/language-context';
+import { mapMessages } from '../../i18n/map';
+import { MapFootnote } from '../../map/map-footnote';
+import type { MapCamera } from '../../map/use-map-camera';
+import { IconButton } from '../../ui/icon-button';
+import { SCORE_COLORS } from '../../ui/map-theme';
+import { Text } from '../../ui/text';
+import { createStyleHook, FLOATING_SHADOW, radii, spacing } from '../../ui/theme';
+import { Touchable } from '../../ui/touchable';
+
+// On a lower map the zoom buttons would cover the category chips.
+const MIN_HEIGHT_FOR_ZOOM_BUTTONS = 330;
+
+const ScoreScale = memo(function ScoreScale(): ReactElement {
+  const words = useMessages(scoreWords);
+  const styles = useStyles();
+  return (
+    <>
+      <View style={styles.steps}>
+        {SCORES.map((score) => (
+          <Text
+            key={score}
+            variant="caption"
+            maxFontSizeMultiplier={1}
+            style={[
+              styles.step,
+              { backgroundColor: SCORE_COLORS[score].fill, color: SCORE_COLORS[score].ink },
+            ]}
+          >
+            {score}
+          </Text>
+        ))}
+      </View>
+      <View style={styles.scaleEnds}>
+        {[words[1], words[5]].map((word) => (
+          <Text key={word} variant="caption" color="textMuted" maxFontSizeMultiplier={1}>
+            {word}
+          </Text>
+        ))}
+      </View>
+    </>
+  );
+});
+
+interface MapControlsProps {
+  camera: MapCamera;
+  onLocate(): void;
+  onOpenLegend(): void;
+}
+
+/** The legend, the scale and the camera buttons, along the bottom of the map. */
+export function MapControls({
+  camera: { viewport, moveTo },
+  onLocate,
+  onOpenLegend,
+}: MapControlsProps): ReactElement | null {
+  const t = useMessages(mapMessages);
+  const styles = useStyles();
+  if (!viewport) return null;
+  const changeZoom = (delta: number): void => moveTo(stepZoom(viewport, delta));
+  return (
+    <>
+      <View style={styles.leftColumn}>
+        <Touchable
+          aria-label={t.legend}
+          onPress={() => onOpenLegend()}
+          style={[styles.floating, styles.legend]}
+        >
+          <ScoreScale />
+        </Touchable>
+        <MapFootnote viewport={viewport} />
+      </View>
+      <View style={styles.rightColumn}>
+        {viewport.height >= MIN_HEIGHT_FOR_ZOOM_BUTTONS && (
+          <View style={styles.floating}>
+            <IconButton
+              icon={Plus}
+              label={t.zoomIn}
+              isDisabled={viewport.zoom >= MAX_ZOOM}
+              onPress={() => changeZoom(1)}
+            />
+            <View style={styles.rule} />
+            <IconButton
+              icon={Minus}
+              label={t.zoomOut}
+
+              onPress={() => changeZoom(-1)}
+            />
+          </View>
+        )}
+        <IconButton
+          icon={LocateFixed}
+          label={t.myLocation}
+          color="primary"
+          onPress={onLocate}
+          style={styles.floating}
+        />
+      </View>
+    </>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  leftColumn: {
+    position: 'absolute',
+    left: spacing.md,
+    bottom: spacing.xs,
+    alignItems: 'flex-start',
+    gap: spacing.xs,
+    pointerEvents: 'box-none',
+  },
+  rightColumn: {
+    position: 'absolute',
+    right: spacing.md,
+    bottom: spacing.xl,
+    gap: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+  floating: {
+    borderWidth: 1,
+    borderColor: colors.rule,
+    borderRadius: radii.md,
+    backgroundColor: colors.surface,
+    boxShadow: FLOATING_SHADOW,
+  },
+  rule: { height: 1, marginHorizontal: spacing.sm, backgroundColor: colors.rule },
+  legend: {
+    minWidth: 148,
+    justifyContent: 'center',
+    gap: 2,
+    paddingHorizontal: spacing.sm,
+    paddingTop: spacing.xs,
+  },
+  steps: { flexDirection: 'row', gap: 1, borderRadius: radii.sm, overflow: 'hidden' },
+  step: { flex: 1, textAlign: 'center' },
+  scaleEnds: { flexDirection: 'row', justifyContent: 'space-between', gap: spacing.md },
+}));

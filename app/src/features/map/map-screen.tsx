@@ -1,0 +1,111 @@
+import type { PlaceCategory } from '@travel-safety/domain/content/place-category';
+import { type Period, periodAt } from '@travel-safety/domain/time/period';
+import { useIsFocused } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useState } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { MapCanvas } from '../../map/map-canvas';
+import { useClockValue } from '../../state/use-clock-value';
+import { createStyleHook, sizes, spacing, useTheme } from '../../ui/theme';
+import { CategoryChips } from './category-chips';
+import { HerePanel } from './here-panel';
+import { MapControls } from './map-controls';
+import type { MapSlots } from './map-slots';
+import { PeriodToggle } from './period-toggle';
+import { SelectionSheet } from './selection-sheet';
+import { useHomeCamera } from './use-home-camera';
+import { useMapSelection } from './use-map-selection';
+
+const TOP_CONTROLS_HEIGHT = spacing.sm + 2 * sizes.touchTarget;
+
+/** Her choice of period lasts until the real period changes, at 21:00 or 06:00. */
+function useShownPeriod(): [Period, (period: Period) => void] {
+  const currentPeriod = useClockValue(periodAt);
+  const [shownPeriod, setShownPeriod] = useState(currentPeriod);
+  const [previousPeriod, setPreviousPeriod] = useState(currentPeriod);
+  if (currentPeriod !== previousPeriod) {
+    setPreviousPeriod(currentPeriod);
+    setShownPeriod(currentPeriod);
+  }
+  return [shownPeriod, setShownPeriod];
+}
+
+/** The map runs under the status bar, unlike the dark header of every other screen. */
+function MapStatusBar(): ReactElement | null {
+  const { isDark } = useTheme();
+  return useIsFocused() ? <StatusBar style={isDark ? 'light' : 'dark'} /> : null;
+}
+
+export function MapScreen(slots: MapSlots): ReactElement {
+  const styles = useStyles();
+  const { top: statusBarHeight } = useSafeAreaInsets();
+  const [period, setPeriod] = useShownPeriod();
+  const [categories, setCategories] = useState<PlaceCategory[]>([]);
+  const { camera, showMyLocation } = useHomeCamera();
+  const { selection, setSelection, handleMapPress, recordSheetTop } = useMapSelection(
+    camera,
+    statusBarHeight + TOP_CONTROLS_HEIGHT,
+    slots.onExtraPinPress,
+  );
+
+  return (
+    <View style={styles.fill}>
+      <MapStatusBar />
+      <View style={styles.fill}>
+        <MapCanvas
+          camera={camera}
+          period={period}
+          categories={categories.length > 0 ? categories : null}
+          extraPins={slots.extraPins}
+          selectedPoint={selection?.position}
+          onPress={handleMapPress}
+          onPressCancel={() => setSelection(null)}
+          onLongPress={slots.onLongPress}
+        />
+        <View style={styles.topControls}>
+          <View style={[styles.statusBarBackdrop, { height: statusBarHeight }]} />
+          <View style={styles.topRow}>
+            {slots.searchEntry !== undefined && <View style={styles.fill}>{slots.searchEntry}</View>}
+            <PeriodToggle period={period} onChange={setPeriod} />
+          </View>
+          <CategoryChips selectedCategories={categories} onChange={setCategories} />
+        </View>
+        <MapControls
+          camera={camera}
+          onLocate={showMyLocation}
+          onOpenLegend={() => setSelection({ kind: 'legend' })}
+        />
+      </View>
+      <HerePanel
+        mapCentre={camera.viewport}
+        onLocate={showMyLocation}
+        onOpenReading={(position) => setSelection({ kind: 'point', position })}
+      >
+        {slots.quickActions}
+      </HerePanel>
+      {selection && (
+        <SelectionSheet
+          selection={selection}
+          period={period}
+          slots={slots}
+          onChange={setSelection}
+          onTopChange={recordSheetTop}
+        />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  fill: { flex: 1 },
+  topControls: { position: 'absolute', top: 0, left: 0, right: 0, pointerEvents: 'box-none' },
+  statusBarBackdrop: { backgroundColor: colors.background, opacity: 0.8 },
+  topRow: {
+    flexDirection: 'row',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.md,
+    paddingTop: spacing.sm,
+    pointerEvents: 'box-none',
+  },
+}));

@@ -1,0 +1,90 @@
+import type { Scene } from '@travel-safety/domain/map/scene/scene';
+import { memo, type ReactElement } from 'react';
+import { G, Path } from 'react-native-svg';
+import { type MapPalette, useMapPalette } from '../../ui/map-theme';
+import { AREA_COLORS, type AreaLayerId, getLineStyle, type LineLayerId, ROAD_LAYER_IDS } from '../map-style';
+import { buildSvgPath, type SvgPath } from './svg-path';
+
+// Below this zoom a road is a single line in its casing colour.
+const MIN_ROAD_FILL_ZOOM = 11.5;
+const MAX_CASING_WIDTH = 1.5;
+
+const DASH_PATTERNS: Partial<Record<LineLayerId, number[]>> = { path: [3, 3] };
+
+function renderArea(
+  layerId: AreaLayerId,
+  { layers, viewport }: Scene,
+  palette: MapPalette,
+): ReactElement | null {
+  const layer = layers[layerId];
+  if (!layer) return null;
+  const { data, transform } = buildSvgPath(layer.batches, layer.unitZoom, viewport, true);
+  return <Path key={layerId} d={data} transform={transform} fill={palette[AREA_COLORS[layerId]]} />;
+}
+
+function buildLinePath(layerId: LineLayerId, { layers, viewport }: Scene): SvgPath | undefined {
+  const layer = layers[layerId];
+  return layer && buildSvgPath(layer.batches, layer.unitZoom, viewport, false);
+}
+
+function renderLine(
+  layerId: LineLayerId,
+  path: SvgPath | undefined,
+  color: string,
+  width: number,
+): ReactElement | null {
+  if (!path) return null;
+  // Round ends cost more to rasterise, and show only on a wide line.
+  const isWide = width > 4;
+  return (
+    <Path
+      key={layerId}
+      d={path.data}
+      transform={path.transform}
+      stroke={color}
+      strokeWidth={width / path.scale}
+      strokeDasharray={DASH_PATTERNS[layerId]?.map((length) => length / path.scale)}
+      strokeLinecap={isWide ? 'round' : 'butt'}
+      strokeLinejoin={isWide ? 'round' : 'bevel'}
+    />
+  );
+}
+
+/** The layers below the zones' tint. */
+export const GroundLayers = memo(function GroundLayers({ scene }: { scene: Scene }): ReactElement {
+  const palette = useMapPalette();
+  return (
+    <G>{(['sea', 'land', 'park', 'beach'] as const).map((layerId) => renderArea(layerId, scene, palette))}</G>
+  );
+});
+
+/** Water and roads are drawn above the tint, which would otherwise muddy them. */
+export const NetworkLayers = memo(function NetworkLayers({ scene }: { scene: Scene }): ReactElement {
+  const palette = useMapPalette();
+  const { zoom } = scene.viewport;
+  const [lines = [], roads = []] = [['river', 'border', 'railway', 'path'] as const, ROAD_LAYER_IDS].map(
+    (layerIds) =>
+      layerIds.map((layerId) => ({
+        layerId,
+        path: buildLinePath(layerId, scene),
+        ...getLineStyle(layerId, zoom, palette),
+      })),
+  );
+  const hasRoadFill = zoom >= MIN_ROAD_FILL_ZOOM;
+  return (
+    <G fill="none">
+      {renderArea('water', scene, palette)}
+      {lines.map(({ layerId, path, color, width }) => renderLine(layerId, path, color, width))}
+      {(!hasRoadFill || palette.hasRoadCasing) &&
+        roads.map(({ layerId, path, casingColor, width }) =>
+          renderLine(
+            layerId,
+            path,
+            casingColor,
+            hasRoadFill ? width + Math.min(width, MAX_CASING_WIDTH) : width,
+          ),
+        )}
+      {hasRoadFill && roads.map(({ layerId, path, color, width }) => renderLine(layerId, path, color, width))}
+    </G>
+  );
+});

@@ -1,0 +1,34 @@
+import { toPosition, type Viewport, zoomCameraAt } from '@travel-safety/domain/map/camera';
+import { getPointDistance, type Point } from '@travel-safety/domain/map/planar';
+import { useRef } from 'react';
+import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
+import { DOUBLE_TAP_INTERVAL_MS, type MapViewProps } from '../map-view-props';
+
+const MAX_TAP_MOVEMENT = 12;
+const MAX_DOUBLE_TAP_DISTANCE = 40;
+
+/** Reports a tap at once instead of waiting for a possible second one, which then cancels it and zooms in. */
+export function usePressGesture(props: MapViewProps, getLiveViewport: () => Viewport): ComposedGesture {
+  const lastTapRef = useRef<(Point & { timeMs: number }) | null>(null);
+
+  function handleTap({ x, y }: Point): void {
+    const tap = { x, y, timeMs: performance.now() };
+    const lastTap = lastTapRef.current;
+    const isDoubleTap =
+      lastTap !== null &&
+      tap.timeMs - lastTap.timeMs < DOUBLE_TAP_INTERVAL_MS &&
+      getPointDistance(tap, lastTap) < MAX_DOUBLE_TAP_DISTANCE;
+    lastTapRef.current = isDoubleTap ? null : tap;
+    if (!isDoubleTap) return props.onPress(toPosition(getLiveViewport(), tap));
+    props.onPressCancel?.();
+    props.onMoveRequest(zoomCameraAt(getLiveViewport(), tap, 1));
+  }
+
+  return Gesture.Race(
+    Gesture.Tap().runOnJS(true).maxDistance(MAX_TAP_MOVEMENT).onStart(handleTap),
+    Gesture.LongPress()
+      .runOnJS(true)
+      // Without a long-press action, a slow tap is still a tap.
+      .onStart((point) => (props.onLongPress ?? props.onPress)(toPosition(getLiveViewport(), point))),
+  );
+}
