@@ -1,5 +1,7 @@
 import type { Fix } from '@travel-safety/domain/geo/coordinates';
 import type { Clock } from '@travel-safety/domain/time/clock';
+import type { ComponentType } from 'react';
+import type { MapViewProps } from './map/map-view-props';
 import type { PurchaseService } from './purchase-service';
 
 export type Unsubscribe = () => void;
@@ -115,6 +117,12 @@ export interface MonotonicClock {
   nowMs(): number;
 }
 
+export interface MapViews {
+  drawn: ComponentType<MapViewProps>;
+  /** Absent when the build has no Google Maps key. */
+  google?: ComponentType<MapViewProps>;
+}
+
 /** Everything outside the app's own code. An entry point passes these to `createApp`. */
 export interface Services {
   clock: Clock;
@@ -129,6 +137,7 @@ export interface Services {
   system: SystemActions;
   haptics: Haptics;
   random: RandomSource;
+  mapViews: MapViews;
   notifications: Notifications;
   battery: Battery;
   keepAwake: KeepAwake;

@@ -9,6 +9,7 @@ import {
   drawSplashMark,
   drawTerrain,
 } from './icon-artwork';
+import { renderMarkerImages } from './marker-images';
 import { synthesizeRingtone } from './ringtone';
 
 const ICON_VIEW_WIDTH = 1024;
@@ -32,6 +33,7 @@ const imageByPath = {
   'app/assets/notification-icon.png': renderArtwork(drawSilhouette(), 680).resize(96),
   'app/assets/splash.png': renderArtwork(drawSplashMark(), 1240),
   'dev/browser/favicon.png': renderArtwork(drawFavicon(), 800).resize(96),
+  ...renderMarkerImages(),
 };
 
 for (const [path, image] of Object.entries(imageByPath)) {

@@ -1,4 +1,5 @@
 import type { Services } from '@travel-safety/app/src/ports';
+import { lazy } from 'react';
 import { createSandboxPurchaseService } from '@travel-safety/dev-sandbox-store/purchase-service';
 import { recordEvent, simulatedDevice } from './simulated-device';
 import { clock } from './stand-ins/clock';
@@ -29,6 +30,7 @@ export function createBrowserServices(): Services {
     keepAwake,
     ringer,
     purchases: createSandboxPurchaseService({ http, system }, simulatedDevice.getState),
+    mapViews: { drawn: lazy(() => import('./wheel-zoom-map-view')) },
     deviceLanguageTags: navigator.languages,
   };
 }

@@ -7,6 +7,7 @@ import { haptics } from './haptics';
 import { createHttpTransport } from './http';
 import { createKeepAwake } from './keep-awake';
 import { createLocationProvider } from './location';
+import { createMapViews } from './map-views';
 import { createNetworkMonitor } from './network';
 import { createNotifications } from './notifications';
 import { purchases } from './purchases';
@@ -35,6 +36,7 @@ export function createDeviceServices(apiUrl: string | undefined): Services {
     notifications: createNotifications(selectLanguage(deviceLanguageTags)),
     battery,
     keepAwake: createKeepAwake(),
+    mapViews: createMapViews(),
     ringer,
     purchases,
     deviceLanguageTags,

@@ -1,6 +1,6 @@
-import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
+import { MapScreen } from '../../features/map/map-screen';
 
-export default function IndexRoute(): ReactElement {
-  return <Redirect href="/profile" />;
+export default function MapRoute(): ReactElement {
+  return <MapScreen />;
 }

@@ -3,6 +3,7 @@ import { CheckInSection } from '../../features/check-in/check-in-section';
 import { ContactsSection } from '../../features/contacts/contacts-section';
 import { NationalitySection } from '../../features/help/nationality-section';
 import { SubscriptionSection } from '../../features/premium/subscription-section';
+import { MapViewSection } from '../../features/map/map-view-section';
 import { LanguageSection } from '../../features/profile/language-section';
 import { ProfileScreen } from '../../features/profile/profile-screen';
 
@@ -13,6 +14,7 @@ export default function ProfileRoute(): ReactElement {
       <CheckInSection />
       <SubscriptionSection />
       <LanguageSection />
+      <MapViewSection />
       <NationalitySection />
     </ProfileScreen>
   );
