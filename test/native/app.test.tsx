@@ -1,5 +1,6 @@
 import { renderApp } from './support/render-app';
 import { act, fireEventAsync, screen, userEvent, within } from '@testing-library/react-native';
+import { mapLink } from '@travel-safety/domain/geo/map-link';
 import { getLastNotificationResponse } from 'expo-notifications';
 import { router } from 'expo-router';
 import { sendSMSAsync } from 'expo-sms';
@@ -45,6 +46,17 @@ test('SOS reaches a filled-in composer in two taps', async () => {
   await pressButton(/Share location/);
   await screen.findByText('Press Send in your messages app');
   expect(sendSMSAsync).toHaveBeenCalledWith([NINO.phoneE164], expect.stringMatching(/41\.69340*%2C44\.8015/));
+});
+
+test('without a server address, the SOS message has the map link and no live link', async () => {
+  jest.mocked(sendSMSAsync).mockResolvedValue({ result: 'unknown' });
+  await renderApp();
+  await pressButton('SOS');
+  await pressButton(/Share location/);
+  await screen.findByText('Press Send in your messages app');
+  const [, message] = jest.mocked(sendSMSAsync).mock.lastCall;
+  const links = message.split(/\s/).filter((word) => word.includes('/'));
+  expect(links).toEqual([mapLink({ lat: 41.6934, lng: 44.8015 })]);
 });
 
 test('when the composer is unavailable, SOS shows the position and offers another app', async () => {

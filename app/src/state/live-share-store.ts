@@ -35,7 +35,7 @@ const SHARES_KEY = defineStoredKey({ name: 'live-shares', version: 1, schema: sh
 interface LiveShareState {
   /** Oldest first. All but the last are stopped and wait for the server's confirmation. */
   shares: LiveShare[];
-  /** Returns the link without waiting for the server, or `null` offline. Reuses a running share. */
+  /** Returns the link without waiting for the server, or `null` offline or with no server address. Reuses a running share. */
   startShare(lang: Lang): string | null;
   stopShare(): Promise<void>;
   /** Sends the position of the running share and each outstanding stop. */
@@ -98,7 +98,7 @@ export function createLiveShareStore(context: AppContext): StoreApi<LiveShareSta
       shares: deviceStore.read(SHARES_KEY) ?? [],
 
       startShare(lang) {
-        if (!getStore(createNetworkStore).getState().isOnline) return null;
+        if (!context.http.baseUrl || !getStore(createNetworkStore).getState().isOnline) return null;
         let share = findRunningShare();
         if (!share) {
           const endsAtMs = getServerNowMs() + LOCATION_SHARE_MINUTES * MINUTE_MS;

@@ -1,3 +1,5 @@
+import { randomFillSync, randomUUID } from 'node:crypto';
+
 const GRANTED = { status: 'granted', canAskAgain: true };
 
 export function createNotificationsMock() {
@@ -16,6 +18,10 @@ export function createNotificationsMock() {
     getLastNotificationResponse: jest.fn(() => null),
     clearLastNotificationResponse: jest.fn(),
   };
+}
+
+export function createCryptoMock() {
+  return { randomUUID, getRandomValues: randomFillSync };
 }
 
 export function createAudioMock() {

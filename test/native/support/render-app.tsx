@@ -13,6 +13,7 @@ jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('expo-audio', () => require('./library-mocks').createAudioMock());
+jest.mock('expo-crypto', () => require('./library-mocks').createCryptoMock());
 jest.mock('expo-iap', () => require('./library-mocks').createUnreachableStoreMock());
 jest.mock('expo-location');
 jest.mock('expo-notifications', () => require('./library-mocks').createNotificationsMock());
