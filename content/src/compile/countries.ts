@@ -1,5 +1,6 @@
 import type { Country } from '@travel-safety/domain/content/country';
 import { type Lang, LANGUAGES } from '@travel-safety/domain/language';
+import { foldText } from '@travel-safety/domain/text/normalize';
 import isoCountries from 'i18n-iso-countries';
 
 /** Names come from CLDR, which has the everyday form (`Moldova`); the ISO forms serve as search aliases. */
@@ -11,6 +12,7 @@ export function listCountries(): Country[] {
     const getName = (lang: Lang): string => displayNames.get(lang)?.of(code) ?? code;
     const name = { en: getName('en'), ka: getName('ka'), ru: getName('ru') };
     const aliases = LANGUAGES.flatMap((lang) => isoCountries.getName(code, lang, { select: 'all' }) ?? []);
-    return { code, name, aliases: aliases.filter((alias) => !Object.values(name).includes(alias)) };
+    const searchNames = [...new Set([code, ...Object.values(name), ...aliases].map(foldText))];
+    return { code, name, searchNames };
   });
 }

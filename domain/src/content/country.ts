@@ -18,6 +18,6 @@ export type City = z.infer<typeof citySchema>;
 export interface Country {
   code: string;
   name: LocalizedText;
-  /** Other names that a search should match, such as `USA`. */
-  aliases: string[];
+  /** The code and every name that a search should match, folded with `foldText` at build time. */
+  searchNames: string[];
 }

@@ -12,17 +12,13 @@ function rankMatch(names: string[], query: string): number {
 /** Returns a search over names in every language. Equal matches are alphabetical in `lang`. */
 export function createCountrySearch(countries: readonly Country[], lang: Lang): (query: string) => Country[] {
   const entries = countries
-    .map((country) => ({
-      country,
-      sortKey: foldText(country.name[lang]),
-      names: [country.code, ...Object.values(country.name), ...country.aliases].map(foldText),
-    }))
+    .map((country) => ({ country, sortKey: foldText(country.name[lang]) }))
     .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1));
 
   return (query) => {
     const foldedQuery = foldText(query);
     return entries
-      .map(({ country, names }) => ({ country, rank: rankMatch(names, foldedQuery) }))
+      .map(({ country }) => ({ country, rank: rankMatch(country.searchNames, foldedQuery) }))
       .filter(({ rank }) => rank >= 0)
       .sort((first, second) => first.rank - second.rank)
       .map(({ country }) => country);
