@@ -7,7 +7,7 @@ import { recordDeliveryEvents } from './event-queries';
 import { claimDeliveries, type ClaimedDelivery, renewLeases } from './lease-queries';
 import { SEND_TIMEOUT_MS, sendDelivery } from './send-delivery';
 
-const DRAIN_TIMEOUT_MS = SEND_TIMEOUT_MS + 5000;
+const DRAIN_TIMEOUT_MS = 2 * SEND_TIMEOUT_MS + 5000;
 const DRAIN_POLL_INTERVAL_MS = 50;
 
 interface Dispatcher {
@@ -24,28 +24,42 @@ export function createDispatcher(context: ServerContext, smsSender: SmsSender): 
   /** Each delivery stays here from its claim until its outcome is saved. */
   const claimsById = new Map<string, ClaimedDelivery>();
   const unsavedEventsById = new Map<string, DeliveryEvent>();
+  const queuedClaims: ClaimedDelivery[] = [];
+  let sendingCount = 0;
+  let hasAcceptedSinceClaim = false;
   let isDraining = false;
 
   const requestClaim = coalesceRuns(claimAndSend, (err) => log.error({ err }, 'cannot claim deliveries'));
   const requestSave = coalesceRuns(saveEvents, (err) => log.error({ err }, 'cannot save delivery outcomes'));
 
   async function claimAndSend(): Promise<void> {
-    const sendingCount = claimsById.size - unsavedEventsById.size;
-    const maxCount = config.SMS_CONCURRENCY - sendingCount;
-    if (isDraining || maxCount === 0) return;
+    // Prefetching keeps the sender busy during the next claim. It stops when the provider does, because
+    // "I'm safe" cannot cancel a claimed alert.
+    const prefetchCount = hasAcceptedSinceClaim ? config.SMS_CONCURRENCY : 0;
+    hasAcceptedSinceClaim = false;
+    const maxCount = config.SMS_CONCURRENCY + prefetchCount - sendingCount - queuedClaims.length;
+    if (isDraining || maxCount <= 0) return;
     const claims = await claimDeliveries(db, {
       maxCount,
       excludedIds: [...claimsById.keys()],
       now: clock.now(),
     });
-    for (const claim of claims) {
-      claimsById.set(claim.id, claim);
-      void sendClaim(claim);
-    }
+    for (const claim of claims) claimsById.set(claim.id, claim);
+    queuedClaims.push(...claims);
+    startQueuedSends();
+  }
+
+  function startQueuedSends(): void {
+    for (const claim of queuedClaims.splice(0, config.SMS_CONCURRENCY - sendingCount)) void sendClaim(claim);
   }
 
   async function sendClaim(claim: ClaimedDelivery): Promise<void> {
-    unsavedEventsById.set(claim.id, await sendDelivery(context, smsSender, claim));
+    sendingCount++;
+    const event = await sendDelivery(context, smsSender, claim);
+    sendingCount--;
+    unsavedEventsById.set(claim.id, event);
+    hasAcceptedSinceClaim ||= event.kind === 'accepted';
+    startQueuedSends();
     void requestClaim();
     void requestSave();
   }
