@@ -22,6 +22,10 @@ export async function createHttpServer(deps: ServerDeps): Promise<FastifyInstanc
   app.addHook('onRequest', async (_request, reply) => {
     reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
   });
+  // Fastify closes only the connections that are idle at that moment. A busy one would stay open for 72 s more.
+  app.addHook('preClose', async () => {
+    app.server.keepAliveTimeout = 1;
+  });
   registerErrorHandlers(app);
 
   await app.register(formbody);
