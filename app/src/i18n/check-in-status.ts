@@ -35,7 +35,7 @@ export const checkInStatusMessages = defineMessages({
       `The alert does not need your phone. This screen was last updated at ${time}.`,
     contactsTitle: 'Who gets the alert',
     statuses: {
-      waiting: 'Nothing sent',
+      waiting: 'Gets an SMS if time runs out',
       sending: 'Sending',
       sent: 'Sent',
       delivered: 'Delivered',
@@ -95,7 +95,7 @@ export const checkInStatusMessages = defineMessages({
     staleBody: (time) => `განგაშს თქვენი ტელეფონი არ სჭირდება. ეკრანის ბოლო განახლება: ${time}.`,
     contactsTitle: 'ვის ეგზავნება განგაში',
     statuses: {
-      waiting: 'არაფერი გაგზავნილა',
+      waiting: 'SMS მიუვა, თუ დრო ამოიწურა',
       sending: 'იგზავნება',
       sent: 'გაიგზავნა',
       delivered: 'მიუვიდა',
@@ -155,7 +155,7 @@ export const checkInStatusMessages = defineMessages({
     staleBody: (time) => `Для тревоги ваш телефон не нужен. Экран обновлён в ${time}.`,
     contactsTitle: 'Кому уходит тревога',
     statuses: {
-      waiting: 'Ничего не отправлено',
+      waiting: 'Получит SMS, если время выйдет',
       sending: 'Отправляется',
       sent: 'Отправлено',
       delivered: 'Доставлено',

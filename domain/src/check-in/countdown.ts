@@ -1,7 +1,7 @@
 import type { CheckIn } from '../api/check-ins';
 import { MINUTE_MS, SECOND_MS } from '../time/units';
 
-/** Minutes before the deadline at which the phone notifies her and, if the app is open, reports its position. */
+/** Minutes before the deadline at which the phone notifies her. */
 export const REMINDER_LEAD_MINUTES = [10, 2, 0];
 
 /** `overdue`: the deadline has passed, and the phone has not yet learnt what the server did. */

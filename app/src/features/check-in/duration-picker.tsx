@@ -13,11 +13,12 @@ import { useServerClockValue } from '../../state/use-server-clock-value';
 import { Chip } from '../../ui/chip';
 import { IconButton } from '../../ui/icon-button';
 import { Text } from '../../ui/text';
-import { createStyleHook, radii, spacing } from '../../ui/theme';
+import { createStyleHook, radii, spacing, typography } from '../../ui/theme';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { HeroPanel } from './hero-panel';
 
 const PRESET_MINUTES = [MIN_CHECK_IN_MINUTES, 30, 60, 120, 240, 480];
+const VALUE_SCALE = 1.4;
 
 interface DurationPickerProps {
   minutes: number;
@@ -43,53 +44,55 @@ export function DurationPicker({ minutes, isReminderOnly, onChange }: DurationPi
         <Text variant="label" color="onHeaderMuted">
           {t.question}
         </Text>
+        <Text variant="display" color="onHeader" style={styles.value}>
+          {duration}
+        </Text>
+      </HeroPanel>
+      <View style={styles.controls}>
+        <View role="radiogroup" aria-label={t.duration} style={styles.presets}>
+          {PRESET_MINUTES.map((preset) => (
+            <Chip
+              key={preset}
+              role="radio"
+              label={formatDuration(preset * MINUTE_MS, lang)}
+              isSelected={preset === minutes}
+              onPress={() => onChange(preset)}
+              style={styles.preset}
+            />
+          ))}
+        </View>
         <View style={styles.stepper}>
-          <IconButton
-            icon={Minus}
-            label={t.shorter}
-            color="onHeader"
-            isDisabled={minutes <= MIN_CHECK_IN_MINUTES}
-            onPress={() => onChange(decreaseMinutes(minutes))}
-            style={styles.stepButton}
-          />
-          <Text variant="display" color="onHeader" style={styles.value}>
-            {duration}
-          </Text>
           <IconButton
             icon={Plus}
             label={t.longer}
-            color="onHeader"
+            color="primary"
             isDisabled={minutes >= MAX_CHECK_IN_MINUTES}
             onPress={() => onChange(increaseMinutes(minutes))}
             style={styles.stepButton}
           />
-        </View>
-      </HeroPanel>
-      <View role="radiogroup" aria-label={t.duration} style={styles.presets}>
-        {PRESET_MINUTES.map((preset) => (
-          <Chip
-            key={preset}
-            role="radio"
-            label={formatDuration(preset * MINUTE_MS, lang)}
-            isSelected={preset === minutes}
-            onPress={() => onChange(preset)}
-            style={styles.preset}
+          <IconButton
+            icon={Minus}
+            label={t.shorter}
+            color="primary"
+            isDisabled={minutes <= MIN_CHECK_IN_MINUTES}
+            onPress={() => onChange(decreaseMinutes(minutes))}
+            style={styles.stepButton}
           />
-        ))}
+        </View>
       </View>
     </>
   );
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
-  stepper: { flexDirection: 'row', alignItems: 'center', alignSelf: 'stretch' },
-  stepButton: {
-    borderWidth: 1,
-    borderColor: colors.onHeaderMuted,
-    borderRadius: radii.md,
-    backgroundColor: colors.header,
+  value: {
+    fontSize: typography.display.fontSize * VALUE_SCALE,
+    lineHeight: typography.display.lineHeight * VALUE_SCALE,
+    textAlign: 'center',
   },
-  value: { flex: 1, textAlign: 'center', fontVariant: ['tabular-nums'] },
-  presets: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  preset: { flexGrow: 1, minWidth: '30%' },
+  controls: { flexDirection: 'row', gap: spacing.sm },
+  presets: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  preset: { flexGrow: 1, minWidth: '30%', paddingHorizontal: spacing.xs },
+  stepper: { gap: spacing.sm },
+  stepButton: { flexGrow: 1, borderRadius: radii.md, backgroundColor: colors.primarySoft },
 }));

@@ -9,10 +9,14 @@ import { useAppContext, useAppStore } from '../../state/app-context';
 import type { ActionKind } from '../../state/check-in/action-queue';
 import { createCheckInStore, selectUnsentKind } from '../../state/check-in/check-in-store';
 import { usePinGuard } from '../../state/check-in/use-pin-guard';
+import { useServerClockValue } from '../../state/use-server-clock-value';
 import { Button } from '../../ui/button';
 import { Text } from '../../ui/text';
 import { showToast } from '../../ui/toast';
 import { useAnnouncement } from '../../ui/use-announcement';
+
+// "I'm safe" appears where Start was, so a double tap would end the check-in that it started.
+const DOUBLE_TAP_GUARD_MS = 800;
 
 export function RunningActions({
   checkIn,
@@ -29,6 +33,9 @@ export function RunningActions({
   const runWithPin = usePinGuard();
   const deadline = new Date(checkIn.deadline);
   const extensionMs = getExtensionMs(new Date(checkIn.startedAt), deadline);
+  const isJustStarted = useServerClockValue(
+    (nowMs) => Math.abs(nowMs - Date.parse(checkIn.startedAt)) < DOUBLE_TAP_GUARD_MS,
+  );
   const labels = { confirm: t.imSafe, extend: t.extend(formatDuration(extensionMs, lang)) };
   // Speaks after the start and after each extension.
   useAnnouncement(isCounting ? t.alertAt(formatGeorgiaTime(deadline, lang)) : undefined);
@@ -63,6 +70,7 @@ export function RunningActions({
       <Button
         icon={ShieldCheck}
         label={labels.confirm}
+        isDisabled={isJustStarted}
         isBusy={submittingKind === 'confirm'}
         onPress={() => runAction('confirm')}
       />

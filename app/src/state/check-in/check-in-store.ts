@@ -90,8 +90,8 @@ export function createCheckInStore(context: AppContext): StoreApi<CheckInState> 
       },
       onChange: (queuedKinds) => set({ queuedKinds }),
       onRejected({ kind }, code) {
-        if (code !== 'not_found')
-          storeRejection({ kind, reason: code.startsWith('pin_') ? 'pin' : 'too-late' });
+        if (code === 'not_found' || !getRunningCheckIn(context)) return;
+        storeRejection({ kind, reason: code.startsWith('pin_') ? 'pin' : 'too-late' });
       },
     });
 

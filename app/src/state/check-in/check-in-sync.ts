@@ -1,17 +1,12 @@
 import type { CheckIn } from '@travel-safety/domain/api/check-ins';
-import {
-  type CheckInPhase,
-  getCheckInPhase,
-  getRemainingMs,
-  REMINDER_LEAD_MINUTES,
-} from '@travel-safety/domain/check-in/countdown';
+import { type CheckInPhase, getCheckInPhase } from '@travel-safety/domain/check-in/countdown';
+import { isFreshFix } from '@travel-safety/domain/geo/fix-quality';
 import { MINUTE_MS } from '@travel-safety/domain/time/units';
 import type { Unsubscribe } from '../../ports';
 import type { AppContext } from '../app-context';
 import { createLocationStore } from '../location-store';
 import { createNetworkStore } from '../network-store';
 import { createServerClockStore } from '../server-clock-store';
-import { createSettingsStore } from '../settings-store';
 import { createCheckInStore } from './check-in-store';
 import { sendDeviceReport } from './requests';
 import { createCheckInViewStore, getRunningCheckIn } from './view-store';
@@ -31,12 +26,11 @@ export function startCheckInSync(context: AppContext): Unsubscribe {
   const { clock, getStore } = context;
   const checkInStore = getStore(createCheckInStore);
   const viewStore = getStore(createCheckInViewStore);
-  const locationStore = getStore(createLocationStore);
   const { getServerNowMs, compensateBackwardStep } = getStore(createServerClockStore).getState();
   let lastSyncAtMs = 0;
   let pendingSyncCount = 0;
   let reportedKey: string | undefined;
-  let hasReportFailed = false;
+  let needsReportRetry = false;
 
   function getSyncIntervalMs(checkIn: CheckIn | null): number {
     const { queuedKinds, unconfirmedStartAtMs } = checkInStore.getState();
@@ -51,31 +45,22 @@ export function startCheckInSync(context: AppContext): Unsubscribe {
     pendingSyncCount++;
     await checkInStore.getState().syncCheckIn();
     pendingSyncCount--;
-    if (hasReportFailed && !viewStore.getState().isStale) reportedKey = undefined;
+    if (needsReportRetry && !viewStore.getState().isStale) reportedKey = undefined;
   }
 
-  /** Returns a value that changes whenever the server needs a new device report. */
-  function getReportKey(checkIn: CheckIn): string {
-    const remainingMs = getRemainingMs(checkIn, getServerNowMs());
-    const passedLeads = REMINDER_LEAD_MINUTES.filter((minutes) => remainingMs <= minutes * MINUTE_MS);
-    const { nationality } = getStore(createSettingsStore).getState();
-    return [
-      checkIn.id,
-      checkIn.deadline,
-      passedLeads.length,
-      nationality,
-      locationStore.getState().permission,
-    ].join();
+  /** Returns a value that changes at each whole minute before and after the deadline. */
+  function getReportKey({ id, deadline }: CheckIn): string {
+    return `${id}:${Math.ceil((Date.parse(deadline) - getServerNowMs()) / MINUTE_MS)}`;
   }
 
   async function reportDevice(checkIn: CheckIn): Promise<void> {
     reportedKey = getReportKey(checkIn);
-    hasReportFailed = false;
-    await locationStore.getState().acquireFix();
+    needsReportRetry = false;
+    const fix = await getStore(createLocationStore).getState().acquireFix();
     if (getRunningCheckIn(context)?.id !== checkIn.id) return;
     const result = await viewStore.getState().trackRead(sendDeviceReport(context, checkIn.id));
     // A GPS that is slow to start can deliver its first fix after `acquireFix` has timed out.
-    hasReportFailed = !result.ok || !result.value?.location;
+    needsReportRetry = !result.ok || !fix || !isFreshFix(fix, clock.now());
   }
 
   function runTick(): void {
