@@ -11,8 +11,8 @@ const SCRIPT_PATTERNS: [Lang, RegExp][] = [
 
 // Mappers often put several languages into `name`, apart by punctuation or only by the change of script.
 const LANGUAGE_SEPARATOR =
-  /\s[-•/]\s|\s{2,}(?![ა-ჰ])|(?<=[ა-ჰ])\s(?=[A-Z][a-z]|[А-Я])|(?<=[a-z])[\s/](?=[А-Яა-ჰ])/u;
-const PARENTHESES = /\(([^)]*)\)/g;
+  /\s+[-•/]\s+|\s{2,}(?![ა-ჰ])|(?<=[ა-ჰ])\s(?=[A-Z][a-z]|[А-Я])|(?<=[a-z])[\s/](?=[А-Яა-ჰ])/u;
+const PARENTHESES = /\s*\(([^)]*)\)/g;
 
 const RUSSIAN_ALPHABET = 'абвгдеёжзийклмнопрстуфхцчшщъыьэюя';
 const RUSSIAN_IN_LATIN = 'a,b,v,g,d,e,yo,zh,z,i,y,k,l,m,n,o,p,r,s,t,u,f,kh,ts,ch,sh,shch,,y,,e,yu,ya'.split(

@@ -12,7 +12,7 @@ import {
 import { unproject } from '@travel-safety/domain/map/projection';
 import type { Scene } from '@travel-safety/domain/map/scene/scene';
 import type { LatLng as Coordinate } from 'react-native-maps';
-import { AREA_COLORS, type AreaLayerId, type LineLayerId } from '../../map/map-style';
+import type { AreaLayerId, LineLayerId } from '../../map/map-style';
 
 /** Every overlay is a native view, so their number is capped. */
 export const MAX_OVERLAY_COUNT = 400;
@@ -22,6 +22,8 @@ const FIXED_OVERLAY_COUNT = 6;
 const MAX_ZONE_COUNT = 120;
 const MAX_PIN_COUNT = 50;
 const MAX_LABEL_COUNT = 36;
+
+export const AREA_LAYER_IDS = ['sea', 'land', 'park', 'water'] as const;
 
 // Most important first, each with the most overlays that it may take.
 const LAYER_QUOTAS: [AreaLayerId | LineLayerId, number][] = [
@@ -81,13 +83,12 @@ function listCandidates(batch: Shape[], isArea: boolean): Candidate[] {
 function selectOverlays(scene: Scene, layerId: AreaLayerId | LineLayerId, maxCount: number): BaseOverlay[] {
   const layer = scene.layers[layerId];
   if (!layer || maxCount <= 0) return [];
+  const isArea = AREA_LAYER_IDS.some((areaLayerId) => areaLayerId === layerId);
   const viewBox = getViewportBox(scene.viewport, scene.margin, layer.unitZoom);
   const toCoordinates = ({ coordinates }: Shape): Coordinate[] =>
     toPoints(coordinates).map((point) => toCoordinate(unproject(point, layer.unitZoom)));
   return layer.batches
-    .flatMap((batch) =>
-      listCandidates(batch, layerId in AREA_COLORS).filter(({ box }) => doBoxesOverlap(box, viewBox)),
-    )
+    .flatMap((batch) => listCandidates(batch, isArea).filter(({ box }) => doBoxesOverlap(box, viewBox)))
     .sort((first, second) => second.shape.length - first.shape.length)
     .slice(0, maxCount)
     .map((candidate) => {

@@ -12,9 +12,8 @@ import {
   ROAD_LAYER_IDS,
 } from '../../map/map-style';
 import { useMapPalette } from '../../ui/map-theme';
-import { type OverlayPlan, toCoordinate } from './overlay-plan';
+import { AREA_LAYER_IDS, type OverlayPlan, toCoordinate } from './overlay-plan';
 
-const AREA_LAYER_IDS = ['sea', 'land', 'park', 'water'] as const;
 const LINE_LAYER_IDS = ['river', 'border', 'railway', 'path', ...ROAD_LAYER_IDS] as const;
 const STACKING_ORDER = [
   'background',

@@ -5,7 +5,7 @@ const CONTINUATION_BIT = 32;
 export function encodeIntegers(values: readonly number[]): string {
   let text = '';
   for (const value of values) {
-    let bits = (value << 1) ^ (value >> 31);
+    let bits = ((value << 1) ^ (value >> 31)) >>> 0;
     for (; bits >= CONTINUATION_BIT; bits >>>= 5) {
       text += String.fromCharCode(FIRST_CHAR_CODE + CONTINUATION_BIT + (bits & 31));
     }

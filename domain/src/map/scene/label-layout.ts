@@ -21,23 +21,20 @@ export interface SceneLabel extends LabelBox {
   symbol?: PinSymbol;
 }
 
-/** Covers a rotated label with a row of squares. */
+/** Covers a rotated label with a row of upright boxes. */
 function listCollisionBoxes(label: SceneLabel): LabelBox[] {
   if (label.angle === 0) return [label];
   const { x, y, width, height } = label;
   const radians = (label.angle * Math.PI) / 180;
-  const gapCount = Math.ceil(width / height);
-  const boxes: LabelBox[] = [];
-  for (let index = 0; index <= gapCount; index++) {
-    const offset = (index / gapCount - 0.5) * (width - height);
-    boxes.push({
-      x: x + Math.cos(radians) * offset,
-      y: y + Math.sin(radians) * offset,
-      width: height,
-      height,
-    });
-  }
-  return boxes;
+  const [cosine, sine] = [Math.cos(radians), Math.sin(radians)];
+  const partCount = Math.ceil(width / height);
+  // The bounding box of one rotated part.
+  const boxWidth = Math.abs((cosine * width) / partCount) + Math.abs(sine * height);
+  const boxHeight = Math.abs((sine * width) / partCount) + Math.abs(cosine * height);
+  return Array.from({ length: partCount }, (_, index) => {
+    const offset = ((index + 0.5) / partCount - 0.5) * width;
+    return { x: x + cosine * offset, y: y + sine * offset, width: boxWidth, height: boxHeight };
+  });
 }
 
 /** Accepts labels in order of importance, and rejects any that would overlap an earlier one or a reserved box. */

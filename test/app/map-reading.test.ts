@@ -1,0 +1,52 @@
+import { mapPack } from '@travel-safety/content/map-pack';
+import { pack } from '@travel-safety/content/pack';
+import { createAtlas } from '@travel-safety/domain/map/atlas';
+import { EMPTY_MAP_PACK } from '@travel-safety/domain/map/empty-map-pack';
+import fc from 'fast-check';
+import { describe, expect, test } from 'vitest';
+import { resolveMapLink } from '../../app/src/features/map/resolve-map-link';
+import { createZoneScanner } from '../support/scan-zones';
+
+const atlas = createAtlas(pack, mapPack);
+
+test('the indexed reading equals a plain geolib scan', () => {
+  const scanZones = createZoneScanner(pack.zones);
+  const vertices = pack.zones.flatMap(({ polygon }) => polygon);
+  const offset = fc.integer({ min: -15_000, max: 15_000 }).map((value) => value / 1e6);
+  const seenKinds = new Set<string>();
+  const property = fc.property(fc.nat(vertices.length - 1), offset, offset, (index, latOffset, lngOffset) => {
+    const position = { lat: vertices[index][0] + latOffset, lng: vertices[index][1] + lngOffset };
+    const { kind, zone, distanceM, occupied } = atlas.readArea(position, 'day');
+    fc.pre(occupied?.kind !== 'inside');
+    seenKinds.add(kind);
+    expect({ kind, zoneId: zone?.id, distanceM }).toEqual(scanZones(position));
+  });
+  fc.assert(property, { seed: 112, numRuns: 1000, unbiased: true });
+  expect(seenKinds).toEqual(new Set(['inside', 'approximate', 'unrated']));
+});
+
+describe.each([
+  ['with the built map pack', atlas],
+  ['without map data', createAtlas(pack, EMPTY_MAP_PACK)],
+])('%s', (_, { readArea }) => {
+  test.each([
+    ['Sukhumi', 43.0, 41.02, 'inside'],
+    ['Tskhinvali', 42.228, 43.965, 'inside'],
+    ['Rukhi', 42.55, 41.87, 'near'],
+    ['Kutaisi', 42.27, 42.7, undefined],
+  ])('the occupied-territory warning at %s', (_name, lat, lng, expected) => {
+    expect(readArea({ lat, lng }, 'day').occupied?.kind).toBe(expected);
+  });
+});
+
+test('a link to any zone selects a point inside that zone', () => {
+  const linkedIds = pack.zones.map(
+    ({ id }) => atlas.readArea(resolveMapLink(atlas, { zoneId: id }).selection.position, 'day').zone?.id,
+  );
+  expect(linkedIds).toEqual(pack.zones.map(({ id }) => id));
+});
+
+test.each([{ placeId: 'unknown' }, { lat: 'abc', lng: '44.8' }, { lat: '41.7' }, { lat: '51.5', lng: '0' }])(
+  'the link %o names nothing on the map',
+  (params) => expect(resolveMapLink(atlas, params)).toBeNull(),
+);
