@@ -83,7 +83,15 @@ export class LabelLayout {
     }
   }
 
-  isFree(box: LabelBox): boolean {
+  /** A cheap first test for the centre of a label. */
+  isPointFree({ x, y }: Point): boolean {
+    const { minX, minY, maxX } = this.bounds;
+    if (x < minX || x > maxX || y < minY) return false;
+    const row = Math.floor((y - minY) / CELL_SIZE);
+    return this.occupiedCells[row * this.columnCount + Math.floor((x - minX) / CELL_SIZE)] === 0;
+  }
+
+  private isFree(box: LabelBox): boolean {
     const { minX, minY, maxX, maxY } = this.toCellBox(box);
     const { columnCount, occupiedCells } = this;
     if (minX < 0 || maxX >= columnCount) return false;

@@ -1,7 +1,7 @@
-import { createScreenTransform, type Viewport } from '../camera';
+import { createScreenTransform, getViewportBox, type Viewport } from '../camera';
 import { NO_NAME } from '../pack/tile-codec';
 import type { LayerId } from '../pack/tile-sets';
-import { getPointDistance, interpolatePoint, type Point, toPoints } from '../planar';
+import { type Box, getPointDistance, interpolatePoint, type Point, toPoints } from '../planar';
 import type { LabelLayout } from './label-layout';
 import { abbreviateStreetName, type LabelKind, measureLabel, shortenFirstName } from './label-text';
 import type { SceneLayers } from './tile-source';
@@ -24,9 +24,26 @@ const MIN_REPEAT_DISTANCE = 260;
 const MAX_BEND_DEPTH = 6;
 
 // Bounds the work in a dense town. The longest lines of a layer are tried first.
-const MAX_LINE_COUNT = 80;
+const MAX_LINE_COUNT = 60;
 // A label may overhang the ends of a short street by this ratio.
 const MAX_OVERHANG_RATIO = 1.15;
+
+/** Returns the part of a line from its first segment that may cross `box` to its last, or nothing. */
+function trimLine(coordinates: number[], { minX, minY, maxX, maxY }: Box): number[] {
+  let startIndex = coordinates.length;
+  let endIndex = 0;
+  for (let index = 0; index + 3 < coordinates.length; index += 2) {
+    const startX = coordinates[index] as number;
+    const endX = coordinates[index + 2] as number;
+    if ((startX < minX && endX < minX) || (startX > maxX && endX > maxX)) continue;
+    const startY = coordinates[index + 1] as number;
+    const endY = coordinates[index + 3] as number;
+    if ((startY < minY && endY < minY) || (startY > maxY && endY > maxY)) continue;
+    startIndex = Math.min(startIndex, index);
+    endIndex = index + 4;
+  }
+  return coordinates.slice(startIndex, endIndex);
+}
 
 function getPointAlong(line: Point[], offsets: number[], offset: number): Point {
   let index = 1;
@@ -78,16 +95,16 @@ export function addLineLabels(
   layers: SceneLayers,
   names: string[],
   viewport: Viewport,
+  margin: number,
 ): void {
   const centresByText = new Map<string, Point[]>();
-  const { minX, minY, maxX, maxY } = layout.bounds;
 
   function addLineLabel(line: Point[], kind: LabelKind, text: string, width: number, height: number): void {
     const centres = centresByText.get(text) ?? [];
     centresByText.set(text, centres);
-    const isUsable = ({ x, y }: Point): boolean =>
-      layout.isFree({ x, y, width: 0, height: 0 }) &&
-      centres.every((centre) => getPointDistance(centre, { x, y }) > MIN_REPEAT_DISTANCE);
+    const isUsable = (point: Point): boolean =>
+      layout.isPointFree(point) &&
+      centres.every((centre) => getPointDistance(centre, point) > MIN_REPEAT_DISTANCE);
     for (const run of listStraightRuns(line, width, isUsable)) {
       const key = `${kind}:${text}:${centres.length}`;
       if (isUsable(run) && layout.addLabel({ key, kind, lines: [text], width, height, ...run }))
@@ -104,18 +121,18 @@ export function addLineLabels(
       .flatMap((batch) =>
         batch.filter((shape) => shape.nameIndex !== NO_NAME && shape.length * scale >= MIN_LINE_LENGTH),
       )
-      .filter(({ coordinates, length }) => {
-        const { x, y } = toScreen({ x: coordinates[0] as number, y: coordinates[1] as number });
-        const distanceToBounds = Math.max(minX - x, x - maxX, minY - y, y - maxY);
-        return distanceToBounds < length * scale;
-      })
       .sort((first, second) => second.length - first.length);
-    for (const shape of shapes.slice(0, MAX_LINE_COUNT)) {
+    const box = getViewportBox(viewport, margin, layer.unitZoom);
+    let lineCount = 0;
+    for (const shape of shapes) {
+      const coordinates = trimLine(shape.coordinates, box);
+      if (coordinates.length === 0) continue;
+      if (++lineCount > MAX_LINE_COUNT) break;
       const name = abbreviateStreetName(names[shape.nameIndex] as string);
       const text = viewport.zoom < MIN_FULL_NAME_ZOOM ? shortenFirstName(name) : name;
       const { width, height } = measureLabel(kind, [text]);
       if (width > shape.length * scale * MAX_OVERHANG_RATIO) continue;
-      addLineLabel(toPoints(shape.coordinates).map(toScreen), kind, text, width, height);
+      addLineLabel(toPoints(coordinates).map(toScreen), kind, text, width, height);
     }
   }
 }

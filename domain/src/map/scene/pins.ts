@@ -85,7 +85,10 @@ export function buildPins(
   const pointsByGroup = groups
     .filter((group) => (categories ? categories.includes(group.category) : viewport.zoom >= group.minZoom))
     .map((group) => group.searchPlaces(box));
-  const clusters = clusterPoints(pointsByGroup.flat(), getClusterRadius(viewport.zoom));
+  const clusters = clusterPoints(
+    ([] as PlacePoint[]).concat(...pointsByGroup),
+    getClusterRadius(viewport.zoom),
+  );
   return [
     ...extraPins
       .filter((pin) => isInBox(project(pin, 0), box))

@@ -17,8 +17,10 @@ export interface PlaceGroup {
   searchPlaces(box: Box): PlacePoint[];
 }
 
+type Origin = 'editor' | 'mapData';
+
 // Most important first: a cluster shows the symbol of its first member.
-const GROUP_RULES: [category: PlaceCategory, origin: 'editor' | 'mapData', minZoom: number][] = [
+const GROUP_RULES: [category: PlaceCategory, origin: Origin, minZoom: number][] = [
   ['police', 'editor', 12.5],
   ['clinic24', 'editor', 12],
   ['hospital', 'editor', 12.5],
@@ -48,19 +50,34 @@ function indexPlaces(places: MapPlace[]): PlaceGroup['searchPlaces'] {
   const index = new KDBush(points.length);
   for (const { x, y } of points) index.add(x, y);
   index.finish();
-  return (box) =>
-    Array.from(new Uint32Array(index.range(box.minX, box.minY, box.maxX, box.maxY)).sort()).map(
-      (pointIndex) => points[pointIndex] as PlacePoint,
-    );
+  return (box) => {
+    const matches: PlacePoint[] = [];
+    // A typed array sorts numbers natively, without a comparator call for each pair.
+    new Uint32Array(index.range(box.minX, box.minY, box.maxX, box.maxY))
+      .sort()
+      .forEach((pointIndex) => matches.push(points[pointIndex] as PlacePoint));
+    return matches;
+  };
 }
 
 /** Each group builds its index on its first search. */
 export function groupPlaces(places: MapPlace[]): PlaceGroup[] {
-  return GROUP_RULES.map(([category, origin, minZoom]) => {
-    const members = places.filter(
-      (place) => place.category === category && (place.mapDataAsOf === undefined) === (origin === 'editor'),
+  const placesByOrigin: Record<Origin, Partial<Record<PlaceCategory, MapPlace[]>>> = {
+    editor: {},
+    mapData: {},
+  };
+  for (const place of places) {
+    (placesByOrigin[place.mapDataAsOf === undefined ? 'editor' : 'mapData'][place.category] ??= []).push(
+      place,
     );
+  }
+  return GROUP_RULES.map(([category, origin, minZoom]) => {
+    const members = placesByOrigin[origin][category] ?? [];
     let search: PlaceGroup['searchPlaces'] | undefined;
-    return { category, minZoom, searchPlaces: (box) => (search ??= indexPlaces(members))(box) };
+    return {
+      category,
+      minZoom,
+      searchPlaces: (box) => (search ??= indexPlaces(members))(box),
+    };
   });
 }

@@ -3,7 +3,7 @@ import type { Zone } from '../../content/zone';
 import type { Lang, LocalizedText } from '../../language';
 import { createScreenTransform, toScreenPoint, type Viewport } from '../camera';
 import { CATEGORY_NAMES } from '../places';
-import { isInRing, type Point } from '../planar';
+import { isInBox, isInRing, type Point } from '../planar';
 import type { LabelLayout } from './label-layout';
 import { type LabelKind, measureLabel, wrapLabel } from './label-text';
 import { type Outline, OUTLINE_UNIT_ZOOM } from './outline';
@@ -21,6 +21,7 @@ export const SCORE_BADGE_SIZE = 20;
 const MIN_ZONE_BADGE_ZOOM = 11;
 const MIN_PLACE_NAME_ZOOM = { editor: 14, mapData: 16.5 };
 const MAX_SETTLEMENT_COUNT = 60;
+const MAX_NAMED_PIN_COUNT = 50;
 
 const SETTLEMENT_ZOOMS = {
   city: { min: 0, max: 11.5 },
@@ -122,14 +123,15 @@ export function addSettlementLabels(
   if (!layer || viewport.zoom < SETTLEMENT_ZOOMS[kind].min || viewport.zoom >= SETTLEMENT_ZOOMS[kind].max)
     return;
   const toScreen = createScreenTransform(viewport, layer.unitZoom);
-  const { minX, minY, maxX, maxY } = layout.bounds;
+  // Only a city or a town is large enough to be named from beside a pin.
+  const isMovable = kind === 'city' || kind === 'town';
   const maxLabelCount = layout.labels.length + MAX_SETTLEMENT_COUNT;
   // The most populous first.
   const settlements = layer.batches.flat().sort((first, second) => second.length - first.length);
   for (const { coordinates, nameIndex } of settlements) {
     if (layout.labels.length === maxLabelCount) return;
     const anchor = toScreen({ x: coordinates[0] as number, y: coordinates[1] as number });
-    if (anchor.x < minX || anchor.x > maxX || anchor.y < minY || anchor.y > maxY) continue;
+    if (!(isMovable ? isInBox(anchor, layout.bounds) : layout.isPointFree(anchor))) continue;
     const name = names[nameIndex] as string;
     const label = describeLabel(kind, name, wrapLabel(name));
     const sides = offsetPoint(
@@ -138,8 +140,7 @@ export function addSettlementLabels(
       label.width / 2 + PIN_RADIUS + 8,
       label.height / 2 + PIN_RADIUS + 8,
     );
-    // Only a city or a town is large enough to be named from beside a pin.
-    layout.addLabelAt(kind === 'city' || kind === 'town' ? [anchor, ...sides] : [anchor], label);
+    layout.addLabelAt(isMovable ? [anchor, ...sides] : [anchor], label);
   }
 }
 
@@ -151,7 +152,7 @@ function getPinName({ places: [place], extraPin }: ScenePin, zoom: number, lang:
 }
 
 export function addPinLabels({ layout, viewport, lang }: LabelContext, pins: ScenePin[]): void {
-  for (const pin of pins) {
+  for (const pin of pins.slice(0, MAX_NAMED_PIN_COUNT)) {
     const name = getPinName(pin, viewport.zoom, lang);
     if (!name) continue;
     const label = describeLabel('place', pin.id, wrapLabel(name));

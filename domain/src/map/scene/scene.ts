@@ -55,7 +55,7 @@ function buildLabels(scene: Omit<Scene, 'labels'>, names: string[], lang: Lang):
   addOccupiedLabels(context, scene.occupiedAreas);
   addSettlementLabels(context, 'town', layers.town, names);
   addZoneLabels(context, scene.zones);
-  addLineLabels(layout, layers, names, viewport);
+  addLineLabels(layout, layers, names, viewport, margin);
   addPinLabels(context, pins);
   // Zones name the neighbourhoods themselves.
   if (scene.zones.length === 0) addSettlementLabels(context, 'district', layers.district, names);
