@@ -80,15 +80,16 @@ export function getZoneStyle(zone: Zone, period: Period, palette: MapPalette): Z
   const score = getZoneScore(zone, period);
   const { fill, ink } = SCORE_COLORS[score];
   const outline = palette.zoneOutlines[score];
+  const tint = palette.zoneTints[score];
   const text = String(score);
   return hasLittleInformation(zone)
     ? {
-        fill: addOpacity(fill, palette.zoneOpacity / 2),
+        fill: addOpacity(tint, palette.zoneOpacity / 2),
         outline,
         badge: { text, fill: palette.halo, ink: palette.text, outline },
       }
     : {
-        fill: addOpacity(fill, palette.zoneOpacity),
+        fill: addOpacity(tint, palette.zoneOpacity),
         outline,
         badge: { text, fill, ink, outline: palette.halo },
       };

@@ -32,6 +32,7 @@ const lightPalette = {
   mutedText: '#45535C',
   waterText: '#1F5675',
   zoneOpacity: 0.36,
+  zoneTints: { 1: '#D9382E', 2: '#EE8A34', 3: '#F2CB45', 4: '#8CC56B', 5: '#1F9A5E' },
   zoneOutlines: { 1: '#A81D17', 2: '#C4661A', 3: '#B8931C', 4: '#5E9A45', 5: '#1B7F4E' },
 };
 
@@ -59,7 +60,9 @@ const darkPalette: MapPalette = {
   text: '#F4F6F5',
   mutedText: '#D0D9DE',
   waterText: '#9CC9E4',
-  zoneOpacity: 0.25,
+  zoneOpacity: 0.27,
+  // More saturated, because a pale tint turns grey on dark ground.
+  zoneTints: { 1: '#FF3B30', 2: '#FF6F14', 3: '#FFC400', 4: '#5CD463', 5: '#00C878' },
   zoneOutlines: { 1: '#F0665C', 2: '#EE8A34', 3: '#D9B840', 4: '#8CC56B', 5: '#45B981' },
 };
 

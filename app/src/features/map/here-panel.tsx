@@ -108,7 +108,12 @@ interface HerePanelProps {
 }
 
 /** The reading for where she stands, without a tap. The SOS button floats over its free right end. */
-export function HerePanel({ mapCentre, onOpenReading, onLocate, children }: HerePanelProps): ReactElement {
+export const HerePanel = memo(function HerePanel({
+  mapCentre,
+  onOpenReading,
+  onLocate,
+  children,
+}: HerePanelProps): ReactElement {
   const t = useMessages(mapMessages);
   const styles = useStyles();
   const atlas = useAtlas();
@@ -145,7 +150,7 @@ export function HerePanel({ mapCentre, onOpenReading, onLocate, children }: Here
       {renderSummary()}
     </View>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   panel: { minHeight: sizes.sosClearance, backgroundColor: colors.header },

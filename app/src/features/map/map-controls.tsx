@@ -49,15 +49,15 @@ const ScoreScale = memo(function ScoreScale(): ReactElement {
   );
 });
 
-interface MapControlsProps {
-  camera: MapCamera;
+interface MapControlsProps extends Pick<MapCamera, 'viewport' | 'moveTo'> {
   onLocate(): void;
   onOpenLegend(): void;
 }
 
 /** The legend, the scale and the camera buttons, along the bottom of the map. */
-export function MapControls({
-  camera: { viewport, moveTo },
+export const MapControls = memo(function MapControls({
+  viewport,
+  moveTo,
   onLocate,
   onOpenLegend,
 }: MapControlsProps): ReactElement | null {
@@ -105,7 +105,7 @@ export function MapControls({
       </View>
     </>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   leftColumn: {

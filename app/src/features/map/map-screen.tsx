@@ -1,8 +1,9 @@
 import type { PlaceCategory } from '@travel-safety/domain/content/place-category';
+import type { LatLng } from '@travel-safety/domain/geo/coordinates';
 import { type Period, periodAt } from '@travel-safety/domain/time/period';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MapCanvas } from '../../map/map-canvas';
@@ -48,6 +49,11 @@ export function MapScreen(slots: MapSlots): ReactElement {
     statusBarHeight + TOP_CONTROLS_HEIGHT,
     slots.onExtraPinPress,
   );
+  const openLegend = useCallback(() => setSelection({ kind: 'legend' }), [setSelection]);
+  const openReading = useCallback(
+    (position: LatLng) => setSelection({ kind: 'point', position }),
+    [setSelection],
+  );
 
   return (
     <View style={styles.fill}>
@@ -72,16 +78,13 @@ export function MapScreen(slots: MapSlots): ReactElement {
           <CategoryChips selectedCategories={categories} onChange={setCategories} />
         </View>
         <MapControls
-          camera={camera}
+          viewport={camera.viewport}
+          moveTo={camera.moveTo}
           onLocate={showMyLocation}
-          onOpenLegend={() => setSelection({ kind: 'legend' })}
+          onOpenLegend={openLegend}
         />
       </View>
-      <HerePanel
-        mapCentre={camera.viewport}
-        onLocate={showMyLocation}
-        onOpenReading={(position) => setSelection({ kind: 'point', position })}
-      >
+      <HerePanel mapCentre={camera.viewport} onLocate={showMyLocation} onOpenReading={openReading}>
         {slots.quickActions}
       </HerePanel>
       {selection && (

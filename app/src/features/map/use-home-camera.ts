@@ -1,7 +1,7 @@
 import type { Fix } from '@travel-safety/domain/geo/coordinates';
 import { isFreshFix } from '@travel-safety/domain/geo/fix-quality';
 import { type Camera, isWithinMapLimits } from '@travel-safety/domain/map/camera';
-import { useEffect, useRef } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
 import { useMessages } from '../../i18n/language-context';
 import { mapMessages } from '../../i18n/map';
 import { type MapCamera, useMapCamera } from '../../map/use-map-camera';
@@ -34,15 +34,16 @@ export function useHomeCamera(): { camera: MapCamera; showMyLocation(): Promise<
     if (fixCamera && isAwaitingFixRef.current && !hasMoved) moveTo(fixCamera);
   }, [fix, hasMoved, moveTo]);
 
-  async function showMyLocation(): Promise<void> {
+  const currentZoom = camera.viewport?.zoom ?? 0;
+  const showMyLocation = useCallback(async (): Promise<void> => {
     const location = getStore(createLocationStore).getState();
     if (location.permission === 'denied') return system.openSettings();
     const currentFix = fix ?? (await location.acquireFix());
     if (!currentFix || (!fix && !isFreshFix(currentFix, clock.now()))) return showToast(t.noFix, 'error');
     const fixCamera = getFixCamera(currentFix);
     if (!fixCamera) return showToast(t.abroadTitle);
-    moveTo({ ...fixCamera, zoom: Math.max(fixCamera.zoom, camera.viewport?.zoom ?? 0) });
-  }
+    moveTo({ ...fixCamera, zoom: Math.max(fixCamera.zoom, currentZoom) });
+  }, [getStore, system, clock, fix, t, moveTo, currentZoom]);
 
   return { camera, showMyLocation };
 }

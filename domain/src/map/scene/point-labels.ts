@@ -19,7 +19,7 @@ export interface LabelContext {
 export const SCORE_BADGE_SIZE = 20;
 
 const MIN_ZONE_BADGE_ZOOM = 11;
-const MIN_PLACE_NAME_ZOOM = { editor: 14, mapData: 16.5 };
+const MIN_PLACE_NAME_ZOOM = { editor: 15.2, mapData: 16.5 };
 const MAX_SETTLEMENT_COUNT = 60;
 const MAX_NAMED_PIN_COUNT = 50;
 
@@ -93,7 +93,8 @@ export function addZoneLabels({ layout, viewport, lang }: LabelContext, outlines
     const centres = [
       anchor,
       ...offsetPoint(anchor, SIDE_STEPS, width / 8, height / 8),
-      ...offsetPoint(anchor, CORNER_STEPS, width / 5, height / 5),
+      ...offsetPoint(anchor, CORNER_STEPS, width / 6, height / 6),
+      ...offsetPoint(anchor, SIDE_STEPS, width / 4, height / 4),
     ]
       .filter((point) => isInRing(point, segments))
       .map(toScreen);
