@@ -16,14 +16,18 @@ export function ReminderWarning(): ReactElement | null {
   const t = useMessages(reminderMessages);
   const common = useMessages(commonMessages);
   const { notifications, system } = useAppContext();
-  const permission = useAppStore(createReminderStore, (state) => state.permission);
+  const { permission, requestPermission } = useAppStore(createReminderStore, (state) => state);
   const isRunning = useRunningCheckIn() !== null;
 
   // Before the start, `undetermined` needs no warning: starting asks for the permission.
   if (permission === 'denied' || (permission === 'undetermined' && isRunning)) {
     return (
       <Notice tone="warning" icon={BellOff} title={t.deniedTitle} body={t.deniedBody}>
-        <Button variant="secondary" label={common.openSettings} onPress={system.openSettings} />
+        {permission === 'denied' ? (
+          <Button variant="secondary" label={common.openSettings} onPress={system.openSettings} />
+        ) : (
+          <Button variant="secondary" label={t.allow} onPress={requestPermission} />
+        )}
       </Notice>
     );
   }
