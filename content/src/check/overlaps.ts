@@ -4,7 +4,7 @@ import { areaPathsD, FillRule, getBoundsD, intersectD, type PathD, type RectD } 
 import type { LocatedRecord } from './data-reader';
 import type { Problem } from './problem';
 
-const METRES_PER_DEGREE_AT_42_NORTH = { lat: 111_100, lng: 82_800 };
+export const METRES_PER_DEGREE_AT_42_NORTH = { lat: 111_100, lng: 82_800 };
 
 // A vertex placed on a neighbour's edge and rounded to 5 decimals leaves a sliver of about this area.
 const OVERLAP_TOLERANCE_M2 = 100;

@@ -13,11 +13,13 @@ export interface MapProperties {
   opening_hours?: string;
   as_of?: string;
   population?: number;
+  bridge?: boolean;
+  tunnel?: boolean;
 }
 
 export type MapFeature<Shape extends Geometry = Geometry> = Feature<Shape, MapProperties>;
 
-/** The files of MAP_DATA_DIR; see docs/map.md. */
+/** The files of MAP_DATA_DIR; see docs/map-data.md. */
 export interface MapData {
   manifest: MapManifest | null;
   places: MapFeature<Point>[];
