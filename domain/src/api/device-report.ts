@@ -6,6 +6,12 @@ export const MAX_POSITION_DESCRIPTION_LENGTH = 200;
 const epochMsSchema = z.number().min(0).max(Date.UTC(3000, 0));
 const descriptionSchema = createUserTextSchema(MAX_POSITION_DESCRIPTION_LENGTH);
 
+export const positionDescriptionSchema = z.object({
+  en: descriptionSchema,
+  ka: descriptionSchema,
+  ru: descriptionSchema,
+});
+
 /** What the phone reports about itself during a check-in or a location share. */
 export const deviceReportSchema = z.object({
   location: latLngSchema
@@ -14,9 +20,7 @@ export const deviceReportSchema = z.object({
       timestampMs: epochMsSchema.optional(),
       accuracyM: z.number().min(0).nullish(),
       /** Street and neighbourhood. Shown on the contact's page, never in an SMS. */
-      description: z
-        .object({ en: descriptionSchema, ka: descriptionSchema, ru: descriptionSchema })
-        .optional(),
+      description: positionDescriptionSchema.optional(),
     })
     .nullish(),
   batteryPercent: z.number().min(0).max(100).nullish(),

@@ -1,0 +1,160 @@
+import { getDistance } from 'geolib';
+import type { Question } from '../../api/assistant';
+import type { ContentPack } from '../../content/pack';
+import type { Score } from '../../content/zone';
+import type { LatLng } from '../../geo/coordinates';
+import type { Atlas } from '../../map/atlas';
+import { getDaytimeDarkness } from '../../map/darkness';
+import { getScoreWord } from '../../map/score';
+import { formatGeorgiaDateTime } from '../../text/format';
+import { getGeorgiaHour } from '../../time/georgia-time';
+import { type Period, periodAt } from '../../time/period';
+import { HOUR_MS } from '../../time/units';
+import { classifyTopic } from '../classify-topic';
+import { createLocationFinder } from '../locations/location-finder';
+import { listNamedLocations } from '../locations/named-locations';
+import { hasPlaceName } from '../locations/unknown-name';
+import { createMatcher } from '../matching/matcher';
+import { tokenizeText } from '../matching/tokenize';
+import type { ReplyAction } from '../reply-action';
+import type { Topic } from '../topic';
+import { KNOWN_WORDS } from '../vocabulary/known-words';
+import { readFigures } from './figures';
+import { gatherFindings } from './gather-findings';
+import type { Inquiry } from './inquiry';
+import { sortByDistance } from './nearest-findings';
+import { type Subject, SUBJECT_WORDS } from './subject-words';
+
+/** Everything of ours that an engine may state in its reply to one question. */
+export interface Briefing {
+  topic: Topic;
+  localTime: string;
+  isDark: boolean;
+  /** The zone that she is in, with its score now. */
+  zone: { name: string; score: Score; label: string } | null;
+  /** Whole sentences in her language, the direct answer first. Empty when we know nothing on the subject. */
+  facts: string[];
+  actions: ReplyAction[];
+}
+
+export type BriefingBuilder = (question: Question, now: Date) => Briefing;
+
+type TextAnalysis = Pick<Inquiry, 'text' | 'subjects' | 'locations' | 'figures'> & { topic: Topic };
+
+const MAX_ACTION_COUNT = 4;
+/** Content has no national border. Every settled part of Georgia is this close to one of its places. */
+const MAX_COVERED_DISTANCE_M = 40_000;
+const MIN_CORRECTED_LENGTH = 7;
+
+function getAskedPeriod({ figures, subjects }: TextAnalysis, now: Date): Period {
+  if (figures.hour !== null)
+    return periodAt(new Date(now.getTime() + (figures.hour - getGeorgiaHour(now)) * HOUR_MS));
+  if (subjects.has('night')) return 'night';
+  return subjects.has('day') ? 'day' : periodAt(now);
+}
+
+/** Completes a follow-up such as "and at night?" from the previous question. */
+function mergeFollowUp(current: TextAnalysis, previous: TextAnalysis): TextAnalysis {
+  const locations = current.locations.length > 0 ? current.locations : previous.locations;
+  if (current.topic !== 'other' && current.topic !== previous.topic) return { ...current, locations };
+  const isSameTrip = current.locations.length === 0;
+  return {
+    topic: previous.topic,
+    text: `${current.text}\n${previous.text}`,
+    subjects: new Set(
+      [...previous.subjects, ...current.subjects].filter(
+        (subject) => subject !== 'night' || !current.subjects.has('day'),
+      ),
+    ),
+    locations,
+    figures: isSameTrip
+      ? {
+          ...current.figures,
+          km: current.figures.km ?? previous.figures.km,
+          quoteGel: current.figures.quoteGel ?? previous.figures.quoteGel,
+        }
+      : current.figures,
+  };
+}
+
+/** Indexes `content`, and returns the pure function that briefs an engine on a question. */
+export function createBriefingBuilder(content: ContentPack, atlas: Atlas): BriefingBuilder {
+  const findLocations = createLocationFinder(listNamedLocations(content));
+  const matchSubjects = createMatcher({
+    concepts: (Object.keys(SUBJECT_WORDS) as Subject[]).map((id) => ({ id, phrases: SUBJECT_WORDS[id] })),
+    knownWords: KNOWN_WORDS,
+  });
+
+  function analyzeText(text: string): TextAnalysis {
+    const tokens = tokenizeText(text);
+    const matches = matchSubjects(tokens).filter(
+      ({ isCorrected, start }) => !isCorrected || (tokens[start]?.text.length ?? 0) >= MIN_CORRECTED_LENGTH,
+    );
+    return {
+      text,
+      topic: classifyTopic(text),
+      subjects: new Set(matches.map(({ id }) => id)),
+      locations: findLocations(tokens),
+      figures: readFigures(text),
+    };
+  }
+
+  function analyzeQuestion({ text, history }: Question): TextAnalysis {
+    const current = analyzeText(text);
+    const previousTurn = history.filter(({ role }) => role === 'user').at(-1);
+    const isBareAnswer =
+      tokenizeText(text).length <= 2 && (current.locations.length > 0 || current.figures.km !== null);
+    const isFollowUp = current.subjects.has('followUp') || isBareAnswer;
+    return previousTurn && isFollowUp ? mergeFollowUp(current, analyzeText(previousTurn.text)) : current;
+  }
+
+  function isOutsideGeorgia(position: LatLng): boolean {
+    const [nearest] = sortByDistance(content.places, position);
+    const isCovered = nearest !== undefined && getDistance(position, nearest) <= MAX_COVERED_DISTANCE_M;
+    return !isCovered && !atlas.readArea(position, 'day').occupied;
+  }
+
+  return (question, now) => {
+    const { lang, lat, lng } = question;
+    const analysis = analyzeQuestion(question);
+    const reportedPosition = typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : null;
+    const isAbroad = reportedPosition !== null && isOutsideGeorgia(reportedPosition);
+    const position = isAbroad ? null : reportedPosition;
+    const { facts, actions } = gatherFindings(
+      {
+        ...analysis,
+        content,
+        atlas,
+        findLocations,
+        lang,
+        now,
+        position,
+        isAbroad,
+        hasUnknownPlace: analysis.locations.length === 0 && hasPlaceName(question.text),
+        period: getAskedPeriod(analysis, now),
+        description: question.description?.[lang],
+        nationality: question.nationality ?? null,
+      },
+      analysis.topic,
+    );
+    const period = periodAt(now);
+    const reading = position && atlas.readArea(position, period);
+    return {
+      topic: analysis.topic,
+      localTime: formatGeorgiaDateTime(now, lang),
+      isDark: period === 'night' || (position !== null && getDaytimeDarkness(position, now) !== null),
+      zone:
+        reading?.kind === 'inside'
+          ? {
+              name: reading.zone.name[lang],
+              score: reading.score,
+              label: getScoreWord(reading.zone, period, lang),
+            }
+          : null,
+      facts: [...new Set(facts)],
+      actions: actions
+        .filter(({ label }, index) => actions.findIndex((other) => other.label === label) === index)
+        .slice(0, MAX_ACTION_COUNT),
+    };
+  };
+}

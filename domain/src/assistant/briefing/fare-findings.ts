@@ -1,0 +1,89 @@
+import { getDistance } from 'geolib';
+import type { RoutePrice } from '../../content/transport';
+import { checkFare, estimateFare, formatTetri } from '../../guides/fare';
+import type { Lang } from '../../language';
+import { formatDate, formatDistance } from '../../text/format';
+import { createScreenAction } from './actions';
+import { createFindings, type Findings, formatList, type Inquiry, mergeFindings } from './inquiry';
+import { areaMessages } from './messages/area';
+import { fareMessages } from './messages/fare';
+import { resolveTrip, type Trip } from './trip';
+
+function formatGel(gel: number, lang: Lang): string {
+  return formatTetri(Math.round(gel * 100), lang);
+}
+
+function formatPriceRange({ minGel, maxGel }: RoutePrice, lang: Lang): string {
+  if (!maxGel) return fareMessages[lang].from(formatGel(minGel ?? 0, lang));
+  if (!minGel) return fareMessages[lang].upTo(formatGel(maxGel, lang));
+  return (minGel === maxGel ? '' : `${minGel}–`) + formatGel(maxGel, lang);
+}
+
+function formatReportedPrice({ content, lang }: Inquiry, price: RoutePrice): string {
+  const date = content.sources.find(({ id }) => id === price.sourceIds[0])?.date ?? 'undated';
+  return `${price.name[lang]}: ${formatPriceRange(price, lang)} (${formatDate(date, lang)})`;
+}
+
+function checkRoadDistance(
+  { lang, period, figures }: Inquiry,
+  { rule, airportName }: Trip,
+  km: number,
+): Findings {
+  const t = fareMessages[lang];
+  const { quoteGel } = figures;
+  const { expectedTetri, limitTetri } = estimateFare(rule, { km, period });
+  const expected = t.expected(
+    formatDistance(km * 1000, lang),
+    areaMessages[lang].periods[period],
+    formatTetri(expectedTetri, lang),
+    formatTetri(limitTetri, lang),
+  );
+  const verdict =
+    quoteGel !== null &&
+    (checkFare(rule, { km, period, quoteGel }).isTooHigh ? t.tooHigh : t.fair)(formatGel(quoteGel, lang));
+  const caveats = [
+    figures.km === null && airportName && t.typicalTrip(airportName[lang]),
+    rule.isEstimate && rule.basis[lang],
+  ];
+  return createFindings([verdict ? `${verdict} ${expected}` : expected, caveats.filter(Boolean).join(' ')]);
+}
+
+/** The road is at least as long as the straight line, so this can accept a quote but never flags one. */
+function estimateWithoutRoadDistance(inquiry: Inquiry, { rule, ends, reportedPrices }: Trip): Findings {
+  const { lang, period, figures } = inquiry;
+  const { quoteGel } = figures;
+  const t = fareMessages[lang];
+  const periodName = areaMessages[lang].periods[period];
+  const formatFare = (km: number): string =>
+    formatGel(Math.round(estimateFare(rule, { km, period }).expectedTetri / 100), lang);
+  const km = ends[0] && ends[1] ? getDistance(ends[0], ends[1]) / 1000 : 0;
+  const isAcceptable = quoteGel !== null && !checkFare(rule, { km, period, quoteGel }).isTooHigh;
+  const hasReports = reportedPrices.length > 0;
+  return createFindings([
+    isAcceptable && t.fair(formatGel(quoteGel, lang)),
+    km === 0 && t.example(periodName, formatFare(3), formatFare(10)),
+    km > 0 && t.straightLine(formatDistance(km * 1000, lang), periodName, formatFare(km)),
+    hasReports &&
+      formatList(
+        t.reported,
+        reportedPrices.map((price) => formatReportedPrice(inquiry, price)),
+      ),
+    rule.isEstimate && rule.basis[lang],
+    quoteGel !== null && !isAcceptable && t.needDistance(formatGel(quoteGel, lang)),
+  ]);
+}
+
+export function findFareFacts(inquiry: Inquiry): Findings {
+  const { lang, figures } = inquiry;
+  const t = fareMessages[lang];
+  const trip = resolveTrip(inquiry);
+  const km = figures.km ?? trip.typicalKm;
+  return mergeFindings(
+    createFindings([figures.hasForeignCurrency && figures.quoteGel === null && t.foreignCurrency]),
+    km ? checkRoadDistance(inquiry, trip, km) : estimateWithoutRoadDistance(inquiry, trip),
+    createFindings(
+      [trip.ends.length === 0 && t.assumedRule(trip.rule.name[lang]), t.advice],
+      [createScreenAction('fares', lang), createScreenAction('transport-apps', lang)],
+    ),
+  );
+}

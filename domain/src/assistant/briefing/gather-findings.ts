@@ -1,0 +1,131 @@
+import { formatGeorgiaTime } from '../../text/format';
+import { detectPlaceCategory } from '../classify-topic';
+import type { Topic } from '../topic';
+import { createScreenAction } from './actions';
+import { findAreaFacts, findPositionFacts, findTonightFacts } from './area-findings';
+import { findEmbassyFacts } from './embassy-findings';
+import { findFareFacts } from './fare-findings';
+import {
+  findAdviceFacts,
+  findAdvicePoints,
+  findNumberFacts,
+  findTaxiSafetyFacts,
+  findTransportAppFacts,
+} from './guide-findings';
+import { createFindings, type Findings, type Inquiry, mergeFindings } from './inquiry';
+import { areaMessages } from './messages/area';
+import { guideMessages } from './messages/guides';
+import { findDistanceFacts, findNearestFacts } from './nearest-findings';
+import { findPhraseFacts } from './phrase-findings';
+import { findPlanFacts } from './plan-findings';
+import { findMatchingScam, findScamFacts } from './scam-findings';
+import type { Subject } from './subject-words';
+
+type FindersBySubject = Partial<Record<Subject, (inquiry: Inquiry) => Findings>>;
+
+/** Subjects that decide the answer whatever the topic, in order of precedence. */
+const SPECIFIC_SUBJECTS: FindersBySubject = {
+  whereAmI: findPositionFacts,
+  lostPassport: findEmbassyFacts,
+  embassy: findEmbassyFacts,
+  numbers: findNumberFacts,
+  medicines: (inquiry) => findAdviceFacts(inquiry, 'medicines'),
+  dogs: (inquiry) => findAdviceFacts(inquiry, 'stray-dogs'),
+  protests: (inquiry) => findAdviceFacts(inquiry, 'protests'),
+  insurance: (inquiry) => findAdviceFacts(inquiry, 'insurance'),
+  minorities: (inquiry) => findAdvicePoints(inquiry, 'LGBT'),
+  transportHours: (inquiry) => findAdvicePoints(inquiry, 'count on public transport'),
+  scooters: (inquiry) => findTransportAppFacts(inquiry, 'scooter'),
+  checkIn: ({ lang }) =>
+    createFindings([guideMessages[lang].checkIn], [createScreenAction('check-in', lang)]),
+  fakeCall: ({ lang }) =>
+    createFindings([guideMessages[lang].fakeCall], [createScreenAction('fake-call', lang)]),
+  shareLocation: ({ lang }) => createFindings([guideMessages[lang].shareLocation]),
+  time: ({ lang, now }) => createFindings([guideMessages[lang].time(formatGeorgiaTime(now, lang))]),
+};
+
+/** Subjects that decide the answer to a general question about safety, in order of precedence. */
+const ACTIVITY_SUBJECTS: FindersBySubject = {
+  rideApps: (inquiry) => findTransportAppFacts(inquiry, 'ride'),
+  arrival: (inquiry) => findAdviceFacts(inquiry, 'arriving-at-night'),
+  mountains: (inquiry) => findAdviceFacts(inquiry, 'mountains'),
+  roads: (inquiry) => findAdviceFacts(inquiry, 'roads'),
+  unsupported: () => createFindings([]),
+  exchange: findScamFacts,
+  invitation: findScamFacts,
+  street: findScamFacts,
+  taxi: findTaxiSafetyFacts,
+};
+
+function findBySubject(inquiry: Inquiry, finders: FindersBySubject): Findings | undefined {
+  const subject = (Object.keys(finders) as Subject[]).find((each) => inquiry.subjects.has(each));
+  return subject && finders[subject]?.(inquiry);
+}
+
+/** Replaces every other answer about a place in an occupied territory, so that nothing points into one. */
+function findOccupiedFacts(inquiry: Inquiry): Findings | undefined {
+  const { locations, subjects, lang } = inquiry;
+  const named = locations.find(({ kind }) => kind === 'occupied');
+  if (!named && !subjects.has('occupied')) return undefined;
+  return mergeFindings(
+    createFindings([named && areaMessages[lang].occupied(named.name[lang])]),
+    findAdviceFacts(inquiry, 'occupied-territories'),
+  );
+}
+
+function findInsideOccupiedFacts(inquiry: Inquiry): Findings | undefined {
+  const { position, atlas, period, lang } = inquiry;
+  if (!position || atlas.readArea(position, period).occupied?.kind !== 'inside') return undefined;
+  return mergeFindings(createFindings([areaMessages[lang].insideOccupied]), findEmbassyFacts(inquiry));
+}
+
+function findGeneralFacts(inquiry: Inquiry, topic: Topic): Findings {
+  const { subjects, locations, position } = inquiry;
+  if (topic === 'other' && subjects.has('airport')) return findFareFacts(inquiry);
+  if (topic !== 'other' && subjects.has('publicTransport') && locations.every(({ kind }) => kind === 'city'))
+    return findAdvicePoints(inquiry, 'public transport');
+  if (topic === 'tonight') return findTonightFacts(inquiry);
+  if (locations.length > 0 && (topic === 'area' || !subjects.has('alone'))) return findAreaFacts(inquiry);
+  const isAboutHere =
+    topic === 'area' && !subjects.has('country') && (position !== null || !subjects.has('alone'));
+  if (isAboutHere) return findAreaFacts(inquiry);
+  if (topic === 'area' || subjects.has('alone')) return findAdviceFacts(inquiry, 'travelling-alone');
+  return subjects.has('bar') && findMatchingScam(inquiry) ? findScamFacts(inquiry) : createFindings([]);
+}
+
+function findTopicFacts(inquiry: Inquiry, topic: Topic): Findings {
+  const { subjects, text, locations } = inquiry;
+  if (topic === 'fare') {
+    const isAboutApps = subjects.has('rideApps') && !subjects.has('price');
+    return isAboutApps ? findTransportAppFacts(inquiry, 'ride') : findFareFacts(inquiry);
+  }
+  const category = detectPlaceCategory(text);
+  const isAboutNamedPlace =
+    (subjects.has('distance') || topic === 'nearest') &&
+    !subjects.has('unsupported') &&
+    !subjects.has('exchange') &&
+    (category === null || (category === 'landmark' && locations.some(({ kind }) => kind === 'place')));
+  const distanceFindings = isAboutNamedPlace && topic !== 'area' && findDistanceFacts(inquiry);
+  if (distanceFindings) return distanceFindings;
+  if (topic === 'plan' && subjects.has('goThere') && locations.some((location) => !('zones' in location)))
+    return findAreaFacts(inquiry);
+  if (topic === 'plan' && !subjects.has('unsupported')) return findPlanFacts(inquiry);
+  if (topic === 'nearest' && (category || !subjects.has('exchange')))
+    return findNearestFacts(inquiry, category);
+  return findBySubject(inquiry, ACTIVITY_SUBJECTS) ?? findGeneralFacts(inquiry, topic);
+}
+
+export function gatherFindings(inquiry: Inquiry, topic: Topic): Findings {
+  const { figures, subjects } = inquiry;
+  if (topic === 'phrase' || (topic === 'other' && subjects.has('wording'))) return findPhraseFacts(inquiry);
+  const occupiedFindings = findInsideOccupiedFacts(inquiry) ?? findOccupiedFacts(inquiry);
+  if (occupiedFindings) return occupiedFindings;
+  const isAboutRide = topic === 'fare' || figures.km !== null || subjects.has('taxi');
+  if (figures.quoteGel !== null && isAboutRide) return findFareFacts(inquiry);
+  if (topic === 'scam') return findScamFacts(inquiry);
+  const isAboutService = topic === 'nearest' && ![null, 'metro'].includes(detectPlaceCategory(inquiry.text));
+  const finders = isAboutService
+    ? { numbers: findNumberFacts, medicines: SPECIFIC_SUBJECTS.medicines }
+    : SPECIFIC_SUBJECTS;
+  return findBySubject(inquiry, finders) ?? findTopicFacts(inquiry, topic);
+}

@@ -1,0 +1,96 @@
+import { defineMessages } from '../../../language';
+
+export const guideMessages = defineMessages({
+  en: {
+    knownScam: (title: string, body: string) => `A known scam to watch for: “${title}”. ${body}`,
+    scamSteps: 'If it happens:',
+    scamList: 'The scams to watch for:',
+    exchange:
+      'Change money only at a bank or a licensed booth, and ask for the final sum before you hand anything over.',
+    phrase: (meaning: string, georgian: string, sound: string) =>
+      `“${meaning}” in Georgian:\n${georgian}\nSay it like this: ${sound}`,
+    showPhrase: 'You can also open the card and show it on your screen.',
+    otherPhrases: 'I only have a safety phrasebook and cannot translate anything else. Some useful phrases:',
+    numbers: 'Call 112 for police, ambulance, fire and rescue, at any hour. Other lines:',
+    apps: { ride: 'Ride apps that work in Georgia:', scooter: 'Scooter apps that work in Georgia:' },
+    taxiSafety:
+      'A ride booked in an app is the safer choice, above all at night. Refuse drivers who approach you.',
+    otherTowns: 'I do not know whether they work in other towns.',
+    noNationality:
+      'Name the country in your question, or choose your nationality in Profile, and I will give you the embassy’s address and number.',
+    noEmbassy: 'I have no confirmed embassy contact for that country. Check its foreign ministry’s website.',
+    lostPassport:
+      'Report the loss to the police and ask for a written report. Then ask your embassy for an emergency travel document.',
+    time: (time: string) => `It is ${time}.`,
+    checkIn:
+      'Start a check-in from Help and choose how long you will be out. If you do not press “I’m safe” in time, we text your trusted contacts your last known location. Starting and confirming need a connection.',
+    fakeCall:
+      'Open Fake call in Help, then choose a caller name and a delay. Your phone rings as if someone were calling, which gives you a reason to leave.',
+    shareLocation:
+      'Press SOS, then Share location. A text with a map link opens, addressed to your trusted contact. You still need to press Send.',
+  },
+  ka: {
+    knownScam: (title, body) => `ცნობილი თაღლითობა: „${title}“. ${body}`,
+    scamSteps: 'თუ ასე მოხდა:',
+    scamList: 'უფრთხილდით ამ თაღლითობებს:',
+    exchange: 'ფული მხოლოდ ბანკში ან ლიცენზირებულ ჯიხურში გადაცვალეთ და საბოლოო თანხა წინასწარ იკითხეთ.',
+    phrase: (_meaning, georgian) => `თქვით ასე: „${georgian}“`,
+    showPhrase: 'შეგიძლიათ ბარათი გახსნათ და ეკრანზე აჩვენოთ.',
+    otherPhrases: 'მხოლოდ უსაფრთხოების ფრაზები მაქვს და სხვას ვერაფერს ვთარგმნი. რამდენიმე სასარგებლო ფრაზა:',
+    numbers:
+      'პოლიციის, სასწრაფოს, სახანძროსა და მაშველების გამოსაძახებლად ნებისმიერ დროს დარეკეთ 112-ზე. სხვა ნომრები:',
+    apps: {
+      ride: 'ტაქსის აპები, რომლებიც საქართველოში მუშაობს:',
+      scooter: 'სკუტერის აპები, რომლებიც საქართველოში მუშაობს:',
+    },
+    taxiSafety:
+      'აპით გამოძახებული ტაქსი უფრო უსაფრთხოა, განსაკუთრებით ღამით. უარი უთხარით მძღოლებს, რომლებიც თავად მოგმართავენ.',
+    otherTowns: 'სხვა ქალაქებში მუშაობს თუ არა, არ ვიცი.',
+    noNationality:
+      'კითხვაში ქვეყანა დაასახელეთ ან პროფილში აირჩიეთ მოქალაქეობა და საელჩოს მისამართსა და ნომერს გეტყვით.',
+    noEmbassy:
+      'ამ ქვეყნის საელჩოს დადასტურებული კონტაქტი არ მაქვს. ნახეთ მისი საგარეო საქმეთა სამინისტროს საიტი.',
+    lostPassport:
+      'დაკარგვის შესახებ პოლიციას შეატყობინეთ და წერილობითი ცნობა მოითხოვეთ. შემდეგ საელჩოს დროებითი სამგზავრო დოკუმენტი სთხოვეთ.',
+    time: (time) => `ახლა არის ${time}.`,
+    checkIn:
+      'დახმარების გვერდზე ჩართეთ უსაფრთხოების ტაიმერი და აირჩიეთ დრო. თუ დროულად არ დააჭერთ ღილაკს „უსაფრთხოდ ვარ“, სანდო კონტაქტებს SMS-ით თქვენს ბოლო მდებარეობას გავუგზავნით. ჩართვასა და დადასტურებას ინტერნეტი სჭირდება.',
+    fakeCall:
+      'დახმარების გვერდზე გახსენით ცრუ ზარი, აირჩიეთ სახელი და დაყოვნება. ტელეფონი დარეკავს და წასვლის მიზეზი გექნებათ.',
+    shareLocation:
+      'დააჭირეთ SOS-ს, შემდეგ მდებარეობის გაზიარებას. გაიხსნება სანდო კონტაქტისთვის მომზადებული SMS რუკის ბმულით. გაგზავნას თავად უნდა დააჭიროთ.',
+  },
+  ru: {
+    knownScam: (title, body) => `Известная схема обмана: «${title}». ${body}`,
+    scamSteps: 'Если это случилось:',
+    scamList: 'Остерегайтесь этих схем:',
+    exchange:
+      'Меняйте деньги только в банке или лицензированном обменнике и заранее спрашивайте итоговую сумму.',
+    phrase: (meaning, georgian, sound) =>
+      `«${meaning}» по-грузински:\n${georgian}\nПроизносится так: ${sound}`,
+    showPhrase: 'Можно также открыть карточку и показать её на экране.',
+    otherPhrases:
+      'У меня есть только разговорник для безопасности, остальное я перевести не могу. Несколько полезных фраз:',
+    numbers: 'Полиция, скорая, пожарные и спасатели — 112, круглосуточно. Другие линии:',
+    apps: {
+      ride: 'Приложения такси, которые работают в Грузии:',
+      scooter: 'Приложения самокатов, которые работают в Грузии:',
+    },
+    taxiSafety:
+      'Безопаснее заказывать такси в приложении, особенно ночью. Отказывайте водителям, которые подходят сами.',
+    otherTowns: 'Работают ли они в других городах, я не знаю.',
+    noNationality:
+      'Назовите в вопросе страну или выберите гражданство в профиле, и я дам адрес и номер посольства.',
+    noEmbassy:
+      'Подтверждённых контактов посольства этой страны у меня нет. Посмотрите сайт её министерства иностранных дел.',
+    lostPassport:
+      'Заявите о пропаже в полицию и попросите справку. Затем обратитесь в посольство за временным проездным документом.',
+    time: (time) => `Сейчас ${time}.`,
+    checkIn:
+      'Включите таймер безопасности в разделе «Помощь» и выберите время. Если вы вовремя не нажмёте «Я в безопасности», мы отправим доверенным контактам SMS с вашим последним местоположением. Для запуска и подтверждения нужен интернет.',
+    fakeCall:
+      'Откройте ложный звонок в разделе «Помощь», выберите имя и задержку. Телефон зазвонит, и у вас будет повод уйти.',
+    shareLocation:
+      'Нажмите SOS и выберите отправку местоположения. Откроется SMS доверенному контакту со ссылкой на карту. Отправить его нужно самостоятельно.',
+  },
+});

@@ -1,0 +1,129 @@
+import { defineMessages } from '../../../language';
+
+export const placeMessages = defineMessages({
+  en: {
+    nearest: {
+      police: 'The nearest police stations',
+      hospital: 'The nearest hospitals and clinics',
+      pharmacy: 'The nearest pharmacies',
+      atm: 'The nearest ATMs',
+      toilet: 'The nearest toilets',
+      metro: 'The nearest metro stations',
+      landmark: 'The nearest sights',
+    },
+    heading: (nearest: string, origin: string | undefined) =>
+      `${nearest} that I know, in a straight line from ${origin ?? 'you'}:`,
+    noneClose: 'I know of none close by. There may be one that is not on our map, so ask locally.',
+    hoursUnknown: 'Places close and hours change, so check before you go far.',
+    emergency: 'In an emergency, call 112.',
+    helpPoints: 'The nearest places to get help',
+    categories: 'I can only find police, hospitals, pharmacies, ATMs, toilets, metro stations and sights.',
+    distance: (name: string, distance: string, origin: string | undefined) =>
+      `${name} is ${distance} from ${origin ?? 'you'} in a straight line. The road is longer.`,
+    onMap: (name: string) =>
+      `${name} is on our map. I cannot give the distance without your position in Georgia.`,
+    plan: (name: string | undefined) =>
+      name
+        ? `${name}: here is what I would see, in this order.`
+        : 'Here is what I would see near you, in this order.',
+    dayTrips: 'These make good day trips. Pick one a day:',
+    access: { walk: '', ride: 'take a taxi', 'day-trip': 'half a day or more' },
+    daylightOnly: 'daylight only',
+    planAdvice:
+      'I do not have opening hours, so check them first. Start a check-in before you set off, and book a ride back if it is dark.',
+    noSights: 'I know of no sights there. Name another town in Georgia.',
+    noEveningSights: 'I would not suggest any sight there after dark. Ask me about tomorrow.',
+    noMetro: 'Only Tbilisi has a metro.',
+    directions: ['north', 'north-east', 'east', 'south-east', 'south', 'south-west', 'west', 'north-west'],
+  },
+  ka: {
+    nearest: {
+      police: 'პოლიციის უახლოესი განყოფილებები',
+      hospital: 'უახლოესი საავადმყოფოები და კლინიკები',
+      pharmacy: 'უახლოესი აფთიაქები',
+      atm: 'უახლოესი ბანკომატები',
+      toilet: 'უახლოესი ტუალეტები',
+      metro: 'მეტროს უახლოესი სადგურები',
+      landmark: 'უახლოესი ღირსშესანიშნაობები',
+    },
+    heading: (nearest, origin) =>
+      `${nearest} ჩვენს რუკაზე (${origin ? `სწორი ხაზით; ათვლის წერტილი: ${origin}` : 'თქვენგან სწორი ხაზით'}):`,
+    noneClose: 'ახლომახლო არცერთი ვიცი. შეიძლება ჩვენს რუკაზე არ იყოს, ამიტომ ადგილობრივებს ჰკითხეთ.',
+    hoursUnknown: 'სამუშაო საათები იცვლება, ამიტომ შორს წასვლამდე გადაამოწმეთ.',
+    emergency: 'გადაუდებელ შემთხვევაში დარეკეთ 112-ზე.',
+    helpPoints: 'დახმარების უახლოესი პუნქტები',
+    categories:
+      'შემიძლია ვიპოვო მხოლოდ პოლიცია, საავადმყოფო, აფთიაქი, ბანკომატი, ტუალეტი, მეტრო და ღირსშესანიშნაობა.',
+    distance: (name, distance, origin) =>
+      `${origin ? `${origin} — ${name}:` : `${name}: თქვენგან`} სწორი ხაზით ${distance}. გზა უფრო გრძელია.`,
+    onMap: (name) =>
+      `${name} ჩვენს რუკაზეა. მანძილს ვერ გეტყვით, რადგან საქართველოში თქვენი მდებარეობა არ ვიცი.`,
+    plan: (name) =>
+      name
+        ? `${name}: გირჩევთ, ამ თანმიმდევრობით ნახოთ.`
+        : 'თქვენთან ახლოს გირჩევთ, ამ თანმიმდევრობით ნახოთ.',
+    dayTrips: 'ერთდღიანი გასვლისთვის აირჩიეთ ერთ-ერთი:',
+    access: { walk: '', ride: 'ტაქსით', 'day-trip': 'ნახევარი დღე ან მეტი' },
+    daylightOnly: 'მხოლოდ დღისით',
+    planAdvice:
+      'სამუშაო საათები არ ვიცი, ამიტომ წინასწარ გადაამოწმეთ. გასვლამდე ჩართეთ უსაფრთხოების ტაიმერი, სიბნელეში კი ტაქსით დაბრუნდით.',
+    noSights: 'იქაურ ღირსშესანიშნაობებს არ ვიცნობ. დაასახელეთ საქართველოს სხვა ქალაქი.',
+    noEveningSights: 'დაბნელების შემდეგ იქ ვერაფრის ნახვას გირჩევთ. ხვალინდელ დღეზე მკითხეთ.',
+    noMetro: 'მეტრო მხოლოდ თბილისშია.',
+    directions: [
+      'ჩრდილოეთით',
+      'ჩრდილო-აღმოსავლეთით',
+      'აღმოსავლეთით',
+      'სამხრეთ-აღმოსავლეთით',
+      'სამხრეთით',
+      'სამხრეთ-დასავლეთით',
+      'დასავლეთით',
+      'ჩრდილო-დასავლეთით',
+    ],
+  },
+  ru: {
+    nearest: {
+      police: 'Ближайшие отделения полиции',
+      hospital: 'Ближайшие больницы и клиники',
+      pharmacy: 'Ближайшие аптеки',
+      atm: 'Ближайшие банкоматы',
+      toilet: 'Ближайшие туалеты',
+      metro: 'Ближайшие станции метро',
+      landmark: 'Ближайшие достопримечательности',
+    },
+    heading: (nearest, origin) =>
+      `${nearest} на нашей карте (${origin ? `по прямой; точка отсчёта: ${origin}` : 'по прямой от вас'}):`,
+    noneClose: 'Поблизости я ничего такого не знаю. На нашей карте есть не всё, поэтому спросите у местных.',
+    hoursUnknown: 'Часы работы меняются, поэтому уточните их, прежде чем идти далеко.',
+    emergency: 'В экстренном случае звоните 112.',
+    helpPoints: 'Ближайшие пункты помощи',
+    categories:
+      'Я могу найти только полицию, больницу, аптеку, банкомат, туалет, метро и достопримечательности.',
+    distance: (name, distance, origin) =>
+      `${origin ? `${origin} — ${name}: ${distance}` : `${name}: ${distance} от вас`} по прямой. По дороге выйдет больше.`,
+    onMap: (name) =>
+      `${name} есть на нашей карте. Расстояние назвать не могу: не знаю вашего положения в Грузии.`,
+    plan: (name) =>
+      name
+        ? `${name}: советую посмотреть в таком порядке.`
+        : 'Рядом с вами советую посмотреть в таком порядке.',
+    dayTrips: 'Для поездки на день выберите что-то одно:',
+    access: { walk: '', ride: 'на такси', 'day-trip': 'полдня или больше' },
+    daylightOnly: 'только засветло',
+    planAdvice:
+      'Часов работы я не знаю, уточните их заранее. Перед выходом включите таймер безопасности, а в темноте возвращайтесь на такси.',
+    noSights: 'Достопримечательностей там я не знаю. Назовите другой город Грузии.',
+    noEveningSights: 'В темноте я не советую там ничего осматривать. Спросите меня про завтра.',
+    noMetro: 'Метро есть только в Тбилиси.',
+    directions: [
+      'к северу',
+      'к северо-востоку',
+      'к востоку',
+      'к юго-востоку',
+      'к югу',
+      'к юго-западу',
+      'к западу',
+      'к северо-западу',
+    ],
+  },
+});

@@ -1,0 +1,174 @@
+import type { LocalizedText } from '../../language';
+
+/** What a question is about, in more detail than its topic. docs/recognition.md describes the syntax. */
+export const SUBJECT_WORDS = {
+  whereAmI: {
+    en: 'where am i, where i am $, what|which street|area|district|neighbourhood|neighborhood .. am|this, whats|is my location|address|coordinates',
+    ka: 'სად ვარ|ვიმყოფები, რომელ ქუჩაზე|უბანში ვარ',
+    ru: 'где я $, где .. нахожусь, где я сейчас, какой|каком улице|районе я, я .. какой|каком улице|районе, мои координаты',
+  },
+  embassy: {
+    en: 'embassy|embassies|consul*',
+    ka: 'საელჩო*|საკონსულო*|კონსულ*',
+    ru: 'посольств*|консульств*|консул',
+  },
+  lostPassport: {
+    en: 'passport + lost|lose|stolen|missing',
+    ka: 'პასპორტ* + *კარგ*|მომპარ*',
+    ru: 'паспорт* + потеря*|украл*|пропал*',
+  },
+  numbers: {
+    en: 'emergency|police|ambulance|fire .. number|numbers, number .. police|ambulance|emergency|emergencies, hotline|helpline|112|911, what|which number, who .. call',
+    ka: 'პოლიცი*|სასწრაფო*|საგანგებო|გადაუდებ*|სახანძრო* + ნომერ*|ნომრ*, ცხელი ხაზი, 112|911',
+    ru: 'полици*|скорой|скорую|экстрен*|пожарн* + номер*|телефон*, как вызвать скорую|полицию, горячая линия, 112|911',
+  },
+  rideApps: {
+    en: 'bolt|uber|yandex|maxim|lyft, taxi|ride|cab|rides|taxis|hailing + app|apps, how .. get|book|order|call .. taxi|cab',
+    ka: 'ბოლტ*|უბერ*|იანდექს*|მაქსიმ*, ტაქსი* + აპი|აპლიკაცი*|აპით|გამოვიძახ*',
+    ru: 'болт|убер*|яндекс*|максим, такси + приложени*|вызвать|заказать',
+  },
+  scooters: {
+    en: 'scooter*|moped*',
+    ka: 'სკუტერ*|სქუთერ*|მოპედ*',
+    ru: 'самокат*|электросамокат*|скутер*|мопед*',
+  },
+  transportHours: {
+    en: 'metro|subway|bus|buses|transport + close|closes|closing|run|runs|running|hours|last|until|open|opens|operate*',
+    ka: 'მეტრო*|ავტობუს*|ტრანსპორტ* + მუშაობ*|იკეტებ*|საათამდე|დადის|ბოლო|იხსნებ*|ღიაა',
+    ru: 'метро|автобус*|транспорт* + работа*|закрыва*|ходит|ходят|скольки|последн*|открыва*',
+  },
+  dogs: { en: 'dog|dogs|rabies|stray|strays', ka: 'ძაღლ*|ცოფ*', ru: 'собак*|бешенств*|псы|псов' },
+  protests: {
+    en: 'protest*|demonstration*|rally|rallies',
+    ka: 'აქცი*|*პროტესტ*|დემონსტრაცი*|მიტინგ*',
+    ru: 'протест*|митинг*|демонстраци*',
+  },
+  medicines: {
+    en: 'codeine|tramadol|adderall, medicine*|medication*|meds|pills|painkiller*|antidepress*|prescription + bring*|legal|illegal|allowed|banned|border|customs|carry|declare',
+    ka: 'კოდეინ*, წამალ*|წამლ*|მედიკამენტ* + შემოტან*|შემოვიტან*|ჩამოტან*|ჩამოვიტან*|აკრძალ*|საზღვ*',
+    ru: 'кодеин*|корвалол*|трамадол*, лекарств*|таблетк*|препарат*|антидепресс* + ввоз*|ввез*|провез*|провоз*|привез*|запрещ*|границ*|взять',
+  },
+  insurance: { en: 'insurance|insured', ka: 'დაზღვევ*', ru: 'страховк*|страхован*|полис' },
+  mountains: {
+    en: 'mountain*|hike|hikes|hiking|trek*|altitude|avalanche*|snake*|viper*',
+    ka: 'მთაში|მთებ*|*ლაშქრ*|ზვავ*|გველ*',
+    ru: 'горы|горах|поход*|треккинг*|лавин*|змеи|змей|гадюк*|горная',
+  },
+  roads: {
+    en: 'marshrutka*|minibus*|driving|hitchhik*|roads, rent* .. car, to drive, cross* .. road|street',
+    ka: 'მარშრუტკ*|მიკროავტობუს*|ავტოსტოპ*|გზები',
+    ru: 'маршрутк*|автостоп*|водить|вождени*, за рулем, аренд* машин*|авто',
+  },
+  minorities: {
+    en: 'lgbt*|gay|lesbian|queer|trans|racism|racist',
+    ka: 'ლგბტ*|გეი|ლესბ*|რასიზმ*',
+    ru: 'лгбт*|гей|геев|геям|лесби*|расизм*',
+  },
+  alone: {
+    en: 'solo|harass*|catcall*|woman|women|female, travel* alone',
+    ka: 'შევიწრო*|ქალის*|ქალებ*|გოგოს*, მარტო მოგზაურ*',
+    ru: 'домогат*|пристают|женщин*|девушк*, одной + путешеств*|ехать',
+  },
+  arrival: {
+    en: 'arriv*|landing|land|lands|sim|esim',
+    ka: 'ჩამოფრენ*|ჩამოვფრინ*|ჩამოვდივარ|სიმ',
+    ru: 'прилет*|прилеч*|приземл*|симк*|сим',
+  },
+  occupied: { en: 'occupied|occupation', ka: 'ოკუპირ*|საოკუპაციო', ru: 'оккупир*|оккупац*' },
+  checkIn: { en: 'timer, check in + work|works|start|set|use', ka: 'ტაიმერ*', ru: 'таймер*' },
+  fakeCall: { en: 'fake .. call', ka: 'ყალბი|ცრუ ზარ*', ru: 'ложн*|фейк*|фальшив* звон*|вызов*' },
+  shareLocation: {
+    en: 'share|send .. location, sos button',
+    ka: 'მდებარეობ*|ლოკაცი* + *ზიარ*|*გზავნ*',
+    ru: 'геолокаци*|местоположени*|геопозици* + подел*|отправ*',
+  },
+  wording: {
+    en: 'how .. tell|ask|say',
+    ka: 'როგორ ვუთხრა|ვკითხო|ვთხოვო',
+    ru: 'как сказать|попросить|спросить|объяснить',
+  },
+  goThere: {
+    en: 'can|should i walk|go|climb|visit',
+    ka: 'შეიძლება + წასვლა|ასვლა|წავიდე|ავიდე',
+    ru: 'можно|стоит + пойти|идти|подняться|гулять|погулять',
+  },
+  publicTransport: {
+    en: 'metro|subway|bus|buses|train, public transport',
+    ka: 'მეტრო*|ავტობუს*|ტრანსპორტ*|მატარებ*',
+    ru: 'метро|автобус*|транспорт*|поезд|поезде',
+  },
+  airport: { en: 'airport*', ka: 'აეროპორტ*', ru: 'аэропорт*' },
+  taxi: { en: 'taxi*|cab|cabs|driver*', ka: 'ტაქს*|მძღოლ*', ru: 'такси*|водител*' },
+  exchange: {
+    en: 'exchang*|currency, change .. money|dollars|euros|cash',
+    ka: 'ვალუტ*|*ხურდავ*|გადაცვლ*|გადავცვალ*|კურს*',
+    ru: 'обмен*|валют*|курс, поменять|менять + деньги|доллары|евро|рубли',
+  },
+  bar: {
+    en: 'bar|bars|club|clubs|nightclub*|clubbing|nightlife|drink|drinks|tinder',
+    ka: 'ბარი|ბარში|ბარებ*|კლუბ*|სასმელ*|ტინდერ*',
+    ru: 'бар|баре|бары|барах|клуб*|напит*|тиндер*',
+  },
+  invitation: {
+    en: 'invit*|tinder|bumble|dating',
+    ka: '*პატიჟ*|ტინდერ*|გავიცან*',
+    ru: 'приглас*|приглаш*|зовет|зовут|тиндер*|познаком*',
+  },
+  street: {
+    en: 'pickpocket*|beggar*|thieves|theft, street scam*|trick*',
+    ka: 'ჯიბ*|ქურდ*|მათხოვ*',
+    ru: 'карманни*|попрошай*|воруют|краж*|уличн*',
+  },
+  night: {
+    en: 'night|nights|tonight|midnight|dark|late|evening|nighttime',
+    ka: 'ღამ*|ამაღამ|შუაღამ*|საღამო*|გვიან|სიბნელ*',
+    ru: 'ноч*|вечер*|полноч*|поздно|темнот*',
+  },
+  day: { en: 'daytime|daylight|afternoon|noon, by|during .. day', ka: 'დღისით|შუადღ*', ru: 'днем' },
+  tomorrow: {
+    en: 'tomorrow|weekend|days|day',
+    ka: 'ხვალ*|დღე|დღის|დღეში|დღიანი',
+    ru: 'завтра*|выходны*|день|дня|дней',
+  },
+  dayTrip: {
+    en: 'day trip|trips, excursion*|outside',
+    ka: 'ექსკურსი*|ქალაქგარეთ|ერთდღიან*',
+    ru: 'съездить|экскурси*|окрестност*, за город',
+  },
+  indoors: { en: 'rain*|museum*|indoor*', ka: 'წვიმ*|მუზეუმ*', ru: 'дожд*|музе*' },
+  safestAreas: {
+    en: 'safest, where|area|neighbourhood|neighborhood|district .. stay|live',
+    ka: 'ყველაზე უსაფრთხო, სად|უბანში .. დავრჩე|გავჩერდე|დავბინავდე|ვიცხოვრო',
+    ru: 'самый|самые|самом безопасн*, где|районе .. остановиться|жить|поселиться',
+  },
+  worstAreas: {
+    en: 'avoid, most dangerous, dangerous|worst|bad areas|parts',
+    ka: 'მოვერიდო|ავარიდო, სახიფათო|საშიში უბნებ*',
+    ru: 'избегать, опасные районы|места, не ходить',
+  },
+  openNow: {
+    en: '24|24h|open',
+    ka: '24|სადღეღამისო|ღია|ღიაა|მორიგე',
+    ru: '24|круглосуточн*|открыт*|дежурн*',
+  },
+  distance: {
+    en: 'how far, where is|are, wheres, how .. get to, directions',
+    ka: 'სად არის, სადაა, რა მანძილ*, შორს*, როგორ მივიდე|მოვხვდე|ჩავიდე',
+    ru: 'далеко, где находится, как дойти|добраться|доехать|пройти',
+  },
+  price: {
+    en: 'how much, price*|cost*|fare|fares|expensive|cheap*',
+    ka: 'ღირს|ეღირება|ფას*|ძვირ*|რამდენ*|დამიჯდება',
+    ru: 'сколько|цена|цены|стоит|стоимост*|дорого|тариф*',
+  },
+  country: { en: 'georgia|country', ka: 'საქართველო*|ქვეყან*', ru: 'грузия|грузии|грузию|стране|страна' },
+  followUp: { en: '^ and, what|how about, safe|get|go|see there', ka: '^ და, იქ', ru: '^ а|и, там|туда' },
+  time: { en: 'what time is it, local time', ka: 'რომელი საათია', ru: 'который час, сколько .. времени $' },
+  unsupported: {
+    en: 'weather|forecast|visa|visas|wifi|tipping|plug|socket|restaurant*|supermarket*|khinkali|khachapuri|vegan|recipe|ticket|tickets, tap water, exchange rate',
+    ka: 'ამინდ*|ვიზა|რესტორ*|სუპერმარკეტ*|ხინკალ*|ხინკლ*|ხაჭაპურ*|ბილეთ*|ონკან*',
+    ru: 'погод*|виза|визу|чаевы*|розетк*|ресторан*|супермаркет*|хинкали|хачапури|билет*|крана',
+  },
+} satisfies Record<string, LocalizedText>;
+
+export type Subject = keyof typeof SUBJECT_WORDS;
