@@ -4,6 +4,7 @@ import type { ServerDeps } from '@travel-safety/server/ports';
 import type { FastifyInstance } from 'fastify';
 import type { DevClock } from './dev-clock';
 import { registerDevRoutes } from './dev-routes';
+import { localAssistantEngine } from './local-assistant-engine';
 import { createLoggingMailSender, createLoggingSmsSender, type OutboxMessage } from './outbox';
 import { createPurchaseTable } from './sandbox-store/purchase-table';
 import { registerSandboxStoreRoutes } from './sandbox-store/routes';
@@ -25,6 +26,7 @@ export async function createDevServer(
   const app = await createServer({
     smsSender: createLoggingSmsSender(outbox),
     mailSender: createLoggingMailSender(outbox),
+    assistantEngine: localAssistantEngine,
     purchaseVerifiers: { 'app-store': createSandboxVerifier(sandboxPurchases, deps.clock) },
     ...deps,
   });

@@ -14,6 +14,10 @@ export function parseSettings<Settings>(schema: z.ZodType<Settings>, environment
   throw new StartupError(`Invalid settings: ${causes.join('; ')}.`);
 }
 
+export function hasSettingsWithPrefix(environment: Environment, prefix: string): boolean {
+  return Object.entries(environment).some(([name, value]) => name.startsWith(prefix) && value);
+}
+
 export const baseUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => url.replace(/\/$/, ''));
 
 const countSchema = z.coerce.number().int().min(1);

@@ -5,6 +5,7 @@ import { connectClient } from './db/connect-client';
 import { createDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
 import { createRateLimiter } from './db/rate-limiter';
+import { registerAssistant } from './features/assistant/routes';
 import { getAlertBacklog } from './features/check-ins/delivery/backlog-queries';
 import { registerCheckIns } from './features/check-ins/register-check-ins';
 import { registerInstallRoutes } from './features/installs/routes';
@@ -42,6 +43,11 @@ export async function createServer(deps: ServerDeps): Promise<FastifyInstance> {
   registerInstallRoutes(app, context);
   const premium = createPremiumService(context);
   registerPremiumRoutes(app, context, premium, deps.purchaseVerifiers);
+  registerAssistant(app, {
+    ...context,
+    engine: deps.assistantEngine,
+    getEntitlement: premium.getEntitlement,
+  });
   registerCheckIns(app, context, deps.smsSender);
   registerLocationShares(app, context);
   registerMonitoringRoutes(app, context, () => getAlertBacklog(db, clock.now()));

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { configSchema, parseSettings } from './config';
 import { createServer } from './create-server';
+import { createChatCompletionsEngine } from './providers/assistant/chat-completions-engine';
 import { createPurchaseVerifiers } from './providers/stores/create-purchase-verifiers';
 import { createTwilioSmsSender, twilioSettingsSchema } from './providers/twilio-sms-sender';
 import { listenUntilSignal, runEntryPoint } from './run-server';
@@ -17,6 +18,7 @@ await runEntryPoint(async () => {
   const app = await createServer({
     config: settings,
     clock,
+    assistantEngine: createChatCompletionsEngine(process.env),
     purchaseVerifiers: createPurchaseVerifiers(process.env, clock),
     smsSender: createTwilioSmsSender(settings),
   });

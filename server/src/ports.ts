@@ -1,4 +1,5 @@
 import type { Clock } from '@travel-safety/domain/time/clock';
+import type { AssistantEngine } from './assistant-engine';
 import type { Config } from './config';
 import type { PurchaseVerifiers } from './purchase-verifier';
 
@@ -54,6 +55,8 @@ export interface ServerDeps {
   mailSender?: MailSender;
   /** Purchases from a store that has no verifier answer "unavailable". */
   purchaseVerifiers?: PurchaseVerifiers;
+  /** Without it, the assistant answers only emergencies. */
+  assistantEngine?: AssistantEngine;
   /** Receives one JSON line for each log entry. Defaults to standard output. */
   logStream?: { write(line: string): void };
 }

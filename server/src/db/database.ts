@@ -1,10 +1,11 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import type { AssistantTables } from './tables/assistant';
 import type { CheckInTables } from './tables/check-ins';
 import type { IdentityTables } from './tables/identity';
 import type { PremiumTables } from './tables/premium';
 
-export type Tables = IdentityTables & CheckInTables & PremiumTables;
+export type Tables = IdentityTables & CheckInTables & PremiumTables & AssistantTables;
 
 /** A connection pool or a transaction. */
 export type Database = Kysely<Tables>;

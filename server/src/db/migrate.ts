@@ -4,6 +4,7 @@ import type { Database } from './database';
 import { identitySql } from './migrations/001-identity';
 import { checkInsSql } from './migrations/002-check-ins';
 import { premiumSql } from './migrations/003-premium';
+import { assistantSql } from './migrations/004-assistant';
 
 function createMigration(statements: string): Migration {
   return {
@@ -18,6 +19,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '001-identity': createMigration(identitySql),
   '002-check-ins': createMigration(checkInsSql),
   '003-premium': createMigration(premiumSql),
+  '004-assistant': createMigration(assistantSql),
 };
 
 /** Safe when several nodes start at once: Kysely's migrator holds an advisory lock. */
