@@ -7,8 +7,12 @@ import { useClockValue } from './use-clock-value';
 
 const MAX_RECENT_AGE_MS = 10 * MINUTE_MS;
 
+export function selectRecentFix(fix: Fix | null, now: Date): Fix | null {
+  return fix && getFixAgeMs(fix, now) <= MAX_RECENT_AGE_MS ? fix : null;
+}
+
 /** Returns the newest fix while it is recent enough to stand for her current position, otherwise `null`. */
 export function useRecentFix(): Fix | null {
   const lastFix = useAppStore(createLocationStore, (state) => state.lastFix);
-  return useClockValue((now) => (lastFix && getFixAgeMs(lastFix, now) <= MAX_RECENT_AGE_MS ? lastFix : null));
+  return useClockValue((now) => selectRecentFix(lastFix, now));
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { CheckInSection } from '../../features/check-in/check-in-section';
 import { ContactsSection } from '../../features/contacts/contacts-section';
+import { GuardianConsentSection } from '../../features/guardian/consent-section';
 import { NationalitySection } from '../../features/help/nationality-section';
 import { SubscriptionSection } from '../../features/premium/subscription-section';
 import { MapViewSection } from '../../features/map/map-view-section';
@@ -16,6 +17,7 @@ export default function ProfileRoute(): ReactElement {
       <LanguageSection />
       <MapViewSection />
       <NationalitySection />
+      <GuardianConsentSection />
     </ProfileScreen>
   );
 }

@@ -1,0 +1,1 @@
+export { GuardianScreen as default } from '../../features/guardian/guardian-screen';

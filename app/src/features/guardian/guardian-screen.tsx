@@ -1,0 +1,101 @@
+import { isEmergency } from '@travel-safety/domain/assistant/emergency';
+import LockOpen from 'lucide-react-native/icons/lock-open';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
+import { guardianMessages } from '../../i18n/guardian';
+import { useMessages } from '../../i18n/language-context';
+import { premiumMessages } from '../../i18n/premium';
+import { useAppStore } from '../../state/app-context';
+import { createEntitlementStore } from '../../state/entitlement-store';
+import { createChatStore } from '../../state/guardian/chat-store';
+import { createQuotaStore } from '../../state/guardian/quota-store';
+import { createNetworkStore } from '../../state/network-store';
+import { openPaywall } from '../../state/use-premium';
+import { Button } from '../../ui/button';
+import { scrollContentStyles } from '../../ui/screen';
+import { StatusBanner } from '../../ui/status-banner';
+import { createStyleHook, spacing } from '../../ui/theme';
+import { useAnnouncement } from '../../ui/use-announcement';
+import { ChatHeader } from './chat-header';
+import { Composer } from './composer';
+import { ExchangeView } from './exchange-view';
+import { useGuardianAccess } from './use-guardian-access';
+import { Welcome } from './welcome';
+
+const INDEX_DELAY_MS = 500;
+const INITIAL_EXCHANGE_COUNT = 6;
+
+export function GuardianScreen(): ReactElement {
+  const t = useMessages(guardianMessages);
+  const { staleNote } = useMessages(premiumMessages);
+  const styles = useStyles();
+  const access = useGuardianAccess();
+  const exchanges = useAppStore(createChatStore, (chat) => chat.exchanges);
+  const refreshQuota = useAppStore(createQuotaStore, (quota) => quota.refreshQuota);
+  const refreshEntitlement = useAppStore(createEntitlementStore, (state) => state.refreshEntitlement);
+  const isOnline = useAppStore(createNetworkStore, (network) => network.isOnline);
+  const [isHistoryExpanded, setHistoryExpanded] = useState(false);
+  const scrollRef = useRef<ScrollView>(null);
+  const visibleExchanges = isHistoryExpanded ? exchanges : exchanges.slice(-INITIAL_EXCHANGE_COUNT);
+  const latestExchange = exchanges.at(-1);
+  const isLocked = access === 'exhausted' || access === 'unconfirmed';
+  useAnnouncement(latestExchange?.reply?.text);
+
+  useEffect(() => {
+    if (isOnline) void refreshQuota();
+  }, [isOnline, refreshQuota]);
+
+  useEffect(() => {
+    // Builds the recognition index for her script after the tab is drawn and before she has typed.
+    const timer = setTimeout(() => isEmergency(t.inDanger), INDEX_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [t]);
+
+  /** Shows the latest exchange from its start, because a reply can be taller than the screen. */
+  function scrollToExchange({ nativeEvent }: LayoutChangeEvent): void {
+    scrollRef.current?.scrollTo({ y: Math.max(0, nativeEvent.layout.y - spacing.md), animated: false });
+  }
+
+  return (
+    <View style={styles.screen}>
+      <ChatHeader isUnlimited={access === 'unlimited'} />
+      <ScrollView
+        ref={scrollRef}
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={scrollContentStyles.content}
+      >
+        {!latestExchange && <Welcome isLocked={isLocked} />}
+        {visibleExchanges.length < exchanges.length && (
+          <Button label={t.showEarlier} variant="plain" onPress={() => setHistoryExpanded(true)} />
+        )}
+        {visibleExchanges.slice(0, -1).map((exchange) => (
+          <ExchangeView key={exchange.id} exchange={exchange} />
+        ))}
+        {latestExchange && (
+          <View key={latestExchange.id} onLayout={scrollToExchange}>
+            <ExchangeView exchange={latestExchange} />
+          </View>
+        )}
+      </ScrollView>
+      {access === 'unconfirmed' && (
+        <StatusBanner tone="warning" icon={WifiOff} title={staleNote} onPress={refreshEntitlement} />
+      )}
+      {access === 'exhausted' && (
+        <StatusBanner
+          tone="info"
+          icon={LockOpen}
+          title={t.upgrade}
+          detail={t.limitBody}
+          onPress={openPaywall}
+        />
+      )}
+      <Composer isLocked={isLocked} />
+    </View>
+  );
+}
+
+const useStyles = createStyleHook(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+}));
