@@ -35,11 +35,17 @@ test('Show on map opens the nearest clinic on the Map tab', async () => {
 
 test('a full-screen phrase fits its longest word on one line and keeps the screen awake', async () => {
   const app = await openApp({ path: '/phrases/raped', viewport: { width: 320, height: 568 } });
-  const lineCount = await app.page.getByTestId('large-georgian-text').evaluate((element) => {
-    const range = document.createRange();
-    range.selectNodeContents(element);
-    return range.getClientRects().length;
-  });
-  expect(lineCount).toBe(1);
+  const largeText = app.page.getByTestId('large-georgian-text');
+  const countLines = () =>
+    largeText.evaluate((element) => {
+      const range = document.createRange();
+      range.selectNodeContents(element);
+      return range.getClientRects().length;
+    });
+
+  // The browser loads the font after the first layout, and the card then measures again.
+  await largeText.waitFor();
+  await app.page.evaluate(() => document.fonts.ready);
+  await expectUi.poll(countLines).toBe(1);
   expect((await app.waitForDeviceEvent('keep-awake')).target).toBe('on');
 });
