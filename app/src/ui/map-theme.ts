@@ -60,7 +60,7 @@ const darkPalette: MapPalette = {
   text: '#F4F6F5',
   mutedText: '#D0D9DE',
   waterText: '#9CC9E4',
-  zoneOpacity: 0.27,
+  zoneOpacity: 0.22,
   // More saturated, because a pale tint turns grey on dark ground.
   zoneTints: { 1: '#FF3B30', 2: '#FF6F14', 3: '#FFC400', 4: '#5CD463', 5: '#00C878' },
   zoneOutlines: { 1: '#F0665C', 2: '#EE8A34', 3: '#D9B840', 4: '#8CC56B', 5: '#45B981' },

@@ -16,7 +16,7 @@ export type LabelKind = keyof typeof LABEL_FONTS;
 
 export const LINE_HEIGHT_RATIO = 1.2;
 
-const MAX_LINE_LENGTH = 16;
+const DEFAULT_LINE_LENGTH = 16;
 const MAX_LINE_COUNT = 3;
 
 const ABBREVIATIONS = new Map([
@@ -49,11 +49,11 @@ export function shortenFirstName(abbreviatedName: string): string {
 }
 
 /** Breaks `text` into lines at spaces, and ends it with an ellipsis when it needs too many. */
-export function wrapLabel(text: string): string[] {
+export function wrapLabel(text: string, maxLineLength = DEFAULT_LINE_LENGTH): string[] {
   const lines: string[] = [];
   for (const word of text.split(' ')) {
     const lastLine = lines.at(-1);
-    if (lastLine && lastLine.length + word.length < MAX_LINE_LENGTH) lines[lines.length - 1] += ` ${word}`;
+    if (lastLine && lastLine.length + word.length < maxLineLength) lines[lines.length - 1] += ` ${word}`;
     else lines.push(word);
   }
   if (lines.length > MAX_LINE_COUNT) lines[MAX_LINE_COUNT - 1] += '…';

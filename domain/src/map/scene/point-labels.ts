@@ -19,6 +19,7 @@ export interface LabelContext {
 export const SCORE_BADGE_SIZE = 20;
 
 const MIN_ZONE_BADGE_ZOOM = 11;
+const NARROW_LINE_LENGTH = 12;
 const MIN_PLACE_NAME_ZOOM = { editor: 15.2, mapData: 16.5 };
 const MAX_SETTLEMENT_COUNT = 60;
 const MAX_NAMED_PIN_COUNT = 50;
@@ -98,20 +99,16 @@ export function addZoneLabels({ layout, viewport, lang }: LabelContext, outlines
     ]
       .filter((point) => isInRing(point, segments))
       .map(toScreen);
-    const named = describeLabel('zone', zone.id, wrapLabel(zone.name[lang]));
-    const hasRoomForName = sizePx > Math.max(named.width, 4 * SCORE_BADGE_SIZE);
-    if (
-      hasRoomForName &&
-      layout.addLabelAt(centres, { ...named, zone, height: named.height + SCORE_BADGE_SIZE })
-    )
-      continue;
-    layout.addLabelAt(centres, {
-      ...named,
-      zone,
-      lines: [],
-      width: SCORE_BADGE_SIZE,
-      height: SCORE_BADGE_SIZE,
-    });
+    const name = zone.name[lang];
+    for (const lines of [wrapLabel(name), wrapLabel(name, NARROW_LINE_LENGTH), []]) {
+      const label = describeLabel('zone', zone.id, lines);
+      if (lines.length > 0 && sizePx < Math.max(label.width, 4 * SCORE_BADGE_SIZE)) continue;
+      const size = {
+        width: Math.max(label.width, SCORE_BADGE_SIZE),
+        height: label.height + SCORE_BADGE_SIZE,
+      };
+      if (layout.addLabelAt(centres, { ...label, ...size, zone })) break;
+    }
   }
 }
 
