@@ -5,7 +5,7 @@ import { createNetworkStore } from '../state/network-store';
 import type { MapViewProps } from './map-view-props';
 
 // Screen pixels drawn beyond each edge. Google's view gets fewer, because its overlay count is capped.
-const DRAWN_MARGIN = 140;
+const DRAWN_MARGIN = 100;
 const GOOGLE_MARGIN = 40;
 
 interface MapViewChoice {

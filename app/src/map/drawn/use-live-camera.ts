@@ -23,7 +23,7 @@ const MOVE_DURATION_MS = 220;
 const GLIDE_DURATION_MS = 400;
 const GLIDE_DISTANCE_PER_VELOCITY = 0.13;
 const MIN_GLIDE_VELOCITY = 250;
-const MAX_GLIDE_DISTANCE = 260;
+const MAX_GLIDE_DISTANCE = 200;
 const REDRAW_ZOOM_DELTA = 0.7;
 
 /** The centre of the map in world pixels at zoom 0, and the zoom. */
