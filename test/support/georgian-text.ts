@@ -5,7 +5,7 @@ import ts from 'typescript';
 const REPOSITORY_ROOT = path.join(import.meta.dirname, '../..');
 const TEXT_DIRECTORIES = ['content/data', 'app/config', 'app/src', 'domain/src', 'server/src', 'dev/server'];
 // Lists of word stems that are matched against input and never shown.
-const MATCHING_LIST_NAME = /vocabular|keyword|alias/i;
+const MATCHING_LIST_NAME = /vocabular|keyword|alias|-words\.ts$/i;
 const EXCLUDED_FILE = /node_modules|\.test\./;
 // Excludes a case ending after a number, a Latin word or a placeholder, as in `112-ზე`.
 const GEORGIAN_WORD = /(?<![ა-ჰ]|(^|[^ა-ჰ])-)[ა-ჰ]+/gu;
