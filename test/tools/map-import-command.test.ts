@@ -164,6 +164,13 @@ describe('a failed import names the cause and leaves the old files', () => {
 
   test('the file does not exist', () => expectFailure('missing.osm.pbf', 'no such file'));
 
+  test("the extract is a neighbouring country's", async () => {
+    const extract = new ExtractBuilder();
+    for (const lat of [40.2, 40.4, 40.6, 40.8, 41, 41.12])
+      extract.addNode([44.3, lat], { amenity: 'police' });
+    await expectFailure(writeSource(extract.encode()), 'lies mostly outside the country of Georgia');
+  });
+
   test('the download ends early', async () => {
     const { url } = await startFileServer((_, response) => {
       response.writeHead(200, { 'content-length': 100_000 }).write(encodeExtract(), () => response.destroy());

@@ -81,6 +81,19 @@ test('a way is split where the extract lacks one of its nodes', async () => {
   expect(streets.map(({ geometry }) => geometry.coordinates)).toEqual([TOWN_LINE, secondPart]);
 });
 
+test.each<[Tags, number]>([
+  [{ barrier: 'gate', access: 'private' }, 20],
+  [{ barrier: 'gate', locked: 'yes' }, 20],
+  [{ barrier: 'lift_gate', access: 'private', foot: 'yes' }, 40],
+  [{ barrier: 'bollard' }, 40],
+])('a street with %j at unit 30 ends at unit %i', async (tags, endUnits) => {
+  const { streets } = await importExtract((extract) => {
+    const barrierId = extract.addNode(getTbilisiPosition(30), tags);
+    extract.addWay([...TOWN_LINE, barrierId, getTbilisiPosition(40)], { highway: 'residential' });
+  });
+  expect(streets[0]?.geometry.coordinates.at(-1)).toEqual(getTbilisiPosition(endUnits));
+});
+
 test('over the vertex budget, service roads are dropped before residential streets', async () => {
   const line = getZigzag(20, 2);
   const maxStreetCount = VERTEX_BUDGETS.streets / line.length;

@@ -21,6 +21,8 @@ const COAST = { southLat: 41.53, northLat: 43.37, openSeaLng: 38 };
 // Intersection over union with the coarse outline. Correct boundaries score about 0.93.
 const MIN_OCCUPIED_OVERLAP = 0.85;
 
+const MIN_SHARE_IN_REGION_BOUNDS = 0.2;
+
 type PositionTest = (position: Position) => boolean;
 
 export interface Boundaries extends Pick<MapData, 'land' | 'occupied'> {
@@ -80,6 +82,15 @@ function buildLand(countryRing: Position[], seaRing: Position[]): MapData['land'
     paths.map((path) => [...path, ...path.slice(0, 1)].map(toRoundedPosition)),
   );
   return mainland ? [polygon([mainland], {})] : [];
+}
+
+/** Detects a neighbouring country's extract, whose border towns lie within the bounding boxes of Georgia's regions. */
+export function isForeignExtract(extract: Extract): boolean {
+  const insideCount = extract.nodes.filter(({ position }) => isInRegionBounds(position)).length;
+  return (
+    insideCount < extract.nodes.length * MIN_SHARE_IN_REGION_BOUNDS &&
+    !findBoundaryRing(extract, GEORGIA_RELATION_ID)
+  );
 }
 
 export function buildBoundaries(extract: Extract, occupiedAreas: OccupiedArea[]): Boundaries {

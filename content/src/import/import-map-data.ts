@@ -1,7 +1,7 @@
 import type { ContentPack } from '@travel-safety/domain/content/pack';
 import { MapDataError, type MapData } from '../map/map-data';
 import { buildParks, buildWater } from './area-layers';
-import { buildBoundaries } from './boundaries';
+import { buildBoundaries, isForeignExtract } from './boundaries';
 import { buildRailways, buildRivers, buildRoads } from './line-layers';
 import { checkOutputDirectory, writeMapData } from './output-directory';
 import { buildPlaces, buildSettlements } from './point-layers';
@@ -57,6 +57,8 @@ export async function importMapData(options: ImportOptions): Promise<void> {
   if (Object.values(layers).every((features) => features.length === 0)) {
     throw new MapDataError(`${source} has no map data in the country of Georgia`);
   }
+  if (isForeignExtract(extract))
+    throw new MapDataError(`${source} lies mostly outside the country of Georgia`);
 
   await writeMapData(outputDirectory, data, options.signal);
   for (const [name, features] of Object.entries(layers)) log(`  ${name}: ${features.length}`);

@@ -3,7 +3,14 @@ import { NodeTable } from './node-table';
 import { visitBlockElements, type ElementVisitor, type Tags, type WayMember } from './pbf-block';
 import { decodeHeaderBlock, readFileBlocks } from './pbf-file';
 import { createProgressLogger, type ImportContext } from './progress';
-import { isImportedNode, isImportedRelation, isImportedWay } from './tags';
+import {
+  isClosedBarrier,
+  isImportedNode,
+  isImportedRelation,
+  isImportedWay,
+  isPublicRoad,
+  isWalkable,
+} from './tags';
 
 export interface OsmNode {
   position: Position;
@@ -33,12 +40,12 @@ export interface Extract {
   nodeTable: NodeTable;
 }
 
-/** An extract that was cut at its edge has ways with missing nodes. Joining across the gap would invent a line. */
-function splitAtMissingNodes({ nodeIds, tags }: OsmWay, nodeTable: NodeTable): OsmWay[] {
+/** Returns the runs of two or more consecutive nodes that pass `isUsableNode`. */
+function splitWay({ nodeIds, tags }: OsmWay, isUsableNode: (id: number) => boolean): OsmWay[] {
   const parts: OsmWay[] = [];
   let startIndex = 0;
   for (let index = 0; index <= nodeIds.length; index++) {
-    if (index < nodeIds.length && nodeTable.getPosition(nodeIds[index] as number)) continue;
+    if (index < nodeIds.length && isUsableNode(nodeIds[index] as number)) continue;
     if (index - startIndex >= 2) parts.push({ nodeIds: nodeIds.subarray(startIndex, index), tags });
     startIndex = index + 1;
   }
@@ -77,19 +84,28 @@ export async function readExtract(filePath: string, context: ImportContext): Pro
 
   const nodeTable = new NodeTable([...nodeIdsByMemberId.values(), ...ways.map(({ nodeIds }) => nodeIds)]);
   const nodes: OsmNode[] = [];
+  const closedBarrierIds = new Set<number>();
   await runPass('Reading nodes', {
     visitNode(id, position, tags, timestampMs) {
       nodeTable.setPosition(id, position);
       if (tags && isImportedNode(tags)) nodes.push({ position, tags });
+      if (tags && isClosedBarrier(tags)) closedBarrierIds.add(id);
       if (timestampMs > newestTimestampMs) newestTimestampMs = timestampMs;
     },
+  });
+
+  // An extract that was cut at its edge has ways with missing nodes. Joining across the gap would invent a line.
+  const usableWays = ways.flatMap((way) => {
+    const isLocalStreet = isWalkable(way.tags) && !isPublicRoad(way.tags);
+    const isBlocked = (id: number): boolean => isLocalStreet && closedBarrierIds.has(id);
+    return splitWay(way, (id) => nodeTable.getPosition(id) !== undefined && !isBlocked(id));
   });
 
   return {
     // Never the time of the import, which would present an old extract as fresh.
     asOf: newestTimestampMs ? new Date(newestTimestampMs).toISOString().slice(0, 7) : 'undated',
     nodes,
-    ways: ways.flatMap((way) => splitAtMissingNodes(way, nodeTable)),
+    ways: usableWays,
     relations,
     nodeIdsByMemberId,
     nodeTable,

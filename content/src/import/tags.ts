@@ -42,6 +42,12 @@ export function isPublicRoad(tags: Tags): boolean {
   return Boolean(matchValue(getHighwayKind(tags), ROAD_KINDS)) && PUBLIC_ACCESS_VALUES.includes(access);
 }
 
+export function isClosedBarrier(tags: Tags): boolean {
+  if (!tags.barrier) return false;
+  const generalAccess = tags.locked === 'yes' ? 'no' : (tags.access ?? 'yes');
+  return !PUBLIC_ACCESS_VALUES.includes(tags.foot ?? generalAccess);
+}
+
 /** Ways that repeat the street beside them or lead only to a door or a parking space. */
 function isStreetDetail(tags: Tags): boolean {
   return Boolean(
