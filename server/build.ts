@@ -2,8 +2,8 @@ import { build } from 'esbuild';
 
 // Workspace packages are TypeScript source, so they are bundled. Registry packages stay in node_modules.
 await build({
-  entryPoints: ['src/main.ts'],
-  outfile: 'dist/main.js',
+  entryPoints: ['src/main.ts', 'src/moderate.ts'],
+  outdir: 'dist',
   bundle: true,
   platform: 'node',
   format: 'esm',

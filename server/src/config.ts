@@ -46,6 +46,8 @@ export const configSchema = z.object({
   /** High enough for an airport's Wi-Fi or a carrier's NAT, where many travellers share one address. */
   MAX_INSTALLS_PER_ADDRESS_PER_HOUR: countSchema.default(300),
   MAX_CHECK_INS_PER_INSTALL_PER_DAY: countSchema.default(500),
+  MAX_SMS_CODES_PER_DAY: countSchema.default(500),
+  MAX_EMAIL_CODES_PER_DAY: countSchema.default(10_000),
 });
 
 export type Config = z.infer<typeof configSchema>;

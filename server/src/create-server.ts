@@ -1,13 +1,18 @@
 import { MINUTE_MS } from '@travel-safety/domain/time/units';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from './context';
+import { createAccountDeps } from './create-account-deps';
 import { connectClient } from './db/connect-client';
 import { createDatabase } from './db/database';
 import { migrateDatabase } from './db/migrate';
 import { createRateLimiter } from './db/rate-limiter';
+import { createCodeService } from './features/accounts/codes/service';
+import { findInstallAccount } from './features/accounts/queries';
+import { registerAccounts } from './features/accounts/routes';
 import { registerAssistant } from './features/assistant/routes';
 import { getAlertBacklog } from './features/check-ins/delivery/backlog-queries';
 import { registerCheckIns } from './features/check-ins/register-check-ins';
+import { registerContributions } from './features/contributions/routes';
 import { registerInstallRoutes } from './features/installs/routes';
 import { registerLocationShares } from './features/location-shares/routes';
 import { registerMonitoringRoutes } from './features/monitoring/routes';
@@ -50,6 +55,16 @@ export async function createServer(deps: ServerDeps): Promise<FastifyInstance> {
   });
   registerCheckIns(app, context, deps.smsSender);
   registerLocationShares(app, context);
+  registerAccounts(app, {
+    ...context,
+    ...createAccountDeps(context, premium),
+    codes: createCodeService(context, deps),
+  });
+  registerContributions(app, {
+    ...context,
+    isSignedIn: async ({ installId, userId }) => (await findInstallAccount(db, installId))?.userId === userId,
+    hasPremium: async ({ userId }) => (await premium.getEntitlement(userId)).active,
+  });
   registerMonitoringRoutes(app, context, () => getAlertBacklog(db, clock.now()));
   return app;
 }

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { configSchema, parseSettings } from './config';
 import { createServer } from './create-server';
 import { createChatCompletionsEngine } from './providers/assistant/chat-completions-engine';
+import { createSmtpMailSender } from './providers/smtp-mail-sender';
 import { createPurchaseVerifiers } from './providers/stores/create-purchase-verifiers';
 import { createTwilioSmsSender, twilioSettingsSchema } from './providers/twilio-sms-sender';
 import { listenUntilSignal, runEntryPoint } from './run-server';
@@ -19,6 +20,7 @@ await runEntryPoint(async () => {
     config: settings,
     clock,
     assistantEngine: createChatCompletionsEngine(process.env),
+    mailSender: createSmtpMailSender(process.env),
     purchaseVerifiers: createPurchaseVerifiers(process.env, clock),
     smsSender: createTwilioSmsSender(settings),
   });

@@ -1,11 +1,18 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import type { AccountTables } from './tables/accounts';
 import type { AssistantTables } from './tables/assistant';
 import type { CheckInTables } from './tables/check-ins';
+import type { ContributionTables } from './tables/contributions';
 import type { IdentityTables } from './tables/identity';
 import type { PremiumTables } from './tables/premium';
 
-export type Tables = IdentityTables & CheckInTables & PremiumTables & AssistantTables;
+export type Tables = IdentityTables &
+  CheckInTables &
+  PremiumTables &
+  AssistantTables &
+  AccountTables &
+  ContributionTables;
 
 /** A connection pool or a transaction. */
 export type Database = Kysely<Tables>;

@@ -5,6 +5,8 @@ import { identitySql } from './migrations/001-identity';
 import { checkInsSql } from './migrations/002-check-ins';
 import { premiumSql } from './migrations/003-premium';
 import { assistantSql } from './migrations/004-assistant';
+import { accountsSql } from './migrations/005-accounts';
+import { contributionsSql } from './migrations/006-contributions';
 
 function createMigration(statements: string): Migration {
   return {
@@ -20,6 +22,8 @@ const MIGRATIONS: Record<string, Migration> = {
   '002-check-ins': createMigration(checkInsSql),
   '003-premium': createMigration(premiumSql),
   '004-assistant': createMigration(assistantSql),
+  '005-accounts': createMigration(accountsSql),
+  '006-contributions': createMigration(contributionsSql),
 };
 
 /** Safe when several nodes start at once: Kysely's migrator holds an advisory lock. */

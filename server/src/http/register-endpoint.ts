@@ -51,19 +51,29 @@ function buildRouteSchema(endpoint: Endpoint): FastifySchema {
   };
 }
 
+interface EndpointOptions<E extends Endpoint> {
+  bodyLimit?: number;
+  /** Runs before the body is read, so a refused caller cannot make the server parse a large one. */
+  admitCaller?(caller: Caller): Promise<{ ok: true } | Failure<ErrorCode<E>>>;
+}
+
 export function registerEndpoint<E extends Endpoint>(
   app: FastifyInstance,
   endpoint: E,
   handleRequest: (request: EndpointRequest<E>) => Promise<EndpointResult<E>>,
-  options: { bodyLimit?: number } = {},
+  { bodyLimit, admitCaller }: EndpointOptions<E> = {},
 ): void {
   const statusByCode: Record<string, number> = { ...COMMON_ERROR_STATUSES, ...endpoint.errors };
   app.route({
-    ...options,
+    bodyLimit,
     method: endpoint.method,
     url: endpoint.path,
     schema: buildRouteSchema(endpoint),
     onRequest: endpoint.auth === 'install' ? [authenticateRequest] : [],
+    async preParsing({ caller }, reply) {
+      const admission = caller && (await admitCaller?.(caller));
+      if (admission?.ok === false) await sendError(reply, statusByCode[admission.code] ?? 500, admission);
+    },
     async preValidation(request) {
       // A body whose fields are all optional may be omitted.
       if (endpoint.body) request.body ??= {};

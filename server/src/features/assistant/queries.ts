@@ -60,6 +60,18 @@ export async function insertReport(
   await db.insertInto('assistant_reports').values(report).execute();
 }
 
+export async function transferReplyReports(
+  db: Database,
+  fromUserId: string,
+  toUserId: string,
+): Promise<void> {
+  await db
+    .updateTable('assistant_reports')
+    .set({ user_id: toUserId })
+    .where('user_id', '=', fromUserId)
+    .execute();
+}
+
 export async function deleteExpiredRows(db: Database, now: Date): Promise<void> {
   await db.deleteFrom('assistant_attempts').where('expires_at', '<=', now).execute();
   await db

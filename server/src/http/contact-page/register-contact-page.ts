@@ -4,6 +4,7 @@ import { formatGeorgiaTime } from '@travel-safety/domain/text/format';
 import type { Clock } from '@travel-safety/domain/time/clock';
 import type { FastifyInstance } from 'fastify';
 import { html } from 'ghtml';
+import type { IncomingHttpHeaders } from 'node:http';
 import { z } from 'zod';
 import { sendPage } from '../send-page';
 import { type Banner, renderBanner } from './banner';
@@ -45,7 +46,11 @@ function renderRefreshStatus(isRefreshing: boolean, now: Date, lang: Lang): stri
     >`;
 }
 
-function renderLanguageLinks(currentLang: Lang): string {
+export function getBrowserLanguage(headers: IncomingHttpHeaders): Lang {
+  return selectLanguage(headers['accept-language']?.split(/[\s,;]+/) ?? []);
+}
+
+export function renderLanguageLinks(currentLang: Lang): string {
   const links = LANGUAGES.map(
     (lang) =>
       html`<a href="?lang=${lang}" lang="${lang}" aria-current="${lang === currentLang}"
@@ -64,8 +69,7 @@ export function registerContactPage<PageRecord extends { lang: Lang | null }>(
   const schema = { hide: true, querystring: contactPageQuerySchema };
   app.get<ContactPageRoute>(path, { schema }, async ({ params, query, headers }, reply) => {
     const record = await findRecord(params.token);
-    const lang =
-      query.lang ?? record?.lang ?? selectLanguage(headers['accept-language']?.split(/[\s,;]+/) ?? []);
+    const lang = query.lang ?? record?.lang ?? getBrowserLanguage(headers);
     const now = clock.now();
     const page = buildPage(record, now, lang);
     const isRefreshing = page.isLive && query.refresh === 'on';

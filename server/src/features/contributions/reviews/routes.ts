@@ -1,0 +1,28 @@
+import {
+  blockAuthorEndpoint,
+  deleteBlockEndpoint,
+  listBlocksEndpoint,
+  listReviewsEndpoint,
+  reportReviewEndpoint,
+} from '@travel-safety/domain/api/reviews';
+import type { FastifyInstance } from 'fastify';
+import { registerEndpoint } from '../../../http/register-endpoint';
+import type { ContributionContext } from '../access';
+import { deleteBlock, listBlocks } from './moderation-queries';
+import { blockAuthor, listReviews, reportReview } from './service';
+
+export function registerReviewRoutes(app: FastifyInstance, context: ContributionContext): void {
+  registerEndpoint(app, listReviewsEndpoint, (request) => listReviews(context, request));
+  registerEndpoint(app, reportReviewEndpoint, (request) => reportReview(context, request));
+  registerEndpoint(app, blockAuthorEndpoint, (request) => blockAuthor(context, request));
+
+  registerEndpoint(app, listBlocksEndpoint, async ({ caller }) => ({
+    ok: true,
+    value: { blocks: await listBlocks(context.db, caller.userId) },
+  }));
+
+  registerEndpoint(app, deleteBlockEndpoint, async ({ caller, params }) => {
+    await deleteBlock(context.db, caller.userId, params.id);
+    return { ok: true, value: {} };
+  });
+}
