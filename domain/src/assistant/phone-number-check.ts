@@ -1,6 +1,6 @@
 import { cleanPastedText } from '../text/normalize';
 
-const NUMBER = /\p{Nd}(?:[\p{Zs}\p{Pd}().]{0,3}\p{Nd})*/gu;
+const NUMBER = /\p{Nd}(?:(?:\.|[\p{Zs}\p{Pd}()]{0,3})\p{Nd})*/gu;
 const CLOCK_TIME = /\d{1,2}:\d\d/g;
 const YEAR = /^(19|20)\d\d$/;
 const UNIT_AFTER = /^\s?(₾|%|lari|лар|ლარ|metre|meter|метр|მეტრ|(gel|k?m|к?м|კ?მ|min|мин|წთ)(?!\p{L}))/iu;

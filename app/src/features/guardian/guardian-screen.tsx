@@ -1,22 +1,17 @@
 import { isEmergency } from '@travel-safety/domain/assistant/emergency';
-import LockOpen from 'lucide-react-native/icons/lock-open';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 import { guardianMessages } from '../../i18n/guardian';
 import { useMessages } from '../../i18n/language-context';
-import { premiumMessages } from '../../i18n/premium';
 import { useAppStore } from '../../state/app-context';
-import { createEntitlementStore } from '../../state/entitlement-store';
 import { createChatStore } from '../../state/guardian/chat-store';
 import { createQuotaStore } from '../../state/guardian/quota-store';
 import { createNetworkStore } from '../../state/network-store';
-import { openPaywall } from '../../state/use-premium';
 import { Button } from '../../ui/button';
 import { scrollContentStyles } from '../../ui/screen';
-import { StatusBanner } from '../../ui/status-banner';
 import { createStyleHook, spacing } from '../../ui/theme';
 import { useAnnouncement } from '../../ui/use-announcement';
+import { AccessBanner } from './access-banner';
 import { ChatHeader } from './chat-header';
 import { Composer } from './composer';
 import { ExchangeView } from './exchange-view';
@@ -28,17 +23,17 @@ const INITIAL_EXCHANGE_COUNT = 6;
 
 export function GuardianScreen(): ReactElement {
   const t = useMessages(guardianMessages);
-  const { staleNote } = useMessages(premiumMessages);
   const styles = useStyles();
   const access = useGuardianAccess();
   const exchanges = useAppStore(createChatStore, (chat) => chat.exchanges);
   const refreshQuota = useAppStore(createQuotaStore, (quota) => quota.refreshQuota);
-  const refreshEntitlement = useAppStore(createEntitlementStore, (state) => state.refreshEntitlement);
   const isOnline = useAppStore(createNetworkStore, (network) => network.isOnline);
   const [isHistoryExpanded, setHistoryExpanded] = useState(false);
   const scrollRef = useRef<ScrollView>(null);
   const visibleExchanges = isHistoryExpanded ? exchanges : exchanges.slice(-INITIAL_EXCHANGE_COUNT);
   const latestExchange = exchanges.at(-1);
+  // A fixed banner would cover the first steps, so it then scrolls below them.
+  const hasEmergency = latestExchange?.reply?.isEmergency;
   const isLocked = access === 'exhausted' || access === 'unconfirmed';
   useAnnouncement(latestExchange?.reply?.text);
 
@@ -78,19 +73,9 @@ export function GuardianScreen(): ReactElement {
             <ExchangeView exchange={latestExchange} />
           </View>
         )}
+        {hasEmergency && <AccessBanner />}
       </ScrollView>
-      {access === 'unconfirmed' && (
-        <StatusBanner tone="warning" icon={WifiOff} title={staleNote} onPress={refreshEntitlement} />
-      )}
-      {access === 'exhausted' && (
-        <StatusBanner
-          tone="info"
-          icon={LockOpen}
-          title={t.upgrade}
-          detail={t.limitBody}
-          onPress={openPaywall}
-        />
-      )}
+      {!hasEmergency && <AccessBanner />}
       <Composer isLocked={isLocked} />
     </View>
   );

@@ -1,8 +1,11 @@
+import { getDistance } from 'geolib';
+import { getTimes } from 'suncalc';
 import type { Zone } from '../../content/zone';
 import { formatCoordinates, type LatLng } from '../../geo/coordinates';
+import type { Lang } from '../../language';
 import { getDaytimeDarkness } from '../../map/darkness';
 import { getScoreWord, getZoneScore, hasLittleInformation } from '../../map/score';
-import { formatDistance } from '../../text/format';
+import { formatDistance, formatGeorgiaTime } from '../../text/format';
 import type { Period } from '../../time/period';
 import type { NamedLocation } from '../locations/named-locations';
 import { createMapAction, createScreenAction } from './actions';
@@ -10,6 +13,7 @@ import { createFindings, type Findings, formatList, type Inquiry, mergeFindings 
 import { areaMessages } from './messages/area';
 
 const MAX_LISTED_ZONES = 4;
+const SAME_TOWN_DISTANCE_M = 25_000;
 const MAX_LOW_SCORE = 2;
 const MAX_COMPARED_LOCATIONS = 2;
 
@@ -21,6 +25,10 @@ export function getOccupiedWarning({ atlas, period, lang }: Inquiry, position: L
   return atlas.readArea(position, period).occupied && areaMessages[lang].nearOccupied;
 }
 
+function formatZoneAndTown({ name, town }: Zone, lang: Lang): string {
+  return name.en.includes(town.en) ? name[lang] : `${name[lang]}, ${town[lang]}`;
+}
+
 function describeZone(inquiry: Inquiry, zone: Zone, position: LatLng): Findings {
   const { lang, period, now, subjects } = inquiry;
   const t = areaMessages[lang];
@@ -28,10 +36,11 @@ function describeZone(inquiry: Inquiry, zone: Zone, position: LatLng): Findings 
   const scores = periods.map((each) =>
     t.score(t.periods[each], getZoneScore(zone, each), getScoreWord(zone, each, lang).toLowerCase()),
   );
+  const isDistant = inquiry.position && getDistance(inquiry.position, position) > SAME_TOWN_DISTANCE_M;
   const darkness = period === 'day' && !subjects.has('day') && getDaytimeDarkness(position, now);
   return createFindings(
     [
-      t.estimate(zone.name[lang], scores.join(', ')),
+      t.estimate(isDistant ? formatZoneAndTown(zone, lang) : zone.name[lang], scores.join(', ')),
       darkness && t.darkness[darkness],
       (period === 'night' || darkness) && zone.nightScore <= MAX_LOW_SCORE && t.avoidWalking,
       hasLittleInformation(zone) && t.littleInformation,
@@ -135,10 +144,7 @@ export function findAreaFacts(inquiry: Inquiry): Findings {
   if (cityFindings) return cityFindings;
   // Says whose score follows, because she may have named a place that we do not know.
   const reading = inquiry.atlas.readArea(position, inquiry.period);
-  const here =
-    inquiry.description ??
-    (reading.kind === 'inside' &&
-      [...new Set([reading.zone.name[lang], reading.zone.town[lang]])].join(', '));
+  const here = inquiry.description ?? (reading.kind === 'inside' && formatZoneAndTown(reading.zone, lang));
   return mergeFindings(
     createFindings([here && areaMessages[lang].here(here)]),
     describePosition(inquiry, position, areaMessages[lang].unratedHere),
@@ -150,6 +156,16 @@ export function findPositionFacts(inquiry: Inquiry): Findings {
   return mergeFindings(
     findAreaFacts({ ...inquiry, locations: [], hasUnknownPlace: false }),
     createFindings([position && areaMessages[lang].coordinates(formatCoordinates(position))]),
+  );
+}
+
+export function findSunsetFacts(inquiry: Inquiry): Findings {
+  const { locations, now, lang } = inquiry;
+  const position = locations[0]?.position ?? inquiry.position;
+  const sunset = position && getTimes(now, position.lat, position.lng).sunset;
+  return mergeFindings(
+    createFindings([sunset && areaMessages[lang].sunset(formatGeorgiaTime(sunset, lang))]),
+    findAreaFacts({ ...inquiry, period: 'night' }),
   );
 }
 

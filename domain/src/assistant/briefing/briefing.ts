@@ -22,6 +22,7 @@ import { KNOWN_WORDS } from '../vocabulary/known-words';
 import { readFigures } from './figures';
 import { gatherFindings } from './gather-findings';
 import type { Inquiry } from './inquiry';
+import { resolveGenericName } from './local-names';
 import { sortByDistance } from './nearest-findings';
 import { type Subject, SUBJECT_WORDS } from './subject-words';
 
@@ -120,21 +121,22 @@ export function createBriefingBuilder(content: ContentPack, atlas: Atlas): Brief
     const reportedPosition = typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : null;
     const isAbroad = reportedPosition !== null && isOutsideGeorgia(reportedPosition);
     const position = isAbroad ? null : reportedPosition;
+    const inquiry: Inquiry = {
+      ...analysis,
+      content,
+      atlas,
+      findLocations,
+      lang,
+      now,
+      position,
+      isAbroad,
+      hasUnknownPlace: analysis.locations.length === 0 && hasPlaceName(question.text),
+      period: getAskedPeriod(analysis, now),
+      description: question.description?.[lang],
+      nationality: question.nationality ?? null,
+    };
     const { facts, actions } = gatherFindings(
-      {
-        ...analysis,
-        content,
-        atlas,
-        findLocations,
-        lang,
-        now,
-        position,
-        isAbroad,
-        hasUnknownPlace: analysis.locations.length === 0 && hasPlaceName(question.text),
-        period: getAskedPeriod(analysis, now),
-        description: question.description?.[lang],
-        nationality: question.nationality ?? null,
-      },
+      { ...inquiry, locations: resolveGenericName(inquiry) },
       analysis.topic,
     );
     const period = periodAt(now);

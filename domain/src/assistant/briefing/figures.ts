@@ -16,6 +16,7 @@ const KM_PER_MILE = 1.609;
 const NUMBER = /\d{1,2}:\d\d|\d{1,3}(?:[ ,]\d{3})+(?!\d)|\d+(?:[.,]\d+)?/g;
 const FOREIGN_CURRENCY =
   /[$€£]|usd|dollar|bucks|euros?(?!\p{L})|eur(?!\p{L})|доллар|бакс|евро(?!п)|рубл|დოლარ|ევრო(?!პ)/u;
+const PRICE_QUESTION = /how much|сколько|რა ღირს|რამდენი/;
 /** Each is tested against the text after a number. */
 const UNIT_PATTERNS = {
   gel: /^(₾|gel|lar|лар|ლარ|[лლ](?!\p{L}))/u,
@@ -58,8 +59,10 @@ export function readFigures(question: string): Figures {
     else if (unit === 'miles') figures.km = value * KM_PER_MILE;
     else if (unit === 'none') unitlessValues.push(value);
   }
-  if (unitlessValues.length === 1 && !figures.hasForeignCurrency)
-    figures.quoteGel ??= unitlessValues[0] ?? null;
+  // In a question that asks for the price, the number is more likely a house number.
+  if (unitlessValues.length === 1 && !figures.hasForeignCurrency && !PRICE_QUESTION.test(text)) {
+    figures.quoteGel = Math.max(figures.quoteGel ?? 0, ...unitlessValues);
+  }
   if (figures.km !== null && figures.km > MAX_TRIP_KM) figures.km = null;
   return figures;
 }

@@ -2,7 +2,7 @@ import { formatGeorgiaTime } from '../../text/format';
 import { detectPlaceCategory } from '../classify-topic';
 import type { Topic } from '../topic';
 import { createScreenAction } from './actions';
-import { findAreaFacts, findPositionFacts, findTonightFacts } from './area-findings';
+import { findAreaFacts, findPositionFacts, findSunsetFacts, findTonightFacts } from './area-findings';
 import { findEmbassyFacts } from './embassy-findings';
 import { findFareFacts } from './fare-findings';
 import {
@@ -35,6 +35,7 @@ const SPECIFIC_SUBJECTS: FindersBySubject = {
   insurance: (inquiry) => findAdviceFacts(inquiry, 'insurance'),
   minorities: (inquiry) => findAdvicePoints(inquiry, 'LGBT'),
   transportHours: (inquiry) => findAdvicePoints(inquiry, 'count on public transport'),
+  sunset: findSunsetFacts,
   scooters: (inquiry) => findTransportAppFacts(inquiry, 'scooter'),
   checkIn: ({ lang }) =>
     createFindings([guideMessages[lang].checkIn], [createScreenAction('check-in', lang)]),
@@ -48,6 +49,7 @@ const SPECIFIC_SUBJECTS: FindersBySubject = {
 const ACTIVITY_SUBJECTS: FindersBySubject = {
   rideApps: (inquiry) => findTransportAppFacts(inquiry, 'ride'),
   arrival: (inquiry) => findAdviceFacts(inquiry, 'arriving-at-night'),
+  simCard: (inquiry) => findAdvicePoints(inquiry, 'SIM'),
   mountains: (inquiry) => findAdviceFacts(inquiry, 'mountains'),
   roads: (inquiry) => findAdviceFacts(inquiry, 'roads'),
   unsupported: () => createFindings([]),
@@ -63,11 +65,14 @@ function findBySubject(inquiry: Inquiry, finders: FindersBySubject): Findings | 
 }
 
 /** Replaces every other answer about a place in an occupied territory, so that nothing points into one. */
-function findOccupiedFacts(inquiry: Inquiry): Findings | undefined {
+function findOccupiedFacts(inquiry: Inquiry, topic: Topic): Findings | undefined {
   const { locations, subjects, lang } = inquiry;
   const named = locations.find(({ kind }) => kind === 'occupied');
   if (!named && !subjects.has('occupied')) return undefined;
+  // "Is Gori safe? It is close to South Ossetia."
+  const isAboutOtherPlace = topic === 'area' && subjects.has('safety') && locations[0] !== named;
   return mergeFindings(
+    isAboutOtherPlace && findAreaFacts({ ...inquiry, locations: locations.slice(0, 1) }),
     createFindings([named && areaMessages[lang].occupied(named.name[lang])]),
     findAdviceFacts(inquiry, 'occupied-territories'),
   );
@@ -84,11 +89,13 @@ function findGeneralFacts(inquiry: Inquiry, topic: Topic): Findings {
   if (topic === 'other' && subjects.has('airport')) return findFareFacts(inquiry);
   if (topic !== 'other' && subjects.has('publicTransport') && locations.every(({ kind }) => kind === 'city'))
     return findAdvicePoints(inquiry, 'public transport');
+  if (topic === 'tonight' && subjects.has('outing') && !subjects.has('safety') && !subjects.has('worstAreas'))
+    return findPlanFacts(inquiry);
   if (topic === 'tonight') return findTonightFacts(inquiry);
   if (locations.length > 0 && (topic === 'area' || !subjects.has('alone'))) return findAreaFacts(inquiry);
   const isAboutHere =
     topic === 'area' && !subjects.has('country') && (position !== null || !subjects.has('alone'));
-  if (isAboutHere) return findAreaFacts(inquiry);
+  if (isAboutHere || subjects.has('goThere')) return findAreaFacts(inquiry);
   if (topic === 'area' || subjects.has('alone')) return findAdviceFacts(inquiry, 'travelling-alone');
   return subjects.has('bar') && findMatchingScam(inquiry) ? findScamFacts(inquiry) : createFindings([]);
 }
@@ -100,6 +107,8 @@ function findTopicFacts(inquiry: Inquiry, topic: Topic): Findings {
     return isAboutApps ? findTransportAppFacts(inquiry, 'ride') : findFareFacts(inquiry);
   }
   const category = detectPlaceCategory(text);
+  if (category === 'atm' && subjects.has('safety'))
+    return mergeFindings(findScamFacts(inquiry), findNearestFacts(inquiry, category));
   const isAboutNamedPlace =
     (subjects.has('distance') || topic === 'nearest') &&
     !subjects.has('unsupported') &&
@@ -118,7 +127,7 @@ function findTopicFacts(inquiry: Inquiry, topic: Topic): Findings {
 export function gatherFindings(inquiry: Inquiry, topic: Topic): Findings {
   const { figures, subjects } = inquiry;
   if (topic === 'phrase' || (topic === 'other' && subjects.has('wording'))) return findPhraseFacts(inquiry);
-  const occupiedFindings = findInsideOccupiedFacts(inquiry) ?? findOccupiedFacts(inquiry);
+  const occupiedFindings = findInsideOccupiedFacts(inquiry) ?? findOccupiedFacts(inquiry, topic);
   if (occupiedFindings) return occupiedFindings;
   const isAboutRide = topic === 'fare' || figures.km !== null || subjects.has('taxi');
   if (figures.quoteGel !== null && isAboutRide) return findFareFacts(inquiry);

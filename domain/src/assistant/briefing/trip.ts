@@ -32,15 +32,17 @@ function isAirport(location: NamedLocation): boolean {
   return location.kind === 'place' && location.place.terminal === 'airport';
 }
 
-/** An airport with no name is the one nearest to the trip, or else the first in the content. */
+/** An airport with no name is the one that she is at, the one nearest to the trip, or else the first in the content. */
 function findAirport({ locations, subjects, position, content }: Inquiry): Place | undefined {
   const named = locations.find(isAirport);
   if (named?.kind === 'place') return named.place;
-  if (!subjects.has('airport')) return undefined;
+
   const airports = content.places.filter(({ terminal }) => terminal === 'airport');
   const reference = locations[0]?.position ?? position;
   const current = position && airports.find((airport) => isSameEnd(airport, position));
-  return current ?? (reference ? sortByDistance(airports, reference) : airports)[0];
+  if (current && locations.length < 2) return current;
+  if (!subjects.has('airport')) return undefined;
+  return (reference ? sortByDistance(airports, reference) : airports)[0];
 }
 
 function findCityCentre({ content }: Inquiry, airport: LatLng): LatLng {
@@ -78,7 +80,10 @@ export function resolveTrip(inquiry: Inquiry): Trip {
   const airport = findAirport(inquiry);
   const ends = listEnds(inquiry, airport);
   const [origin = null, destination] = ends;
-  const rule = selectFareRule(inquiry.content.fareRules, origin);
+  const { fareRules } = inquiry.content;
+  const isIntercity =
+    !airport && origin && destination && getDistance(origin, destination) > 2 * CITY_RADIUS_M;
+  const rule = selectFareRule(isIntercity ? fareRules.filter(({ area }) => !area) : fareRules, origin);
   const isTypical = airport && destination && isSameEnd(destination, findCityCentre(inquiry, airport));
   const reportedPrices = listReportedPrices(inquiry, ends);
   const reportedKm = readFigures(reportedPrices[0]?.name.en ?? '').km;

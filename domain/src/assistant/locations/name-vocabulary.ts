@@ -14,8 +14,8 @@ export const LOCATION_ALIASES: Record<string, string> = {
   'Stepantsminda (Kazbegi)': 'Kazbek, Казбек',
   Sighnaghi: 'Сигнаги',
   Vera: 'Вере, Веру',
-  'Old Town (Kala)':
-    'Old Tbilisi, Old City, Старый Тбилиси, ძველი ქალაქი, Shardeni, Chardin, შარდენი, Meidan',
+  'Old Town (Kala)': `Old Tbilisi, Old City, Старый Тбилиси, ძველი ქალაქი, Shardeni, Chardin, შარდენი, Meidan,
+    Kote Abkhazi,  Котэ Абхази, улица Абхази, კოტე აფხაზი, Leselidze, Леселидзе`,
   'Old Batumi': 'Batumi old town, старый город Батуми, ბათუმის ძველი ქალაქი',
   'Freedom Square': 'Liberty Square, თავისუფლების მოედნის',
   'Station Square': 'სადგურის მოედნის',

@@ -39,6 +39,6 @@ export function listTypedForms(word: Token): string[] {
   const canBeInflected =
     GEORGIAN_CASE_ENDING.test(word.text) ||
     word.text.endsWith('shi') ||
-    (isLongEnough && (word.script === 'cyrillic' || LATIN_GEORGIAN_CASE_ENDING.test(word.text)));
+    (isLongEnough && (word.script !== 'latin' || LATIN_GEORGIAN_CASE_ENDING.test(word.text)));
   return canBeInflected ? listNameForms(word) : [getSoundKey(word.text)];
 }

@@ -15,7 +15,8 @@ export const areaMessages = defineMessages({
       `${name}: we have no rating for this place. That does not mean it is safe, or that it is unsafe.`,
     unknownPlace:
       'I do not know the place you named, so I cannot say whether it is safe. I cover the main towns, neighbourhoods and sights of Georgia; try the nearest of those.',
-    avoidWalking: 'Avoid walking there alone after dark; take a taxi instead.',
+    avoidWalking: 'Avoid walking there alone after dark.',
+    sunset: (time: string) => `The sun sets at about ${time} today.`,
     daylightOnly: 'Go there in daylight only.',
     noPosition: 'I do not know where you are. Name a town or neighbourhood, or turn on location.',
     abroad: 'You seem to be outside Georgia, and I only know Georgia. Name a town or neighbourhood there.',
@@ -55,7 +56,8 @@ export const areaMessages = defineMessages({
       `${name}: ეს ადგილი არ შეგვიფასებია. ეს არც იმას ნიშნავს, რომ უსაფრთხოა, და არც იმას, რომ სახიფათოა.`,
     unknownPlace:
       'ამ ადგილს არ ვიცნობ, ამიტომ ვერ გეტყვით, უსაფრთხოა თუ არა. ვიცნობ საქართველოს მთავარ ქალაქებს, უბნებსა და ღირსშესანიშნაობებს; დაასახელეთ მათგან უახლოესი.',
-    avoidWalking: 'დაბნელების შემდეგ იქ მარტო ფეხით სიარულს მოერიდეთ; ტაქსი ჯობს.',
+    avoidWalking: 'დაბნელების შემდეგ იქ მარტო ფეხით სიარულს მოერიდეთ.',
+    sunset: (time) => `მზის ჩასვლა დღეს: დაახლოებით ${time}.`,
     daylightOnly: 'იქ მხოლოდ დღის სინათლეზე წადით.',
     noPosition: 'არ ვიცი, სად ხართ. დაასახელეთ ქალაქი ან უბანი, ან ჩართეთ მდებარეობა.',
     abroad:
@@ -95,7 +97,8 @@ export const areaMessages = defineMessages({
       `${name}: для этого места у нас нет оценки. Это не значит ни что там безопасно, ни что опасно.`,
     unknownPlace:
       'Этого места я не знаю, поэтому не могу сказать, безопасно ли там. Я знаю основные города, районы и достопримечательности Грузии: назовите ближайшие из них.',
-    avoidWalking: 'В темноте не ходите там в одиночку, лучше возьмите такси.',
+    avoidWalking: 'В темноте не ходите там в одиночку.',
+    sunset: (time) => `Закат сегодня примерно в ${time}.`,
     daylightOnly: 'Отправляйтесь туда только засветло.',
     noPosition: 'Я не знаю, где вы. Назовите город или район либо включите геолокацию.',
     abroad: 'Похоже, вы не в Грузии, а я знаю только Грузию. Назовите грузинский город или район.',

@@ -10,7 +10,7 @@ export const guideMessages = defineMessages({
     phrase: (meaning: string, georgian: string, sound: string) =>
       `“${meaning}” in Georgian:\n${georgian}\nSay it like this: ${sound}`,
     showPhrase: 'You can also open the card and show it on your screen.',
-    otherPhrases: 'I only have a safety phrasebook and cannot translate anything else. Some useful phrases:',
+    otherPhrases: 'These phrases may help. I cannot translate anything outside my safety phrasebook:',
     numbers: 'Call 112 for police, ambulance, fire and rescue, at any hour. Other lines:',
     apps: { ride: 'Ride apps that work in Georgia:', scooter: 'Scooter apps that work in Georgia:' },
     taxiSafety:
@@ -91,6 +91,6 @@ export const guideMessages = defineMessages({
     fakeCall:
       'Откройте ложный звонок в разделе «Помощь», выберите имя и задержку. Телефон зазвонит, и у вас будет повод уйти.',
     shareLocation:
-      'Нажмите SOS и выберите отправку местоположения. Откроется SMS доверенному контакту со ссылкой на карту. Отправить его нужно самостоятельно.',
+      'Нажмите SOS, затем «Отправить геопозицию». Откроется SMS доверенному контакту со ссылкой на карту. Отправить его нужно самостоятельно.',
   },
 });

@@ -1,0 +1,106 @@
+import { pack } from '@travel-safety/content/pack';
+import { createBriefingBuilder } from '@travel-safety/domain/assistant/briefing/briefing';
+import { isEmergency } from '@travel-safety/domain/assistant/emergency';
+import { createLocationFinder } from '@travel-safety/domain/assistant/locations/location-finder';
+import { listNamedLocations } from '@travel-safety/domain/assistant/locations/named-locations';
+import { tokenizeText } from '@travel-safety/domain/assistant/matching/tokenize';
+import { SUGGESTED_QUESTIONS } from '@travel-safety/domain/assistant/suggestions';
+import { LANGUAGES } from '@travel-safety/domain/language';
+import { createAtlas } from '@travel-safety/domain/map/atlas';
+import { EMPTY_MAP_PACK } from '@travel-safety/domain/map/empty-map-pack';
+import { expect, test } from 'vitest';
+
+const VERA = { lat: 41.7071, lng: 44.7861 };
+const DAY = new Date('2027-01-08T14:00+04:00');
+const NIGHT = new Date('2027-01-08T23:00+04:00');
+const buildBriefing = createBriefingBuilder(pack, createAtlas(pack, EMPTY_MAP_PACK));
+const findLocations = createLocationFinder(listNamedLocations(pack));
+
+function getBriefing(text: string, question = {}, now = DAY) {
+  const briefing = buildBriefing({ text, lang: 'en', history: [], ...question }, now);
+  return { ...briefing, text: briefing.facts.join('\n').replaceAll('\u00a0', ' ') };
+}
+
+test.each([
+  ['is Saburtallo safe', ['Saburtalo']],
+  ['going to Kutasi', ['Kutaisi']],
+  ['в Старом городе', ['Old Town (Kala)']],
+  ['от Мцхеты до Местии', ['Mtskheta', 'Mestia']],
+  ['რუსთავიდან რუსთაველზე', ['Rustavi', 'Rustaveli Ave']],
+  ['vakeshi', ['Vake']],
+  ['the airport in Kutaisi', ['Kutaisi Airport']],
+  ['Kote Abkhazi street', ['Old Town (Kala)']],
+  ['в Гагру', ['Abkhazia']],
+  ['они знают места в горах', []],
+  ['a very good morning', []],
+])('%j names %j', (text, expected) => {
+  expect(findLocations(tokenizeText(text)).map(({ name }) => name.en)).toEqual(expected);
+});
+
+test.each([
+  ['50 lari for 7 km', '50 ₾ is too high. For 7 km by day, expect about 11.90 ₾'],
+  ['20 lari for 7 km at night', '20 ₾ is not too high'],
+  ['taxi from Kutaisi airport, he says 80', '80 ₾ is too high'],
+  ['Does Uber work here?', 'not to operate in Georgia'],
+  ['When does the metro close?', 'stops at midnight in Tbilisi'],
+  ['Is it safe for a lesbian couple?', 'Same-sex relations are legal'],
+  ['Can I bring codeine?', 'codeine are illegal'],
+  ['Are the dogs dangerous?', 'Rabies'],
+  ['Any protests?', 'Parliament'],
+  ['Do I need insurance?', '30,000'],
+  ['Are marshrutkas safe?', 'Canada advises'],
+  ['My flight lands at 3am', 'Arrange your ride'],
+  ['Where is the German embassy?', '+995 32 244 73 00'],
+  ['How do I say leave me alone?', 'თავი დამანებე'],
+])('%j gets the fact %j', (text, expected) => {
+  expect(getBriefing(text, VERA).text).toContain(expected);
+});
+
+test('a straight line never flags a fare', () => {
+  const { text } = getBriefing('400 lari from Vake to Avlabari?');
+  expect(text).toContain('I need the road distance');
+  expect(text).not.toContain('is too high');
+});
+
+test.each(['Plan a day in Sukhumi', 'Taxi to Tskhinvali for 50 lari?', 'Nearest pharmacy in Gagra'])(
+  '%j leads only to the warning article',
+  (text) => {
+    expect(getBriefing(text, VERA).actions).toMatchObject([{ target: 'occupied-territories' }]);
+  },
+);
+
+test('an unknown place does not get the score of her position', () => {
+  expect(getBriefing('Is Paris safe?', VERA).facts).toEqual([
+    expect.stringContaining('I do not know the place'),
+  ]);
+});
+
+test('in Batumi, "the old town" is Old Batumi', () => {
+  expect(getBriefing('Is the old town safe?', { lat: 41.64, lng: 41.62 }).text).toMatch(/^Old Batumi:/);
+});
+
+test('without a position it says so', () => {
+  expect(getBriefing('Is it safe here?').text).toContain('I do not know where you are');
+});
+
+test('abroad it says so', () => {
+  expect(getBriefing('Nearest pharmacy', { lat: 51.5, lng: -0.1 }).text).toContain('outside Georgia');
+});
+
+test('a plan for after dark has no daylight-only sight', () => {
+  const { actions } = getBriefing('What sights should I visit?', { lat: 41.6878, lng: 44.8088 }, NIGHT);
+  const sights = pack.places.filter(({ id }) => actions.some(({ target }) => target === id));
+  expect(sights.map(({ sight }) => sight.isDaylightOnly)).toEqual([false, false, false]);
+});
+
+test('a follow-up keeps the place of the previous question', () => {
+  const history = [{ role: 'user', text: 'Is Gldani safe?' }];
+  expect(getBriefing('and at night?', { ...VERA, history }).text).toMatch(/^Gldani: .* 3 of 5 at night/);
+});
+
+test.each(LANGUAGES)('every suggested question in %s is an ordinary question with an action', (lang) => {
+  const unanswered = Object.values(SUGGESTED_QUESTIONS[lang]).filter(
+    (text) => isEmergency(text) || getBriefing(text, { ...VERA, lang }).actions.length === 0,
+  );
+  expect(unanswered).toEqual([]);
+});
