@@ -46,6 +46,7 @@ test.each([
   ['Is it safe for a lesbian couple?', 'Same-sex relations are legal'],
   ['Can I bring codeine?', 'codeine are illegal'],
   ['Are the dogs dangerous?', 'Rabies'],
+  ['Where should I not go at night?', 'Take most care at night here: Narikala'],
   ['Any protests?', 'Parliament'],
   ['Do I need insurance?', '30,000'],
   ['Are marshrutkas safe?', 'Canada advises'],

@@ -92,6 +92,8 @@ function findGeneralFacts(inquiry: Inquiry, topic: Topic): Findings {
   if (topic === 'tonight' && subjects.has('outing') && !subjects.has('safety') && !subjects.has('worstAreas'))
     return findPlanFacts(inquiry);
   if (topic === 'tonight') return findTonightFacts(inquiry);
+  // We have no prices except those of taxis.
+  if (topic === 'other' && subjects.has('price') && !subjects.has('goThere')) return createFindings([]);
   if (locations.length > 0 && (topic === 'area' || !subjects.has('alone'))) return findAreaFacts(inquiry);
   const isAboutHere =
     topic === 'area' && !subjects.has('country') && (position !== null || !subjects.has('alone'));
@@ -121,7 +123,12 @@ function findTopicFacts(inquiry: Inquiry, topic: Topic): Findings {
   if (topic === 'plan' && !subjects.has('unsupported')) return findPlanFacts(inquiry);
   if (topic === 'nearest' && (category || !subjects.has('exchange')))
     return findNearestFacts(inquiry, category);
-  return findBySubject(inquiry, ACTIVITY_SUBJECTS) ?? findGeneralFacts(inquiry, topic);
+  const activityFindings = findBySubject(inquiry, ACTIVITY_SUBJECTS);
+  if (!activityFindings) return findGeneralFacts(inquiry, topic);
+  return mergeFindings(
+    locations.length > 0 && subjects.has('safety') && topic !== 'other' && findAreaFacts(inquiry),
+    activityFindings,
+  );
 }
 
 export function gatherFindings(inquiry: Inquiry, topic: Topic): Findings {

@@ -85,7 +85,7 @@ export const SUBJECT_WORDS = {
   wording: {
     en: 'how .. tell|ask|say',
     ka: 'როგორ ვუთხრა|ვკითხო|ვთხოვო',
-    ru: 'как сказать|попросить|спросить|объяснить',
+    ru: 'как сказать|попросить|спросить|объяснить|будет',
   },
   goThere: {
     en: 'can|should i walk|go|climb|visit',
@@ -111,7 +111,7 @@ export const SUBJECT_WORDS = {
   },
   simCard: { en: 'sim|esim', ka: 'სიმ', ru: 'симк*|сим' },
   sunset: { en: 'sunset, get|gets dark', ka: 'ბნელდება, მზე ჩადის', ru: 'темнеет|стемнеет|закат' },
-  safety: { en: 'safe|risky', ka: 'უსაფრთხო*', ru: 'безопасно|опасно' },
+  safety: { en: 'safe|risky|dangerous|unsafe', ka: 'უსაფრთხო*|საშიშ*|სახიფათო*', ru: 'безопасно|опасно' },
   outing: {
     en: 'where .. go, what .. see, things to do',
     ka: 'სად წავიდე|გავისეირნო, რა ვნახო',
@@ -162,9 +162,9 @@ export const SUBJECT_WORDS = {
     ru: 'самый|самые|самом безопасн*, где|районе .. остановиться|жить|поселиться',
   },
   worstAreas: {
-    en: 'avoid, most dangerous, dangerous|worst|bad areas|parts',
-    ka: 'მოვერიდო|ავარიდო, სახიფათო|საშიში უბნებ*',
-    ru: 'избегать, опасные районы|места, не ходить',
+    en: 'avoid, not|never|shouldnt .. go, most dangerous, dangerous|worst|bad areas|parts',
+    ka: 'მოვერიდო|ავარიდო, არ .. წავიდე, სახიფათო|საშიში უბნებ*',
+    ru: 'избегать, опасные районы|места, не .. ходить|пойти|идти',
   },
   openNow: {
     en: '24|24h|open',
