@@ -13,6 +13,27 @@ test('acceptance 9: buying the 5-day pass returns to Profile with an expiry 5 da
   await expectText(FIVE_DAYS_AHEAD);
 });
 
+test('acceptance 9: the assistant unlocks only after the server has verified the pass', async () => {
+  const { page, pressButton, expectText, setDevice } = await openApp({
+    path: '/guardian',
+    stored: { 'guardian.hasConsent': true, 'guardian.freeQuestionsUsed': 5 },
+  });
+  const input = page.getByRole('textbox', { name: 'Your question', includeHidden: true });
+  await page.route('**/v1/purchases', (route) => route.abort());
+  await pressButton('Upgrade');
+  await pressButton(/^Buy/);
+  await expectText('Cannot verify purchase, try again');
+  await expectUi(input).toBeDisabled();
+
+  await setDevice({ isOnline: false });
+  await page.unrouteAll();
+  await setDevice({ isOnline: true });
+  await expectUi(page).toHaveURL('/guardian');
+  await input.fill('Is Vake safe?');
+  await pressButton(/^Send$/);
+  await expectText('Vake: our estimate');
+});
+
 test('acceptance 10: Restore returns the entitlement after a reinstall', async () => {
   const { pressButton, openTab, expectText } = await openApp({
     path: '/paywall',
