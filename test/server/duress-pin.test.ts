@@ -73,6 +73,28 @@ test('a contact added under duress learns nothing of it', async () => {
   expect((await server.openPage(MUM)).body).toContain('Missed check-in');
 });
 
+/** Returns the message count and the page status that a contact added with `pin` sees after `action`. */
+async function recordAddedContactView(action, pin: string) {
+  const { server, checkIn } = await startGuardedCheckIn();
+  await checkIn.replaceContacts([NINO, MUM], pin);
+  await server.advanceAndSend(15);
+  await action({ server, checkIn }, pin);
+  const observations = [];
+  for (const minutes of [0, 56]) {
+    await server.advanceAndSend(minutes);
+    observations.push([server.listMessages(MUM).length, (await server.openPage(MUM)).status]);
+  }
+  return observations;
+}
+
+test.each([
+  ['confirm', ACTIONS.confirm],
+  ['delete all contacts', ACTIONS['delete all contacts']],
+  ['erase the user', ({ server }) => eraseUser(server)],
+])('after %s, a contact added by the coercer cannot tell the two PINs apart', async (_name, action) => {
+  expect(await recordAddedContactView(action, DURESS_PIN)).toEqual(await recordAddedContactView(action, PIN));
+});
+
 test('the duress PIN alerts during a lockout', async () => {
   const { server, checkIn, lockPin } = await startGuardedCheckIn();
   await lockPin();

@@ -8,7 +8,7 @@ import { changeCheckInWithPin } from './access-service';
 import { updateCheckIn } from './check-in-queries';
 import { cancelAlertRetries, lockAlertsAndListAttempted, queueDeliveries } from './delivery/queue-queries';
 import { releaseQuotaEntries } from './quota/queries';
-import { removeOtherRecipients } from './recipient-queries';
+import { excludeDuressRecipients, removeOtherRecipients } from './recipient-queries';
 import { ALERT_RETENTION_MS, ALL_CLEAR_RETENTION_MS, ERASED_DETAILS } from './retention-queries';
 
 function buildErasure(checkIn: CheckInRow, needsAllClear: boolean, now: Date): Partial<CheckInRow> {
@@ -30,10 +30,12 @@ export async function endCheckIn(
   const wasAlertAttempted = attemptedIds.length > 0;
 
   if (checkIn.state === 'active') await releaseQuotaEntries(transaction, checkIn.id);
-  await removeOtherRecipients(transaction, checkIn, attemptedIds);
-  if (wasAlertAttempted && !checkIn.duress_at) {
-    await cancelAlertRetries(transaction, attemptedIds);
-    await queueDeliveries(transaction, 'all-clear', attemptedIds, now);
+  await removeOtherRecipients(transaction, checkIn.id, attemptedIds);
+  if (wasAlertAttempted) {
+    // A contact added after the duress PIN may be the coercer, who would notice a missing all-clear.
+    const clearedIds = await excludeDuressRecipients(transaction, attemptedIds);
+    await cancelAlertRetries(transaction, clearedIds);
+    await queueDeliveries(transaction, 'all-clear', clearedIds, now);
   }
   await updateCheckIn(transaction, checkIn.id, {
     state,

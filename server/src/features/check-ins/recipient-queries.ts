@@ -1,12 +1,17 @@
 import type { CheckInContact } from '@travel-safety/domain/api/check-ins';
+import { type RawBuilder, sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { Database } from '../../db/database';
-import type { CheckInRow } from '../../db/tables/check-ins';
 import { hashToken } from '../../secrets';
 import { derivePageToken, hashPhone } from './recipient-secrets';
 
 export interface Recipient extends CheckInContact {
   id: string;
+}
+
+/** Builds the SQL condition that the recipient whose id is in `idColumn` has a duress alert. */
+export function buildDuressCondition(idColumn: string): RawBuilder<boolean> {
+  return sql`EXISTS (SELECT FROM deliveries WHERE recipient_id = ${sql.ref(idColumn)} AND kind = 'duress')`;
 }
 
 /** Returns one recipient for each distinct number. A number in `existing` keeps its id, and with it its link. */
@@ -59,22 +64,22 @@ export async function upsertRecipients(
     .execute();
 }
 
-/** Revokes the link and the unsent messages of every recipient outside `keptIds`. Under duress it only hides them. */
+/** Revokes the link and the unsent messages of each recipient outside `keptIds`. One with a duress alert is only hidden. */
 export async function removeOtherRecipients(
   db: Database,
-  checkIn: CheckInRow,
+  checkInId: string,
   keptIds: string[],
 ): Promise<void> {
-  const removedIds = db
-    .selectFrom('recipients')
-    .select('id')
-    .where('check_in_id', '=', checkIn.id)
-    .$if(keptIds.length > 0, (query) => query.where('id', 'not in', keptIds));
-  if (checkIn.duress_at) {
-    await db.updateTable('recipients').set({ is_hidden: true }).where('id', 'in', removedIds).execute();
-  } else {
-    await db.deleteFrom('recipients').where('id', 'in', removedIds).execute();
-  }
+  const isRemoved = sql`check_in_id = ${checkInId} AND id <> ALL(${keptIds})`;
+  await sql`DELETE FROM recipients r WHERE ${isRemoved} AND NOT ${buildDuressCondition('r.id')}`.execute(db);
+  await sql`UPDATE recipients SET is_hidden = true WHERE ${isRemoved}`.execute(db);
+}
+
+export async function excludeDuressRecipients(db: Database, recipientIds: string[]): Promise<string[]> {
+  const { rows } = await sql<{ id: string }>`
+    SELECT id FROM recipients r WHERE id = ANY(${recipientIds}) AND NOT ${buildDuressCondition('r.id')}
+  `.execute(db);
+  return rows.map((recipient) => recipient.id);
 }
 
 export async function listOptedOutPhones(

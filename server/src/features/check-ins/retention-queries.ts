@@ -1,6 +1,7 @@
 import { DAY_MS, MINUTE_MS } from '@travel-safety/domain/time/units';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
+import { buildDuressCondition } from './recipient-queries';
 
 export const ALERT_RETENTION_MS = 7 * DAY_MS;
 /** How long the page says "safe" after an all-clear. Leaves a margin within the promised hour. */
@@ -40,6 +41,10 @@ export async function unlinkAlertedCheckIns(db: Database, installId: string): Pr
 /** Erases the check-ins and PINs of every install of `userId`. Duress alerts stay, unlinked, for their 7 days. */
 export async function eraseUserCheckIns(db: Database, userId: string): Promise<void> {
   const installIds = db.selectFrom('installs').select('id').where('user_id', '=', userId);
+  await sql`
+    DELETE FROM recipients r USING check_ins c
+    WHERE c.id = r.check_in_id AND c.install_id IN ${installIds} AND NOT ${buildDuressCondition('r.id')}
+  `.execute(db);
   await db
     .updateTable('check_ins')
     .set({

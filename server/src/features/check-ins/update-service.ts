@@ -81,7 +81,7 @@ export function replaceContacts(
 
     const recipientIds = recipients.map((recipient) => recipient.id);
     const addedIds = added.map((recipient) => recipient.id);
-    await removeOtherRecipients(transaction, checkIn, recipientIds);
+    await removeOtherRecipients(transaction, checkIn.id, recipientIds);
     await upsertRecipients(transaction, context.config.SECRET_KEY, checkIn.id, recipients);
     if (checkIn.state !== 'active') await queueDeliveries(transaction, 'alert', addedIds, now);
     return undefined;

@@ -3,6 +3,7 @@ import type { Lang } from '@travel-safety/domain/language';
 import { sql } from 'kysely';
 import type { Database } from '../../../db/database';
 import type { DeliveryKind } from '../../../db/tables/check-ins';
+import { buildDuressCondition } from '../recipient-queries';
 
 const LEASE_EXPIRY = sql`clock_timestamp() + interval '5 seconds'`;
 
@@ -50,7 +51,7 @@ export async function claimDeliveries(
     )
     SELECT d.id, d.attempt_count AS attempt, d.kind, r.id AS "recipientId", r.phone_e164 AS "phoneE164", r.lang,
       EXISTS (SELECT FROM opt_outs WHERE phone_hash = r.phone_hash) AS "isOptedOut",
-      EXISTS (SELECT FROM deliveries WHERE recipient_id = r.id AND kind = 'duress') AS "hasDuressAlert",
+      ${buildDuressCondition('r.id')} AS "hasDuressAlert",
       c.traveller_name AS "travellerName", c.position
     FROM claimed d JOIN recipients r ON r.id = d.recipient_id JOIN check_ins c ON c.id = r.check_in_id
   `.execute(db);

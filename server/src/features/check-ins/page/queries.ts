@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../../db/database';
 import type { DeliveryKind } from '../../../db/tables/check-ins';
 import { hashToken } from '../../../secrets';
+import { ALL_CLEAR_RETENTION_MS } from '../retention-queries';
 
 export interface AlertRecord extends DeviceStatus {
   /** The kinds of message queued for this contact. */
@@ -32,6 +33,10 @@ export async function findAlertRecord(
       c.duress_at AS "duressAt"
     FROM recipients r JOIN check_ins c ON c.id = r.check_in_id
     WHERE r.page_token_hash = ${hashToken(pageToken)} AND least(c.erase_at, c.delete_at, 'infinity') > ${now}
+      AND NOT EXISTS (
+        SELECT FROM deliveries WHERE recipient_id = r.id AND kind = 'all-clear'
+          AND due_at <= ${new Date(now.getTime() - ALL_CLEAR_RETENTION_MS)}
+      )
   `.execute(db);
   return rows.find((row) => row.kinds.length > 0);
 }
