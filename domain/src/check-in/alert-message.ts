@@ -15,6 +15,8 @@ const alertMessages = defineMessages({
     noLocation: 'No location is available.',
     page: 'What to do:',
     allClear: (name: string) => `${name} has now checked in and confirms being safe. The alert is over.`,
+    unresolved: (name: string) =>
+      `${name}: the latest timer was stopped on the phone. That does not end this other alert:`,
   },
   ka: {
     missed: (name) => `${name} დროულად არ გამოგვეხმაურა.`,
@@ -24,6 +26,7 @@ const alertMessages = defineMessages({
     noLocation: 'მდებარეობა უცნობია.',
     page: 'როგორ მოიქცეთ:',
     allClear: (name) => `${name} გამოგვეხმაურა და ადასტურებს, რომ უსაფრთხოდაა. განგაში გაუქმებულია.`,
+    unresolved: (name) => `${name}: ბოლო ტაიმერი ტელეფონიდან გამოირთო. სხვა განგაში კვლავ ძალაშია:`,
   },
   ru: {
     missed: (name) => `${name} не выходит на связь.`,
@@ -34,6 +37,7 @@ const alertMessages = defineMessages({
     page: 'Что делать:',
     allClear: (name) =>
       `${name} снова на связи и подтверждает, что находится в безопасности. Тревога отменена.`,
+    unresolved: (name) => `${name}: последний таймер остановлен с телефона. Другая тревога остаётся в силе:`,
   },
 });
 
@@ -67,4 +71,9 @@ export function buildAlertMessage(input: AlertMessageInput): string {
 
 export function buildAllClearMessage(travellerName: string, lang: Lang): string {
   return alertMessages[lang].allClear(travellerName);
+}
+
+/** Replaces the all-clear for a contact who has another alert, at `pageUrl`, that no all-clear can end. */
+export function buildUnresolvedAlertMessage(travellerName: string, pageUrl: string, lang: Lang): string {
+  return `${alertMessages[lang].unresolved(travellerName)} ${pageUrl}`;
 }

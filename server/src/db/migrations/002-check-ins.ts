@@ -33,6 +33,7 @@ export const checkInsSql = `
     is_hidden boolean NOT NULL DEFAULT false
   );
   CREATE INDEX ON recipients (check_in_id);
+  CREATE INDEX ON recipients (phone_hash);
 
   CREATE TABLE deliveries (
     id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -14,6 +14,16 @@ export function buildDuressCondition(idColumn: string): RawBuilder<boolean> {
   return sql`EXISTS (SELECT FROM deliveries WHERE recipient_id = ${sql.ref(idColumn)} AND kind = 'duress')`;
 }
 
+/**
+ * The id of a recipient with the number of recipient `r` whose alert can get no all-clear, or NULL: it is a duress
+ * alert, or a PIN reset has unlinked its check-in. The all-clear of another check-in must not appear to end it.
+ */
+export const UNRESOLVED_RECIPIENT_ID_SQL = sql`(
+  SELECT other.id FROM recipients other JOIN check_ins ON check_ins.id = other.check_in_id
+  WHERE other.phone_hash = r.phone_hash AND (check_ins.install_id IS NULL OR ${buildDuressCondition('other.id')})
+  ORDER BY check_ins.started_at DESC LIMIT 1
+)`;
+
 /** Returns one recipient for each distinct number. A number in `existing` keeps its id, and with it its link. */
 export function buildRecipients(contacts: CheckInContact[], existing: Recipient[] = []): Recipient[] {
   return contacts

@@ -3,7 +3,7 @@ import type { Lang } from '@travel-safety/domain/language';
 import { sql } from 'kysely';
 import type { Database } from '../../../db/database';
 import type { DeliveryKind } from '../../../db/tables/check-ins';
-import { buildDuressCondition } from '../recipient-queries';
+import { buildDuressCondition, UNRESOLVED_RECIPIENT_ID_SQL } from '../recipient-queries';
 
 const LEASE_EXPIRY = sql`clock_timestamp() + interval '5 seconds'`;
 
@@ -18,6 +18,8 @@ export interface ClaimedDelivery {
   isOptedOut: boolean;
   /** After a duress alert, the alert at the deadline repeats its warning not to call. */
   hasDuressAlert: boolean;
+  /** Set only for an all-clear. See UNRESOLVED_RECIPIENT_ID_SQL. */
+  unresolvedRecipientId: string | null;
   travellerName: string;
   position: Position | null;
 }
@@ -52,6 +54,7 @@ export async function claimDeliveries(
     SELECT d.id, d.attempt_count AS attempt, d.kind, r.id AS "recipientId", r.phone_e164 AS "phoneE164", r.lang,
       EXISTS (SELECT FROM opt_outs WHERE phone_hash = r.phone_hash) AS "isOptedOut",
       ${buildDuressCondition('r.id')} AS "hasDuressAlert",
+      CASE d.kind WHEN 'all-clear' THEN ${UNRESOLVED_RECIPIENT_ID_SQL} END AS "unresolvedRecipientId",
       c.traveller_name AS "travellerName", c.position
     FROM claimed d JOIN recipients r ON r.id = d.recipient_id JOIN check_ins c ON c.id = r.check_in_id
   `.execute(db);

@@ -1,4 +1,8 @@
-import { buildAlertMessage, buildAllClearMessage } from '@travel-safety/domain/check-in/alert-message';
+import {
+  buildAlertMessage,
+  buildAllClearMessage,
+  buildUnresolvedAlertMessage,
+} from '@travel-safety/domain/check-in/alert-message';
 import type { DeliveryEvent } from '@travel-safety/domain/check-in/delivery';
 import type { ServerContext } from '../../../context';
 import type { SmsFailure, SmsMessage, SmsSender } from '../../../ports';
@@ -8,18 +12,23 @@ import type { ClaimedDelivery } from './lease-queries';
 export const SEND_TIMEOUT_MS = 10_000;
 
 function buildSms({ config, clock }: ServerContext, delivery: ClaimedDelivery): SmsMessage {
-  const { id, attempt, kind, travellerName, lang } = delivery;
+  const { id, attempt, kind, travellerName, lang, unresolvedRecipientId } = delivery;
+  const buildPageUrl = (recipientId: string): string =>
+    `${config.PUBLIC_URL}/a/${derivePageToken(config.SECRET_KEY, recipientId)}`;
   const envelope = {
     to: delivery.phoneE164,
     statusCallbackUrl: `${config.PUBLIC_URL}/v1/sms-status/${id}/${attempt}`,
   };
   if (kind === 'all-clear') {
-    return { ...envelope, purpose: 'all-clear', body: buildAllClearMessage(travellerName, lang) };
+    const body = unresolvedRecipientId
+      ? buildUnresolvedAlertMessage(travellerName, buildPageUrl(unresolvedRecipientId), lang)
+      : buildAllClearMessage(travellerName, lang);
+    return { ...envelope, purpose: 'all-clear', body };
   }
   const body = buildAlertMessage({
     travellerName,
     fix: delivery.position,
-    pageUrl: `${config.PUBLIC_URL}/a/${derivePageToken(config.SECRET_KEY, delivery.recipientId)}`,
+    pageUrl: buildPageUrl(delivery.recipientId),
     now: clock.now(),
     lang,
     isDuress: delivery.hasDuressAlert,

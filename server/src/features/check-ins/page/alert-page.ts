@@ -64,7 +64,7 @@ function buildActiveAlertPage(record: AlertRecord, now: Date, lang: Lang): Conta
 }
 
 export function buildAlertPage(record: AlertRecord | undefined, now: Date, lang: Lang): ContactPage {
-  const { inactive, inactiveAdvice, safe } = alertPageMessages[lang];
+  const { inactive, inactiveAdvice, safe, unresolved } = alertPageMessages[lang];
   if (!record) {
     return {
       status: 404,
@@ -74,6 +74,14 @@ export function buildAlertPage(record: AlertRecord | undefined, now: Date, lang:
     };
   }
   if (!record.kinds.includes('all-clear')) return buildActiveAlertPage(record, now, lang);
+  if (record.hasUnresolvedAlert) {
+    return {
+      status: 200,
+      isLive: false,
+      banner: { tone: 'alert', badge: inactive.badge, ...unresolved },
+      bodyHtml: renderOptOutForm(record.isOptedOut, lang),
+    };
+  }
   return {
     status: 200,
     isLive: false,

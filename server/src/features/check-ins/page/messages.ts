@@ -22,6 +22,11 @@ export const alertPageMessages = defineMessages({
       advice:
         'If you called the police or an embassy, let them know. If you are still unsure, call and talk.',
     },
+    unresolved: {
+      title: 'Another alert is still active',
+      summary:
+        'This timer was stopped on the phone, but another alert to your number has not ended. Open its link.',
+    },
     inactive: {
       badge: 'Check-in alert',
       title: 'This link is not active',
@@ -85,6 +90,11 @@ export const alertPageMessages = defineMessages({
       summary: 'ტელეფონიდან მივიღეთ დასტური „უსაფრთხოდ ვარ“. განგაში დასრულდა და მდებარეობა წაშლილია.',
       advice: 'თუ პოლიციას ან საელჩოს მიმართეთ, შეატყობინეთ მათ. თუ ეჭვი გრჩებათ, დაურეკეთ და დაელაპარაკეთ.',
     },
+    unresolved: {
+      title: 'სხვა განგაში კვლავ ძალაშია',
+      summary:
+        'ეს ტაიმერი ტელეფონიდან გამოირთო, მაგრამ თქვენს ნომერზე გამოგზავნილი სხვა განგაში არ გაუქმებულა. გახსენით მისი ბმული.',
+    },
     inactive: {
       badge: 'უსაფრთხოების ტაიმერი',
       title: 'ეს ბმული არ მოქმედებს',
@@ -147,6 +157,11 @@ export const alertPageMessages = defineMessages({
       summary: 'На телефоне нажата кнопка «Я в безопасности». Тревога отменена, местоположение удалено.',
       advice:
         'Если вы обращались в полицию или посольство, сообщите им. Если сомнения остались, позвоните и поговорите.',
+    },
+    unresolved: {
+      title: 'Другая тревога остаётся в силе',
+      summary:
+        'Этот таймер остановлен с телефона, но другая тревога, о которой мы вам писали, не отменена. Откройте её ссылку.',
     },
     inactive: {
       badge: 'Таймер безопасности',

@@ -4,6 +4,7 @@ import { sql } from 'kysely';
 import type { Database } from '../../../db/database';
 import type { DeliveryKind } from '../../../db/tables/check-ins';
 import { hashToken } from '../../../secrets';
+import { UNRESOLVED_RECIPIENT_ID_SQL } from '../recipient-queries';
 import { ALL_CLEAR_RETENTION_MS } from '../retention-queries';
 
 export interface AlertRecord extends DeviceStatus {
@@ -12,6 +13,7 @@ export interface AlertRecord extends DeviceStatus {
   lang: Lang;
   phoneHash: Buffer;
   isOptedOut: boolean;
+  hasUnresolvedAlert: boolean;
   travellerName: string;
   nationality: string | null;
   note: string | null;
@@ -29,6 +31,7 @@ export async function findAlertRecord(
     SELECT ARRAY(SELECT kind FROM deliveries WHERE recipient_id = r.id) AS kinds,
       r.lang, r.phone_hash AS "phoneHash",
       EXISTS (SELECT FROM opt_outs WHERE phone_hash = r.phone_hash) AS "isOptedOut",
+      ${UNRESOLVED_RECIPIENT_ID_SQL} IS NOT NULL AS "hasUnresolvedAlert",
       c.traveller_name AS "travellerName", c.nationality, c.note, c.position, c.battery, c.deadline,
       c.duress_at AS "duressAt"
     FROM recipients r JOIN check_ins c ON c.id = r.check_in_id
