@@ -41,6 +41,8 @@ export const configSchema = z.object({
   MAX_ALERTS_PER_INSTALL_PER_DAY: countSchema.default(100),
   MAX_ALERTS_PER_ADDRESS_PER_DAY: countSchema.default(500),
   MAX_ALERTS_PER_RECIPIENT_PER_DAY: countSchema.default(50),
+  /** Keeps one client from using up the limit of someone else's contact. */
+  MAX_ALERTS_PER_ADDRESS_AND_RECIPIENT_PER_DAY: countSchema.default(15),
   MAX_NUMBERS_PER_INSTALL_PER_DAY: countSchema.default(30),
   MAX_NUMBERS_PER_ADDRESS_PER_DAY: countSchema.default(1000),
   /** High enough for an airport's Wi-Fi or a carrier's NAT, where many travellers share one address. */

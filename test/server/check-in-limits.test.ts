@@ -2,26 +2,37 @@ import { expect, test } from 'vitest';
 import { startCheckIn, startCheckInServer } from '../support/check-ins';
 import { MUM, NINO } from '../support/sample-contacts';
 
-test.each(['INSTALL', 'ADDRESS', 'RECIPIENT'].map((subject) => `MAX_ALERTS_PER_${subject}_PER_DAY`))(
-  '%s refuses a start until 24 h after the counted alert',
-  async (setting) => {
-    const server = await startCheckInServer({ settings: { [setting]: '1' } });
-    await startCheckIn(server.install);
-    await server.advanceAndSend(15);
-    expect(await startCheckIn(server.install)).toMatchObject({
-      status: 429,
-      body: { message: expect.stringContaining(setting) },
-    });
-    server.clock.advanceMinutes(24 * 60);
-    expect((await startCheckIn(server.install)).status).toBe(200);
-  },
-);
+test.each(
+  ['INSTALL', 'ADDRESS', 'RECIPIENT', 'ADDRESS_AND_RECIPIENT'].map(
+    (subject) => `MAX_ALERTS_PER_${subject}_PER_DAY`,
+  ),
+)('%s refuses a start until 24 h after the counted alert', async (setting) => {
+  const server = await startCheckInServer({ settings: { [setting]: '1' } });
+  await startCheckIn(server.install);
+  await server.advanceAndSend(15);
+  expect(await startCheckIn(server.install)).toMatchObject({
+    status: 429,
+    body: { message: expect.stringContaining(setting) },
+  });
+  server.clock.advanceMinutes(24 * 60);
+  expect((await startCheckIn(server.install)).status).toBe(200);
+});
 
 test('concurrent installs cannot exceed the limit of one recipient', async () => {
   const server = await startCheckInServer({ settings: { MAX_ALERTS_PER_RECIPIENT_PER_DAY: '3' } });
   await Promise.all(Array.from({ length: 20 }, async () => startCheckIn(await server.createInstall())));
   await server.advanceAndSend(15);
   expect(server.listMessages()).toHaveLength(3);
+});
+
+test('by default, one address cannot use up the limit of a recipient', async () => {
+  const server = await startCheckInServer();
+  const starts = await Promise.all(
+    Array.from({ length: 16 }, async () => startCheckIn(await server.createInstall())),
+  );
+  expect(starts.filter(({ status }) => status !== 200).map(({ body }) => body.message)).toEqual([
+    expect.stringContaining('MAX_ALERTS_PER_ADDRESS_AND_RECIPIENT_PER_DAY'),
+  ]);
 });
 
 test('a check-in confirmed in time does not count as an alert', async () => {

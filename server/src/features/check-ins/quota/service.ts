@@ -84,11 +84,14 @@ export function reserveAlerts(
     ...buildNumberRequests(requester, phones),
     { setting: 'MAX_ALERTS_PER_INSTALL_PER_DAY', subject: requester.installId, items, checkInId },
     { setting: 'MAX_ALERTS_PER_ADDRESS_PER_DAY', subject: requester.clientAddress, items, checkInId },
-    ...recipients.map(({ id, phoneE164 }): QuotaRequest => ({
-      setting: 'MAX_ALERTS_PER_RECIPIENT_PER_DAY',
-      subject: phoneE164,
-      items: [id],
-      checkInId,
-    })),
+    ...recipients.flatMap(({ id, phoneE164 }): QuotaRequest[] => [
+      { setting: 'MAX_ALERTS_PER_RECIPIENT_PER_DAY', subject: phoneE164, items: [id], checkInId },
+      {
+        setting: 'MAX_ALERTS_PER_ADDRESS_AND_RECIPIENT_PER_DAY',
+        subject: `${requester.clientAddress} ${phoneE164}`,
+        items: [id],
+        checkInId,
+      },
+    ]),
   ]);
 }
