@@ -2,6 +2,7 @@ import type { Fix } from '@travel-safety/domain/geo/coordinates';
 import type { Clock } from '@travel-safety/domain/time/clock';
 import type { ComponentType } from 'react';
 import type { MapViewProps } from './map/map-view-props';
+import type { PhotoLibrary } from './photo-library';
 import type { PurchaseService } from './purchase-service';
 
 export type Unsubscribe = () => void;
@@ -12,6 +13,7 @@ export interface KeyValueStorage {
   get(key: string): string | undefined;
   set(key: string, value: string): void;
   remove(key: string): void;
+  clear(): void;
 }
 
 export interface SecretStorage {
@@ -93,6 +95,7 @@ export interface Notifications {
   schedule(notification: LocalNotification): Promise<void>;
   /** Removes the notification, whether it is pending or delivered. */
   cancel(id: string): Promise<void>;
+  cancelAll(): Promise<void>;
   /** Also reports the tap that launched the app. */
   subscribeToTaps(listener: (route: string) => void): Unsubscribe;
 }
@@ -143,6 +146,7 @@ export interface Services {
   keepAwake: KeepAwake;
   ringer: Ringer;
   purchases: PurchaseService;
+  photoLibrary: PhotoLibrary;
   /** BCP 47 tags in order of preference. */
   deviceLanguageTags: readonly string[];
 }

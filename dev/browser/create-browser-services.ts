@@ -7,6 +7,7 @@ import { battery, keepAwake, ringer } from './stand-ins/hardware';
 import { location } from './stand-ins/location';
 import { http, network } from './stand-ins/network';
 import { notifications } from './stand-ins/notifications';
+import { photoLibrary } from './stand-ins/photo-library';
 import { random } from './stand-ins/random';
 import { secrets, storage } from './stand-ins/storage';
 import { dialler, smsComposer, system } from './stand-ins/system';
@@ -29,6 +30,7 @@ export function createBrowserServices(): Services {
     battery,
     keepAwake,
     ringer,
+    photoLibrary,
     purchases: createSandboxPurchaseService({ http, system }, simulatedDevice.getState),
     mapViews: { drawn: lazy(() => import('./wheel-zoom-map-view')) },
     deviceLanguageTags: navigator.languages,

@@ -1,6 +1,6 @@
 import type { ServerContext } from './context';
 import type { AccountDeps } from './features/accounts/account-context';
-import { transferReplyReports } from './features/assistant/queries';
+import { eraseUserAttempts, transferReplyReports } from './features/assistant/queries';
 import { hasRunningCheckIn } from './features/check-ins/check-in-queries';
 import { verifyPin } from './features/check-ins/pin/service';
 import { eraseUserCheckIns } from './features/check-ins/retention-queries';
@@ -22,6 +22,7 @@ export function createAccountDeps(context: ServerContext, premium: PremiumServic
       await premium.unlinkPurchases(transaction, userId);
       await eraseUserCheckIns(transaction, userId);
       await eraseUserLocationShares(transaction, userId);
+      await eraseUserAttempts(transaction, userId);
     },
   };
 }

@@ -10,6 +10,7 @@ export function createMemoryStorage() {
     get: (key: string) => values.get(key),
     set: (key: string, value: string) => void values.set(key, value),
     remove: (key: string) => void values.delete(key),
+    clear: () => values.clear(),
   };
 }
 
@@ -24,7 +25,7 @@ export function createMemorySecrets() {
 
 /** Builds an app context for store tests. Pass the services that the store under test uses. */
 export function createTestContext(services: Partial<Services> = {}) {
-  return createAppContext({
+  const defaultServices = {
     clock: { now: () => new Date() },
     monotonicClock: { nowMs: () => performance.now() },
     storage: createMemoryStorage(),
@@ -32,6 +33,6 @@ export function createTestContext(services: Partial<Services> = {}) {
     network: { subscribe: () => () => undefined },
     random: { createUuid: randomUUID, createToken: () => createUrlToken(randomFillSync) },
     deviceLanguageTags: ['en'],
-    ...services,
-  } as Services);
+  };
+  return createAppContext({ ...defaultServices, ...services } as Services, () => undefined);
 }

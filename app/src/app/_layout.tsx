@@ -5,6 +5,7 @@ import { AppFrame } from '../features/shell/app-frame';
 import { CrashScreen } from '../features/shell/crash-screen';
 import { RootStack } from '../features/shell/root-stack';
 import { SosLayer } from '../features/sos/sos-layer';
+import { startAccountSync } from '../state/account/account-sync';
 import { useCheckInTasks } from '../state/check-in/use-check-in-tasks';
 import { startLiveShareSync } from '../state/live-share-sync';
 import { useForegroundTask } from '../state/use-foreground-task';
@@ -21,6 +22,7 @@ function BackgroundTasks(): null {
   useCheckInTasks();
   useForegroundTask(startLiveShareSync);
   usePremiumSync();
+  useForegroundTask(startAccountSync);
   return null;
 }
 

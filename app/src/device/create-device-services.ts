@@ -10,6 +10,7 @@ import { createLocationProvider } from './location';
 import { createMapViews } from './map-views';
 import { createNetworkMonitor } from './network';
 import { createNotifications } from './notifications';
+import { photoLibrary } from './photo-library';
 import { purchases } from './purchases';
 import { random } from './random';
 import { ringer } from './ringer';
@@ -39,6 +40,7 @@ export function createDeviceServices(apiUrl: string | undefined): Services {
     mapViews: createMapViews(),
     ringer,
     purchases,
+    photoLibrary,
     deviceLanguageTags,
   };
 }

@@ -95,6 +95,13 @@ export function createNotifications(systemLang: Lang): Notifications {
       ]);
     },
 
+    async cancelAll() {
+      await Promise.all([
+        ExpoNotifications.cancelAllScheduledNotificationsAsync(),
+        ExpoNotifications.dismissAllNotificationsAsync(),
+      ]);
+    },
+
     subscribeToTaps,
   };
 }

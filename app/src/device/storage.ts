@@ -8,5 +8,6 @@ export function createStorage(): KeyValueStorage {
     get: (key) => mmkv.getString(key),
     set: (key, value) => mmkv.set(key, value),
     remove: (key) => void mmkv.remove(key),
+    clear: () => mmkv.clearAll(),
   };
 }

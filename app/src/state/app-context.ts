@@ -11,12 +11,15 @@ export interface AppContext extends Services {
   deviceStore: DeviceStore;
   /** Returns the app's one store made by `factory`. Stores are created on first use to keep start-up short. */
   getStore<State>(factory: StoreFactory<State>): StoreApi<State>;
+  /** Replaces this context with a new one, whose stores start from the device store as after a launch. */
+  resetStores(): void;
 }
 
-export function createAppContext(services: Services): AppContext {
+export function createAppContext(services: Services, resetStores: () => void): AppContext {
   const storeByFactory = new Map<unknown, unknown>();
   const context: AppContext = {
     ...services,
+    resetStores,
     api: createApiClient(services),
     deviceStore: createDeviceStore(services.storage),
     getStore<State>(factory: StoreFactory<State>) {

@@ -15,6 +15,8 @@ export interface DeviceStore {
   read<Value>(key: StoredKey<Value>): Value | undefined;
   write<Value>(key: StoredKey<Value>, value: NoInfer<Value>): void;
   remove(key: StoredKey<unknown>): void;
+  /** Erases all but `keptKeys`, and ignores later writes: a request in flight must not store anything again. */
+  eraseAndClose(keptKeys: StoredKey<unknown>[]): void;
 }
 
 export function defineStoredKey<Value>(key: StoredKey<Value>): StoredKey<Value> {
@@ -34,6 +36,7 @@ function parseStoredValue<Value>(key: StoredKey<Value>, text: string): Value {
 }
 
 export function createDeviceStore(storage: KeyValueStorage): DeviceStore {
+  let isClosed = false;
   return {
     read(key) {
       try {
@@ -43,7 +46,18 @@ export function createDeviceStore(storage: KeyValueStorage): DeviceStore {
         return undefined;
       }
     },
-    write: (key, value) => storage.set(key.name, JSON.stringify({ version: key.version, value })),
+    write(key, value) {
+      if (!isClosed) storage.set(key.name, JSON.stringify({ version: key.version, value }));
+    },
     remove: (key) => storage.remove(key.name),
+    eraseAndClose(keptKeys) {
+      isClosed = true;
+      const keptEntries = keptKeys.map(({ name }) => ({ name, text: storage.get(name) }));
+      // Removing the keys one by one would leave their bytes in MMKV's append-only file.
+      storage.clear();
+      for (const { name, text } of keptEntries) {
+        if (text !== undefined) storage.set(name, text);
+      }
+    },
   };
 }

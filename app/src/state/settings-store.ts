@@ -15,7 +15,7 @@ interface Settings {
 }
 
 // One key for each setting, so a damaged value resets only that setting.
-const SETTING_KEYS: { [Name in keyof Settings]: StoredKey<Settings[Name]> } = {
+export const SETTING_KEYS: { [Name in keyof Settings]: StoredKey<Settings[Name]> } = {
   lang: { name: 'settings.lang', version: 1, schema: langSchema },
   nationality: { name: 'settings.nationality', version: 1, schema: z.string().length(2).nullable() },
   travellerName: { name: 'settings.travellerName', version: 1, schema: z.string().nullable() },

@@ -1,3 +1,4 @@
+import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from './chip';
@@ -6,7 +7,7 @@ import { spacing } from './theme';
 export interface ChoiceGroupProps<Value> {
   /** Read by screen readers; the visible title is the caller's. */
   label: string;
-  options: readonly { value: Value; label: string }[];
+  options: readonly { value: Value; label: string; icon?: LucideIcon }[];
   value: Value;
   onChange(value: Value): void;
 }
@@ -25,6 +26,7 @@ export function ChoiceGroup<Value>({
           key={option.label}
           role="radio"
           label={option.label}
+          icon={option.icon}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
           style={styles.option}

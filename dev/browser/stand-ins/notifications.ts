@@ -48,6 +48,7 @@ export const notifications: Notifications = {
     });
   },
   cancel: async (id) => simulatedDevice.setState({ pendingNotifications: getPendingExcept(id) }),
+  cancelAll: async () => simulatedDevice.setState({ pendingNotifications: [] }),
   subscribeToTaps(listener) {
     tapListeners.add(listener);
     return () => tapListeners.delete(listener);

@@ -6,6 +6,11 @@ export const storage: KeyValueStorage = {
   get: (key) => localStorage.getItem(APP_PREFIX + key) ?? undefined,
   set: (key, value) => localStorage.setItem(APP_PREFIX + key, value),
   remove: (key) => localStorage.removeItem(APP_PREFIX + key),
+  clear() {
+    for (const key of Object.keys(localStorage)) {
+      if (key.startsWith(APP_PREFIX) && !key.startsWith(`${APP_PREFIX}secret.`)) localStorage.removeItem(key);
+    }
+  },
 };
 
 export const secrets: SecretStorage = {

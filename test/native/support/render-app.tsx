@@ -19,6 +19,7 @@ jest.mock('expo-location');
 jest.mock('expo-notifications', () => require('./library-mocks').createNotificationsMock());
 jest.mock('expo-sms');
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
+jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
 jest.mock('react-native-nitro-modules', () => ({}));
 
 function mockPositionInTbilisi() {

@@ -21,7 +21,6 @@ import { NINO } from '../../support/sample-contacts';
 
 const TABLES_KEPT_AFTER_DELETION = [
   // The install with a new anonymous user, and its counters.
-  'assistant_attempts',
   'assistant_usage',
   'installs',
   'quota_entries',

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import { AccountSection } from '../../features/account/account-section';
 import { CheckInSection } from '../../features/check-in/check-in-section';
 import { ContactsSection } from '../../features/contacts/contacts-section';
+import { MyPlacesSection } from '../../features/contributions/my-places-section';
 import { GuardianConsentSection } from '../../features/guardian/consent-section';
 import { NationalitySection } from '../../features/help/nationality-section';
 import { SubscriptionSection } from '../../features/premium/subscription-section';
@@ -14,10 +16,12 @@ export default function ProfileRoute(): ReactElement {
       <ContactsSection />
       <CheckInSection />
       <SubscriptionSection />
+      <MyPlacesSection />
       <LanguageSection />
       <MapViewSection />
       <NationalitySection />
       <GuardianConsentSection />
+      <AccountSection />
     </ProfileScreen>
   );
 }

@@ -4,7 +4,7 @@ import { createStore, type StoreApi } from 'zustand';
 import type { AppContext } from '../app-context';
 import { defineStoredKey } from '../device-store';
 
-const USED_COUNT_KEY = defineStoredKey({
+export const USED_COUNT_KEY = defineStoredKey({
   name: 'guardian.freeQuestionsUsed',
   version: 1,
   schema: z.int().min(0).max(FREE_QUESTION_COUNT),

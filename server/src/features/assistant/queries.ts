@@ -72,6 +72,15 @@ export async function transferReplyReports(
     .execute();
 }
 
+/** Erases the hashes of her answered questions. The count and the reservations in progress stay. */
+export async function eraseUserAttempts(db: Database, userId: string): Promise<void> {
+  await db
+    .deleteFrom('assistant_attempts')
+    .where('install_id', 'in', db.selectFrom('installs').select('id').where('user_id', '=', userId))
+    .where('is_answered', '=', true)
+    .execute();
+}
+
 export async function deleteExpiredRows(db: Database, now: Date): Promise<void> {
   await db.deleteFrom('assistant_attempts').where('expires_at', '<=', now).execute();
   await db

@@ -1,0 +1,1 @@
+export { MyPlacesScreen as default } from '../../features/contributions/my-places-screen';

@@ -1,0 +1,1 @@
+export { BlockedAuthorsScreen as default } from '../../features/contributions/reviews/blocked-authors-screen';
