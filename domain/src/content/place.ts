@@ -45,6 +45,8 @@ export const placeSchema = z.strictObject({
   address: localizedTextSchema.optional(),
   /** For a clinic or hospital: which urgent care a source states, and when. Shown to everyone. */
   careNote: localizedTextSchema.optional(),
+  /** A government's advice against going here. Shown to everyone; day plans exclude the place. */
+  travelWarning: localizedTextSchema.optional(),
   /** OpenStreetMap `opening_hours` syntax, such as `24/7`. */
   hours: z.string().trim().min(1).optional(),
   /** Shown with Premium only. */

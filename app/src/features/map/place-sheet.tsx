@@ -106,6 +106,8 @@ export function PlaceSheet(props: PlaceSheetProps): ReactElement {
           body={place.category === 'hospital' ? t.unconfirmedHospitalBody : t.unconfirmedBody}
         />
       )}
+      {place.travelWarning && <Notice tone="warning" body={place.travelWarning[lang]} />}
+      {place.careNote && <Notice tone="info" body={place.careNote[lang]} />}
       <PlaceFacts {...props} />
       <DarknessNotice reading={reading} position={place} />
       {slots.renderPlaceDetails?.(place)}

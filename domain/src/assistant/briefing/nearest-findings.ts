@@ -65,6 +65,7 @@ function formatPlace(place: MapPlace, origin: LatLng, lang: Lang): string {
     `${formatDistance(getDistance(origin, place), lang)} ${directions[directionIndex]}`,
     place.address?.[lang],
     place.hours && formatOpeningHours(place.hours, lang),
+    place.careNote?.[lang],
   ];
   return `${place.name[lang]} — ${details.filter(Boolean).join(' · ')}`;
 }

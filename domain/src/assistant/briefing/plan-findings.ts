@@ -22,7 +22,7 @@ const MIN_EVENING_SCORE = 3;
 
 function isSuitable({ atlas }: Inquiry, place: Sight, isAfterDark: boolean): boolean {
   const reading = atlas.readArea(place, 'night');
-  if (reading.occupied) return false;
+  if (reading.occupied || place.travelWarning) return false;
   if (!isAfterDark) return true;
   return (
     !place.sight.isDaylightOnly &&
