@@ -15,6 +15,10 @@ export function defineMessages<Messages>(catalogue: {
   return catalogue;
 }
 
+export function mapLanguages<Value>(getValue: (lang: Lang) => Value): Record<Lang, Value> {
+  return { en: getValue('en'), ka: getValue('ka'), ru: getValue('ru') };
+}
+
 /** Returns the first supported language of `languageTags` (BCP 47, by preference), or `en`. */
 export function selectLanguage(languageTags: readonly string[]): Lang {
   for (const tag of languageTags) {

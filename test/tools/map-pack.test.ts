@@ -24,7 +24,7 @@ function setUpBuild({ hasMapData = true } = {}) {
     writeDataFile('manifest.json', manifest);
     for (const [name, features] of Object.entries(layers)) writeDataFile(`${name}.geojson`, { features });
   }
-  const content = { places: [], occupiedAreas: pack.occupiedAreas };
+  const content = { zones: [], places: [], occupiedAreas: pack.occupiedAreas };
   return {
     writeDataFile,
     runBuild: (options = {}) =>

@@ -1,11 +1,9 @@
-import type { ContentPack } from '@travel-safety/domain/content/pack';
-import type { MapPack } from '@travel-safety/domain/map/pack/map-pack';
 import { createHash } from 'node:crypto';
-import { existsSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { existsSync, mkdirSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { writePack } from '../compile/write-pack';
 import { REPOSITORY_ROOT } from '../paths';
-import type { Basemap } from './compile-basemap';
+import type { MapContent, StageCache } from './compile-map-pack';
 import type { ExcludedPlaces } from './excluded-places';
 import { EMPTY_MAP_DATA, MapDataError, readMapData } from './map-data';
 
@@ -13,7 +11,10 @@ import { EMPTY_MAP_DATA, MapDataError, readMapData } from './map-data';
 const COMPILER_PATHS = [
   'content/src/map',
   'content/src/compile/write-pack.ts',
+  'content/src/wayfinding',
   'domain/src/map/pack',
+  'domain/src/map/places.ts',
+  'domain/src/wayfinding/pack',
   'domain/src/text/transliterate.ts',
 ];
 
@@ -22,7 +23,7 @@ const IMPORT_ADVICE = 'To get streets, run `npm run map:import`, or set MAP_DATA
 interface BuildOptions {
   mapDataDirectory: string;
   outputDirectory: string;
-  content: Pick<ContentPack, 'places' | 'occupiedAreas'>;
+  content: MapContent;
   excludedPlaces: ExcludedPlaces[];
   isMapDataRequired: boolean;
 }
@@ -40,7 +41,7 @@ function hashValue(value: unknown): string {
   return createHash('sha256').update(JSON.stringify(value)).digest('hex');
 }
 
-function hashBasemapInputs(mapDataFiles: string[]): string {
+function hashSourceFiles(mapDataFiles: string[]): string {
   const compilerFiles = COMPILER_PATHS.flatMap((entry) => listFiles(path.join(REPOSITORY_ROOT, entry)));
   return hashValue([
     compilerFiles.map((file) => readFileSync(file, 'utf8')),
@@ -48,7 +49,21 @@ function hashBasemapInputs(mapDataFiles: string[]): string {
   ]);
 }
 
-/** Writes the map pack. It does nothing when no input changed, and reuses the tiles when only the content did. */
+function createStageCache(directory: string, sourceHash: string): StageCache {
+  return (name, contentInput, compile) => {
+    const cachePath = path.join(directory, `${name}.cache`);
+    // The hash ends the file, so a truncated file is a cache miss.
+    const inputHash = hashValue([sourceHash, contentInput]);
+    const cachedText = existsSync(cachePath) ? readFileSync(cachePath, 'utf8') : '';
+    if (cachedText.endsWith(inputHash)) return JSON.parse(cachedText.slice(0, -inputHash.length));
+    const result = compile();
+    mkdirSync(directory, { recursive: true });
+    writeFileSync(cachePath, JSON.stringify(result) + inputHash);
+    return result;
+  };
+}
+
+/** Writes the map pack. It does nothing when no input changed, and reuses the stages that a change does not affect. */
 export async function buildMapPack(options: BuildOptions): Promise<void> {
   const { mapDataDirectory, outputDirectory, content, excludedPlaces } = options;
   const mapDataFiles = listFiles(mapDataDirectory);
@@ -59,31 +74,24 @@ export async function buildMapPack(options: BuildOptions): Promise<void> {
     console.error(`${cause}: the map will show only zones and pins. ${IMPORT_ADVICE}`);
   }
 
-  const basemapHash = hashBasemapInputs(mapDataFiles);
-  const fingerprint = `${basemapHash} ${hashValue([content.places, content.occupiedAreas, excludedPlaces])}`;
+  const sourceHash = hashSourceFiles(mapDataFiles);
+  const fingerprint = `${sourceHash} ${hashValue([content.zones, content.places, content.occupiedAreas, excludedPlaces])}`;
   const fingerprintPath = path.join(outputDirectory, 'fingerprint.txt');
   const previousFingerprint = existsSync(fingerprintPath) ? readFileSync(fingerprintPath, 'utf8') : '';
   if (fingerprint === previousFingerprint) return;
 
   // Imported late, because loading the geometry libraries takes longer than the rest of an up-to-date build.
-  const { compileBasemap } = await import('./compile-basemap');
-  const { mergePlaces } = await import('./merge-places');
-  const { matchOccupiedOutlines } = await import('./occupied-outlines');
-
+  const { compileMapPack } = await import('./compile-map-pack');
   const data = mapDataFiles.length > 0 ? readMapData(mapDataDirectory) : EMPTY_MAP_DATA;
-  const basemapCachePath = path.join(outputDirectory, 'basemap.cache');
-  const basemap = previousFingerprint.startsWith(basemapHash)
-    ? (JSON.parse(readFileSync(basemapCachePath, 'utf8')) as Basemap)
-    : compileBasemap(data);
-  const mapPack: MapPack = {
-    ...basemap,
-    ...mergePlaces(data, content.places, excludedPlaces),
-    occupiedOutlines: matchOccupiedOutlines(content.occupiedAreas, data.occupied),
-  };
+  const mapPack = compileMapPack(
+    data,
+    content,
+    excludedPlaces,
+    createStageCache(outputDirectory, sourceHash),
+  );
 
   // The fingerprint is absent while the pack is incomplete, so an interrupted build starts again.
   rmSync(fingerprintPath, { force: true });
   writePack(outputDirectory, 'mapPack', mapPack);
-  writeFileSync(basemapCachePath, JSON.stringify(basemap));
   writeFileSync(fingerprintPath, fingerprint);
 }

@@ -1,5 +1,6 @@
 import type { MapPack } from '@travel-safety/domain/map/pack/map-pack';
 import { TILE_SETS, type TileSetName } from '@travel-safety/domain/map/pack/tile-sets';
+import type { WayfindingPack } from '@travel-safety/domain/wayfinding/pack/wayfinding-pack';
 import { cutTiles } from './cut-tiles';
 import { listLayerFeatures } from './layer-features';
 import type { MapData } from './map-data';
@@ -8,10 +9,14 @@ import { NameTable } from './name-table';
 const MIN_DETAILED_ZOOM = 12;
 
 /** The parts of the map pack that do not depend on the editor's content. */
-export type Basemap = Omit<MapPack, 'places' | 'placeNames' | 'occupiedOutlines'>;
+export type Basemap = Omit<MapPack, 'places' | 'placeNames' | 'occupiedOutlines' | keyof WayfindingPack>;
+
+export function createNameTable({ rivers, roads, streets, settlements }: MapData): NameTable {
+  return new NameTable([...rivers, ...roads, ...streets, ...settlements]);
+}
 
 export function compileBasemap(data: MapData): Basemap {
-  const nameTable = new NameTable([...data.rivers, ...data.roads, ...data.streets, ...data.settlements]);
+  const nameTable = createNameTable(data);
   const { overview, detailed } = listLayerFeatures(data, nameTable);
   const tileSets = TILE_SETS.map((tileSet) => [
     tileSet.name,

@@ -45,7 +45,7 @@ const MIN_AREA_WIDTH_UNITS = 4;
 // About 20 m.
 const COVERAGE_CELL_DEGREES = 0.0002;
 
-function getLayerId({ properties }: MapFeature): LayerId | undefined {
+export function getLayerId({ properties }: MapFeature): LayerId | undefined {
   return LAYER_BY_KIND[properties.kind ?? ''];
 }
 

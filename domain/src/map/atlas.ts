@@ -1,6 +1,7 @@
 import type { OccupiedArea } from '../content/occupied-area';
 import type { ContentPack } from '../content/pack';
 import type { Zone } from '../content/zone';
+import { TiledGraph } from '../wayfinding/graph/tiled-graph';
 import type { MapPack } from './pack/map-pack';
 import { listMapPlaces, type MapPlace } from './places';
 import { type AreaReader, createAreaReader } from './reading';
@@ -8,7 +9,7 @@ import { type Outline, projectOutline } from './scene/outline';
 import { groupPlaces, type PlaceGroup } from './scene/place-groups';
 import { TileSource } from './scene/tile-source';
 
-/** The editor's content and the map data, merged and indexed for readings and scenes. */
+/** The editor's content and the map data, merged and indexed for readings, scenes and routes. */
 export interface Atlas {
   mapPack: MapPack;
   places: MapPlace[];
@@ -17,10 +18,15 @@ export interface Atlas {
   occupiedOutlines: Outline<OccupiedArea>[];
   placeGroups: PlaceGroup[];
   tiles: TileSource;
+  streetGraph: TiledGraph;
+  roadGraph: TiledGraph;
 }
 
 /** Replaces each coarse outline by the map data's, where it has one. */
-export function sharpenOccupiedAreas(areas: OccupiedArea[], mapPack: MapPack): OccupiedArea[] {
+export function sharpenOccupiedAreas(
+  areas: OccupiedArea[],
+  mapPack: Pick<MapPack, 'occupiedOutlines'>,
+): OccupiedArea[] {
   return areas.map((area) => ({ ...area, polygon: mapPack.occupiedOutlines[area.id] ?? area.polygon }));
 }
 
@@ -38,5 +44,7 @@ export function createAtlas(
     occupiedOutlines: occupiedAreas.map(projectOutline),
     placeGroups: groupPlaces(places),
     tiles: new TileSource(mapPack),
+    streetGraph: new TiledGraph(() => mapPack.streetGraph),
+    roadGraph: new TiledGraph(() => mapPack.roadGraph),
   };
 }

@@ -1,5 +1,7 @@
 import type { MapPack } from './pack/map-pack';
 
+const EMPTY_GRAPH = { tileSize: 4096, tiles: {} };
+
 export const EMPTY_MAP_PACK: MapPack = {
   manifest: null,
   countryTiles: {},
@@ -15,4 +17,8 @@ export const EMPTY_MAP_PACK: MapPack = {
   places: [],
   placeNames: [],
   occupiedOutlines: {},
+  streetGraph: EMPTY_GRAPH,
+  roadGraph: EMPTY_GRAPH,
+  settlements: [],
+  searchIndex: { entries: [], keys: [], postings: [] },
 };

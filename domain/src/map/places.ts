@@ -22,7 +22,10 @@ export interface MapPlace extends Place {
 }
 
 /** Lists the editor's places, then the map data's. A place without a name is named after its category. */
-export function listMapPlaces(editorPlaces: Place[], { places, placeNames }: MapPack): MapPlace[] {
+export function listMapPlaces(
+  editorPlaces: Place[],
+  { places, placeNames }: Pick<MapPack, 'places' | 'placeNames'>,
+): MapPlace[] {
   const mapDataPlaces = places.map(([category, lat, lng, nameIndex, asOf, contact]): MapPlace => ({
     id: getMapPlaceId(category, { lat, lng }),
     category,

@@ -91,11 +91,35 @@ export function interpolatePoint(start: Point, end: Point, fraction: number): Po
   return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
 }
 
-export function getSegmentDistance(point: Point, { start, end }: Segment): number {
+/** Returns how far along the segment, from 0 to 1, the point nearest to `point` lies. */
+export function getNearestFraction(point: Point, { start, end }: Segment): number {
   const deltaX = end.x - start.x;
   const deltaY = end.y - start.y;
   const squaredLength = deltaX * deltaX + deltaY * deltaY;
-  if (squaredLength === 0) return getPointDistance(point, start);
+  if (squaredLength === 0) return 0;
   const fraction = ((point.x - start.x) * deltaX + (point.y - start.y) * deltaY) / squaredLength;
-  return getPointDistance(point, interpolatePoint(start, end, Math.max(0, Math.min(1, fraction))));
+  return Math.max(0, Math.min(1, fraction));
+}
+
+export function getSegmentDistance(point: Point, segment: Segment): number {
+  return getPointDistance(
+    point,
+    interpolatePoint(segment.start, segment.end, getNearestFraction(point, segment)),
+  );
+}
+
+/** Returns how far along `first`, from 0 to 1, it meets `second`, or `null` when they are apart or parallel. */
+export function getCrossingFraction(first: Segment, second: Segment): number | null {
+  const firstX = first.end.x - first.start.x;
+  const firstY = first.end.y - first.start.y;
+  const secondX = second.end.x - second.start.x;
+  const secondY = second.end.y - second.start.y;
+  const determinant = firstX * secondY - firstY * secondX;
+  if (determinant === 0) return null;
+  const offsetX = second.start.x - first.start.x;
+  const offsetY = second.start.y - first.start.y;
+  const firstFraction = (offsetX * secondY - offsetY * secondX) / determinant;
+  const secondFraction = (offsetX * firstY - offsetY * firstX) / determinant;
+  const isOnBoth = firstFraction >= 0 && firstFraction <= 1 && secondFraction >= 0 && secondFraction <= 1;
+  return isOnBoth ? firstFraction : null;
 }

@@ -2,6 +2,7 @@ import type { Polygon } from '../../content/geography';
 import type { PlaceCategory } from '../../content/place-category';
 import type { LatLng } from '../../geo/coordinates';
 import type { Lang, LocalizedText } from '../../language';
+import type { WayfindingPack } from '../../wayfinding/pack/wayfinding-pack';
 import type { TileSetName } from './tile-sets';
 
 export interface MapManifest {
@@ -25,7 +26,7 @@ export type PackedPlace = [
  * encoded tile. Names are kept apart from tiles, because Hermes stores a string with one non-ASCII letter as UTF-16.
  */
 export interface MapPack
-  extends Record<TileSetName, Record<string, string>>, Record<`${Lang}Names`, string[]> {
+  extends WayfindingPack, Record<TileSetName, Record<string, string>>, Record<`${Lang}Names`, string[]> {
   /** `null` when the pack was built without map data. All other parts are then empty. */
   manifest: MapManifest | null;
   places: PackedPlace[];

@@ -1,0 +1,59 @@
+import type { ContentPack } from '@travel-safety/domain/content/pack';
+import { sharpenOccupiedAreas } from '@travel-safety/domain/map/atlas';
+import type { MapPack } from '@travel-safety/domain/map/pack/map-pack';
+import { listMapPlaces } from '@travel-safety/domain/map/places';
+import { LOCATION_KINDS } from '@travel-safety/domain/wayfinding/pack/wayfinding-pack';
+import { compileNetwork } from '../wayfinding/compile-network';
+import { compileSearchIndex } from '../wayfinding/compile-search-index';
+import { compileBasemap } from './compile-basemap';
+import type { ExcludedPlaces } from './excluded-places';
+import type { MapData } from './map-data';
+import { mergePlaces } from './merge-places';
+import { matchOccupiedOutlines } from './occupied-outlines';
+
+export type MapContent = Pick<ContentPack, 'zones' | 'places' | 'occupiedAreas'>;
+
+/** May return an earlier result of `compile` for the same map data, `name` and `contentInput`. */
+export type StageCache = <Result>(name: string, contentInput: unknown, compile: () => Result) => Result;
+
+export function compileMapPack(
+  data: MapData,
+  content: MapContent,
+  excludedPlaces: ExcludedPlaces[],
+  runStage: StageCache = (_name, _contentInput, compile) => compile(),
+): MapPack {
+  const basemap = runStage('basemap', null, () => compileBasemap(data));
+  const mergedPlaces = mergePlaces(data, content.places, excludedPlaces);
+  const occupiedOutlines = matchOccupiedOutlines(content.occupiedAreas, data.occupied);
+  const occupiedAreas = sharpenOccupiedAreas(content.occupiedAreas, { occupiedOutlines });
+
+  const areas = {
+    zones: content.zones.map(({ polygon, nightScore }) => ({ polygon, nightScore })),
+    occupiedAreas,
+  };
+  const { streetGraph, roadGraph, settlements, streets } = runStage('network', areas, () =>
+    compileNetwork(data, basemap, areas),
+  );
+  const places = listMapPlaces(content.places, mergedPlaces);
+  return {
+    ...basemap,
+    ...mergedPlaces,
+    occupiedOutlines,
+    streetGraph,
+    roadGraph,
+    settlements: settlements.map(({ x, y, kind, nameIndex }) => [
+      x,
+      y,
+      LOCATION_KINDS.indexOf(kind),
+      nameIndex,
+    ]),
+    searchIndex: compileSearchIndex({
+      zones: content.zones,
+      occupiedAreas,
+      places,
+      settlements,
+      streets,
+      names: basemap,
+    }),
+  };
+}

@@ -1,0 +1,24 @@
+import { foldText } from '../../text/normalize';
+import { transliterate } from '../../text/transliterate';
+
+const RUSSIAN_ALPHABET = 'абвгдежзийклмнопрстуфхцчшщыэюя';
+const RUSSIAN_KEYS = 'a b v g d e j z i i k l m n o p r s t u p x c c s s i e iu ia'.split(' ');
+
+// Letters that the three scripts, or two romanisations, tell apart differently share one key.
+// prettier-ignore
+const LATIN_KEYS: Record<string, string> = {
+  dzh: 'j', dj: 'j', zh: 'j', tch: 'c', ch: 'c', ts: 'c', tz: 'c', sh: 's', dz: 'z', gh: 'g',
+  th: 't', ph: 'p', f: 'p', kh: 'k', h: 'k', x: 'k', q: 'k', w: 'v', y: 'i',
+};
+
+/** Returns one ASCII key for each word of `text`. Kazbegi, Qazbegi, ყაზბეგი and Казбеги have the same key. */
+export function listSearchKeys(text: string): string[] {
+  return (
+    transliterate(foldText(text), 'latin')
+      .replace(/['’ʼ`ъь]/g, '')
+      .replace(/[а-я]/g, (letter) => RUSSIAN_KEYS[RUSSIAN_ALPHABET.indexOf(letter)] as string)
+      .replace(/dzh|tch|[zcsgtpk]h|d[jz]|t[sz]|[fhxqwy]/g, (letters) => LATIN_KEYS[letters] as string)
+      .replace(/([a-z])\1+/g, '$1')
+      .match(/[a-z]+|\d+/g) ?? []
+  );
+}

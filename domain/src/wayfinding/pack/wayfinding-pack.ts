@@ -1,0 +1,51 @@
+import type { PackedGraph } from './graph-codec';
+
+/** The index of a kind in this list is its code in the pack. */
+export const LOCATION_KINDS = [
+  'city',
+  'town',
+  'village',
+  'district',
+  'mainStreet',
+  'street',
+  'zone',
+  'sight',
+  'editorPlace',
+  'mapPlace',
+  'occupiedArea',
+] as const;
+
+export type LocationKind = (typeof LOCATION_KINDS)[number];
+
+export type PackedSettlement = [x: number, y: number, kindCode: number, nameIndex: number];
+
+export const NO_TOWN = -1;
+
+export type PackedSearchEntry = [
+  x: number,
+  y: number,
+  kindCode: number,
+  /** By kind, an index into the atlas's zones, occupied areas or places, or into the map pack's names. */
+  recordIndex: number,
+  /** The index of the entry of the town that it is in or near, or NO_TOWN. */
+  townEntryIndex: number,
+  wordCount: number,
+];
+
+export interface PackedSearchIndex {
+  entries: PackedSearchEntry[];
+  /** The search key of every word, sorted. */
+  keys: string[];
+  /** For each key, the indexes of its entries as encoded deltas. */
+  postings: string[];
+}
+
+export interface WayfindingPack {
+  /** The streets and paths of the towns, without motorways. */
+  streetGraph: PackedGraph;
+  /** The national roads, with true lengths and coarse geometry. */
+  roadGraph: PackedGraph;
+  /** Sorted by x. */
+  settlements: PackedSettlement[];
+  searchIndex: PackedSearchIndex;
+}

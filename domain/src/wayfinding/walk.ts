@@ -1,0 +1,97 @@
+import { getDistance } from 'geolib';
+import { MIN_CHECK_IN_MINUTES } from '../check-in/duration';
+import type { LatLng } from '../geo/coordinates';
+import type { Atlas } from '../map/atlas';
+import { isWithinMapLimits } from '../map/camera';
+import { type Bearing, getSafeBearing } from './bearing';
+import { findCheapestPath } from './graph/cheapest-path';
+import { type Leg, listLegPoints, sumLegLengthsM } from './graph/edge-point';
+import { selectPathEnds, snapToGraph } from './graph/snap';
+import { toGridPoint, toLatLng } from './pack/grid';
+import { isInOccupiedArea } from './pack/occupied-areas';
+import { listRouteSteps, type RouteStep } from './route-steps';
+import { WALKING_COST_FACTORS, type WalkingProfile } from './walking-costs';
+
+/** In a straight line. No route is computed to a destination that is further. */
+export const MAX_WALK_DISTANCE_M = 10_000;
+const SNAP_RADIUS_M = 200;
+// 4.5 km/h. The map data has no heights, so hills are not counted.
+const WALKING_METRES_PER_MINUTE = 75;
+
+const CHECK_IN_TIME_FACTOR = 1.5;
+const CHECK_IN_STEP_MINUTES = 5;
+
+export interface WalkingRoute {
+  kind: 'route';
+  /** From the origin to the destination. */
+  line: LatLng[];
+  distanceM: number;
+  minutes: number;
+  /** The part on paths and steps, or in parks and tunnels. */
+  secludedM: number;
+  /** The straight line from the origin to the first street. */
+  approachM: number;
+  steps: RouteStep[];
+}
+
+export type Guidance = WalkingRoute | ({ kind: 'straight' } & Bearing);
+
+export type WalkRefusal = 'abroad' | 'insideOccupied' | 'towardsOccupied';
+
+export type Walk = Guidance | { kind: 'refused'; reason: WalkRefusal };
+
+/** Returns why no guidance can be given from `origin`. From inside an occupied area, any way out crosses the line. */
+export function getOriginRefusal(atlas: Atlas, origin: LatLng): WalkRefusal | null {
+  if (!isWithinMapLimits(origin)) return 'abroad';
+  return isInOccupiedArea(atlas.occupiedOutlines, toGridPoint(origin)) ? 'insideOccupied' : null;
+}
+
+function isSecludedLeg({ edge: { way } }: Leg): boolean {
+  return way.isSecluded || way.kind === 'path' || way.kind === 'steps';
+}
+
+export type WalkPlanner = (destination: LatLng, profile: WalkingProfile) => Walk;
+
+/** Returns a function that plans a walk from `origin`: along streets where they connect, otherwise as a bearing. */
+export function createWalkPlanner(atlas: Atlas, origin: LatLng): WalkPlanner {
+  const reason = getOriginRefusal(atlas, origin);
+  if (reason) return () => ({ kind: 'refused', reason });
+  const snapOptions = { graph: atlas.streetGraph, radiusM: SNAP_RADIUS_M };
+  const originSnaps = snapToGraph(atlas, origin, snapOptions);
+
+  function findRoute(destination: LatLng, profile: WalkingProfile): WalkingRoute | null {
+    if (originSnaps.length === 0 || getDistance(origin, destination) > MAX_WALK_DISTANCE_M) return null;
+    const ends = selectPathEnds(originSnaps, snapToGraph(atlas, destination, snapOptions));
+    if (!ends) return null;
+    const legs = findCheapestPath(
+      atlas.streetGraph,
+      ends.origin,
+      ends.destination,
+      WALKING_COST_FACTORS[profile],
+    );
+    const points = [ends.origin.point, ...legs.flatMap((leg) => listLegPoints(leg).slice(1))];
+    const distanceM = sumLegLengthsM(legs) + ends.accessM;
+    return {
+      kind: 'route',
+      line: [origin, ...points.map(toLatLng), destination],
+      distanceM,
+      minutes: Math.max(1, Math.ceil(distanceM / WALKING_METRES_PER_MINUTE)),
+      secludedM: sumLegLengthsM(legs.filter(isSecludedLeg)),
+      approachM: ends.origin.distanceM,
+      steps: listRouteSteps(legs, atlas.mapPack),
+    };
+  }
+
+  return (destination, profile) => {
+    const route = findRoute(destination, profile);
+    if (route) return route;
+    const bearing = getSafeBearing(atlas, origin, destination);
+    return bearing ? { kind: 'straight', ...bearing } : { kind: 'refused', reason: 'towardsOccupied' };
+  };
+}
+
+/** Allows for hills and a wrong turn, so that an ordinary delay does not alert her contacts. */
+export function getWalkCheckInMinutes(walkMinutes: number): number {
+  const stepCount = Math.ceil((walkMinutes * CHECK_IN_TIME_FACTOR) / CHECK_IN_STEP_MINUTES) + 1;
+  return Math.max(MIN_CHECK_IN_MINUTES, stepCount * CHECK_IN_STEP_MINUTES);
+}
