@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLang, useMessages } from '../i18n/language-context';
 import { scoreMessages } from '../i18n/score';
+import { GuidanceNote } from './guidance-note';
 import { SCORE_COLORS } from './map-theme';
 import { SourceNote } from './source-note';
 import { Text } from './text';
@@ -105,6 +106,7 @@ export function ScoreBasis({ zone }: { zone: Zone }): ReactElement {
       <Text variant="detail" color="textMuted">
         {t.method}
       </Text>
+      <GuidanceNote />
       <SourceNote sourceIds={zone.sourceIds} />
     </View>
   );

@@ -3,6 +3,7 @@ import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { guideMessages } from '../../i18n/guides';
 import { useLang, useMessages } from '../../i18n/language-context';
+import { GuidanceNote } from '../../ui/guidance-note';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { SourceNote } from '../../ui/source-note';
@@ -21,6 +22,7 @@ export function AdviceScreen({ adviceId }: { adviceId: string }): ReactElement {
       <Notice tone={article.icon === 'restricted' ? 'danger' : 'info'} title={article.summary[lang]} />
       <PointList points={article.points} />
       <PhraseSection phraseId={article.phraseId} />
+      <GuidanceNote />
       <SourceNote sourceIds={article.sourceIds} />
     </Screen>
   );

@@ -10,6 +10,7 @@ import { useLang, useMessages } from '../../i18n/language-context';
 import { useDial } from '../../state/use-dial';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { GuidanceNote } from '../../ui/guidance-note';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { SourceNote } from '../../ui/source-note';
@@ -57,6 +58,7 @@ export function ScamScreen({ scamId }: { scamId: string }): ReactElement {
       <Section title={t.signs}>
         <PointList points={scam.signs} />
       </Section>
+      <GuidanceNote />
       <SourceNote sourceIds={scam.sourceIds} />
     </Screen>
   );

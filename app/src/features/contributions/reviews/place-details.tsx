@@ -7,6 +7,7 @@ import { reviewMessages } from '../../../i18n/reviews';
 import { useAppStore } from '../../../state/app-context';
 import { createEntitlementStore } from '../../../state/entitlement-store';
 import { openPaywall, useCanSeePlaceDetails } from '../../../state/use-premium';
+import { GuidanceNote } from '../../../ui/guidance-note';
 import { ListRow } from '../../../ui/list-row';
 import { Section } from '../../../ui/section';
 import { Text } from '../../../ui/text';
@@ -36,6 +37,7 @@ export function PlaceDetails({ place }: { place: MapPlace }): ReactElement {
       {place.details && (
         <Section title={t.details}>
           <Text>{place.details[lang]}</Text>
+          <GuidanceNote />
         </Section>
       )}
       <Section title={t.reviews}>
