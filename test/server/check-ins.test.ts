@@ -44,6 +44,14 @@ test('a confirmation before the deadline sends nothing', async () => {
   expect(server.outbox).toEqual([]);
 });
 
+test('a confirmation with a JSON content type needs no body', async () => {
+  const { url, install } = await startCheckInServer();
+  const checkIn = await startCheckIn(install);
+  const headers = { authorization: `Bearer ${install.token}`, 'content-type': 'application/json' };
+  const response = await fetch(`${url}${checkIn.path}/confirm`, { method: 'POST', headers });
+  expect(await response.json()).toMatchObject({ state: 'confirmed' });
+});
+
 test('repeated late confirmations send one all-clear', async () => {
   const server = await startCheckInServer();
   const checkIn = await startCheckIn(server.install);

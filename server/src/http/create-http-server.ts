@@ -9,6 +9,14 @@ import { registerErrorHandlers } from './errors';
 const MAX_BODY_BYTES = 64 * 1024;
 const REQUEST_TIMEOUT_MS = 120_000;
 
+/** Many HTTP clients send a JSON content type with every POST. Fastify's own parser refuses that without a body. */
+function allowEmptyJsonBody(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>('application/json', { parseAs: 'string' }, (request, body, done) =>
+    body === '' ? done(null, undefined) : parseJson(request, body, done),
+  );
+}
+
 export async function createHttpServer(deps: ServerDeps): Promise<FastifyInstance> {
   const app = Fastify({
     logger: createLoggerOptions(deps),
@@ -27,6 +35,7 @@ export async function createHttpServer(deps: ServerDeps): Promise<FastifyInstanc
     app.server.keepAliveTimeout = 1;
   });
   registerErrorHandlers(app);
+  allowEmptyJsonBody(app);
 
   await app.register(formbody);
   await app.register(swagger, {
