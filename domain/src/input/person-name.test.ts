@@ -19,6 +19,8 @@ test.each([
   ['win at example.com', 'contains-link'],
   ['пример.рф', 'contains-link'],
   ['call 555 123 456', 'contains-link'],
+  ['call 555/123/456', 'contains-link'],
+  ['open 1.2.3.4', 'contains-link'],
 ])('%s is rejected with %s', (text, reason) => {
   expect(parsePersonName(text)).toEqual({ ok: false, reason });
 });

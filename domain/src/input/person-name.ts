@@ -4,8 +4,9 @@ export const MAX_NAME_LENGTH = 60;
 
 export type NameError = 'empty' | 'too-long' | 'contains-link';
 
-// Messengers turn `example.com`, `a@b` and long digit runs into links. `J.R.` and `St. John` do not match.
-const LINK_PATTERN = /:\/\/|@|[\p{L}\d][.。]\p{L}{2}|(\d[\s().-]*){6}/u;
+// Messengers turn `example.com`, `a@b`, `1.1.1.1` and phone numbers into links.
+// `J.R.` and `St. John` do not match.
+const LINK_PATTERN = /:\/\/|@|[\p{L}\d][.。]\p{L}{2}|\d\.\d|(\d\D*){6}/u;
 
 /** Parses a name that will appear in an SMS sent by the server, so it must not carry a link. */
 export function parsePersonName(text: string): Result<string, NameError> {
