@@ -1,5 +1,7 @@
+import { createSosStore } from '@travel-safety/app/src/state/sos-store';
 import { expect, test } from 'vitest';
 import { waitUntil } from '../support/check-ins';
+import { NINO } from '../support/sample-contacts';
 import { PLAN, startPhoneWithCheckIn, startTestPhone } from '../support/test-phone';
 
 /** Returns how many real minutes before the deadline each scheduled notification will fire. */
@@ -19,6 +21,16 @@ test.each([60, -60])(
     expect(phone.getRemainingMinutes()).toBeCloseTo(15, 0);
   },
 );
+
+test('the SOS text has the true time on a phone whose clock is an hour out', async () => {
+  const phone = await startTestPhone();
+  phone.setDevice({ clockSkewMinutes: 60 });
+  await phone.getCheckInState().syncCheckIn();
+  phone.setDevice({ isOnline: false });
+  phone.server.clock.advanceMinutes(5);
+  await phone.getState(createSosStore).shareLocation(NINO);
+  expect(phone.composedTexts[0]).toMatch(/14:0\d Georgia time/);
+});
 
 test('the clock correction survives a restart with no signal', async () => {
   const phone = await startTestPhone();

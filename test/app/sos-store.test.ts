@@ -57,6 +57,15 @@ test('a fresh fix opens the composer without waiting', async () => {
   expect(compose).toHaveBeenCalledOnce();
 });
 
+test('a fix stored before the clock was set back is not taken for the current position', async () => {
+  const { sos, compose, locationStore } = setUpStores({
+    getCurrentFix: async () => ({ ...createFix(0), lat: 41.7 }),
+  });
+  locationStore.getState().recordFix(createFix(-60));
+  await sos.shareLocation(NINO);
+  expect(compose.mock.calls[0][1]).toContain('41.7%2C');
+});
+
 test('a second tap during the wait opens one composer', async () => {
   const { sos, compose } = setUpStores();
   void sos.shareLocation(NINO);

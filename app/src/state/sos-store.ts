@@ -7,6 +7,7 @@ import type { AppContext } from './app-context';
 import { buildReportedPosition } from './device-report';
 import { createLiveShareStore } from './live-share-store';
 import { createLocationStore } from './location-store';
+import { createServerClockStore } from './server-clock-store';
 import { createSettingsStore } from './settings-store';
 
 export interface ComposedShare {
@@ -63,7 +64,8 @@ export function createSosStore(context: AppContext): StoreApi<SosState> {
 
       const lang = contact?.lang ?? getStore(createSettingsStore).getState().lang;
       const liveUrl = getStore(createLiveShareStore).getState().startShare(lang);
-      const message = buildLocationMessage({ fix, now: clock.now(), lang, liveUrl });
+      const clockOffsetMs = getStore(createServerClockStore).getState().offsetMs;
+      const message = buildLocationMessage({ fix, now: clock.now(), clockOffsetMs, lang, liveUrl });
       const share: ComposedShare = { phase: 'composed', fix, message, outcome: 'unknown' };
       set({ share });
       try {

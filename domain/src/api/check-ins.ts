@@ -85,7 +85,7 @@ export const getCurrentCheckInEndpoint = defineEndpoint({
   path: '/v1/check-ins/current',
   summary: "Get this install's running check-in with the earliest deadline",
   auth: 'install',
-  response: z.object({ checkIn: checkInSchema.nullable() }),
+  response: z.object({ checkIn: checkInSchema.nullable(), serverNow: z.iso.datetime() }),
 });
 
 export const confirmCheckInEndpoint = defineEndpoint({

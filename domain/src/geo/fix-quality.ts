@@ -8,8 +8,9 @@ export function getFixAgeMs(fix: Fix, now: Date): number {
   return Math.max(0, now.getTime() - fix.timestampMs);
 }
 
+/** A fix dated well after `now` predates a change of the clock, so it can be of any age. */
 export function isFreshFix(fix: Fix, now: Date): boolean {
-  return getFixAgeMs(fix, now) <= MAX_FRESH_AGE_MS;
+  return Math.abs(now.getTime() - fix.timestampMs) <= MAX_FRESH_AGE_MS;
 }
 
 export function isImpreciseFix(fix: Fix): fix is Fix & { accuracyM: number } {

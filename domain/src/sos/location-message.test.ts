@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { mapLink } from '../geo/map-link';
 import { LANGUAGES } from '../language';
-import { MINUTE_MS } from '../time/units';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time/units';
 import { buildLocationMessage } from './location-message';
 
 const now = new Date('2027-01-08T22:00:00Z');
@@ -22,6 +22,18 @@ test('a fresh, precise fix has its time and no caveat', () => {
 test('a stale fix states its age', () => {
   const staleFix = { ...fix, timestampMs: now.getTime() - 40 * MINUTE_MS };
   expect(buildLocationMessage({ fix: staleFix, now, lang: 'en' })).toContain('This position is 40 min old.');
+});
+
+test('a fix from an earlier day states its date', () => {
+  const oldFix = { ...fix, timestampMs: now.getTime() - 3 * DAY_MS };
+  expect(buildLocationMessage({ fix: oldFix, now, lang: 'en' })).toContain('6 Jan 2027, 02:00 Georgia time');
+});
+
+test('a fix dated in the future has an unknown age and no time', () => {
+  const futureFix = { ...fix, timestampMs: now.getTime() + HOUR_MS };
+  expect(buildLocationMessage({ fix: futureFix, now, lang: 'en' })).toMatch(
+    /\nThe age of this position is unknown\.$/,
+  );
 });
 
 test('an imprecise fix states its accuracy', () => {

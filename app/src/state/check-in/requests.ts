@@ -10,6 +10,7 @@ import type { ApiResult } from '../../api/send-request';
 import type { AppContext } from '../app-context';
 import { createContactsStore } from '../contacts-store';
 import { buildDeviceReport } from '../device-report';
+import { createServerClockStore } from '../server-clock-store';
 import { createSettingsStore } from '../settings-store';
 import type { QueuedAction } from './action-queue';
 import type { ViewResult } from './view-store';
@@ -51,11 +52,18 @@ export async function sendDeviceReport(context: AppContext, id: string): Promise
 }
 
 /** Fetches the check-in with `id`. Without one, or when the server no longer has it, fetches any running one. */
-export async function fetchCheckIn({ api }: AppContext, id: string | undefined): Promise<ViewResult> {
+export async function fetchCheckIn(
+  { api, clock, getStore }: AppContext,
+  id: string | undefined,
+): Promise<ViewResult> {
   if (id !== undefined) {
     const known = await api.request(getCheckInEndpoint, { params: { id } });
     if (known.ok || known.code !== 'not_found') return known;
   }
+  const sentAtMs = clock.now().getTime();
   const current = await api.request(getCurrentCheckInEndpoint, {});
-  return current.ok ? { ok: true, value: current.value.checkIn } : current;
+  if (!current.ok) return current;
+  // The SOS text needs the clock offset even when no check-in is running.
+  getStore(createServerClockStore).getState().recordServerTime(current.value.serverNow, sentAtMs);
+  return { ok: true, value: current.value.checkIn };
 }

@@ -31,6 +31,6 @@ export function registerCheckInRoutes(app: FastifyInstance, context: ServerConte
   registerEndpoint(app, getCurrentCheckInEndpoint, async ({ caller: { installId } }) => {
     const [earliest] = await listRunningCheckIns(db, { installId });
     const checkIn = earliest && (await findCheckInView(db, { id: earliest.id, installId }, clock.now()));
-    return { ok: true, value: { checkIn: checkIn ?? null } };
+    return { ok: true, value: { checkIn: checkIn ?? null, serverNow: clock.now().toISOString() } };
   });
 }
