@@ -1,7 +1,14 @@
 import { createDatabase } from '@travel-safety/server/db/database';
 import { eraseUserCheckIns } from '@travel-safety/server/features/check-ins/retention-queries';
 import { expect, test } from 'vitest';
-import { DURESS_PIN, PIN, startCheckIn, startGuardedCheckIn, WEEK_MINUTES } from '../support/check-ins';
+import {
+  DURESS_PIN,
+  PIN,
+  startCheckIn,
+  startCheckInServer,
+  startGuardedCheckIn,
+  WEEK_MINUTES,
+} from '../support/check-ins';
 import { MUM, NINO } from '../support/sample-contacts';
 
 const ACTIONS = {
@@ -94,6 +101,16 @@ test.each([
 ])('after %s, a contact added by the coercer cannot tell the two PINs apart', async (_name, action) => {
   expect(await recordAddedContactView(action, DURESS_PIN)).toEqual(await recordAddedContactView(action, PIN));
 });
+
+test.each([DURESS_PIN, undefined])(
+  'with duress PIN %s, the real PIN counts against the limits',
+  async (newDuressPin) => {
+    const { install } = await startCheckInServer({ settings: { MAX_ALERTS_PER_RECIPIENT_PER_DAY: '1' } });
+    await install.put('/v1/check-in-pin', { newPin: PIN, newDuressPin });
+    await (await startCheckIn(install)).confirm(PIN);
+    expect((await startCheckIn(install)).status).toBe(429);
+  },
+);
 
 test('the duress PIN alerts during a lockout', async () => {
   const { server, checkIn, lockPin } = await startGuardedCheckIn();

@@ -68,8 +68,8 @@ export async function verifyPin(
   await runInTransaction(db, async (transaction) => {
     // Also during a lockout: whoever forces her to enter a PIN may have used up the attempts first.
     if (isDuress) await queueDuressAlerts(transaction, runningIds, clock.now());
-    // Duress alerts must count against the quotas. The real PIN counts too, or the quotas would tell them apart.
-    if (stored.duress_pin_hash) await retainQuotaEntries(transaction, runningIds);
+    // Duress alerts must count against the quotas. Every PIN counts, or the quotas would reveal a duress PIN.
+    await retainQuotaEntries(transaction, runningIds);
     if (isAccepted) await resetPinAttempts(transaction, installId);
   });
   return isAccepted ? { ok: true } : buildPinFailure(context, installId);
