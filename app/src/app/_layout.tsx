@@ -8,6 +8,7 @@ import { SosLayer } from '../features/sos/sos-layer';
 import { startAccountSync } from '../state/account/account-sync';
 import { useCheckInTasks } from '../state/check-in/use-check-in-tasks';
 import { startLiveShareSync } from '../state/live-share-sync';
+import { startDescriptionWarmUp } from '../state/position-description';
 import { useForegroundTask } from '../state/use-foreground-task';
 import { useLocationTracking } from '../state/use-location-tracking';
 import { useNotificationTaps } from '../state/use-notification-taps';
@@ -21,6 +22,7 @@ function BackgroundTasks(): null {
   useNotificationTaps();
   useCheckInTasks();
   useForegroundTask(startLiveShareSync);
+  useForegroundTask(startDescriptionWarmUp);
   usePremiumSync();
   useForegroundTask(startAccountSync);
   return null;

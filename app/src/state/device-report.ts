@@ -1,11 +1,13 @@
 import type { DeviceReport } from '@travel-safety/domain/api/device-report';
-import type { Fix } from '@travel-safety/domain/geo/coordinates';
+import type { Position } from '@travel-safety/domain/check-in/position';
 import type { AppContext } from './app-context';
 import { createLocationStore } from './location-store';
+import { describeFixIfLoaded } from './position-description';
 
-/** Builds the position that contacts get: in the SOS text, a live link and a check-in. Never waits for the GPS. */
-export function buildReportedPosition({ getStore }: AppContext): Fix | null {
-  return getStore(createLocationStore).getState().lastFix;
+/** Builds the position that contacts get: in the SOS text, a live link and a check-in. Never waits. */
+export function buildReportedPosition(context: AppContext): Position | null {
+  const { lastFix } = context.getStore(createLocationStore).getState();
+  return lastFix && { ...lastFix, description: describeFixIfLoaded(context, lastFix) };
 }
 
 export async function buildDeviceReport(context: AppContext): Promise<DeviceReport> {

@@ -7,11 +7,14 @@ import { ScreenTips } from '../../ui/screen-tips';
 import { FareFields } from './fare-fields';
 import { ExpectedFareCard, FareVerdict } from './fare-result';
 import { FareTables } from './fare-tables';
+import { TripPicker } from './trip-picker';
 import { useFareForm } from './use-fare-form';
+import { useFareTrip } from './use-fare-trip';
 
 export function FaresScreen(): ReactElement {
   const t = useMessages(fareMessages);
-  const form = useFareForm();
+  const trip = useFareTrip();
+  const form = useFareForm(trip);
   // The verdict is in the footer, which stays visible above the keyboard.
   const footer = form.check ? (
     <FareVerdict check={form.check} />
@@ -20,6 +23,7 @@ export function FaresScreen(): ReactElement {
   );
   return (
     <Screen title={t.title} footer={footer}>
+      <TripPicker trip={trip} />
       <FareFields form={form} />
       <ExpectedFareCard form={form} />
       <ScreenTips screen="fares" />

@@ -14,6 +14,7 @@ import { type Period, periodAt } from '@travel-safety/domain/time/period';
 import { useState } from 'react';
 import { useClockValue } from '../../state/use-clock-value';
 import { useRecentFix } from '../../state/use-recent-fix';
+import type { FareTrip } from './use-fare-trip';
 
 interface FareValues {
   rule: FareRule;
@@ -34,17 +35,29 @@ export interface FareForm extends FareValues {
   submitForm(): void;
 }
 
-export function useFareForm(): FareForm {
+/** With a destination but no road to it the field stays empty, so no quote is judged by a guess. */
+function getDefaultKm(rule: FareRule, { destination, distance }: FareTrip): number | undefined {
+  if (!destination) return rule.typicalKm;
+  return distance?.kind === 'road' ? distance.km : undefined;
+}
+
+export function useFareForm(trip: FareTrip): FareForm {
   const fix = useRecentFix();
   const currentPeriod = useClockValue(periodAt);
   const [editedValues, setEditedValues] = useState<Partial<FareValues>>({});
   const [isSubmitted, setSubmitted] = useState(false);
 
-  // A value that she has not edited follows her position, the clock or the rule.
+  const [previousDistance, setPreviousDistance] = useState(trip.distance);
+  if (trip.distance !== previousDistance) {
+    setPreviousDistance(trip.distance);
+    setEditedValues({ ...editedValues, kmText: undefined });
+  }
+
+  // A value that she has not edited follows the trip, her position, the clock or the rule.
   const {
-    rule = selectFareRule(pack.fareRules, fix),
+    rule = selectFareRule(pack.fareRules, trip.origin ?? fix),
     period = currentPeriod,
-    kmText = String(rule.typicalKm ?? ''),
+    kmText = String(getDefaultKm(rule, trip) ?? ''),
     quoteText = '',
   } = editedValues;
   const km = parseKilometres(kmText);

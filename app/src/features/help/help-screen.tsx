@@ -1,12 +1,15 @@
 import { pack } from '@travel-safety/content/pack';
 import { formatPhone } from '@travel-safety/domain/help/format-phone';
 import { router } from 'expo-router';
+import BedDouble from 'lucide-react-native/icons/bed-double';
+import Footprints from 'lucide-react-native/icons/footprints';
 import HeartHandshake from 'lucide-react-native/icons/heart-handshake';
 import Hospital from 'lucide-react-native/icons/hospital';
 import Landmark from 'lucide-react-native/icons/landmark';
 import Languages from 'lucide-react-native/icons/languages';
 import Phone from 'lucide-react-native/icons/phone';
 import PhoneIncoming from 'lucide-react-native/icons/phone-incoming';
+import Signpost from 'lucide-react-native/icons/signpost';
 import Siren from 'lucide-react-native/icons/siren';
 import Timer from 'lucide-react-native/icons/timer';
 import type { ReactElement } from 'react';
@@ -16,6 +19,9 @@ import { fakeCallMessages } from '../../i18n/fake-call';
 import { helpMessages } from '../../i18n/help';
 import { useLang, useMessages } from '../../i18n/language-context';
 import { phraseMessages } from '../../i18n/phrases';
+import { walkMessages } from '../../i18n/walk';
+import { wayBackMessages } from '../../i18n/way-back';
+import { whereAmIMessages } from '../../i18n/where-am-i';
 import { useDial } from '../../state/use-dial';
 import { ListCard } from '../../ui/card';
 import { Icon } from '../../ui/icon';
@@ -38,6 +44,18 @@ export function HelpScreen(): ReactElement {
       <EmergencyCallTile />
       <TileGrid>
         <ShortcutTile
+          icon={Signpost}
+          title={whereAmIMessages[lang].title}
+          detail={whereAmIMessages[lang].entryDetail}
+          onPress={() => router.push('/where-am-i')}
+        />
+        <ShortcutTile
+          icon={Footprints}
+          title={walkMessages[lang].helpTitle}
+          detail={walkMessages[lang].helpEntryDetail}
+          onPress={() => router.push('/walk-to-help')}
+        />
+        <ShortcutTile
           isWide
           icon={Timer}
           title={t.checkIn}
@@ -55,6 +73,13 @@ export function HelpScreen(): ReactElement {
           title={phraseMessages[lang].title}
           detail={t.phrasesDetail}
           onPress={() => router.push('/phrases')}
+        />
+        <ShortcutTile
+          isWide
+          icon={BedDouble}
+          title={wayBackMessages[lang].title}
+          detail={wayBackMessages[lang].entryDetail}
+          onPress={() => router.push('/way-back')}
         />
       </TileGrid>
       <Section title={t.whoCanHelp}>

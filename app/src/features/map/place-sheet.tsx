@@ -5,13 +5,17 @@ import { getScoreWord, hasLittleInformation } from '@travel-safety/domain/map/sc
 import { formatPhone } from '@travel-safety/domain/help/format-phone';
 import { formatDate, formatDistance } from '@travel-safety/domain/text/format';
 import type { Period } from '@travel-safety/domain/time/period';
+import { router } from 'expo-router';
 import Clock from 'lucide-react-native/icons/clock';
+import Footprints from 'lucide-react-native/icons/footprints';
 import MapIcon from 'lucide-react-native/icons/map';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { useLang, useMessages } from '../../i18n/language-context';
 import { readingMessages } from '../../i18n/reading';
 import { scoreMessages } from '../../i18n/score';
+import { walkMessages } from '../../i18n/walk';
+import { OccupiedNotice } from '../../map/occupied-notice';
 import { PinIcon } from '../../map/pin-icon';
 import { useDial } from '../../state/use-dial';
 import { useRecentFix } from '../../state/use-recent-fix';
@@ -25,7 +29,7 @@ import { Text } from '../../ui/text';
 import type { MapSelection } from './map-selection';
 import { MapSheet } from './map-sheet';
 import type { MapSlots } from './map-slots';
-import { DarknessNotice, OccupiedNotice } from './reading-notices';
+import { DarknessNotice } from './reading-notices';
 
 interface PlaceSheetProps {
   place: MapPlace;
@@ -48,6 +52,11 @@ function PlaceFacts({ place, reading, period, onChange }: PlaceSheetProps): Reac
       {phone !== undefined && (
         <ListRow icon={Phone} title={formatPhone(phone)} detail={t.call} onPress={() => dial(phone)} />
       )}
+      <ListRow
+        icon={Footprints}
+        title={walkMessages[lang].routeTitle}
+        onPress={() => router.push(`/walk/${place.id}`)}
+      />
       {hours !== undefined && (
         <ListRow icon={Clock} title={formatOpeningHours(hours, lang)} detail={t.hours} />
       )}

@@ -8,12 +8,13 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLang, useMessages } from '../../i18n/language-context';
 import { readingMessages } from '../../i18n/reading';
+import { OccupiedNotice } from '../../map/occupied-notice';
 import { Notice } from '../../ui/notice';
 import { EstimateDate, ScoreBasis, ZoneScore } from '../../ui/score';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
 import { MapSheet } from './map-sheet';
-import { DarknessNotice, OccupiedNotice } from './reading-notices';
+import { DarknessNotice } from './reading-notices';
 
 interface ReadingSheetProps {
   position: LatLng;

@@ -12,6 +12,7 @@ import { Sheet } from '../../ui/sheet';
 import { LiveShareNotice } from './live-share-status';
 import { ShareActions } from './share-actions';
 import { ShareResult } from './share-result';
+import { WayfindingLinks } from './wayfinding-links';
 
 export function SosSheet(): ReactElement {
   const t = useMessages(sosMessages);
@@ -31,9 +32,10 @@ export function SosSheet(): ReactElement {
   );
   return (
     <Sheet title={t.title} onClose={closeSheet} footer={callTile} hasSosClearance={false}>
-      {share.phase === 'composed' && <ShareResult share={share} />}
+      {share.phase === 'composed' ? <ShareResult share={share} /> : <WayfindingLinks />}
       <LiveShareNotice />
       <ShareActions />
+      {share.phase === 'composed' && <WayfindingLinks />}
     </Sheet>
   );
 }

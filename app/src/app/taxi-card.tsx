@@ -1,0 +1,1 @@
+export { TaxiCardScreen as default } from '../features/wayfinding/taxi-card-screen';

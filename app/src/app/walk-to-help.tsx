@@ -1,0 +1,1 @@
+export { WalkToHelpScreen as default } from '../features/wayfinding/walk-to-help-screen';

@@ -1,0 +1,1 @@
+export { WhereAmIScreen as default } from '../features/wayfinding/where-am-i-screen';

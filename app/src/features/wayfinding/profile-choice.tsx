@@ -1,0 +1,81 @@
+import { formatDistance } from '@travel-safety/domain/text/format';
+import type { WalkingRoute } from '@travel-safety/domain/wayfinding/walk';
+import type { WalkingProfile } from '@travel-safety/domain/wayfinding/walking-costs';
+import Circle from 'lucide-react-native/icons/circle';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Moon from 'lucide-react-native/icons/moon';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useLang, useMessages } from '../../i18n/language-context';
+import { walkMessages } from '../../i18n/walk';
+import { ListCard } from '../../ui/card';
+import { ListRow } from '../../ui/list-row';
+import { Notice } from '../../ui/notice';
+import { formatMinutes } from './guidance-text';
+
+// A smaller difference or stretch is a crossing or a corner, and not worth her attention.
+const MIN_NOTABLE_DISTANCE_M = 20;
+
+interface ProfileChoiceProps {
+  routeByProfile: Record<WalkingProfile, WalkingRoute>;
+  profile: WalkingProfile;
+  onChange(profile: WalkingProfile): void;
+}
+
+/** Shows what the night route's detour costs and what the direct route passes through. */
+export function ProfileChoice({ routeByProfile, profile, onChange }: ProfileChoiceProps): ReactElement {
+  const t = useMessages(walkMessages);
+  const lang = useLang();
+  const { night, direct } = routeByProfile;
+  const detourM = Math.max(0, night.distanceM - direct.distanceM);
+  const listCautions = ({ secludedM }: WalkingRoute): string[] =>
+    secludedM >= MIN_NOTABLE_DISTANCE_M ? [`${t.secluded(formatDistance(secludedM, lang))}.`] : [];
+
+  if (Math.max(detourM, direct.secludedM - night.secludedM) < MIN_NOTABLE_DISTANCE_M) {
+    const cautions = listCautions(night);
+    return (
+      <Notice
+        tone={cautions.length > 0 ? 'warning' : 'info'}
+        icon={Moon}
+        body={[t.noDetour, ...cautions].join(' ')}
+      />
+    );
+  }
+
+  const detourCost = t.detourCost(
+    formatMinutes(Math.max(0, night.minutes - direct.minutes), lang),
+    formatDistance(detourM, lang),
+  );
+  const texts = {
+    night: {
+      title: `${t.nightRoute} · ${detourCost}`,
+      details: [`${t.nightRouteDetail}.`, ...listCautions(night)],
+    },
+    direct: {
+      title: t.directRoute,
+      details: [
+        `${formatMinutes(direct.minutes, lang)}, ${formatDistance(direct.distanceM, lang)}.`,
+        ...listCautions(direct),
+      ],
+    },
+  };
+  return (
+    <View role="radiogroup" aria-label={t.routeChoice}>
+      <ListCard>
+        {(['night', 'direct'] as const).map((option) => (
+          <ListRow
+            key={option}
+            role="radio"
+            aria-checked={option === profile}
+            icon={option === profile ? CircleCheck : Circle}
+            iconColor={option === profile ? 'primary' : 'outline'}
+            title={texts[option].title}
+            detail={texts[option].details.join(' ')}
+            trailing={false}
+            onPress={() => onChange(option)}
+          />
+        ))}
+      </ListCard>
+    </View>
+  );
+}

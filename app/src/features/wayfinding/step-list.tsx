@@ -1,0 +1,66 @@
+import { formatDistance } from '@travel-safety/domain/text/format';
+import { formatHeading } from '@travel-safety/domain/wayfinding/bearing';
+import type { WalkingRoute } from '@travel-safety/domain/wayfinding/walk';
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
+import Compass from 'lucide-react-native/icons/compass';
+import CornerUpLeft from 'lucide-react-native/icons/corner-up-left';
+import CornerUpRight from 'lucide-react-native/icons/corner-up-right';
+import Flag from 'lucide-react-native/icons/flag';
+import Footprints from 'lucide-react-native/icons/footprints';
+import type { ReactElement } from 'react';
+import { useLang, useMessages } from '../../i18n/language-context';
+import { walkMessages } from '../../i18n/walk';
+import { ListCard } from '../../ui/card';
+import { ListRow } from '../../ui/list-row';
+import { Section } from '../../ui/section';
+import { Text } from '../../ui/text';
+
+const TURN_ICONS = { start: Compass, straight: ArrowUp, left: CornerUpLeft, right: CornerUpRight };
+// A shorter way to the first street is within the error of a fix.
+const MIN_LISTED_APPROACH_M = 30;
+
+function StepLength({ lengthM }: { lengthM: number }): ReactElement {
+  return (
+    <Text variant="label" color="textMuted">
+      {formatDistance(lengthM, useLang())}
+    </Text>
+  );
+}
+
+export function StepList({
+  route,
+  destinationName,
+}: {
+  route: WalkingRoute;
+  destinationName: string;
+}): ReactElement {
+  const t = useMessages(walkMessages);
+  const lang = useLang();
+  return (
+    <Section title={t.steps} footnote={t.suggestionNote}>
+      <ListCard>
+        {route.approachM >= MIN_LISTED_APPROACH_M && (
+          <ListRow
+            icon={Footprints}
+            title={t.approach}
+            detail={t.approachDetail}
+            trailing={<StepLength lengthM={route.approachM} />}
+          />
+        )}
+        {route.steps.map(({ name, surface, turn, headingDegrees, lengthM }, index) => {
+          const instruction = turn === 'start' ? t.head(formatHeading(headingDegrees, lang)) : t.turns[turn];
+          return (
+            <ListRow
+              key={index}
+              icon={TURN_ICONS[turn]}
+              title={name?.[lang] ?? t.surfaces[surface]}
+              detail={name && surface === 'steps' ? `${instruction} · ${t.surfaces.steps}` : instruction}
+              trailing={<StepLength lengthM={lengthM} />}
+            />
+          );
+        })}
+        <ListRow icon={Flag} title={destinationName} />
+      </ListCard>
+    </Section>
+  );
+}

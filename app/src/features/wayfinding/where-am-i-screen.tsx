@@ -1,0 +1,71 @@
+import { isFreshFix } from '@travel-safety/domain/geo/fix-quality';
+import { mapLanguages } from '@travel-safety/domain/language';
+import { router } from 'expo-router';
+import Footprints from 'lucide-react-native/icons/footprints';
+import { type ReactElement, useEffect } from 'react';
+import { useMessages } from '../../i18n/language-context';
+import { walkMessages } from '../../i18n/walk';
+import { whereAmIMessages } from '../../i18n/where-am-i';
+import { useAppStore } from '../../state/app-context';
+import { createLocationStore } from '../../state/location-store';
+import { useClockValue } from '../../state/use-clock-value';
+import { useKeepAwake } from '../../state/use-keep-awake';
+import { useRecentFix } from '../../state/use-recent-fix';
+import { Button } from '../../ui/button';
+import { Screen } from '../../ui/screen';
+import { Section } from '../../ui/section';
+import { EmergencyCallButton } from './call-button';
+import { GeorgianAddress } from './georgian-address';
+import { PositionNotices } from './position-notices';
+import { PositionPrompt } from './position-prompt';
+import { ReadingAids } from './reading-aids';
+import { StreetSign } from './street-sign';
+
+function StreetQuestion(): ReactElement {
+  const t = useMessages(whereAmIMessages);
+  const question = mapLanguages((lang) => whereAmIMessages[lang].streetQuestion);
+  return (
+    <>
+      <Section title={t.askPasserBy}>
+        <StreetSign lines={[question.ka]} />
+      </Section>
+      <ReadingAids text={question} />
+    </>
+  );
+}
+
+export function WhereAmIScreen(): ReactElement {
+  const t = useMessages(whereAmIMessages);
+  const { helpTitle } = useMessages(walkMessages);
+  const { lastFix, acquireFix } = useAppStore(createLocationStore, (state) => state);
+  const hasRecentFix = useRecentFix() !== null;
+  const isFresh = useClockValue((now) => lastFix !== null && isFreshFix(lastFix, now));
+  useKeepAwake();
+  useEffect(() => {
+    if (!isFresh) void acquireFix();
+  }, [isFresh, acquireFix]);
+
+  return (
+    <Screen title={t.title} footer={<EmergencyCallButton />}>
+      {!hasRecentFix && <PositionPrompt />}
+      {lastFix ? (
+        <GeorgianAddress
+          position={lastFix}
+          getIntroduction={(lang) => whereAmIMessages[lang][isFresh ? 'iAmHere' : 'lastKnown']}
+        >
+          <PositionNotices />
+        </GeorgianAddress>
+      ) : (
+        <StreetQuestion />
+      )}
+      {hasRecentFix && (
+        <Button
+          variant="secondary"
+          icon={Footprints}
+          label={helpTitle}
+          onPress={() => router.push('/walk-to-help')}
+        />
+      )}
+    </Screen>
+  );
+}
