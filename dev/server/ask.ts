@@ -8,6 +8,8 @@ import { getEmergencyGuidance } from '@travel-safety/domain/assistant/emergency-
 import type { Topic } from '@travel-safety/domain/assistant/topic';
 import { createAtlas } from '@travel-safety/domain/map/atlas';
 import { getGeorgiaIsoDate } from '@travel-safety/domain/time/georgia-time';
+import { describePosition } from '@travel-safety/domain/wayfinding/describe-position';
+import { localizeDescription } from '@travel-safety/domain/wayfinding/description-text';
 import { createInterface } from 'node:readline';
 import { z } from 'zod';
 import { composeLocalReply } from './local-assistant-engine';
@@ -56,7 +58,10 @@ function answerLine(line: string): OutputLine {
       reply: getEmergencyGuidance(emergencyKind, question.lang),
     };
   }
-  const briefing = buildBriefing(question, question.time ?? new Date());
+  const { lat, lng } = question;
+  const isLocated = typeof lat === 'number' && typeof lng === 'number';
+  const description = isLocated ? localizeDescription(describePosition(atlas, { lat, lng })) : undefined;
+  const briefing = buildBriefing({ description, ...question }, question.time ?? new Date());
   return { emergency: false, topic: briefing.topic, reply: composeLocalReply(question, briefing) };
 }
 

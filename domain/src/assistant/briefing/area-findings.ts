@@ -144,7 +144,9 @@ export function findAreaFacts(inquiry: Inquiry): Findings {
   if (cityFindings) return cityFindings;
   // Says whose score follows, because she may have named a place that we do not know.
   const reading = inquiry.atlas.readArea(position, inquiry.period);
-  const here = inquiry.description ?? (reading.kind === 'inside' && formatZoneAndTown(reading.zone, lang));
+  const here =
+    (subjects.has('whereAmI') && inquiry.description) ||
+    (reading.kind === 'inside' && formatZoneAndTown(reading.zone, lang));
   return mergeFindings(
     createFindings([here && areaMessages[lang].here(here)]),
     describePosition(inquiry, position, areaMessages[lang].unratedHere),

@@ -26,7 +26,7 @@ function formatReportedPrice({ content, lang }: Inquiry, price: RoutePrice): str
 
 function checkRoadDistance(
   { lang, period, figures }: Inquiry,
-  { rule, airportName }: Trip,
+  { rule, airportName, typicalKm, mappedKm }: Trip,
   km: number,
 ): Findings {
   const t = fareMessages[lang];
@@ -42,14 +42,15 @@ function checkRoadDistance(
     quoteGel !== null &&
     (checkFare(rule, { km, period, quoteGel }).isTooHigh ? t.tooHigh : t.fair)(formatGel(quoteGel, lang));
   const caveats = [
-    figures.km === null && airportName && t.typicalTrip(airportName[lang]),
+    mappedKm !== null && t.mappedTrip,
+    figures.km === null && typicalKm !== null && airportName && t.typicalTrip(airportName[lang]),
     rule.isEstimate && rule.basis[lang],
   ];
   return createFindings([verdict ? `${verdict} ${expected}` : expected, caveats.filter(Boolean).join(' ')]);
 }
 
 /** The road is at least as long as the straight line, so this can accept a quote but never flags one. */
-function estimateWithoutRoadDistance(inquiry: Inquiry, { rule, ends, reportedPrices }: Trip): Findings {
+function estimateWithoutRoadDistance(inquiry: Inquiry, { rule, ends }: Trip): Findings {
   const { lang, period, figures } = inquiry;
   const { quoteGel } = figures;
   const t = fareMessages[lang];
@@ -58,16 +59,12 @@ function estimateWithoutRoadDistance(inquiry: Inquiry, { rule, ends, reportedPri
     formatGel(Math.round(estimateFare(rule, { km, period }).expectedTetri / 100), lang);
   const km = ends[0] && ends[1] ? getDistance(ends[0], ends[1]) / 1000 : 0;
   const isAcceptable = quoteGel !== null && !checkFare(rule, { km, period, quoteGel }).isTooHigh;
-  const hasReports = reportedPrices.length > 0;
+
   return createFindings([
     isAcceptable && t.fair(formatGel(quoteGel, lang)),
     km === 0 && t.example(periodName, formatFare(3), formatFare(10)),
     km > 0 && t.straightLine(formatDistance(km * 1000, lang), periodName, formatFare(km)),
-    hasReports &&
-      formatList(
-        t.reported,
-        reportedPrices.map((price) => formatReportedPrice(inquiry, price)),
-      ),
+
     rule.isEstimate && rule.basis[lang],
     quoteGel !== null && !isAcceptable && t.needDistance(formatGel(quoteGel, lang)),
   ]);
@@ -77,12 +74,21 @@ export function findFareFacts(inquiry: Inquiry): Findings {
   const { lang, figures } = inquiry;
   const t = fareMessages[lang];
   const trip = resolveTrip(inquiry);
-  const km = figures.km ?? trip.typicalKm;
+  const km = figures.km ?? trip.typicalKm ?? trip.mappedKm;
+  // A stated distance, or the rule that was fitted to the report, makes the report redundant.
+  const reports =
+    figures.km || trip.rule.typicalKm
+      ? []
+      : trip.reportedPrices.map((price) => formatReportedPrice(inquiry, price));
   return mergeFindings(
     createFindings([figures.hasForeignCurrency && figures.quoteGel === null && t.foreignCurrency]),
     km ? checkRoadDistance(inquiry, trip, km) : estimateWithoutRoadDistance(inquiry, trip),
     createFindings(
-      [trip.ends.length === 0 && t.assumedRule(trip.rule.name[lang]), t.advice],
+      [
+        reports.length > 0 && formatList(t.reported, reports),
+        trip.ends.length === 0 && t.assumedRule(trip.rule.name[lang]),
+        t.advice,
+      ],
       [createScreenAction('fares', lang), createScreenAction('transport-apps', lang)],
     ),
   );

@@ -6,6 +6,7 @@ import { formatOpeningHours } from '../../map/opening-hours';
 import { CATEGORY_NAMES, type MapPlace } from '../../map/places';
 import { EMERGENCY_NUMBER } from '../../sos/emergency-number';
 import { formatDistance } from '../../text/format';
+import { formatHeading, getSafeBearing } from '../../wayfinding/bearing';
 import { createDialAction, createMapAction } from './actions';
 import { explainMissingPosition, getOccupiedWarning, listSpecificLocations } from './area-findings';
 import { createFindings, type Findings, formatList, type Inquiry } from './inquiry';
@@ -18,12 +19,12 @@ const HELP_CATEGORIES = ['police', 'hospital', 'pharmacy'] as const;
 /** The length of a degree of longitude in Georgia, in degrees of latitude. */
 const LONGITUDE_SCALE = 0.743;
 
-/** Sorts by planar distance, which is much cheaper than a geodesic for thousands of places. */
+/** Sorts by squared planar distance, which is much cheaper than a geodesic for thousands of places. */
 export function sortByDistance<Item extends LatLng>(items: Item[], origin: LatLng): Item[] {
   return items
     .map((item) => ({
       item,
-      distance: Math.hypot(item.lat - origin.lat, (item.lng - origin.lng) * LONGITUDE_SCALE),
+      distance: (item.lat - origin.lat) ** 2 + ((item.lng - origin.lng) * LONGITUDE_SCALE) ** 2,
     }))
     .sort((left, right) => left.distance - right.distance)
     .map(({ item }) => item);
@@ -54,15 +55,12 @@ function listNearest(inquiry: Inquiry, category: PlaceCategory, origin: LatLng):
       (place, index) =>
         index === 0 || place === preferred[0] || getDistance(origin, place) <= MAX_CLOSE_DISTANCE_M,
     )
-    .filter((place) => atlas.readArea(place, period).occupied?.kind !== 'inside');
+    .filter((place) => getSafeBearing(atlas, origin, place) !== null);
 }
 
 function formatPlace(place: MapPlace, origin: LatLng, lang: Lang): string {
-  const { directions } = placeMessages[lang];
-  const directionIndex =
-    Math.round((getRhumbLineBearing(origin, place) / 360) * directions.length) % directions.length;
   const details = [
-    `${formatDistance(getDistance(origin, place), lang)} ${directions[directionIndex]}`,
+    `${formatDistance(getDistance(origin, place), lang)} ${formatHeading(getRhumbLineBearing(origin, place), lang)}`,
     place.address?.[lang],
     place.hours && formatOpeningHours(place.hours, lang),
     place.careNote?.[lang],
@@ -85,6 +83,7 @@ export function findDistanceFacts(inquiry: Inquiry): Findings | null {
       origin
         ? t.distance(name, formatDistance(getDistance(origin, destination.position), lang), start?.name[lang])
         : t.onMap(name),
+      origin && !getSafeBearing(inquiry.atlas, origin, destination.position) && t.acrossOccupied,
       getOccupiedWarning(inquiry, destination.position),
     ],
     [
@@ -125,7 +124,8 @@ export function findNearestFacts(inquiry: Inquiry, askedCategory: PlaceCategory 
     [
       !category && t.categories,
       places.every((place) => getDistance(origin, place) > MAX_CLOSE_DISTANCE_M) && t.noneClose,
-      formatList(t.heading(category ? t.nearest[category] : t.helpPoints, location?.name[lang]), lines),
+      lines.length > 0 &&
+        formatList(t.heading(category ? t.nearest[category] : t.helpPoints, location?.name[lang]), lines),
       getOccupiedWarning(inquiry, origin),
       isUrgent && t.emergency,
       category === 'pharmacy' && t.hoursUnknown,

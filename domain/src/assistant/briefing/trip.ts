@@ -4,6 +4,7 @@ import type { FareRule, RoutePrice } from '../../content/transport';
 import type { LatLng } from '../../geo/coordinates';
 import { selectFareRule } from '../../guides/fare-rule';
 import type { LocalizedText } from '../../language';
+import { estimateTripDistance } from '../../wayfinding/road-distance';
 import type { NamedLocation } from '../locations/named-locations';
 import { tokenizeText } from '../matching/tokenize';
 import { readFigures } from './figures';
@@ -16,6 +17,8 @@ export interface Trip {
   ends: LatLng[];
   /** The sourced road distance, for a trip between an airport and its city centre. */
   typicalKm: number | null;
+  /** The road distance on the map data, where it has one. */
+  mappedKm: number | null;
   airportName: LocalizedText | undefined;
   reportedPrices: RoutePrice[];
 }
@@ -54,6 +57,7 @@ function listEnds(inquiry: Inquiry, airport: LatLng | undefined): LatLng[] {
   const { locations, position } = inquiry;
   const others = locations.filter((location) => !isAirport(location));
   const [first, second] = others.length > 2 ? others.filter(({ kind }) => kind !== 'city') : others;
+  if (airport && inquiry.hasUnknownPlace) return [airport];
   if (airport) return [airport, first?.position ?? findCityCentre(inquiry, airport)];
   if (!first) return position ? [position] : [];
   if (second) return [first.position, second.position];
@@ -66,7 +70,7 @@ function listReportedPrices(inquiry: Inquiry, ends: LatLng[]): RoutePrice[] {
   return inquiry.content.routePrices.filter(({ name }) => {
     const locations = inquiry.findLocations(tokenizeText(name.en));
     const routeEnds = listEnds(
-      { ...inquiry, locations, position: null },
+      { ...inquiry, locations, position: null, hasUnknownPlace: false },
       locations.find(isAirport)?.position,
     );
     return (
@@ -74,6 +78,14 @@ function listReportedPrices(inquiry: Inquiry, ends: LatLng[]): RoutePrice[] {
       routeEnds.every((routeEnd) => ends.some((end) => isSameEnd(end, routeEnd)))
     );
   });
+}
+
+function measureRoadKm({ atlas, locations }: Inquiry, [origin, destination]: LatLng[]): number | null {
+  if (!origin || !destination || locations.some(({ kind }) => kind === 'region')) return null;
+  // On a short trip to an area, her address in it decides the distance.
+  if (isSameEnd(origin, destination) && locations.some(({ kind }) => kind !== 'place')) return null;
+  const distance = estimateTripDistance(atlas, origin, destination);
+  return distance.kind === 'road' ? distance.km : null;
 }
 
 export function resolveTrip(inquiry: Inquiry): Trip {
@@ -87,10 +99,12 @@ export function resolveTrip(inquiry: Inquiry): Trip {
   const isTypical = airport && destination && isSameEnd(destination, findCityCentre(inquiry, airport));
   const reportedPrices = listReportedPrices(inquiry, ends);
   const reportedKm = readFigures(reportedPrices[0]?.name.en ?? '').km;
+  const typicalKm = isTypical ? (rule.typicalKm ?? reportedKm) : null;
   return {
     rule,
     ends,
-    typicalKm: isTypical ? (rule.typicalKm ?? reportedKm) : null,
+    typicalKm,
+    mappedKm: (inquiry.figures.km ?? typicalKm) ? null : measureRoadKm(inquiry, ends),
     airportName: airport?.name,
     reportedPrices,
   };

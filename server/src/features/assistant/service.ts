@@ -66,9 +66,9 @@ async function admitQuestion(
   const { active: isPremium } = await context.getEntitlement(caller.userId);
   const limits: [RateLimit, string][] = [
     [QUESTIONS_PER_MINUTE, caller.installId],
-    [QUESTIONS_PER_DAY, caller.installId],
+    isPremium ? [QUESTIONS_PER_DAY, caller.installId] : [FREE_QUESTIONS_PER_ADDRESS, clientAddress],
   ];
-  if (!isPremium) limits.push([FREE_QUESTIONS_PER_ADDRESS, clientAddress]);
+
   return context.db.transaction().execute<Admission>(async (transaction) => {
     for (const [limit, subject] of limits) {
       const result = await context.rateLimiter.consume(transaction, limit, subject);

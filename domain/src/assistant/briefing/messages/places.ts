@@ -33,8 +33,8 @@ export const placeMessages = defineMessages({
       'I do not have opening hours, so check them first. Start a check-in before you set off, and book a ride back if it is dark.',
     noSights: 'I know of no sights there. Name another town in Georgia.',
     noEveningSights: 'I would not suggest any sight there after dark. Ask me about tomorrow.',
+    acrossOccupied: 'The straight line crosses occupied territory. Keep to the main roads that go round it.',
     noMetro: 'Only Tbilisi has a metro.',
-    directions: ['north', 'north-east', 'east', 'south-east', 'south', 'south-west', 'west', 'north-west'],
   },
   ka: {
     nearest: {
@@ -69,17 +69,9 @@ export const placeMessages = defineMessages({
       'სამუშაო საათები არ ვიცი, ამიტომ წინასწარ გადაამოწმეთ. გასვლამდე ჩართეთ უსაფრთხოების ტაიმერი, სიბნელეში კი ტაქსით დაბრუნდით.',
     noSights: 'იქაურ ღირსშესანიშნაობებს არ ვიცნობ. დაასახელეთ საქართველოს სხვა ქალაქი.',
     noEveningSights: 'დაბნელების შემდეგ იქ ვერაფრის ნახვას გირჩევთ. ხვალინდელ დღეზე მკითხეთ.',
+    acrossOccupied:
+      'სწორი ხაზი ოკუპირებულ ტერიტორიას კვეთს. იარეთ მხოლოდ მთავარი გზებით, რომლებიც მას გვერდს უვლის.',
     noMetro: 'მეტრო მხოლოდ თბილისშია.',
-    directions: [
-      'ჩრდილოეთით',
-      'ჩრდილო-აღმოსავლეთით',
-      'აღმოსავლეთით',
-      'სამხრეთ-აღმოსავლეთით',
-      'სამხრეთით',
-      'სამხრეთ-დასავლეთით',
-      'დასავლეთით',
-      'ჩრდილო-დასავლეთით',
-    ],
   },
   ru: {
     nearest: {
@@ -114,16 +106,8 @@ export const placeMessages = defineMessages({
       'Часов работы я не знаю, уточните их заранее. Перед выходом включите таймер безопасности, а в темноте возвращайтесь на такси.',
     noSights: 'Достопримечательностей там я не знаю. Назовите другой город Грузии.',
     noEveningSights: 'В темноте я не советую там ничего осматривать. Спросите меня про завтра.',
+    acrossOccupied:
+      'Прямая пересекает оккупированную территорию. Езжайте только по главным дорогам в объезд.',
     noMetro: 'Метро есть только в Тбилиси.',
-    directions: [
-      'к северу',
-      'к северо-востоку',
-      'к востоку',
-      'к юго-востоку',
-      'к югу',
-      'к юго-западу',
-      'к западу',
-      'к северо-западу',
-    ],
   },
 });
