@@ -16,6 +16,10 @@ export const walkMessages = defineMessages({
       'The route is a suggestion. We cannot see lighting, hills, locked gates or road crossings.',
     steps: 'Streets in order',
     turns: { straight: 'Go straight on', left: 'Turn left', right: 'Turn right' },
+    nextTurns: {
+      left: (distance: string) => `In ${distance}, turn left`,
+      right: (distance: string) => `In ${distance}, turn right`,
+    },
     head: (direction: string) => `Head ${direction}`,
     surfaces: { street: 'Unnamed street', path: 'Footpath', steps: 'Steps' },
     approach: 'Get to the start of the route',
@@ -43,7 +47,7 @@ export const walkMessages = defineMessages({
     nightRouteDetail: 'Prefers main streets and better-scored zones',
     detourCost: (duration: string, distance: string) => `+${duration}, +${distance}`,
     directRoute: 'Direct route',
-    noDetour: 'No detour needed: the direct route is also the one we prefer after dark.',
+    noDetour: 'We found no better route for after dark.',
     secluded: (distance: string) => `${distance} on paths, steps or in parks`,
   },
   ka: {
@@ -62,6 +66,10 @@ export const walkMessages = defineMessages({
       'მარშრუტი მხოლოდ რჩევაა. განათებას, აღმართებს, დაკეტილ ჭიშკრებსა და გადასასვლელებს ვერ ვხედავთ.',
     steps: 'ქუჩები თანმიმდევრობით',
     turns: { straight: 'იარეთ პირდაპირ', left: 'შეუხვიეთ მარცხნივ', right: 'შეუხვიეთ მარჯვნივ' },
+    nextTurns: {
+      left: (distance) => `${distance}-ში მარცხნივ`,
+      right: (distance) => `${distance}-ში მარჯვნივ`,
+    },
     head: (direction) => `იარეთ ${direction}`,
     surfaces: { street: 'უსახელო ქუჩა', path: 'ბილიკი', steps: 'კიბე' },
     approach: 'მიდით მარშრუტის დასაწყისამდე',
@@ -89,7 +97,7 @@ export const walkMessages = defineMessages({
     nightRouteDetail: 'ირჩევს მთავარ ქუჩებსა და უკეთ შეფასებულ ზონებს',
     detourCost: (duration, distance) => `+${duration}, +${distance}`,
     directRoute: 'მოკლე გზა',
-    noDetour: 'შემოვლა საჭირო არ არის: სიბნელეშიც მოკლე გზას ვირჩევთ.',
+    noDetour: 'ღამისთვის უკეთესი გზა ვერ ვიპოვეთ.',
     secluded: (distance) => `${distance} ბილიკით, კიბით ან პარკით`,
   },
   ru: {
@@ -107,6 +115,10 @@ export const walkMessages = defineMessages({
       'Маршрут — только подсказка. Мы не видим освещения, подъёмов, запертых ворот и переходов.',
     steps: 'Улицы по порядку',
     turns: { straight: 'Идите прямо', left: 'Поверните налево', right: 'Поверните направо' },
+    nextTurns: {
+      left: (distance) => `Через ${distance} налево`,
+      right: (distance) => `Через ${distance} направо`,
+    },
     head: (direction) => `Идите ${direction}`,
     surfaces: { street: 'Улица без названия', path: 'Дорожка', steps: 'Лестница' },
     approach: 'Дойдите до начала маршрута',
@@ -134,7 +146,7 @@ export const walkMessages = defineMessages({
     nightRouteDetail: 'По возможности главные улицы и зоны с лучшей оценкой',
     detourCost: (duration, distance) => `+${duration}, +${distance}`,
     directRoute: 'Короткий путь',
-    noDetour: 'Обход не нужен: в темноте мы тоже выбрали бы короткий путь.',
+    noDetour: 'Лучшего маршрута для ночи мы не нашли.',
     secluded: (distance) => `${distance} по дорожкам, лестницам или паркам`,
   },
 });

@@ -1,4 +1,5 @@
 import { formatEventTime } from '../check-in/alert-message';
+import type { Position } from '../check-in/position';
 import type { Fix } from '../geo/coordinates';
 import { getFixAgeMs, isFreshFix, isImpreciseFix } from '../geo/fix-quality';
 import { mapLink } from '../geo/map-link';
@@ -50,7 +51,7 @@ export function listFixCaveats(fix: Fix, now: Date, lang: Lang): string[] {
 }
 
 interface LocationMessageInput {
-  fix: Fix | null;
+  fix: Position | null;
   /** By the phone's clock, as is the time of `fix`. */
   now: Date;
   /** How far the true time is ahead of the phone's clock. */
@@ -73,6 +74,7 @@ function describePosition({ fix, now, clockOffsetMs = 0, lang }: LocationMessage
   const timeSentences = hasUnknownAge(fix, now) ? [] : [`${time}.`];
   return [
     isFreshFix(fix, now) ? messages.current : messages.lastKnown,
+    ...(fix.description ? [fix.description[lang]] : []),
     mapLink(fix),
     [...timeSentences, ...listFixCaveats(fix, now, lang)].join(' '),
   ].join('\n');

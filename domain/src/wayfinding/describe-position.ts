@@ -17,6 +17,9 @@ import { toGridPoint } from './pack/grid';
 const STREET_RADIUS_M = 150;
 const MAX_ON_STREET_DISTANCE_M = 30;
 
+// Some zones are named after a street. Beside her own street, a dispatcher would hear two addresses.
+const STREET_TERM = /ქუჩა|გამზირი|მოედანი/u;
+
 // The worst accuracy at which each statement still holds.
 const MAX_ACCURACY_M = { exact: 40, street: 250, neighbourhood: 2000 };
 
@@ -63,7 +66,11 @@ export function describePosition(atlas: Atlas, position: MeasuredPosition): Posi
         )
       : [];
   const zone = reading.kind === 'unrated' ? undefined : reading.zone;
-  const hasNeighbourhood = zone && zone.name.en !== zone.town.en && accuracyM <= MAX_ACCURACY_M.neighbourhood;
+  const hasNeighbourhood =
+    zone &&
+    zone.name.en !== zone.town.en &&
+    accuracyM <= MAX_ACCURACY_M.neighbourhood &&
+    !(street && STREET_TERM.test(zone.name.ka));
   const landmarks = zone
     ? [findLocalLandmark(atlas, position) ?? (street ? undefined : findNearestSight(atlas, position))]
     : listRuralLandmarks(atlas, position);

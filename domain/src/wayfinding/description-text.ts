@@ -53,9 +53,9 @@ export function getDescriptionLines(description: PositionDescription, lang: Lang
   }
 
   const { street, areas, landmarks } = description;
-  // A square can be the street, the neighbourhood and the landmark at once.
+  // A square can be both the street and the landmark.
   const isNewName = (name: LocalizedText): boolean => name[lang] !== street?.[lang];
-  const areaNames = areas.filter(isNewName).map((area) => area[lang]);
+  const areaNames = areas.map((area) => area[lang]);
   const address = [street?.[lang] ?? '', areaNames.join(', ')].filter(Boolean);
   if (address.length + landmarks.length === 0) return { address: [messages.unknown], landmarks: [] };
   return {

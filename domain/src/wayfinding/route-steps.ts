@@ -11,7 +11,7 @@ const MIN_STEP_LENGTH_M = 25;
 const HEADING_BASELINE = 15;
 const MIN_TURN_DEGREES = 40;
 
-export type Turn = 'start' | 'straight' | 'left' | 'right';
+type Turn = 'start' | 'straight' | 'left' | 'right';
 type Surface = 'street' | 'path' | 'steps';
 
 export interface RouteStep {
@@ -106,4 +106,16 @@ export function listRouteSteps(legs: Leg[], names: MapNames): RouteStep[] {
       lengthM: stretch.lengthM,
     };
   });
+}
+
+/** Returns the first left or right turn of `steps`, and the distance to it along them. */
+export function findNextTurn(
+  steps: RouteStep[],
+): { step: RouteStep; turn: 'left' | 'right'; distanceM: number } | undefined {
+  let distanceM = 0;
+  for (const step of steps) {
+    if (step.turn === 'left' || step.turn === 'right') return { step, turn: step.turn, distanceM };
+    distanceM += step.lengthM;
+  }
+  return undefined;
 }

@@ -35,6 +35,7 @@ interface GeorgianAddressProps {
 
 function DescribedAddress({
   description,
+  position,
   getIntroduction,
   label,
   children,
@@ -54,7 +55,7 @@ function DescribedAddress({
       <StreetSign
         overline={`${getIntroduction('ka')}:`}
         lines={lines.ka.main}
-        footnotes={lines.ka.footnotes}
+        footnotes={[...lines.ka.footnotes, formatCoordinates(position)]}
       />
       {children}
       <ReadingAids

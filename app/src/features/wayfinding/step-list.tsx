@@ -15,7 +15,7 @@ import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 
-const TURN_ICONS = { start: Compass, straight: ArrowUp, left: CornerUpLeft, right: CornerUpRight };
+export const TURN_ICONS = { start: Compass, straight: ArrowUp, left: CornerUpLeft, right: CornerUpRight };
 // A shorter way to the first street is within the error of a fix.
 const MIN_LISTED_APPROACH_M = 30;
 

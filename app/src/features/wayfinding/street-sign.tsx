@@ -4,7 +4,7 @@ import { ContourLines } from '../../ui/contour-lines';
 import { Text } from '../../ui/text';
 import { createStyleHook, radii, spacing } from '../../ui/theme';
 
-const MAX_FONT_SIZES = { headline: 38, subline: 26 };
+const MAX_FONT_SIZES = { headline: 34, subline: 24 };
 const LINE_HEIGHT_RATIO = 1.3;
 // The width of a wide Georgian letter in ems.
 const LETTER_WIDTH_RATIO = 0.72;

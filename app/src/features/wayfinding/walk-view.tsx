@@ -6,6 +6,7 @@ import { walkMessages } from '../../i18n/walk';
 import { Notice } from '../../ui/notice';
 import { DataAgeNote } from './data-age-note';
 import { MapPanel } from './map-panel';
+import { NextTurn } from './next-turn';
 import { PositionNotices, RefusalNotice } from './position-notices';
 import { PositionPrompt } from './position-prompt';
 import { ProfileChoice } from './profile-choice';
@@ -43,13 +44,17 @@ export function WalkView({
     [guidance, origin, route, destination],
   );
 
+  const header = guidance && (
+    <>
+      <WalkSummary guidance={guidance} destinationName={destinationName} icon={icon} />
+      {route && <NextTurn steps={route.steps} />}
+    </>
+  );
+
   return (
     <>
       <RouteMap positions={positions} route={route?.line} markedPosition={destination} />
-      <MapPanel
-        heightRatio={1.4}
-        header={guidance && <WalkSummary guidance={guidance} destinationName={destinationName} icon={icon} />}
-      >
+      <MapPanel heightRatio={1.4} header={header}>
         {walk?.kind === 'refused' && <RefusalNotice reason={walk.reason} />}
         {origin ? <PositionNotices /> : <PositionPrompt />}
         {walk?.kind === 'straight' && (

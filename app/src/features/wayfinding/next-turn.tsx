@@ -1,0 +1,28 @@
+import { formatDistance } from '@travel-safety/domain/text/format';
+import { findNextTurn, type RouteStep } from '@travel-safety/domain/wayfinding/route-steps';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useLang, useMessages } from '../../i18n/language-context';
+import { walkMessages } from '../../i18n/walk';
+import { ListRow } from '../../ui/list-row';
+import { useTheme } from '../../ui/theme';
+import { TURN_ICONS } from './step-list';
+
+/** Stays visible without scrolling, unlike the list of streets. */
+export function NextTurn({ steps }: { steps: RouteStep[] }): ReactElement | null {
+  const t = useMessages(walkMessages);
+  const lang = useLang();
+  const { colors } = useTheme();
+  const nextTurn = findNextTurn(steps);
+  if (!nextTurn) return null;
+  const { step, turn, distanceM } = nextTurn;
+  return (
+    <View style={{ backgroundColor: colors.primarySoft }}>
+      <ListRow
+        icon={TURN_ICONS[turn]}
+        title={t.nextTurns[turn](formatDistance(distanceM, lang))}
+        detail={step.name?.[lang] ?? t.surfaces[step.surface]}
+      />
+    </View>
+  );
+}
