@@ -1,0 +1,71 @@
+import { mapPack } from '@travel-safety/content/map-pack';
+import { pack } from '@travel-safety/content/pack';
+import { createAtlas } from '@travel-safety/domain/map/atlas';
+import { searchLocations } from '@travel-safety/domain/wayfinding/search/search-locations';
+import { expect, test } from 'vitest';
+import { buildAtlas, createLine, createPoint, SAMPLE_TOWN, toPosition } from '../support/sample-town';
+
+const countryAtlas = createAtlas(pack, mapPack);
+const sampleAtlas = buildAtlas({
+  streets: [...SAMPLE_TOWN.streets, createLine([0, 50_000, 900, 50_000], { name: 'Pushkin Street' })],
+  settlements: [
+    createPoint([0, 0], { kind: 'town', name: 'Sampletown' }),
+    createPoint([0, 50_000], { kind: 'town', name: 'Farville' }),
+  ],
+  places: [
+    createPoint([900, 0], { kind: 'pharmacy', name: 'Second' }),
+    createPoint([50, 0], { kind: 'pharmacy', name: 'First' }),
+  ],
+});
+
+const searchSample = (query: string) => searchLocations(sampleAtlas, query, toPosition(0, 0));
+
+test.each([
+  ['Kazbegi', 'Stepantsminda (Kazbegi)'],
+  ['Stepantsminda', 'Stepantsminda (Kazbegi)'],
+  ['Казбеги', 'Stepantsminda (Kazbegi)'],
+  ['ᲧᲐᲖᲑᲔᲒᲘ', 'Stepantsminda (Kazbegi)'],
+  ['qazbegi', 'Stepantsminda (Kazbegi)'],
+  ['stepansmimda', 'Stepantsminda (Kazbegi)'],
+  ['Signagi', 'Sighnaghi'],
+  ['mcxeta', 'Mtskheta'],
+  ['metsia', 'Mestia'],
+  ['borj', 'Borjomi'],
+  ['  narikala   fortress! ', 'Narikala Fortress'],
+])('%j finds %s first', (query, expected) => {
+  expect(searchLocations(countryAtlas, query, null)[0].name.en).toBe(expected);
+});
+
+test.each([
+  'rustaveli',
+  'რუსთაველის გამზირი',
+  'ул. Руставели',
+  '12 Rustaveli St, Sampletown, Georgia',
+  'ustaveli',
+])('%j finds the street', (query) => {
+  expect(searchSample(query)[0].name.en).toBe('Rustaveli Avenue');
+});
+
+test.each([
+  ['улица Пушкина', 'Sampletown'],
+  ['pushkin farville', 'Farville'],
+])('%j finds the street in %s first', (query, expected) => {
+  expect(searchSample(query)[0].surroundings.en).toBe(expected);
+});
+
+test('a category lists its places, nearest first', () => {
+  expect(searchSample('аптека').map(({ name }) => name.en)).toEqual(['First', 'Second']);
+});
+
+test('a town in an occupied area finds the warning', () => {
+  expect(searchLocations(countryAtlas, 'Сухуми', null)[0]).toMatchObject({
+    name: { en: 'Abkhazia' },
+    isOccupied: true,
+  });
+});
+
+test.each(
+  ['', ' ', '(*[', '東京', '__proto__', 'lmnop'.repeat(10_000)].map((query) => [query.slice(0, 10), query]),
+)('%j finds nothing', (_, query) => {
+  expect(searchSample(query)).toEqual([]);
+});
