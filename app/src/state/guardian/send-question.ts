@@ -3,6 +3,7 @@ import { SECOND_MS } from '@travel-safety/domain/time/units';
 import type { ApiResult } from '../../api/send-request';
 import type { AppContext } from '../app-context';
 import { createLocationStore } from '../location-store';
+import { describeFixIfLoaded } from '../position-description';
 import { createSettingsStore } from '../settings-store';
 import { selectRecentFix } from '../use-recent-fix';
 import { type Exchange, listRecentTurns } from './chat-history';
@@ -11,13 +12,15 @@ import { type Exchange, listRecentTurns } from './chat-history';
 const REQUEST_TIMEOUT_MS = ENGINE_TIMEOUT_MS + 2 * SECOND_MS;
 
 export function sendQuestion(
-  { api, clock, getStore }: AppContext,
+  context: AppContext,
   { id, text }: Exchange,
   exchanges: Exchange[],
 ): Promise<ApiResult<typeof askQuestionEndpoint>> {
+  const { api, clock, getStore } = context;
   const { lang, nationality } = getStore(createSettingsStore).getState();
   const fix = selectRecentFix(getStore(createLocationStore).getState().lastFix, clock.now());
   const history = listRecentTurns(exchanges, clock.now());
-  const body = { questionId: id, text, lang, nationality, history, lat: fix?.lat, lng: fix?.lng };
+  const position = fix && { lat: fix.lat, lng: fix.lng, description: describeFixIfLoaded(context, fix) };
+  const body = { questionId: id, text, lang, nationality, history, ...position };
   return api.request(askQuestionEndpoint, { body }, { timeoutMs: REQUEST_TIMEOUT_MS });
 }
