@@ -47,6 +47,7 @@ test.each([
   ['Can I bring codeine?', 'codeine is illegal'],
   ['Are the dogs dangerous?', 'has rabies'],
   ['Where should I not go at night?', 'Take most care at night here: Narikala'],
+  ['Where can I buy a sim card?', 'SIM'],
   ['Any protests?', 'Parliament'],
   ['Do I need insurance?', '30,000'],
   ['Are marshrutkas safe?', 'Marshrutka minibuses'],
