@@ -115,6 +115,15 @@ describe('merging places', () => {
     expect(mergePlaces(data, editorPlaces, []).places).toHaveLength(expectedCount);
   });
 
+  test('the buildings of one hospital become the named one', () => {
+    const places = [
+      createFeature('Point', [44.8, 41.7], { kind: 'hospital' }),
+      createFeature('Point', [44.8, 41.701], { kind: 'hospital', name: 'Sea Hospital' }),
+    ];
+    const merged = listMapPlaces([], mergePlaces({ ...SAMPLE_MAP_DATA, places }, [], []));
+    expect(merged.map(({ name }) => name.en)).toEqual(['Sea Hospital']);
+  });
+
   test('an id depends only on the category and the position', () => {
     const [place] = listMapPlaces([], mergePlaces(SAMPLE_MAP_DATA, [], []));
     expect(place.id).toBe('osm-pharmacy-416990-448001');

@@ -3,6 +3,7 @@ import { PLACE_CATEGORIES, type PlaceCategory } from '@travel-safety/domain/cont
 import { parsePhone } from '@travel-safety/domain/input/phone';
 import { LANGUAGES, type LocalizedText } from '@travel-safety/domain/language';
 import { getMapPlaceId, type MapPack, type PackedPlace } from '@travel-safety/domain/map/pack/map-pack';
+import { CATEGORY_NAMES } from '@travel-safety/domain/map/places';
 import { foldText } from '@travel-safety/domain/text/normalize';
 import { distance } from '@turf/distance';
 import type { ExcludedPlaces } from './excluded-places';
@@ -29,6 +30,10 @@ const DUPLICATE_RADIUS_M: Record<PlaceCategory, number> = {
 const LARGE_SITE_RADIUS_M = 400;
 const NAME_STEM_LENGTH = 5;
 
+// Mappers often tag each building of a hospital or a police station. Within this distance, unnamed ones are one place.
+const CAMPUS_RADIUS_M: Partial<Record<PlaceCategory, number>> = { police: 100, hospital: 150 };
+const BUILDING_RADIUS_M = 30;
+
 function getKind({ category }: Candidate): PlaceCategory {
   return category === 'clinic24' ? 'hospital' : category;
 }
@@ -40,14 +45,22 @@ function isNear(first: Candidate, second: Candidate, radiusM: number): boolean {
 
 /** Compares the first `length` letters, in each language. */
 function isSameLargeSite(first: Candidate, second: Candidate, length: number): boolean {
+  if (!isNear(first, second, LARGE_SITE_RADIUS_M)) return false;
   const [firstName, secondName] = [first.name, second.name];
   if (!firstName || !secondName || !['hospital', 'landmark'].includes(getKind(first))) return false;
-  return (
-    isNear(first, second, LARGE_SITE_RADIUS_M) &&
-    LANGUAGES.some(
-      (lang) => foldText(firstName[lang]).slice(0, length) === foldText(secondName[lang]).slice(0, length),
-    )
+  return LANGUAGES.some(
+    (lang) => foldText(firstName[lang]).slice(0, length) === foldText(secondName[lang]).slice(0, length),
   );
+}
+
+function hasOwnName({ category, name }: Candidate): boolean {
+  return name !== undefined && name.en.toLowerCase() !== CATEGORY_NAMES[category].en.toLowerCase();
+}
+
+function isSameCampus(candidate: Candidate, place: Candidate): boolean {
+  const radiusM = CAMPUS_RADIUS_M[candidate.category];
+  if (radiusM === undefined || !isNear(candidate, place, radiusM)) return false;
+  return !hasOwnName(candidate) || isNear(candidate, place, BUILDING_RADIUS_M);
 }
 
 function isExcluded({ kind, name = '' }: MapProperties, exclusions: ExcludedPlaces[]): boolean {
@@ -72,20 +85,29 @@ export function mergePlaces(
 ): Pick<MapPack, 'places' | 'placeNames'> {
   const nameTable = new NameTable(features);
   const placeById = new Map<string, PackedPlace>();
-  const accepted: Candidate[] = [];
-  for (const feature of features) {
+  const candidates = features.flatMap((feature) => {
     const category = PLACE_CATEGORIES.find((candidate) => candidate === feature.properties.kind);
-    if (!category || isExcluded(feature.properties, exclusions)) continue;
+    if (!category || isExcluded(feature.properties, exclusions)) return [];
     const [lng, lat] = feature.geometry.coordinates as [number, number];
     const nameIndex = nameTable.getNameIndex(feature);
-    const candidate = { category, lat, lng, name: nameTable.names[nameIndex] };
+    return { category, lat, lng, name: nameTable.names[nameIndex], nameIndex, feature };
+  });
+  // Named places first, so that the unnamed one of two duplicates is dropped.
+  candidates.sort((first, second) => Number(hasOwnName(second)) - Number(hasOwnName(first)));
+
+  const accepted: Candidate[] = [];
+  for (const candidate of candidates) {
+    const { category, lat, lng, nameIndex, feature } = candidate;
     const id = getMapPlaceId(category, candidate);
     const isDuplicate =
       placeById.has(id) ||
-      accepted.some((place) => isSameLargeSite(candidate, place, Infinity)) ||
+      accepted.some(
+        (place) => isSameCampus(candidate, place) || isSameLargeSite(candidate, place, Infinity),
+      ) ||
       editorPlaces.some(
         (place) =>
           isNear(candidate, place, DUPLICATE_RADIUS_M[category]) ||
+          isSameCampus(candidate, place) ||
           isSameLargeSite(candidate, place, NAME_STEM_LENGTH),
       );
     if (isDuplicate) continue;

@@ -17,6 +17,9 @@ const GENITIVE_ENDINGS: [RegExp, string][] = [
 const SPELLING_EXCEPTIONS = [
   { pattern: /ფარმ/gu, latin: 'pharm', cyrillic: 'фарм' },
   { pattern: /წმ\. ?/gu, latin: 'St ', cyrillic: 'Св. ' },
+  // Archaic letters, which occur only as typing errors for I and ქ.
+  { pattern: /ჳ/gu, latin: 'I', cyrillic: 'I' },
+  { pattern: /ჷ/gu, latin: 'k', cyrillic: 'к' },
   { pattern: /აპრილი/gu, latin: 'April', cyrillic: 'апреля' },
   { pattern: /მიკრორაიონი/gu, latin: 'Microdistrict', cyrillic: 'микрорайон' },
 ];
