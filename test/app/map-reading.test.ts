@@ -1,10 +1,13 @@
 import { mapPack } from '@travel-safety/content/map-pack';
 import { pack } from '@travel-safety/content/pack';
+import { isAbroad } from '@travel-safety/domain/map/abroad';
 import { createAtlas } from '@travel-safety/domain/map/atlas';
 import { EMPTY_MAP_PACK } from '@travel-safety/domain/map/empty-map-pack';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { resolveMapLink } from '../../app/src/features/map/resolve-map-link';
+import { compileBasemap } from '../../content/src/map/compile-basemap';
+import { createFeature, SAMPLE_MAP_DATA } from '../support/sample-map-data';
 import { createZoneScanner } from '../support/scan-zones';
 
 const atlas = createAtlas(pack, mapPack);
@@ -28,7 +31,11 @@ test('the indexed reading equals a plain geolib scan', () => {
 describe.each([
   ['with the built map pack', atlas],
   ['without map data', createAtlas(pack, EMPTY_MAP_PACK)],
-])('%s', (_, { readArea }) => {
+])('%s', (_, { readArea, places }) => {
+  test('no place is inside an occupied territory', () => {
+    expect(places.filter((place) => readArea(place, 'day').occupied?.kind === 'inside')).toEqual([]);
+  });
+
   test.each([
     ['Sukhumi', 43.0, 41.02, 'inside'],
     ['Tskhinvali', 42.228, 43.965, 'inside'],
@@ -37,6 +44,21 @@ describe.each([
   ])('the occupied-territory warning at %s', (_name, lat, lng, expected) => {
     expect(readArea({ lat, lng }, 'day').occupied?.kind).toBe(expected);
   });
+});
+
+test.each([
+  ['on the land', 41.9, false],
+  ['1 km beyond the border', 42.01, false],
+  ['10 km beyond the border', 42.1, true],
+  ['150 km beyond the border', 43.4, true],
+])('whether a position %s is abroad', (_, lat, expected) => {
+  // prettier-ignore
+  const land = [createFeature('Polygon', [[[44, 41.5], [45, 41.5], [45, 42], [44, 42], [44, 41.5]]], {})];
+  const sampleAtlas = createAtlas(pack, {
+    ...EMPTY_MAP_PACK,
+    ...compileBasemap({ ...SAMPLE_MAP_DATA, land }),
+  });
+  expect(isAbroad(sampleAtlas, { lat, lng: 44.5 })).toBe(expected);
 });
 
 test('a link to any zone selects a point inside that zone', () => {

@@ -1,7 +1,7 @@
 import type { Fix, LatLng } from '@travel-safety/domain/geo/coordinates';
 import { isImpreciseFix } from '@travel-safety/domain/geo/fix-quality';
+import { isAbroad } from '@travel-safety/domain/map/abroad';
 import type { Atlas } from '@travel-safety/domain/map/atlas';
-import { isWithinMapLimits } from '@travel-safety/domain/map/camera';
 import { getDaytimeDarkness } from '@travel-safety/domain/map/darkness';
 import { getScoreWord, hasLittleInformation } from '@travel-safety/domain/map/score';
 import { formatDistance } from '@travel-safety/domain/text/format';
@@ -69,7 +69,7 @@ function HereReading({ atlas, fix, onPress }: { atlas: Atlas; fix: Fix; onPress(
   const clockPeriod = useClockValue(periodAt);
   const period = darkness ? 'night' : clockPeriod;
   const reading = atlas.readArea(fix, period);
-  const whereabouts = isImpreciseFix(fix)
+  const positionLabel = isImpreciseFix(fix)
     ? t.youAreWithin(formatDistance(fix.accuracyM, lang))
     : t.youAreHere;
   return (
@@ -80,7 +80,7 @@ function HereReading({ atlas, fix, onPress }: { atlas: Atlas; fix: Fix; onPress(
         </View>
       )}
       {reading.kind === 'unrated' ? (
-        <SummaryRow overline={whereabouts} title={readingText.unrated} onPress={onPress} />
+        <SummaryRow overline={positionLabel} title={readingText.unrated} onPress={onPress} />
       ) : (
         <SummaryRow
           badge={
@@ -89,7 +89,7 @@ function HereReading({ atlas, fix, onPress }: { atlas: Atlas; fix: Fix; onPress(
           overline={
             reading.kind === 'approximate'
               ? t.nearestZone(formatDistance(reading.distanceM, lang))
-              : whereabouts
+              : positionLabel
           }
           title={reading.zone.name[lang]}
           detail={`${darkness ? readingText.darkness[darkness] : periods[period]}: ${getScoreWord(reading.zone, period, lang)}`}
@@ -122,7 +122,7 @@ export const HerePanel = memo(function HerePanel({
 
   function renderSummary(): ReactElement | null {
     if (!atlas) return null;
-    if (fix && isWithinMapLimits(fix))
+    if (fix && !isAbroad(atlas, fix))
       return <HereReading atlas={atlas} fix={fix} onPress={() => onOpenReading(fix)} />;
     if (permission !== 'granted') {
       return (

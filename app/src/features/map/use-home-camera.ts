@@ -1,11 +1,14 @@
 import type { Fix } from '@travel-safety/domain/geo/coordinates';
 import { isFreshFix } from '@travel-safety/domain/geo/fix-quality';
-import { type Camera, isWithinMapLimits } from '@travel-safety/domain/map/camera';
+import { isAbroad } from '@travel-safety/domain/map/abroad';
+import type { Atlas } from '@travel-safety/domain/map/atlas';
+import type { Camera } from '@travel-safety/domain/map/camera';
 import { useCallback, useEffect, useRef } from 'react';
 import { useMessages } from '../../i18n/language-context';
 import { mapMessages } from '../../i18n/map';
 import { type MapCamera, useMapCamera } from '../../map/use-map-camera';
 import { useAppContext } from '../../state/app-context';
+import { useAtlas } from '../../state/atlas-store';
 import { createLocationStore } from '../../state/location-store';
 import { useRecentFix } from '../../state/use-recent-fix';
 import { showToast } from '../../ui/toast';
@@ -13,8 +16,8 @@ import { showToast } from '../../ui/toast';
 const NEIGHBOURHOOD_ZOOM = 14.5;
 const CENTRAL_TBILISI: Camera = { lat: 41.7025, lng: 44.799, zoom: 13.6 };
 
-function getFixCamera(fix: Fix | null): Camera | null {
-  return fix && isWithinMapLimits(fix) ? { lat: fix.lat, lng: fix.lng, zoom: NEIGHBOURHOOD_ZOOM } : null;
+function getFixCamera(atlas: Atlas | null, fix: Fix | null): Camera | null {
+  return fix && !isAbroad(atlas, fix) ? { lat: fix.lat, lng: fix.lng, zoom: NEIGHBOURHOOD_ZOOM } : null;
 }
 
 /** The Map's camera. It opens on her position, or on central Tbilisi when she is abroad or there is no fix. */
@@ -22,17 +25,21 @@ export function useHomeCamera(): { camera: MapCamera; showMyLocation(): Promise<
   const t = useMessages(mapMessages);
   const { getStore, system, clock } = useAppContext();
   const fix = useRecentFix();
-  const isAwaitingFixRef = useRef(false);
+  const atlas = useAtlas();
+  const hasOpenedOnFixRef = useRef<boolean | null>(null);
   const camera = useMapCamera(() => {
-    isAwaitingFixRef.current = fix === null;
-    return getFixCamera(fix) ?? CENTRAL_TBILISI;
+    const fixCamera = getFixCamera(atlas, fix);
+    hasOpenedOnFixRef.current = fixCamera !== null;
+    return fixCamera ?? CENTRAL_TBILISI;
   });
 
+  // The first fix, or the atlas that places it abroad, can arrive after the map has opened.
   const { hasMoved, moveTo } = camera;
   useEffect(() => {
-    const fixCamera = getFixCamera(fix);
-    if (fixCamera && isAwaitingFixRef.current && !hasMoved) moveTo(fixCamera);
-  }, [fix, hasMoved, moveTo]);
+    if (hasMoved || !fix || !atlas || hasOpenedOnFixRef.current === null) return;
+    const fixCamera = getFixCamera(atlas, fix);
+    if (hasOpenedOnFixRef.current !== (fixCamera !== null)) moveTo(fixCamera ?? CENTRAL_TBILISI);
+  }, [atlas, fix, hasMoved, moveTo]);
 
   const currentZoom = camera.viewport?.zoom ?? 0;
   const showMyLocation = useCallback(async (): Promise<void> => {
@@ -40,10 +47,10 @@ export function useHomeCamera(): { camera: MapCamera; showMyLocation(): Promise<
     if (location.permission === 'denied') return system.openSettings();
     const currentFix = fix ?? (await location.acquireFix());
     if (!currentFix || (!fix && !isFreshFix(currentFix, clock.now()))) return showToast(t.noFix, 'error');
-    const fixCamera = getFixCamera(currentFix);
+    const fixCamera = getFixCamera(atlas, currentFix);
     if (!fixCamera) return showToast(t.abroadTitle);
     moveTo({ ...fixCamera, zoom: Math.max(fixCamera.zoom, currentZoom) });
-  }, [getStore, system, clock, fix, t, moveTo, currentZoom]);
+  }, [getStore, system, clock, atlas, fix, t, moveTo, currentZoom]);
 
   return { camera, showMyLocation };
 }
