@@ -1,3 +1,4 @@
+import { MAX_ZOOM, MIN_ZOOM } from '@travel-safety/domain/map/camera';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
@@ -7,6 +8,10 @@ import { PositionMarker, SelectionMarker } from './point-markers';
 import { SceneDrawing } from './scene-drawing';
 import { type LiveCamera, toCamera, toLiveCamera, useLiveCamera } from './use-live-camera';
 import { usePressGesture } from './use-press-gesture';
+
+// Android treats a transform with a scale under 2^-8.3 as singular, and hides the view. From the middle of the zoom
+// range, neither transform gets that small.
+const ANCHOR_ZOOM = (MIN_ZOOM + MAX_ZOOM) / 2;
 
 /** Returns the transform that shows content drawn for `drawn` as `shown` would see it. */
 function getCameraStyle(drawn: LiveCamera, shown: LiveCamera): Pick<ViewStyle, 'transform'> {
@@ -29,7 +34,7 @@ export function DrawnMapView(props: MapViewProps): ReactElement {
 
   // Two transforms meet at a fixed anchor. React commits the inner one together with each new drawing, and the UI
   // thread owns the outer one, so a redraw never shows a frame in which drawing and transform disagree.
-  const [anchorCamera] = useState(() => toLiveCamera(viewport));
+  const [anchorCamera] = useState(() => toLiveCamera({ ...viewport, zoom: ANCHOR_ZOOM }));
   const liveStyle = useAnimatedStyle(() => getCameraStyle(anchorCamera, liveCamera.get()));
   const sceneStyle = getCameraStyle(toLiveCamera(viewport), anchorCamera);
 

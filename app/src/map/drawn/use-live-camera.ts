@@ -5,7 +5,9 @@ import {
   NORTH_WEST_LIMIT,
   SOUTH_EAST_LIMIT,
 } from '@travel-safety/domain/map/camera';
+import { interpolatePoint } from '@travel-safety/domain/map/planar';
 import { project, unproject } from '@travel-safety/domain/map/projection';
+import type { Scene } from '@travel-safety/domain/map/scene/scene';
 import { useMemo } from 'react';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
 import {
@@ -20,10 +22,10 @@ import type { MapViewProps } from '../map-view-props';
 import { useTargetCamera } from '../use-target-camera';
 
 const MOVE_DURATION_MS = 220;
-const GLIDE_DURATION_MS = 400;
-const GLIDE_DISTANCE_PER_VELOCITY = 0.13;
-const MIN_GLIDE_VELOCITY = 250;
-const MAX_GLIDE_DISTANCE = 200;
+const FLING_DURATION_MS = 400;
+const FLING_DISTANCE_PER_VELOCITY = 0.13;
+const MIN_FLING_VELOCITY = 250;
+const MAX_FLING_DISTANCE = 200;
 const REDRAW_ZOOM_DELTA = 0.7;
 
 /** The centre of the map in world pixels at zoom 0, and the zoom. */
@@ -55,7 +57,16 @@ function getScreenDistance(first: LiveCamera, second: LiveCamera): number {
   return Math.hypot(first.x - second.x, first.y - second.y) * 2 ** second.zoom;
 }
 
-/** Owns the camera that follows her fingers on the UI thread, and asks for a new scene when the old one runs out. */
+/** Returns the camera nearest to `current`, on the way to `target`, whose screen the scene for `target` fills. */
+function getAnimationStart(current: LiveCamera, target: LiveCamera, { margin, viewport }: Scene): LiveCamera {
+  const zoomDelta = current.zoom - target.zoom;
+  const edgeDisplacement =
+    getScreenDistance(current, target) + (Math.max(0, -zoomDelta) * viewport.height) / 2;
+  const fraction = Math.min(1, margin / edgeDisplacement);
+  return { ...interpolatePoint(target, current, fraction), zoom: target.zoom + fraction * zoomDelta };
+}
+
+/** Owns the camera that gestures move on the UI thread, and asks for a new scene when it leaves the drawn area. */
 export function useLiveCamera({ scene, targetCamera, onCameraChange }: MapViewProps): {
   liveCamera: SharedValue<LiveCamera>;
   moveGesture: ComposedGesture;
@@ -70,11 +81,10 @@ export function useLiveCamera({ scene, targetCamera, onCameraChange }: MapViewPr
   useTargetCamera(targetCamera, (camera) => {
     const target = toLiveCamera(camera);
     const current = liveCamera.get();
-    // The scene is already drawn for the target, so a long flight would show only blank map.
     const isNear = getScreenDistance(current, target) < height && Math.abs(current.zoom - target.zoom) <= 2;
-    liveCamera.set(
-      isNear ? withTiming(target, { duration: MOVE_DURATION_MS, easing: Easing.out(Easing.cubic) }) : target,
-    );
+    liveCamera.set(isNear ? getAnimationStart(current, target, scene) : target);
+    if (isNear)
+      liveCamera.set(withTiming(target, { duration: MOVE_DURATION_MS, easing: Easing.out(Easing.cubic) }));
     reportedCamera.set(target);
   });
 
@@ -87,7 +97,7 @@ export function useLiveCamera({ scene, targetCamera, onCameraChange }: MapViewPr
       scheduleOnRN(notifyChange, camera);
     };
 
-    const followFingers = (camera: LiveCamera): void => {
+    const updateCamera = (camera: LiveCamera): void => {
       'worklet';
       liveCamera.set(camera);
       const reported = reportedCamera.get();
@@ -101,17 +111,17 @@ export function useLiveCamera({ scene, targetCamera, onCameraChange }: MapViewPr
     const pan = Gesture.Pan()
       .averageTouches(true)
       .onStart(() => cancelAnimation(liveCamera))
-      .onChange(({ changeX, changeY }) => followFingers(panCamera(liveCamera.get(), changeX, changeY)))
+      .onChange(({ changeX, changeY }) => updateCamera(panCamera(liveCamera.get(), changeX, changeY)))
       .onEnd(({ velocityX, velocityY }) => {
         const velocity = Math.hypot(velocityX, velocityY);
         const ratio =
-          velocity < MIN_GLIDE_VELOCITY
+          velocity < MIN_FLING_VELOCITY
             ? 0
-            : Math.min(GLIDE_DISTANCE_PER_VELOCITY, MAX_GLIDE_DISTANCE / velocity);
+            : Math.min(FLING_DISTANCE_PER_VELOCITY, MAX_FLING_DISTANCE / velocity);
         const target = panCamera(liveCamera.get(), velocityX * ratio, velocityY * ratio);
         if (ratio > 0)
           liveCamera.set(
-            withTiming(target, { duration: GLIDE_DURATION_MS, easing: Easing.out(Easing.cubic) }),
+            withTiming(target, { duration: FLING_DURATION_MS, easing: Easing.out(Easing.cubic) }),
           );
         reportCamera(target);
       });
@@ -122,7 +132,7 @@ export function useLiveCamera({ scene, targetCamera, onCameraChange }: MapViewPr
         const zoom = Math.min(MAX_ZOOM, Math.max(MIN_ZOOM, camera.zoom + Math.log2(scaleChange)));
         // Zooming about the centre displaces the focal point; the pan puts it back under the fingers.
         const displacement = 1 - 2 ** (zoom - camera.zoom);
-        followFingers(
+        updateCamera(
           panCamera(
             { x: camera.x, y: camera.y, zoom },
             (focalX - width / 2) * displacement,
