@@ -17,7 +17,7 @@ async function openMap(options: OpenAppOptions = {}) {
     const { x, y, width, height } = await page.getByTestId('map-position').boundingBox();
     return { x: x + width / 2, y: y + height / 2 };
   }
-  async function tapHerPosition() {
+  async function tapCurrentPosition() {
     await page.getByRole('checkbox', { name: 'Metro' }).click();
     const { x, y } = await getPositionPoint();
     await page.touchscreen.tap(x, y);
@@ -25,7 +25,7 @@ async function openMap(options: OpenAppOptions = {}) {
   return {
     ...app,
     getPositionPoint,
-    tapHerPosition,
+    tapCurrentPosition,
     sheet: page.getByRole('dialog'),
     hereReading: page.getByTestId('here-reading'),
   };
@@ -43,15 +43,15 @@ test('acceptance 1: Night changes the zone colours to their night scores', async
 });
 
 test('acceptance 2: offline, a tap inside a zone shows its name and score', async () => {
-  const { sheet, tapHerPosition } = await openMap({ device: { isOnline: false } });
-  await tapHerPosition();
+  const { sheet, tapCurrentPosition } = await openMap({ device: { isOnline: false } });
+  await tapCurrentPosition();
   await expectUi(sheet.getByRole('heading')).toHaveText(sololaki.name.en);
   await expectUi(sheet).toContainText(`By day · ${sololaki.dayScore} of 5`);
 });
 
 test('acceptance 3: a tap more than 1 km from every zone has no rating', async () => {
-  const { sheet, tapHerPosition } = await openMap({ device: { position: IN_THE_STEPPE } });
-  await tapHerPosition();
+  const { sheet, tapCurrentPosition } = await openMap({ device: { position: IN_THE_STEPPE } });
+  await tapCurrentPosition();
   await expectUi(sheet.getByRole('heading')).toHaveText('No rating for this area');
 });
 
@@ -62,6 +62,15 @@ test('a winter evening is already dark, and the map turns to night by itself at 
   await expectUi(hereReading).toContainText('It is already dark');
   await expectUi(page.getByRole('radio', { name: 'Day' })).toBeChecked();
   await advanceMinutes(30);
+  await expectUi(page.getByRole('radio', { name: 'Night' })).toBeChecked();
+});
+
+test('a choice of Day at night has expired by the next night', async () => {
+  const { page, advanceMinutes } = await openMap({
+    serverOptions: { startTime: '2027-01-08T23:00:00+04:00' },
+  });
+  await page.getByRole('radio', { name: 'Day' }).check();
+  await advanceMinutes(24 * 60);
   await expectUi(page.getByRole('radio', { name: 'Night' })).toBeChecked();
 });
 

@@ -57,6 +57,23 @@ test.each([6, 9, 12, 14.5, 16])('no label overlaps another label or a pin at zoo
   expect(collisions).toEqual([]);
 });
 
+test('no label lies under a control', () => {
+  const control = { x: 195, y: 150, width: 390, height: 300, angle: 0 };
+  const { labels } = buildTestScene(atlas, { zoom: 14 }, { coveredBoxes: [control] });
+  expect(labels).not.toEqual([]);
+  expect(labels.filter((label) => doRectanglesOverlap(label, control))).toEqual([]);
+});
+
+test('a zone shows its score when its middle is off screen', () => {
+  // prettier-ignore
+  const zone = { ...pack.zones[0], polygon: [[41.69, 44.79], [41.75, 44.79], [41.75, 44.85], [41.69, 44.85]] };
+  const zoneAtlas = createAtlas(
+    { zones: [zone], places: [], occupiedAreas: pack.occupiedAreas },
+    EMPTY_MAP_PACK,
+  );
+  expect(buildTestScene(zoneAtlas, { zoom: 18 }).labels.map((label) => label.zone)).toEqual([zone]);
+});
+
 test('pins never overlap', () => {
   const { pins } = buildTestScene(atlas, { zoom: 15 });
   const distances = listPairs(pins).map(([first, second]) => getPointDistance(first, second));

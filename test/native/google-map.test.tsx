@@ -113,6 +113,10 @@ describe("Google's view", () => {
     expect(listPropValues(screen.getAllByTestId('zone'), 'tappable')).toEqual([false]);
   });
 
+  test('no marker is tappable, because iOS would centre the map on it', () => {
+    expect(listPropValues(screen.UNSAFE_getAllByType('Marker'), 'tappable')).toEqual([false]);
+  });
+
   test('no marker tracks view changes', () => {
     expect(listPropValues(screen.UNSAFE_getAllByType('Marker'), 'tracksViewChanges')).toEqual([false]);
   });

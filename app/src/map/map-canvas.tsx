@@ -2,7 +2,7 @@ import type { PlaceCategory } from '@travel-safety/domain/content/place-category
 import type { LatLng } from '@travel-safety/domain/geo/coordinates';
 import { toScreenPoint } from '@travel-safety/domain/map/camera';
 import { type ExtraPin, findPinAt, type ScenePin } from '@travel-safety/domain/map/scene/pins';
-import { buildScene } from '@travel-safety/domain/map/scene/scene';
+import { buildScene, type SceneRequest } from '@travel-safety/domain/map/scene/scene';
 import type { Period } from '@travel-safety/domain/time/period';
 import { type ReactElement, Suspense, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -22,9 +22,10 @@ interface MapCanvasProps extends Pick<
 > {
   camera: MapCamera;
   period: Period;
-  /** `null` shows each category from its own zoom. Like `extraPins` and `route`, keep its identity stable. */
+  /** `null` shows each category from its own zoom. Keep the identity of this and the other arrays stable. */
   categories: readonly PlaceCategory[] | null;
   extraPins?: readonly ExtraPin[];
+  coveredBoxes?: SceneRequest['coveredBoxes'];
   onPress?(position: LatLng, pin: ScenePin | undefined): void;
 }
 
@@ -37,6 +38,7 @@ export function MapCanvas({
   camera,
   categories,
   extraPins,
+  coveredBoxes,
   onPress,
   ...viewProps
 }: MapCanvasProps): ReactElement {
@@ -48,8 +50,9 @@ export function MapCanvas({
   const { MapView, margin, ProbeView, onProbeLoaded } = useMapView();
   const { viewport } = camera;
   const scene = useMemo(
-    () => atlas && viewport && buildScene(atlas, { viewport, margin, lang, categories, extraPins }),
-    [atlas, viewport, margin, lang, categories, extraPins],
+    () =>
+      atlas && viewport && buildScene(atlas, { viewport, margin, lang, categories, extraPins, coveredBoxes }),
+    [atlas, viewport, margin, lang, categories, extraPins, coveredBoxes],
   );
 
   return (
@@ -85,8 +88,8 @@ export function MapCanvas({
             targetCamera={camera.targetCamera}
             onCameraChange={camera.recordCamera}
             onMoveRequest={camera.moveTo}
-            onPress={(position) =>
-              onPress?.(position, findPinAt(scene.pins, toScreenPoint(scene.viewport, position)))
+            onPress={(position, drawnPins = scene.pins) =>
+              onPress?.(position, findPinAt(drawnPins, toScreenPoint(scene.viewport, position)))
             }
           />
         ) : (

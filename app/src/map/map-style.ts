@@ -71,28 +71,37 @@ export function addOpacity(hexColor: string, opacity: number): string {
 
 export interface ZoneStyle {
   fill: string;
-  outline: string;
+  edge: string;
+  edgeWidth: number;
+  /** A wider, fainter stroke inside the edge. */
+  band?: string;
   badge: { text: string; fill: string; ink: string; outline: string };
 }
 
 /** A zone with little information is paler and has a hollow badge, so that it never looks confirmed safe. */
 export function getZoneStyle(zone: Zone, period: Period, palette: MapPalette): ZoneStyle {
   const score = getZoneScore(zone, period);
-  const { fill, ink } = SCORE_COLORS[score];
-  const outline = palette.zoneOutlines[score];
-  const tint = palette.zoneTints[score];
+  const { tint, opacity, edge } = palette.zones[score];
   const text = String(score);
   return hasLittleInformation(zone)
     ? {
-        fill: addOpacity(tint, palette.zoneOpacity / 2),
-        outline,
-        badge: { text, fill: palette.halo, ink: palette.text, outline },
+        fill: addOpacity(tint, opacity / 2),
+        edge: addOpacity(edge, 0.7),
+        edgeWidth: 0.7 * palette.zoneEdgeWidth,
+        badge: { text, fill: palette.halo, ink: palette.text, outline: edge },
       }
     : {
-        fill: addOpacity(tint, palette.zoneOpacity),
-        outline,
-        badge: { text, fill, ink, outline: palette.halo },
+        fill: addOpacity(tint, opacity),
+        edge,
+        edgeWidth: palette.zoneEdgeWidth,
+        band: palette.hasZoneBand ? addOpacity(edge, 0.14) : undefined,
+        badge: { text, ...SCORE_COLORS[score], outline: palette.halo },
       };
+}
+
+/** Edges get thinner as the map zooms out, so that a town of small zones does not become a mesh of lines. */
+export function getZoneEdgeScale(zoom: number): number {
+  return Math.min(1.5, Math.max(0.5, (zoom - 10) / 4));
 }
 
 /** The outline is a soft band, because the line on the ground is not exact. */
@@ -101,7 +110,7 @@ export function getOccupiedStyle(
   palette: MapPalette,
 ): { fill: string; outline: string; width: number } {
   return {
-    fill: addOpacity(palette.occupied, 0.12),
+    fill: palette.occupiedFill,
     outline: addOpacity(palette.occupied, 0.35),
     width: Math.max(1.5, zoom - 5),
   };

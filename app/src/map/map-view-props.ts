@@ -24,7 +24,8 @@ export interface MapViewProps extends MapOverlays {
   onCameraChange(camera: Camera): void;
   /** Asks for `camera` to become the `targetCamera`. */
   onMoveRequest(camera: Camera): void;
-  onPress(position: LatLng): void;
+  /** A view that draws only some of the scene's pins passes them, so that a hidden pin takes no tap. */
+  onPress(position: LatLng, drawnPins?: Scene['pins']): void;
   onLongPress?(position: LatLng): void;
   /** The last `onPress` turned out to be the first half of a double tap. */
   onPressCancel?(): void;

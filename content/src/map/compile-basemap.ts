@@ -1,4 +1,5 @@
 import type { MapPack } from '@travel-safety/domain/map/pack/map-pack';
+import { encodeName } from '@travel-safety/domain/map/pack/name-codec';
 import { TILE_SETS, type TileSetName } from '@travel-safety/domain/map/pack/tile-sets';
 import type { WayfindingPack } from '@travel-safety/domain/wayfinding/pack/wayfinding-pack';
 import { cutTiles } from './cut-tiles';
@@ -25,8 +26,8 @@ export function compileBasemap(data: MapData): Basemap {
   return {
     manifest: data.manifest,
     ...(Object.fromEntries(tileSets) as Pick<MapPack, TileSetName>),
-    enNames: nameTable.names.map(({ en }) => en),
-    kaNames: nameTable.names.map(({ ka }) => ka),
-    ruNames: nameTable.names.map(({ ru }) => ru),
+    enNames: nameTable.names.map(({ en }) => encodeName(en, 'en')),
+    kaNames: nameTable.names.map(({ ka }) => encodeName(ka, 'ka')),
+    ruNames: nameTable.names.map(({ ru }) => encodeName(ru, 'ru')),
   };
 }

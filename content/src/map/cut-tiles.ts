@@ -5,7 +5,10 @@ import GeoJSONVT, { type LegacyFeature } from 'geojson-vt';
 import type { LayerFeature, LayerProperties } from './layer-features';
 
 const MIDDLE_LATITUDE = 42;
-const SIMPLIFICATION_TOLERANCE_UNITS = 1.2;
+// In coordinate units. Streets must meet at junctions, so they are simplified less.
+const MIN_STREET_UNIT_ZOOM = 16;
+const STREET_TOLERANCE = 1.2;
+const DEFAULT_TOLERANCE = 1.7;
 
 /** Returns no shape for a line that rounding has reduced to one point. */
 function toLineShapes(points: [number, number][], nameIndex: number): Shape[] {
@@ -20,9 +23,14 @@ function toLineShapes(points: [number, number][], nameIndex: number): Shape[] {
   return length > 0 ? [{ coordinates, length: Math.round(length), nameIndex }] : [];
 }
 
+function getStartY(feature: LegacyFeature): number {
+  return (feature.type === 1 ? feature.geometry[0] : feature.geometry[0]?.[0])?.[1] ?? 0;
+}
+
 function toTile(features: LegacyFeature[]): Tile {
   const tile: Tile = {};
-  for (const feature of features) {
+  // From north to south, which keeps the deltas between shapes small.
+  for (const feature of features.toSorted((first, second) => getStartY(first) - getStartY(second))) {
     const { layerId, nameIndex, population = 0 } = feature.tags as unknown as LayerProperties;
     const shapes =
       feature.type === 1
@@ -52,7 +60,7 @@ export function cutTiles(tileSet: TileSet, allFeatures: LayerFeature[]): Record<
       indexMaxZoom: tileSet.tileZoom,
       indexMaxPoints: 0,
       extent: getTileExtent(tileSet),
-      tolerance: SIMPLIFICATION_TOLERANCE_UNITS,
+      tolerance: tileSet.unitZoom >= MIN_STREET_UNIT_ZOOM ? STREET_TOLERANCE : DEFAULT_TOLERANCE,
       buffer: 1,
     },
   );

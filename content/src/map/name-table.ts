@@ -26,7 +26,7 @@ function romanizeRussian(text: string): string {
   });
 }
 
-/** One non-ASCII character would double the size of all English names in the Hermes bundle. */
+/** Mappers' English names include diacritics and stray letters of other alphabets. */
 function foldToAscii(text: string): string {
   return text
     .normalize('NFKD')

@@ -1,4 +1,5 @@
 import type { OccupiedArea } from '@travel-safety/domain/content/occupied-area';
+import { decodeName } from '@travel-safety/domain/map/pack/name-codec';
 import { NO_NAME } from '@travel-safety/domain/map/pack/tile-codec';
 import { projectOutline } from '@travel-safety/domain/map/scene/outline';
 import type { MapNames } from '@travel-safety/domain/wayfinding/map-name';
@@ -31,7 +32,9 @@ export interface Network {
 /** Returns a function that gives a feature's index in the basemap's `names`, so no name is bundled twice. */
 function createNameLookup(data: MapData, { kaNames }: MapNames): (feature: MapFeature) => number {
   const nameTable = createNameTable(data);
-  const indexByName = new Map<string | undefined, number>(kaNames.map((name, index) => [name, index]));
+  const indexByName = new Map<string | undefined, number>(
+    kaNames.map((name, index) => [decodeName(name, 'ka'), index]),
+  );
   return (feature) => indexByName.get(nameTable.names[nameTable.getNameIndex(feature)]?.ka) ?? NO_NAME;
 }
 

@@ -8,6 +8,8 @@ export const EMPTY_MAP_PACK: MapPack = {
   regionTiles: {},
   coastTiles: {},
   districtTiles: {},
+  riverTiles: {},
+  terrainTiles: {},
   cityTiles: {},
   streetTiles: {},
   pathTiles: {},

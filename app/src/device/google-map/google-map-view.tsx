@@ -96,7 +96,7 @@ function UserOverlays({ route, fix, selectedPoint }: MapOverlays): ReactElement 
 
 /** Draws the scene as overlays on Google's map view, with Google's own tiles switched off. */
 export function GoogleMapView(props: MapViewProps): ReactElement {
-  const { scene, period, onPress } = props;
+  const { scene, period } = props;
   const { viewport } = scene;
   const mapRef = useRef<MapView>(null);
   const lastTouchRef = useRef<Point | null>(null);
@@ -107,6 +107,10 @@ export function GoogleMapView(props: MapViewProps): ReactElement {
   useTargetCamera(props.targetCamera, (camera) => {
     if (isReady) mapRef.current?.animateCamera(toGoogleCamera(camera), { duration: MOVE_DURATION_MS });
   });
+
+  function reportPress(position: LatLng): void {
+    props.onPress(position, plan.pins);
+  }
 
   function handleMapReady(): void {
     // The target may have changed while the native map was starting.
@@ -128,9 +132,9 @@ export function GoogleMapView(props: MapViewProps): ReactElement {
   /** On Android every marker takes a tap, even a label. The reading must still be for the point touched. */
   async function handleMarkerPress({ nativeEvent }: MarkerPressEvent): Promise<void> {
     const pin = plan.pins.find(({ id }) => id === nativeEvent.id);
-    if (pin) return onPress(pin.position);
+    if (pin) return reportPress(pin.position);
     const touched = lastTouchRef.current && (await mapRef.current?.coordinateForPoint(lastTouchRef.current));
-    onPress(toLatLng(touched ?? nativeEvent.coordinate));
+    reportPress(toLatLng(touched ?? nativeEvent.coordinate));
   }
 
   return (
@@ -159,9 +163,11 @@ export function GoogleMapView(props: MapViewProps): ReactElement {
         onRegionChangeComplete={reportCamera}
         onMarkerPress={handleMarkerPress}
         onPress={({ nativeEvent }) =>
-          nativeEvent.action !== 'marker-press' && onPress(toLatLng(nativeEvent.coordinate))
+          nativeEvent.action !== 'marker-press' && reportPress(toLatLng(nativeEvent.coordinate))
         }
-        onLongPress={({ nativeEvent }) => (props.onLongPress ?? onPress)(toLatLng(nativeEvent.coordinate))}
+        onLongPress={({ nativeEvent }) =>
+          (props.onLongPress ?? reportPress)(toLatLng(nativeEvent.coordinate))
+        }
       >
         <ShapeOverlays scene={scene} plan={plan} period={period} />
         <SymbolMarkers plan={plan} viewport={viewport} period={period} />

@@ -79,7 +79,11 @@ function listCandidates(batch: Shape[], isArea: boolean): Candidate[] {
   return candidates;
 }
 
-/** Returns up to `maxCount` of the layer's shapes in view, the longest first. */
+function getDiagonal({ minX, minY, maxX, maxY }: Box): number {
+  return Math.hypot(maxX - minX, maxY - minY);
+}
+
+/** Returns up to `maxCount` of the layer's shapes in view, the largest first. */
 function selectOverlays(scene: Scene, layerId: AreaLayerId | LineLayerId, maxCount: number): BaseOverlay[] {
   const layer = scene.layers[layerId];
   if (!layer || maxCount <= 0) return [];
@@ -89,7 +93,7 @@ function selectOverlays(scene: Scene, layerId: AreaLayerId | LineLayerId, maxCou
     toPoints(coordinates).map((point) => toCoordinate(unproject(point, layer.unitZoom)));
   return layer.batches
     .flatMap((batch) => listCandidates(batch, isArea).filter(({ box }) => doBoxesOverlap(box, viewBox)))
-    .sort((first, second) => second.shape.length - first.shape.length)
+    .sort((first, second) => getDiagonal(second.box) - getDiagonal(first.box))
     .slice(0, maxCount)
     .map((candidate) => {
       candidate.overlay ??= {

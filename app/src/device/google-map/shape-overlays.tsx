@@ -8,6 +8,7 @@ import {
   getBackgroundColor,
   getLineStyle,
   getOccupiedStyle,
+  getZoneEdgeScale,
   getZoneStyle,
   ROAD_LAYER_IDS,
 } from '../../map/map-style';
@@ -116,15 +117,15 @@ export const ShapeOverlays = memo(function ShapeOverlays({
         ));
       })}
       {plan.zones.map(({ area: zone }) => {
-        const { fill, outline } = getZoneStyle(zone, period, palette);
+        const { fill, edge, edgeWidth } = getZoneStyle(zone, period, palette);
         return (
           <RingOverlay
             key={zone.id}
             layer="zone"
             ring={zone.polygon}
             fill={fill}
-            outline={outline}
-            width={1.3}
+            outline={edge}
+            width={2 * edgeWidth * getZoneEdgeScale(zoom)}
           />
         );
       })}

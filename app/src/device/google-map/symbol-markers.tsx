@@ -2,7 +2,7 @@ import { toPosition, type Viewport } from '@travel-safety/domain/map/camera';
 import type { SceneLabel } from '@travel-safety/domain/map/scene/label-layout';
 import { LABEL_FONTS, LINE_HEIGHT_RATIO } from '@travel-safety/domain/map/scene/label-text';
 import { CLUSTER_BADGE, type ScenePin } from '@travel-safety/domain/map/scene/pins';
-import { SCORE_BADGE_SIZE } from '@travel-safety/domain/map/scene/point-labels';
+import { SCORE_BADGE_SIZE } from '@travel-safety/domain/map/scene/area-labels';
 import type { Period } from '@travel-safety/domain/time/period';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text, View } from 'react-native';
@@ -15,6 +15,7 @@ import { MARKER_IMAGES } from './marker-images';
 import { type OverlayPlan, toCoordinate } from './overlay-plan';
 
 // A marker with text is rasterised once, because `tracksViewChanges` is off. Its key therefore includes its content.
+// No marker is tappable: iOS ignores `moveOnMarkerPress` and would centre the map on it. The map's `onPress` finds the pin.
 
 export const CENTRE_ANCHOR = { x: 0.5, y: 0.5 };
 const BOTTOM_LEFT_ANCHOR = { x: 0, y: 1 };
@@ -30,6 +31,7 @@ function PinMarker({ pin }: { pin: ScenePin }): ReactElement {
         image={MARKER_IMAGES[pin.symbol]}
         anchor={CENTRE_ANCHOR}
         zIndex={2}
+        tappable={false}
         tracksViewChanges={false}
       />
       {clusterText !== null && (
@@ -39,6 +41,7 @@ function PinMarker({ pin }: { pin: ScenePin }): ReactElement {
           coordinate={coordinate}
           anchor={BOTTOM_LEFT_ANCHOR}
           zIndex={3}
+          tappable={false}
           tracksViewChanges={false}
         >
           <View collapsable={false} style={styles.clusterOffset}>

@@ -1,4 +1,5 @@
-import { MAX_ZOOM, stepZoom } from '@travel-safety/domain/map/camera';
+import { MAX_ZOOM, type Size, stepZoom } from '@travel-safety/domain/map/camera';
+import type { LabelBox } from '@travel-safety/domain/map/scene/label-layout';
 import { SCORES, scoreWords } from '@travel-safety/domain/map/score';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import Minus from 'lucide-react-native/icons/minus';
@@ -17,6 +18,23 @@ import { Touchable } from '../../ui/touchable';
 
 // On a lower map the zoom buttons would cover the category chips.
 const MIN_HEIGHT_FOR_ZOOM_BUTTONS = 330;
+
+// Each includes its distance from the corner of the map.
+const LEFT_COLUMN_SIZE: Size = { width: 200, height: 74 };
+const RIGHT_COLUMN_SIZE: Size = { width: 60, height: 178 };
+
+/** Lists the parts of a map of `size` that the controls cover. */
+export function listControlBoxes({ width, height }: Size, topInset: number): LabelBox[] {
+  return [
+    { x: width / 2, y: topInset / 2, width, height: topInset },
+    { x: LEFT_COLUMN_SIZE.width / 2, y: height - LEFT_COLUMN_SIZE.height / 2, ...LEFT_COLUMN_SIZE },
+    {
+      x: width - RIGHT_COLUMN_SIZE.width / 2,
+      y: height - RIGHT_COLUMN_SIZE.height / 2,
+      ...RIGHT_COLUMN_SIZE,
+    },
+  ];
+}
 
 const ScoreScale = memo(function ScoreScale(): ReactElement {
   const words = useMessages(scoreWords);
@@ -87,12 +105,7 @@ export const MapControls = memo(function MapControls({
               onPress={() => changeZoom(1)}
             />
             <View style={styles.rule} />
-            <IconButton
-              icon={Minus}
-              label={t.zoomOut}
-
-              onPress={() => changeZoom(-1)}
-            />
+            <IconButton icon={Minus} label={t.zoomOut} onPress={() => changeZoom(-1)} />
           </View>
         )}
         <IconButton

@@ -1,36 +1,23 @@
 import type { PlaceCategory } from '@travel-safety/domain/content/place-category';
 import type { LatLng } from '@travel-safety/domain/geo/coordinates';
-import { type Period, periodAt } from '@travel-safety/domain/time/period';
 import { useIsFocused } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MapCanvas } from '../../map/map-canvas';
-import { useClockValue } from '../../state/use-clock-value';
 import { createStyleHook, sizes, spacing, useTheme } from '../../ui/theme';
 import { CategoryChips } from './category-chips';
 import { HerePanel } from './here-panel';
-import { MapControls } from './map-controls';
+import { listControlBoxes, MapControls } from './map-controls';
 import type { MapSlots } from './map-slots';
 import { PeriodToggle } from './period-toggle';
 import { SelectionSheet } from './selection-sheet';
 import { useHomeCamera } from './use-home-camera';
 import { useMapSelection } from './use-map-selection';
+import { useShownPeriod } from './use-shown-period';
 
 const TOP_CONTROLS_HEIGHT = spacing.sm + 2 * sizes.touchTarget;
-
-/** Her choice of period lasts until the real period changes, at 21:00 or 06:00. */
-function useShownPeriod(): [Period, (period: Period) => void] {
-  const currentPeriod = useClockValue(periodAt);
-  const [shownPeriod, setShownPeriod] = useState(currentPeriod);
-  const [previousPeriod, setPreviousPeriod] = useState(currentPeriod);
-  if (currentPeriod !== previousPeriod) {
-    setPreviousPeriod(currentPeriod);
-    setShownPeriod(currentPeriod);
-  }
-  return [shownPeriod, setShownPeriod];
-}
 
 /** The map runs under the status bar, unlike the dark header of every other screen. */
 function MapStatusBar(): ReactElement | null {
@@ -44,9 +31,15 @@ export function MapScreen(slots: MapSlots): ReactElement {
   const [period, setPeriod] = useShownPeriod();
   const [categories, setCategories] = useState<PlaceCategory[]>([]);
   const { camera, showMyLocation } = useHomeCamera();
+  const topInset = statusBarHeight + TOP_CONTROLS_HEIGHT;
+  const { width = 0, height = 0 } = camera.viewport ?? {};
+  const coveredBoxes = useMemo(
+    () => listControlBoxes({ width, height }, topInset),
+    [width, height, topInset],
+  );
   const { selection, setSelection, handleMapPress, recordSheetTop } = useMapSelection(
     camera,
-    statusBarHeight + TOP_CONTROLS_HEIGHT,
+    topInset,
     slots.onExtraPinPress,
   );
   const openLegend = useCallback(() => setSelection({ kind: 'legend' }), [setSelection]);
@@ -64,6 +57,7 @@ export function MapScreen(slots: MapSlots): ReactElement {
           period={period}
           categories={categories.length > 0 ? categories : null}
           extraPins={slots.extraPins}
+          coveredBoxes={coveredBoxes}
           selectedPoint={selection?.position}
           onPress={handleMapPress}
           onPressCancel={() => setSelection(null)}

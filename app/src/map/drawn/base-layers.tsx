@@ -1,6 +1,6 @@
 import type { Scene } from '@travel-safety/domain/map/scene/scene';
-import { memo, type ReactElement } from 'react';
-import { G, Path } from 'react-native-svg';
+import { memo, type ReactElement, useId } from 'react';
+import { Circle, Defs, G, Path, Pattern } from 'react-native-svg';
 import { type MapPalette, useMapPalette } from '../../ui/map-theme';
 import { AREA_COLORS, type AreaLayerId, getLineStyle, type LineLayerId, ROAD_LAYER_IDS } from '../map-style';
 import { buildSvgPath, type SvgPath } from './svg-path';
@@ -8,6 +8,8 @@ import { buildSvgPath, type SvgPath } from './svg-path';
 // Below this zoom a road is a single line in its casing colour.
 const MIN_ROAD_FILL_ZOOM = 11.5;
 const MAX_CASING_WIDTH = 1.5;
+const MIN_STIPPLE_ZOOM = 13;
+const STIPPLE_SPACING = 8;
 
 const DASH_PATTERNS: Partial<Record<LineLayerId, number[]>> = { path: [3, 3] };
 
@@ -50,6 +52,33 @@ function renderLine(
   );
 }
 
+/** Parks are dotted instead of green, because on this map green is a score. */
+function ParkStipple({ scene: { layers, viewport } }: { scene: Scene }): ReactElement | null {
+  const patternId = useId();
+  const { parkStipple } = useMapPalette();
+  if (!layers.park || viewport.zoom < MIN_STIPPLE_ZOOM) return null;
+  const { data, transform, scale } = buildSvgPath(layers.park.batches, layers.park.unitZoom, viewport, true);
+  return (
+    <>
+      <Defs>
+        {/* iOS always draws a pattern in screen units. Elsewhere `patternTransform` has that effect. */}
+        <Pattern
+          id={patternId}
+          patternUnits="userSpaceOnUse"
+          width={STIPPLE_SPACING}
+          height={STIPPLE_SPACING}
+          patternTransform={`scale(${1 / scale})`}
+        >
+          {[0.25 * STIPPLE_SPACING, 0.75 * STIPPLE_SPACING].map((offset) => (
+            <Circle key={offset} cx={offset} cy={offset} r={0.8} fill={parkStipple} />
+          ))}
+        </Pattern>
+      </Defs>
+      <Path d={data} transform={transform} fill={`url(#${patternId})`} />
+    </>
+  );
+}
+
 /** The layers below the zones' tint. */
 export const GroundLayers = memo(function GroundLayers({ scene }: { scene: Scene }): ReactElement {
   const palette = useMapPalette();
@@ -73,6 +102,7 @@ export const NetworkLayers = memo(function NetworkLayers({ scene }: { scene: Sce
   const hasRoadFill = zoom >= MIN_ROAD_FILL_ZOOM;
   return (
     <G fill="none">
+      <ParkStipple scene={scene} />
       {renderArea('water', scene, palette)}
       {lines.map(({ layerId, path, color, width }) => renderLine(layerId, path, color, width))}
       {(!hasRoadFill || palette.hasRoadCasing) &&

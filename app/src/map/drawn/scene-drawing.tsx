@@ -4,9 +4,10 @@ import Svg from 'react-native-svg';
 import { useMapPalette } from '../../ui/map-theme';
 import { getBackgroundColor } from '../map-style';
 import type { MapViewProps } from '../map-view-props';
-import { OccupiedLayer, RouteLayer, ZoneLayer } from './area-layers';
+import { OccupiedLayer, RouteLayer } from './area-layers';
 import { GroundLayers, NetworkLayers } from './base-layers';
 import { LabelLayer, PinLayer, ScoreBadgeLayer } from './symbol-layers';
+import { groupZones, ZoneEdgeLayer, ZoneFillLayer } from './zone-layers';
 
 /** Extends beyond its parent by the scene's margin, which a gesture then reveals. */
 export const SceneDrawing = memo(function SceneDrawing({
@@ -14,7 +15,9 @@ export const SceneDrawing = memo(function SceneDrawing({
   period,
   route,
 }: Pick<MapViewProps, 'scene' | 'period' | 'route'>): ReactElement {
-  const backgroundColor = getBackgroundColor(scene, useMapPalette());
+  const palette = useMapPalette();
+  const backgroundColor = getBackgroundColor(scene, palette);
+  const zoneGroups = groupZones(scene, period, palette);
   const { margin, viewport } = scene;
   const width = viewport.width + 2 * margin;
   const height = viewport.height + 2 * margin;
@@ -22,9 +25,9 @@ export const SceneDrawing = memo(function SceneDrawing({
     <View style={{ position: 'absolute', left: -margin, top: -margin, width, height, backgroundColor }}>
       <Svg width={width} height={height} viewBox={`${-margin} ${-margin} ${width} ${height}`}>
         <GroundLayers scene={scene} />
-        <ZoneLayer scene={scene} period={period} part="fill" />
+        <ZoneFillLayer groups={zoneGroups} />
         <NetworkLayers scene={scene} />
-        <ZoneLayer scene={scene} period={period} part="outline" />
+        <ZoneEdgeLayer groups={zoneGroups} zoom={viewport.zoom} />
         <OccupiedLayer scene={scene} />
         {route && <RouteLayer route={route} viewport={viewport} />}
         <LabelLayer labels={scene.labels} />

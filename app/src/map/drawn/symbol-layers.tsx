@@ -1,7 +1,7 @@
 import type { SceneLabel } from '@travel-safety/domain/map/scene/label-layout';
 import { LABEL_FONTS, LINE_HEIGHT_RATIO } from '@travel-safety/domain/map/scene/label-text';
 import { CLUSTER_BADGE, type ScenePin } from '@travel-safety/domain/map/scene/pins';
-import { SCORE_BADGE_SIZE } from '@travel-safety/domain/map/scene/point-labels';
+import { SCORE_BADGE_SIZE } from '@travel-safety/domain/map/scene/area-labels';
 import type { Period } from '@travel-safety/domain/time/period';
 import { memo, type ReactElement } from 'react';
 import { G, Rect, Text } from 'react-native-svg';

@@ -23,7 +23,7 @@ export type PackedPlace = [
 
 /**
  * The third-party map data as bundled. Each property is parsed on first access. A tile set maps a tile key to an
- * encoded tile. Names are kept apart from tiles, because Hermes stores a string with one non-ASCII letter as UTF-16.
+ * encoded tile. Read the names of its shapes with `decodeName`.
  */
 export interface MapPack
   extends WayfindingPack, Record<TileSetName, Record<string, string>>, Record<`${Lang}Names`, string[]> {

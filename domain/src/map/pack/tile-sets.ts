@@ -22,7 +22,15 @@ export const LAYER_IDS = [
 export type LayerId = (typeof LAYER_IDS)[number];
 
 export type TileSetName =
-  'countryTiles' | 'regionTiles' | 'coastTiles' | 'districtTiles' | 'cityTiles' | 'streetTiles' | 'pathTiles';
+  | 'countryTiles'
+  | 'regionTiles'
+  | 'coastTiles'
+  | 'districtTiles'
+  | 'riverTiles'
+  | 'terrainTiles'
+  | 'cityTiles'
+  | 'streetTiles'
+  | 'pathTiles';
 
 export interface TileSet {
   name: TileSetName;
@@ -36,25 +44,52 @@ export interface TileSet {
   layerIds: LayerId[];
 }
 
-const OVERVIEW_LAYERS: LayerId[] = ['water', 'river', 'border', 'mainRoad', 'highway', 'city', 'town'];
-const COUNTRY_LAYERS: LayerId[] = [...OVERVIEW_LAYERS, 'sea', 'land'];
+const MAJOR_LAYERS: LayerId[] = ['mainRoad', 'highway', 'city', 'town'];
+const COAST_LAYERS: LayerId[] = ['sea', 'land', 'border'];
+const COUNTRY_LAYERS: LayerId[] = [...MAJOR_LAYERS, ...COAST_LAYERS, 'water', 'river'];
 const REGION_LAYERS: LayerId[] = [...COUNTRY_LAYERS, 'railway'];
-const DISTRICT_LAYERS: LayerId[] = [...OVERVIEW_LAYERS, 'railway', 'collector', 'park', 'village'];
-const CITY_LAYERS: LayerId[] = [...DISTRICT_LAYERS, 'beach', 'district'];
+const DISTRICT_LAYERS: LayerId[] = [
+  ...MAJOR_LAYERS,
+  'water',
+  'river',
+  'railway',
+  'collector',
+  'park',
+  'village',
+];
+const TERRAIN_LAYERS: LayerId[] = ['water', 'park', 'beach', 'railway'];
+const CITY_LAYERS: LayerId[] = [...MAJOR_LAYERS, 'collector', 'village', 'district'];
 
 export const TILE_SETS: TileSet[] = [
   { name: 'countryTiles', minZoom: 0, maxZoom: 8, tileZoom: 5, unitZoom: 8, layerIds: COUNTRY_LAYERS },
-  { name: 'regionTiles', minZoom: 8, maxZoom: 10, tileZoom: 8, unitZoom: 10, layerIds: REGION_LAYERS },
+  { name: 'regionTiles', minZoom: 8, maxZoom: 10.5, tileZoom: 8, unitZoom: 10, layerIds: REGION_LAYERS },
   // Sea and land fill every tile that they cover, so they stay on a coarse grid.
   {
     name: 'coastTiles',
-    minZoom: 10,
+    minZoom: 10.5,
     maxZoom: Infinity,
     tileZoom: 10,
-    unitZoom: 16,
-    layerIds: ['sea', 'land'],
+    unitZoom: 15,
+    layerIds: COAST_LAYERS,
   },
-  { name: 'districtTiles', minZoom: 10, maxZoom: 12, tileZoom: 10, unitZoom: 12, layerIds: DISTRICT_LAYERS },
+  {
+    name: 'districtTiles',
+    minZoom: 10.5,
+    maxZoom: 12,
+    tileZoom: 10,
+    unitZoom: 12,
+    layerIds: DISTRICT_LAYERS,
+  },
+  // Natural outlines need less precision than streets: 7 m for a stream, and 4 m for a shore.
+  { name: 'riverTiles', minZoom: 12, maxZoom: Infinity, tileZoom: 11, unitZoom: 14, layerIds: ['river'] },
+  {
+    name: 'terrainTiles',
+    minZoom: 12,
+    maxZoom: Infinity,
+    tileZoom: 13,
+    unitZoom: 15,
+    layerIds: TERRAIN_LAYERS,
+  },
   { name: 'cityTiles', minZoom: 12, maxZoom: Infinity, tileZoom: 13, unitZoom: 16, layerIds: CITY_LAYERS },
   { name: 'streetTiles', minZoom: 13, maxZoom: Infinity, tileZoom: 14, unitZoom: 16, layerIds: ['street'] },
   { name: 'pathTiles', minZoom: 15.5, maxZoom: Infinity, tileZoom: 15, unitZoom: 17, layerIds: ['path'] },

@@ -1,8 +1,8 @@
-import { createScreenTransform, getViewportBox, type Viewport } from '../camera';
-import { NO_NAME } from '../pack/tile-codec';
+import { createScreenTransform, getViewportBox } from '../camera';
+import type { Shape } from '../pack/tile-codec';
 import type { LayerId } from '../pack/tile-sets';
 import { type Box, getPointDistance, interpolatePoint, type Point, toPoints } from '../planar';
-import type { LabelLayout } from './label-layout';
+import type { LabelContext } from './label-layout';
 import { abbreviateStreetName, type LabelKind, measureLabel, shortenFirstName } from './label-text';
 import type { SceneLayers } from './tile-source';
 
@@ -24,9 +24,16 @@ const MIN_REPEAT_DISTANCE = 260;
 const MAX_BEND_DEPTH = 6;
 
 // Bounds the work in a dense town. The longest lines of a layer are tried first.
-const MAX_LINE_COUNT = 60;
+const MAX_LINE_COUNT = 36;
 // A label may overhang the ends of a short street by this ratio.
 const MAX_OVERHANG_RATIO = 1.15;
+
+/** A quick test, because no point of a line is further from its start than its length. */
+function canReachBox({ coordinates, length }: Shape, box: Box): boolean {
+  const x = coordinates[0] as number;
+  const y = coordinates[1] as number;
+  return Math.max(box.minX - x, x - box.maxX, box.minY - y, y - box.maxY) <= length;
+}
 
 /** Returns the part of a line from its first segment that may cross `box` to its last, or nothing. */
 function trimLine(coordinates: number[], { minX, minY, maxX, maxY }: Box): number[] {
@@ -67,6 +74,7 @@ function listStraightRuns(
   const offsets = line.map(
     (point, index) => (lineLength += getPointDistance(point, line[index - 1] ?? point)),
   );
+  if (runLength > lineLength * MAX_OVERHANG_RATIO) return [];
   const halfRun = Math.min(runLength, lineLength) / 2;
   const runs: (Point & { angle: number })[] = [];
   for (
@@ -90,21 +98,15 @@ function listStraightRuns(
 }
 
 /** Places the names of streets and rivers along their lines. */
-export function addLineLabels(
-  layout: LabelLayout,
-  layers: SceneLayers,
-  names: string[],
-  viewport: Viewport,
-  margin: number,
-): void {
+export function addLineLabels({ layout, viewport, getName }: LabelContext, layers: SceneLayers): void {
   const centresByText = new Map<string, Point[]>();
 
   function addLineLabel(line: Point[], kind: LabelKind, text: string, width: number, height: number): void {
     const centres = centresByText.get(text) ?? [];
     centresByText.set(text, centres);
     const isUsable = (point: Point): boolean =>
-      layout.isPointFree(point) &&
-      centres.every((centre) => getPointDistance(centre, point) > MIN_REPEAT_DISTANCE);
+      centres.every((centre) => getPointDistance(centre, point) > MIN_REPEAT_DISTANCE) &&
+      layout.isPointFree(point);
     for (const run of listStraightRuns(line, width, isUsable)) {
       const key = `${kind}:${text}:${centres.length}`;
       if (isUsable(run) && layout.addLabel({ key, kind, lines: [text], width, height, ...run }))
@@ -117,18 +119,17 @@ export function addLineLabels(
     if (!layer || viewport.zoom < minZoom) continue;
     const scale = 2 ** (viewport.zoom - layer.unitZoom);
     const toScreen = createScreenTransform(viewport, layer.unitZoom);
+    const box = getViewportBox(viewport, 0, layer.unitZoom);
+    const minLength = MIN_LINE_LENGTH / scale;
     const shapes = layer.batches
-      .flatMap((batch) =>
-        batch.filter((shape) => shape.nameIndex !== NO_NAME && shape.length * scale >= MIN_LINE_LENGTH),
-      )
+      .flatMap((batch) => batch.filter((shape) => shape.length >= minLength && canReachBox(shape, box)))
       .sort((first, second) => second.length - first.length);
-    const box = getViewportBox(viewport, margin, layer.unitZoom);
     let lineCount = 0;
     for (const shape of shapes) {
       const coordinates = trimLine(shape.coordinates, box);
       if (coordinates.length === 0) continue;
       if (++lineCount > MAX_LINE_COUNT) break;
-      const name = abbreviateStreetName(names[shape.nameIndex] as string);
+      const name = abbreviateStreetName(getName(shape.nameIndex));
       const text = viewport.zoom < MIN_FULL_NAME_ZOOM ? shortenFirstName(name) : name;
       const { width, height } = measureLabel(kind, [text]);
       if (width > shape.length * scale * MAX_OVERHANG_RATIO) continue;

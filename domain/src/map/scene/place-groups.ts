@@ -30,7 +30,7 @@ const GROUP_RULES: [category: PlaceCategory, origin: Origin, minZoom: number][] 
   ['police', 'mapData', 13.5],
   ['hospital', 'mapData', 14],
   ['pharmacy', 'editor', 14],
-  ['pharmacy', 'mapData', 15],
+  ['pharmacy', 'mapData', 15.5],
   ['atm', 'editor', 15],
   ['toilet', 'editor', 15],
   ['landmark', 'mapData', 15.5],

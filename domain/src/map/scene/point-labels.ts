@@ -1,27 +1,15 @@
-import type { OccupiedArea } from '../../content/occupied-area';
-import type { Zone } from '../../content/zone';
-import type { Lang, LocalizedText } from '../../language';
-import { createScreenTransform, toScreenPoint, type Viewport } from '../camera';
+import type { Lang } from '../../language';
+import { createScreenTransform, getViewportBox, toScreenPoint } from '../camera';
+import type { Shape } from '../pack/tile-codec';
 import { CATEGORY_NAMES } from '../places';
-import { isInBox, isInRing, type Point } from '../planar';
-import type { LabelLayout } from './label-layout';
-import { type LabelKind, measureLabel, wrapLabel } from './label-text';
-import { type Outline, OUTLINE_UNIT_ZOOM } from './outline';
+import { isInBox, type Point } from '../planar';
+import { describeLabel, type LabelContext } from './label-layout';
+import { wrapLabel } from './label-text';
 import { PIN_RADIUS, type ScenePin } from './pins';
 import type { SceneLayer } from './tile-source';
 
-export interface LabelContext {
-  layout: LabelLayout;
-  viewport: Viewport;
-  lang: Lang;
-}
-
-export const SCORE_BADGE_SIZE = 20;
-
-const MIN_ZONE_BADGE_ZOOM = 11;
-const NARROW_LINE_LENGTH = 12;
 const MIN_PLACE_NAME_ZOOM = { editor: 15.2, mapData: 16.5 };
-const MAX_SETTLEMENT_COUNT = 60;
+const MAX_SETTLEMENT_COUNT = 40;
 const MAX_NAMED_PIN_COUNT = 50;
 
 const SETTLEMENT_ZOOMS = {
@@ -31,7 +19,6 @@ const SETTLEMENT_ZOOMS = {
   village: { min: 10.5, max: 17 },
 };
 
-const DO_NOT_TRAVEL: LocalizedText = { en: 'Do not travel', ka: 'არ გაემგზავროთ', ru: 'Не ездите сюда' };
 const BLACK_SEA = { lat: 42.05, lng: 40.45, name: { en: 'Black Sea', ka: 'შავი ზღვა', ru: 'Чёрное море' } };
 
 // Unit steps from an anchor, in order of preference.
@@ -41,24 +28,9 @@ const SIDE_STEPS: Point[] = [
   { x: 1, y: 0 },
   { x: -1, y: 0 },
 ];
-const CORNER_STEPS: Point[] = [
-  { x: 1, y: 1 },
-  { x: -1, y: -1 },
-  { x: 1, y: -1 },
-  { x: -1, y: 1 },
-];
 
-function offsetPoint(anchor: Point, steps: Point[], stepX: number, stepY: number): Point[] {
-  return steps.map(({ x, y }) => ({ x: anchor.x + x * stepX, y: anchor.y + y * stepY }));
-}
-
-function describeLabel(
-  kind: LabelKind,
-  id: string,
-  lines: string[],
-): { key: string; kind: LabelKind; lines: string[]; width: number; height: number } {
-  const { width, height } = measureLabel(kind, lines);
-  return { key: `${kind}:${id}`, kind, lines, width, height };
+function listSidePoints(anchor: Point, stepX: number, stepY: number): Point[] {
+  return SIDE_STEPS.map(({ x, y }) => ({ x: anchor.x + x * stepX, y: anchor.y + y * stepY }));
 }
 
 export function addSeaLabel({ layout, viewport, lang }: LabelContext): void {
@@ -68,55 +40,14 @@ export function addSeaLabel({ layout, viewport, lang }: LabelContext): void {
   );
 }
 
-export function addOccupiedLabels(
-  { layout, viewport, lang }: LabelContext,
-  outlines: Outline<OccupiedArea>[],
-): void {
-  const toScreen = createScreenTransform(viewport, OUTLINE_UNIT_ZOOM);
-  for (const { area, anchor } of outlines) {
-    const nameLines = viewport.zoom >= 7.5 ? wrapLabel(area.name[lang]) : [];
-    const label = describeLabel('occupied', area.id, [...nameLines, DO_NOT_TRAVEL[lang]]);
-    const centre = toScreen(anchor);
-    layout.addLabelAt([centre, ...offsetPoint(centre, SIDE_STEPS, 12, 12)], label);
-  }
-}
-
-/** Labels each zone with its score badge, and also with its name where that fits. */
-export function addZoneLabels({ layout, viewport, lang }: LabelContext, outlines: Outline<Zone>[]): void {
-  if (viewport.zoom < MIN_ZONE_BADGE_ZOOM) return;
-  const toScreen = createScreenTransform(viewport, OUTLINE_UNIT_ZOOM);
-  const scale = 2 ** (viewport.zoom - OUTLINE_UNIT_ZOOM);
-  for (const { area: zone, box, anchor, segments } of outlines) {
-    const [width, height] = [box.maxX - box.minX, box.maxY - box.minY];
-    const sizePx = Math.sqrt(width * height) * scale;
-    if (sizePx < 1.5 * SCORE_BADGE_SIZE) continue;
-
-    const centres = [
-      anchor,
-      ...offsetPoint(anchor, SIDE_STEPS, width / 8, height / 8),
-      ...offsetPoint(anchor, CORNER_STEPS, width / 6, height / 6),
-      ...offsetPoint(anchor, SIDE_STEPS, width / 4, height / 4),
-    ]
-      .filter((point) => isInRing(point, segments))
-      .map(toScreen);
-    const name = zone.name[lang];
-    for (const lines of [wrapLabel(name), wrapLabel(name, NARROW_LINE_LENGTH), []]) {
-      const label = describeLabel('zone', zone.id, lines);
-      if (lines.length > 0 && sizePx < Math.max(label.width, 4 * SCORE_BADGE_SIZE)) continue;
-      const size = {
-        width: Math.max(label.width, SCORE_BADGE_SIZE),
-        height: label.height + SCORE_BADGE_SIZE,
-      };
-      if (layout.addLabelAt(centres, { ...label, ...size, zone })) break;
-    }
-  }
+function getStartPoint({ coordinates }: Shape): Point {
+  return { x: coordinates[0] as number, y: coordinates[1] as number };
 }
 
 export function addSettlementLabels(
-  { layout, viewport }: LabelContext,
+  { layout, viewport, getName }: LabelContext,
   kind: keyof typeof SETTLEMENT_ZOOMS,
   layer: SceneLayer | undefined,
-  names: string[],
 ): void {
   if (!layer || viewport.zoom < SETTLEMENT_ZOOMS[kind].min || viewport.zoom >= SETTLEMENT_ZOOMS[kind].max)
     return;
@@ -124,21 +55,25 @@ export function addSettlementLabels(
   // Only a city or a town is large enough to be named from beside a pin.
   const isMovable = kind === 'city' || kind === 'town';
   const maxLabelCount = layout.labels.length + MAX_SETTLEMENT_COUNT;
+  const box = getViewportBox(viewport, 0, layer.unitZoom);
   // The most populous first.
-  const settlements = layer.batches.flat().sort((first, second) => second.length - first.length);
-  for (const { coordinates, nameIndex } of settlements) {
+  const settlements = layer.batches
+    .flatMap((batch) => batch.filter((shape) => isInBox(getStartPoint(shape), box)))
+    .sort((first, second) => second.length - first.length);
+  for (const settlement of settlements) {
     if (layout.labels.length === maxLabelCount) return;
-    const anchor = toScreen({ x: coordinates[0] as number, y: coordinates[1] as number });
-    if (!(isMovable ? isInBox(anchor, layout.bounds) : layout.isPointFree(anchor))) continue;
-    const name = names[nameIndex] as string;
+    const anchor = toScreen(getStartPoint(settlement));
+    if (!isMovable && !layout.isPointFree(anchor)) continue;
+    const name = getName(settlement.nameIndex);
     const label = describeLabel(kind, name, wrapLabel(name));
-    const sides = offsetPoint(
+    if (layout.addLabelAt([anchor], label) || !isMovable) continue;
+    const sides = listSidePoints(
       anchor,
-      SIDE_STEPS,
+
       label.width / 2 + PIN_RADIUS + 8,
       label.height / 2 + PIN_RADIUS + 8,
     );
-    layout.addLabelAt(isMovable ? [anchor, ...sides] : [anchor], label);
+    layout.addLabelAt(sides, label);
   }
 }
 
@@ -152,14 +87,14 @@ function getPinName({ places: [place], extraPin }: ScenePin, zoom: number, lang:
 export function addPinLabels({ layout, viewport, lang }: LabelContext, pins: ScenePin[]): void {
   for (const pin of pins.slice(0, MAX_NAMED_PIN_COUNT)) {
     const name = getPinName(pin, viewport.zoom, lang);
-    if (!name) continue;
+    if (!name || !isInBox(pin, layout.bounds)) continue;
     const label = describeLabel('place', pin.id, wrapLabel(name));
-    const sides = offsetPoint(
+    const sides = listSidePoints(
       pin,
-      SIDE_STEPS,
+
       label.width / 2 + PIN_RADIUS + 4,
       label.height / 2 + PIN_RADIUS + 4,
     );
-    layout.addLabelAt(sides, { ...label, symbol: pin.symbol });
+    layout.addLabelAt(sides, label);
   }
 }

@@ -3,22 +3,23 @@ import type { Zone } from '../../content/zone';
 import type { Lang } from '../../language';
 import type { Atlas } from '../atlas';
 import { getViewportBox, type Viewport } from '../camera';
+import { decodeName } from '../pack/name-codec';
 import { doBoxesOverlap } from '../planar';
-import { LabelLayout, type SceneLabel } from './label-layout';
+import { type LabelBox, LabelLayout, type SceneLabel } from './label-layout';
 import { addLineLabels } from './line-labels';
 import { type Outline, OUTLINE_UNIT_ZOOM } from './outline';
 import { buildPins, CLUSTER_BADGE, PIN_RADIUS, type PinRequest, type ScenePin } from './pins';
-import {
-  addOccupiedLabels,
-  addPinLabels,
-  addSeaLabel,
-  addSettlementLabels,
-  addZoneLabels,
-} from './point-labels';
+import { addPinLabels, addSeaLabel, addSettlementLabels } from './point-labels';
 import type { SceneLayers } from './tile-source';
+import { addOccupiedLabels, addZoneLabels } from './area-labels';
+
+// Text is the slowest part of a redraw, so labels reach only this many screen pixels beyond the viewport.
+const LABEL_MARGIN = 24;
 
 export interface SceneRequest extends PinRequest {
   lang: Lang;
+  /** The parts of the screen that controls cover. No label is placed there. */
+  coveredBoxes?: readonly LabelBox[];
 }
 
 /** Everything that a map view draws for one viewport. It holds for both periods, so the toggle rebuilds nothing. */
@@ -36,36 +37,43 @@ export interface Scene {
   labels: SceneLabel[];
 }
 
-function buildLabels(scene: Omit<Scene, 'labels'>, names: string[], lang: Lang): SceneLabel[] {
-  const { viewport, margin, layers, pins } = scene;
+function buildLabels(
+  scene: Omit<Scene, 'labels'>,
+  { mapPack }: Atlas,
+  { lang, coveredBoxes = [] }: SceneRequest,
+): SceneLabel[] {
+  const { viewport, layers, pins } = scene;
   const layout = new LabelLayout({
-    minX: -margin,
-    minY: -margin,
-    maxX: viewport.width + margin,
-    maxY: viewport.height + margin,
+    minX: -LABEL_MARGIN,
+    minY: -LABEL_MARGIN,
+    maxX: viewport.width + LABEL_MARGIN,
+    maxY: viewport.height + LABEL_MARGIN,
   });
+  for (const box of coveredBoxes) layout.reserveBox(box);
   for (const { x, y, places } of pins) {
     layout.reserveBox({ x, y, width: 2 * PIN_RADIUS, height: 2 * PIN_RADIUS });
     if (places.length > 1)
       layout.reserveBox({ ...CLUSTER_BADGE, x: x + CLUSTER_BADGE.x, y: y + CLUSTER_BADGE.y });
   }
 
-  const context = { layout, viewport, lang };
-  addSettlementLabels(context, 'city', layers.city, names);
+  const packedNames = mapPack[`${lang}Names`];
+  const getName = (nameIndex: number): string => decodeName(packedNames[nameIndex] as string, lang);
+  const context = { layout, viewport, lang, getName };
+  addSettlementLabels(context, 'city', layers.city);
   addOccupiedLabels(context, scene.occupiedAreas);
-  addSettlementLabels(context, 'town', layers.town, names);
+  addSettlementLabels(context, 'town', layers.town);
   addZoneLabels(context, scene.zones);
-  addLineLabels(layout, layers, names, viewport, margin);
+  addLineLabels(context, layers);
   addPinLabels(context, pins);
   // Zones name the neighbourhoods themselves.
-  if (scene.zones.length === 0) addSettlementLabels(context, 'district', layers.district, names);
-  addSettlementLabels(context, 'village', layers.village, names);
+  if (scene.zones.length === 0) addSettlementLabels(context, 'district', layers.district);
+  addSettlementLabels(context, 'village', layers.village);
   if (scene.hasMapData) addSeaLabel(context);
   return layout.labels;
 }
 
 export function buildScene(atlas: Atlas, request: SceneRequest): Scene {
-  const { viewport, margin, lang } = request;
+  const { viewport, margin } = request;
   const box = getViewportBox(viewport, margin, OUTLINE_UNIT_ZOOM);
   const scene = {
     viewport,
@@ -76,5 +84,5 @@ export function buildScene(atlas: Atlas, request: SceneRequest): Scene {
     occupiedAreas: atlas.occupiedOutlines.filter((outline) => doBoxesOverlap(outline.box, box)),
     pins: buildPins(atlas.placeGroups, request),
   };
-  return { ...scene, labels: buildLabels(scene, atlas.mapPack[`${lang}Names`], lang) };
+  return { ...scene, labels: buildLabels(scene, atlas, request) };
 }

@@ -3,7 +3,7 @@ import type { MapPack } from '../pack/map-pack';
 import { decodeTile, type Shape, type Tile } from '../pack/tile-codec';
 import { getTileExtent, getTileKey, type LayerId, TILE_SETS, type TileSet } from '../pack/tile-sets';
 
-const MAX_CACHED_TILE_COUNT = 400;
+const MAX_CACHED_TILE_COUNT = 600;
 
 export interface SceneLayer {
   /** Coordinates are world pixels at this zoom. */
