@@ -14,5 +14,6 @@ export function useCanSeePlaceDetails(): boolean {
 
 /** After unlocking, the paywall continues to `nextRoute`, or without it returns to the current screen. */
 export function openPaywall(nextRoute?: string): void {
-  router.push({ pathname: '/paywall', params: nextRoute ? { next: nextRoute } : {} });
+  // Expo Router decodes a parameter once more than it encodes it, which would break a query nested in `nextRoute`.
+  router.push({ pathname: '/paywall', params: nextRoute ? { next: encodeURIComponent(nextRoute) } : {} });
 }

@@ -12,6 +12,7 @@ import { Button } from '../../ui/button';
 import { ChoiceGroup } from '../../ui/choice-group';
 import { EmptyState } from '../../ui/empty-state';
 import { navigateBack } from '../../ui/navigate-back';
+import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
@@ -61,7 +62,7 @@ function CodeStep({ form, address }: { form: SignInForm; address: string }): Rea
   const t = useMessages(signInMessages);
   return (
     <>
-      <EmptyState icon={MailCheck} title={t.codeTitle} body={t.codeSent(address)} />
+      <Notice tone="info" icon={MailCheck} title={t.codeTitle} body={t.codeSent(address)} isAnnounced />
       <TextField
         label={t.code}
         error={form.error}

@@ -1,5 +1,4 @@
 import { router, useFocusEffect } from 'expo-router';
-import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
 import { type ReactElement, useCallback } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
@@ -73,7 +72,7 @@ export function MyPlacesScreen(): ReactElement {
     <Screen
       title={t.myPlaces}
       isScrollable={false}
-      footer={<Button icon={MapPinPlus} label={t.addPlace} onPress={() => openForm(NEW_PLACE_ROUTE)} />}
+      footer={<Button label={t.addPlace} onPress={() => openForm(NEW_PLACE_ROUTE)} />}
     >
       <FlatList
         data={entries}

@@ -23,7 +23,7 @@ export function useFormAccess(): FormAccess {
     canContribute: hasPremium && isSignedIn,
     openForm(formRoute) {
       const nextRoute = isSignedIn ? formRoute : `/sign-in?next=${encodeURIComponent(formRoute)}`;
-      if (hasPremium) router.push(nextRoute);
+      if (hasPremium) router.navigate(nextRoute);
       else if (status === 'stale') showToast(staleNote, 'error');
       else openPaywall(nextRoute);
     },

@@ -53,7 +53,7 @@ export function ReportScreen({ reviewId }: { reviewId: string }): ReactElement {
           {REPORT_REASONS.map((value) => (
             <ToggleRow
               key={value}
-              role="checkbox"
+              role="radio"
               title={t.reasons[value]}
               isChecked={value === reason}
               onChange={(isChecked) => setReason(isChecked ? value : null)}
