@@ -1,5 +1,5 @@
 import { pack } from '@travel-safety/content/pack';
-import { expect, test } from 'vitest';
+import { test } from 'vitest';
 import { completeSignIn } from '../support/account-app';
 import { ANNA_EMAIL } from '../support/accounts';
 import {
@@ -62,7 +62,7 @@ test('acceptance 12: an own place appears, changes and disappears on the map and
   await expectServerContents().toMatchObject([{ name: PLACE.name, category: 'stay', rating: 5 }]);
 
   await pin.tap({ force: true });
-  await pressButton('Edit');
+  await pressButton(/^Edit$/);
   await page.getByLabel('Name', { exact: true }).fill('Homestay');
   await pressButton(/^Save$/);
   await page.getByRole('heading', { name: 'Homestay' }).waitFor();
