@@ -2,9 +2,10 @@ import { classifyTopic } from '@travel-safety/domain/assistant/classify-topic';
 import { detectEmergency } from '@travel-safety/domain/assistant/emergency';
 import { KNOWN_TOPICS } from '@travel-safety/domain/assistant/topic';
 import { LANGUAGES } from '@travel-safety/domain/language';
-import { readFileSync } from 'node:fs';
+import { readdirSync, readFileSync } from 'node:fs';
 
-const LABELS = ['emergency', ...KNOWN_TOPICS, 'other'];
+export const DATA_DIRECTORY = 'test/recognition/data';
+export const LABELS = ['emergency', ...KNOWN_TOPICS, 'other'];
 
 /** Reads rows of `lang`, `label` and `text`, separated by tabs. A header row is optional. */
 export function readLabelledMessages(filePath: string) {
@@ -20,6 +21,12 @@ export function readLabelledMessages(filePath: string) {
       }
       return [{ lang, label, text }];
     });
+}
+
+export function readRegressionMessages() {
+  return readdirSync(DATA_DIRECTORY).flatMap((fileName) =>
+    readLabelledMessages(`${DATA_DIRECTORY}/${fileName}`),
+  );
 }
 
 /** Scores each language. Topics are scored on every message that is not labelled as an emergency. */

@@ -1,26 +1,33 @@
 import { spawnSync } from 'node:child_process';
-import { readdirSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
-import { readLabelledMessages, scoreMessages } from '../recognition/score-messages';
+import { DATA_DIRECTORY, readRegressionMessages, scoreMessages } from '../recognition/score-messages';
+import { trainWording, WEIGHTS_PATH } from '../recognition/train-wording';
 
-// These sets are model-labelled, and the vocabulary was tuned on each after its first scoring.
+const TRAINING_TIMEOUT_MS = 60_000;
+
+// These messages are model-labelled, and the vocabulary and the wording weights are tuned on them.
 // They detect regressions. They do not estimate accuracy on unseen messages.
-const DATA_DIRECTORY = 'test/recognition/data';
+const messages = readRegressionMessages();
 
-describe.each(readdirSync(DATA_DIRECTORY))('%s', (fileName) => {
-  const scores = scoreMessages(readLabelledMessages(`${DATA_DIRECTORY}/${fileName}`));
+describe('the regression messages', () => {
+  const scores = scoreMessages(messages);
 
-  test.each(scores)('at least 98% of emergencies in $lang are caught', (score) => {
-    expect(score.missedEmergencies.length / score.emergencyCount).toBeLessThanOrEqual(0.02);
+  test.each(scores)('at least 99.5% of emergencies in $lang are caught', (score) => {
+    expect(score.missedEmergencies.length / score.emergencyCount).toBeLessThanOrEqual(0.005);
   });
 
-  test.each(scores)('at most 3% of other messages in $lang raise a false alarm', (score) => {
-    expect(score.falseAlarms.length / score.questionCount).toBeLessThanOrEqual(0.03);
+  test.each(scores)('at most 1.5% of other messages in $lang raise a false alarm', (score) => {
+    expect(score.falseAlarms.length / score.questionCount).toBeLessThanOrEqual(0.015);
   });
 
-  test.each(scores)('at least 90% of topics in $lang are correct', (score) => {
-    expect(score.wrongTopics.length / score.questionCount).toBeLessThanOrEqual(0.1);
+  test.each(scores)('at least 98% of topics in $lang are correct', (score) => {
+    expect(score.wrongTopics.length / score.questionCount).toBeLessThanOrEqual(0.02);
   });
+});
+
+test('the wording weights equal the output of train:recognition', { timeout: TRAINING_TIMEOUT_MS }, () => {
+  expect(JSON.parse(readFileSync(WEIGHTS_PATH, 'utf8'))).toEqual(trainWording(messages));
 });
 
 function runScoreScript(filePath) {

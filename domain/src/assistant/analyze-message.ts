@@ -6,6 +6,7 @@ import type { Concept } from './matching/phrase-index';
 import { tokenizeText, type Token } from './matching/tokenize';
 import { KNOWN_TOPICS, type KnownTopic } from './topic';
 import { CONTEXT_CUES } from './vocabulary/context-cues';
+import { DANGER_PATTERNS } from './vocabulary/danger-patterns';
 import { DANGER_SIGNS } from './vocabulary/danger-signs';
 import { IDIOMS } from './vocabulary/idioms';
 import { KNOWN_WORDS } from './vocabulary/known-words';
@@ -51,6 +52,10 @@ function getMatcher(): Matcher<ConceptId> {
       ...EMERGENCY_KINDS.flatMap((kind) =>
         listConcepts(DANGER_SIGNS[kind], (strength) => ({ kind, strength })),
       ),
+      ...DANGER_PATTERNS.map(([kind, strength, pattern]) => ({
+        id: { kind, strength },
+        phrases: { en: pattern, ka: pattern, ru: pattern },
+      })),
       ...KNOWN_TOPICS.flatMap((topic) =>
         listConcepts(TOPIC_SIGNS[topic], (strength) => ({ topic, strength })),
       ),
@@ -61,6 +66,12 @@ function getMatcher(): Matcher<ConceptId> {
     knownWords: KNOWN_WORDS,
   });
   return matcher;
+}
+
+/** An unknown word is often a real word and no typo, so a match that rests on correction alone counts less. */
+function weakenConcept(id: ConceptId): ConceptId | null {
+  if (!('strength' in id) || id.strength === 'weak') return null;
+  return { ...id, strength: id.strength === 'strong' ? 'medium' : 'weak' };
 }
 
 function removeOverlapping<Id>(matches: Match<Id>[], masks: Match<Cue>[]): Match<Id>[] {
@@ -81,9 +92,8 @@ export function analyzeMessage(text: string): MessageAnalysis {
   const tokens = tokenizeText(text);
   const analysis: MessageAnalysis = { tokens, dangerSigns: [], topicSigns: [], categories: [], cues: [] };
   for (const match of getMatcher()(tokens)) {
-    const { id } = match;
-    // An unknown word is often a real word and no typo. Only a strong sign is worth that risk.
-    if (match.isCorrected && !('strength' in id && id.strength === 'strong')) continue;
+    const id = match.isCorrected ? weakenConcept(match.id) : match.id;
+    if (!id) continue;
     if ('kind' in id) analysis.dangerSigns.push({ ...match, id });
     else if ('topic' in id) analysis.topicSigns.push({ ...match, id });
     else if ('category' in id) analysis.categories.push({ ...match, id: id.category });

@@ -1,15 +1,23 @@
 import type { PlaceCategory } from '../content/place-category';
 import { analyzeMessage, hasCue, type MessageAnalysis } from './analyze-message';
 import { selectDistinctSigns } from './distinct-signs';
-import { KNOWN_TOPICS, type KnownTopic, type Topic } from './topic';
+import { KNOWN_TOPICS, type Topic } from './topic';
 import type { Strength } from './vocabulary/strength';
+import { listFragments } from './wording/fragments';
+import { scoreWording } from './wording/score-wording';
 
 const SIGN_SCORES: Record<Strength, number> = { strong: 7, medium: 3, weak: 1 };
-const MIN_TOPIC_SCORE = 2;
+/** One weak sign does not establish a topic. */
+const OTHER_TOPIC_SCORE = 1.5;
+const SCORE_PER_LOG_ODDS = 0.7;
 
 /** The strongest sign sets the score. Each further sign adds 1, so that wordiness does not outweigh it. */
-function scoreTopic({ topicSigns }: MessageAnalysis, topic: KnownTopic): number {
-  const [strongest, ...others] = selectDistinctSigns(topicSigns.filter(({ id }) => id.topic === topic));
+function scoreSigns(analysis: MessageAnalysis, topic: Topic): number {
+  // "What is the weather tomorrow" names a day and is still no request for a plan.
+  if (topic === 'other') return hasCue(analysis, 'otherSubject') ? SIGN_SCORES.strong : OTHER_TOPIC_SCORE;
+  const [strongest, ...others] = selectDistinctSigns(
+    analysis.topicSigns.filter(({ id }) => id.topic === topic),
+  );
   return strongest ? SIGN_SCORES[strongest.id.strength] + others.length : 0;
 }
 
@@ -17,12 +25,12 @@ export function classifyTopic(text: string): Topic {
   const analysis = analyzeMessage(text);
   // The words to translate can belong to any other topic.
   if (hasCue(analysis, 'translation')) return 'phrase';
-  const scores = KNOWN_TOPICS.map((topic) => scoreTopic(analysis, topic));
-  const bestScore = Math.max(...scores);
-  // "What is the weather tomorrow" names a day and is still no request for a plan.
-  const minScore = hasCue(analysis, 'otherSubject') ? SIGN_SCORES.strong : MIN_TOPIC_SCORE;
-  if (bestScore < minScore) return 'other';
-  return KNOWN_TOPICS[scores.indexOf(bestScore)] ?? 'other';
+  const fragments = listFragments(analysis.tokens);
+  const topics: Topic[] = [...KNOWN_TOPICS, 'other'];
+  const scores = topics.map(
+    (topic) => scoreSigns(analysis, topic) + SCORE_PER_LOG_ODDS * scoreWording(fragments, topic),
+  );
+  return topics[scores.indexOf(Math.max(...scores))] ?? 'other';
 }
 
 /** Returns the category of place that `text` asks for first, or null if it names none. */

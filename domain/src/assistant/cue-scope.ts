@@ -1,4 +1,5 @@
 import { findCues, hasCue, type Cue, type DangerSign, type MessageAnalysis } from './analyze-message';
+import type { Match } from './matching/matcher';
 
 /** Unpunctuated text is one long sentence, so a cue's scope also has a maximum length. */
 const MAX_SCOPE_WORDS = 14;
@@ -56,11 +57,13 @@ function listTranslatedIndexes(analysis: MessageAnalysis): number[] {
 function listHypotheticalIndexes(analysis: MessageAnalysis): number[] {
   if (hasCue(analysis, 'happeningNow')) return [];
   const stopIndexes = findCueStarts(analysis, 'contrast');
+  const isQuestion = hasCue(analysis, 'question');
+  const findQuestionCues = (cue: Cue): Match<Cue>[] => (isQuestion ? findCues(analysis, cue) : []);
   return [
-    ...findCues(analysis, 'hypothetical').flatMap(({ start }) =>
+    ...[...findCues(analysis, 'hypothetical'), ...findQuestionCues('conditional')].flatMap(({ start }) =>
       listScope(analysis, start, 'forward', 'sentenceIndex', stopIndexes),
     ),
-    ...findCues(analysis, 'informational').flatMap(({ start }) => [
+    ...findQuestionCues('informational').flatMap(({ start }) => [
       ...listScope(analysis, start, 'backward', 'clauseIndex', stopIndexes),
       ...listScope(analysis, start, 'forward', 'clauseIndex', stopIndexes),
     ]),

@@ -38,6 +38,8 @@ test.each([
   ['an idiom', 'my feet are killing me'],
   ['a negated sign', 'nobody is following me'],
   ['a long-past event', 'I was mugged last year'],
+  ['an everyday mishap', 'the shower is broken and the room is freezing'],
+  ['a kind act by a stranger', 'мужчина на рынке угостил меня персиками'],
   ['an empty message', ''],
   ['a number', '50'],
 ])('%s is not an emergency', (_description, text) => {
@@ -51,8 +53,29 @@ test.each([
   ['after a reassurance', 'i thought it was nothing serious but i cant breathe'],
   ['in a conditional threat', 'he says if i scream he will kill me'],
   ['at the end of a long message', `${'We walked around town. '.repeat(200)}Someone is following me`],
+  ['in a conditional statement', 'if i move it the blood comes out faster'],
+  ['that begins with a worry', 'worried about this man, he has been following me'],
+  ['beside a mild symptom', 'i cant breathe and have a slight fever'],
+  ['beside everyday words', 'mum collapsed at dinner in the restaurant'],
+  ['that another person plays down', 'the driver locked the doors, he says its ok'],
+  ['after the pronoun неё, which resembles a negation', 'у неё судороги'],
+  ['typed without spaces', 'cantbreathe'],
   ['as the number alone', '112'],
   ['as an emoji alone', '🆘'],
 ])('recognises an emergency %s', (_description, text) => {
   expect(isEmergency(text)).toBe(true);
+});
+
+test.each([
+  ['attacked', 'he yanked my arm'],
+  ['illness', 'горло сужается'],
+  ['breakIn', 'ვიღაც საკეტს აჩხაკუნებს'],
+  ['trapped', 'the sauna door jammed'],
+])('detects %s from the word classes in "%s"', (kind, text) => {
+  expect(detectEmergency(text)).toBe(kind);
+});
+
+test('a man who does not stop selects the steps for a driver only in a vehicle', () => {
+  expect(detectEmergency('he wont stop the car')).toBe('driver');
+  expect(detectEmergency('he wont stop hitting her')).toBe('attacked');
 });

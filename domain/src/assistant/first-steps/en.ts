@@ -116,7 +116,7 @@ export const FIRST_STEPS_EN: Record<EmergencyKind, string[]> = {
     'If you are stuck, knock and shout. Do not climb out of a lift or from a height.',
   ],
   general: [
-    'If you can move safely, go to a lit place with other people.',
+    'If someone is ill or hurt, stay with them and follow the operator. If you are in danger and can move safely, go to a lit place with other people.',
     'If you cannot call, ask anyone nearby to call for you.',
     'Send your position to someone you trust.',
   ],

@@ -9,7 +9,10 @@ interface TrieNode {
 export interface Lexicon {
   /** Returns the terms that `key` matches as typed, or else without its repeated letters. */
   findExactTerms(key: string): string[];
-  /** Returns the terms within one typing error of `key`. The first letter must be right. */
+  /**
+   * Returns the terms that differ from `key` in confusable letters only, or else by one typing error
+   * after the first letter.
+   */
   findSimilarTerms(key: string): string[];
 }
 
@@ -17,7 +20,7 @@ export interface Lexicon {
 const MAX_PREFIX_LENGTH = 7;
 const MAX_CORRECTED_KEY_LENGTH = 24;
 // Shorter terms have too many real words one edit away. A stem's length includes its asterisk.
-const MIN_TRANSPOSED_WORD_LENGTH = 4;
+const MIN_SHORT_WORD_LENGTH = 4;
 const MIN_EDITED_WORD_LENGTH = 5;
 const MIN_EDITED_STEM_LENGTH = 7;
 
@@ -47,33 +50,45 @@ function isCorrectable(term: string, minWordLength: number): boolean {
 }
 
 function findTermsWithinOneEdit(root: TrieNode, key: string): string[] {
-  const transposed: string[] = [];
-  const edited: string[] = [];
+  const transposedOrOmitted: string[] = [];
+  const insertedOrReplaced: string[] = [];
   let node = root.children[key.charAt(0)];
   for (let index = 1; node && index <= key.length; node = node.children[key.charAt(index++)]) {
     const hasLetter = index < key.length;
-    if (index + 1 < key.length) {
-      collectTerms(
-        node.children[key.charAt(index + 1)]?.children[key.charAt(index)],
-        key,
-        index + 2,
-        transposed,
-      );
-    }
-    if (hasLetter) collectTerms(node, key, index + 1, edited);
+    const transposedNode = node.children[key.charAt(index + 1)]?.children[key.charAt(index)];
+    collectTerms(transposedNode, key, index + 2, transposedOrOmitted);
+    if (hasLetter) collectTerms(node, key, index + 1, insertedOrReplaced);
     for (const letter in node.children) {
-      collectTerms(node.children[letter], key, index, edited);
-      if (hasLetter) collectTerms(node.children[letter], key, index + 1, edited);
+      collectTerms(node.children[letter], key, index, transposedOrOmitted);
+      if (hasLetter) collectTerms(node.children[letter], key, index + 1, insertedOrReplaced);
     }
   }
   return [
-    ...transposed.filter((term) => isCorrectable(term, MIN_TRANSPOSED_WORD_LENGTH)),
-    ...edited.filter((term) => isCorrectable(term, MIN_EDITED_WORD_LENGTH)),
+    ...transposedOrOmitted.filter((term) => isCorrectable(term, MIN_SHORT_WORD_LENGTH)),
+    ...insertedOrReplaced.filter((term) => isCorrectable(term, MIN_EDITED_WORD_LENGTH)),
   ];
 }
 
+/** Follows `key` through the trie, and accepts for each letter any other of its group in `letterGroups`. */
+function findConfusableTerms(root: TrieNode, key: string, letterGroups: readonly string[]): string[] {
+  const terms: string[] = [];
+  function visitNode(node: TrieNode | undefined, index: number): void {
+    if (!node) return;
+    if (node.stem) terms.push(node.stem);
+    if (index === key.length) {
+      if (node.word) terms.push(node.word);
+      return;
+    }
+    const typedLetter = key.charAt(index);
+    const letters = letterGroups.find((group) => group.includes(typedLetter)) ?? typedLetter;
+    for (const letter of letters) visitNode(node.children[letter], index + 1);
+  }
+  visitNode(root, 0);
+  return terms.filter((term) => isCorrectable(term, MIN_SHORT_WORD_LENGTH));
+}
+
 /** Indexes `terms`. A trailing asterisk allows any ending, and a leading asterisk allows a prefix. */
-export function createLexicon(terms: Iterable<string>): Lexicon {
+export function createLexicon(terms: Iterable<string>, confusableLetters: readonly string[] = []): Lexicon {
   const root: TrieNode = { children: {} };
   const prefixedRoot: TrieNode = { children: {} };
   for (const term of terms) insertTerm(term.startsWith('*') ? prefixedRoot : root, term);
@@ -92,7 +107,10 @@ export function createLexicon(terms: Iterable<string>): Lexicon {
       const found = findTerms(key);
       return found.length > 0 ? found : findTerms(key.replace(/(.)\1/g, '$1'));
     },
-    findSimilarTerms: (key) =>
-      key.length > MAX_CORRECTED_KEY_LENGTH ? [] : findTermsWithinOneEdit(root, key),
+    findSimilarTerms(key) {
+      if (key.length > MAX_CORRECTED_KEY_LENGTH) return [];
+      const found = findConfusableTerms(root, key, confusableLetters);
+      return found.length > 0 ? found : findTermsWithinOneEdit(root, key);
+    },
   };
 }

@@ -40,3 +40,11 @@ test.each(['ᲬᲧᲐᲚᲨᲘ', 'tsqalshi', 'wyalSi', 'cyalshi', "ts'q'alshi"])
 test.each(['muzhchina', 'mujchina', 'muj4ina', 'МУЖЧИНА'])('"%s" matches мужчина', (text) => {
   expect(isMatch({ ru: 'мужчина' }, text)).toBe(true);
 });
+
+test.each([
+  [{ ka: 'ვსუნთქავ' }, 'ვსუნტკავ'],
+  [{ ru: 'помогите' }, 'памагити'],
+  [{ ru: 'ограбили' }, 'agrabili'],
+])('%o matches "%s", which differs in confusable letters only', (phrases, text) => {
+  expect(isMatch(phrases, text)).toBe(true);
+});

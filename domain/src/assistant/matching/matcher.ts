@@ -42,10 +42,10 @@ function createCandidate<Id>(tokens: Token[], spelling: Spelling, index: PhraseI
   return { spelling, index, exactTermsByToken, knownLetterCount };
 }
 
-function isPlausible<Id>(candidate: Candidate<Id>, candidates: Candidate<Id>[]): boolean {
+function hasCoverage<Id>(candidate: Candidate<Id>, candidates: Candidate<Id>[], minRatio: number): boolean {
   return candidates
     .filter((other) => other.spelling.script === candidate.spelling.script)
-    .every((other) => candidate.knownLetterCount >= other.knownLetterCount * MIN_COVERAGE_RATIO);
+    .every((other) => candidate.knownLetterCount >= other.knownLetterCount * minRatio);
 }
 
 function createReading<Id>(tokens: Token[], { spelling, index, exactTermsByToken }: Candidate<Id>): Reading {
@@ -97,7 +97,13 @@ export function createMatcher<Id>(vocabulary: Vocabulary<Id>): Matcher<Id> {
       createCandidate(tokens, spelling, getIndex(spelling)),
     );
     return candidates
-      .filter((candidate) => isPlausible(candidate, candidates))
-      .flatMap((candidate) => findMatches(tokens, candidate));
+      .filter((candidate) => hasCoverage(candidate, candidates, MIN_COVERAGE_RATIO))
+      .flatMap((candidate) => {
+        const matches = findMatches(tokens, candidate);
+        // A word of the best language often lies one edit away from a word of another.
+        return hasCoverage(candidate, candidates, 1)
+          ? matches
+          : matches.filter((match) => !match.isCorrected);
+      });
   };
 }

@@ -51,5 +51,5 @@ export function buildPhraseIndex<Id>(vocabulary: Vocabulary<Id>, spelling: Spell
       phrase.forEach(({ slots }) => slots.forEach((slot) => slot.terms.forEach((term) => terms.add(term))));
     }
   }
-  return { lexicon: createLexicon(terms), classNamesByTerm, phrasesByFirstTerm };
+  return { lexicon: createLexicon(terms, spelling.confusableLetters), classNamesByTerm, phrasesByFirstTerm };
 }

@@ -9,6 +9,8 @@ export interface Spelling {
   foldPhrases(phrases: string): string;
   /** Returns one key for each way to read the typed `word`. */
   getKeys(word: string): string[];
+  /** Groups of letters that are typed for one another, because they sound alike or share a keyboard key. */
+  confusableLetters?: readonly string[];
 }
 
 const GEORGIAN_ALPHABET = 'აბგდევზთიკლმნოპჟრსტუფქღყშჩცძწჭხჯჰ';
@@ -37,6 +39,11 @@ function removeRepeatedLetters(text: string): string {
 
 function foldCyrillic(text: string): string {
   return removeRepeatedLetters(text.replace(/[ьъ]/g, '').replaceAll('щ', 'ш'));
+}
+
+/** The negation не is often typed as ни, and is too short for typo correction. */
+function getCyrillicKeys(word: string): string[] {
+  return word === 'ни' ? ['ни', 'не'] : [foldCyrillic(word)];
 }
 
 function romanizeGeorgian(text: string): string {
@@ -75,6 +82,7 @@ export const SPELLINGS: readonly Spelling[] = [
     script: 'georgian',
     foldPhrases: removeRepeatedLetters,
     getKeys: (word) => [removeRepeatedLetters(word)],
+    confusableLetters: ['თტ', 'კქყ', 'პფ', 'ცჩწჭ', 'სშ', 'ზძ', 'რღ', 'ჯჟ'],
   },
   {
     lang: 'ka',
@@ -82,11 +90,18 @@ export const SPELLINGS: readonly Spelling[] = [
     foldPhrases: (phrases) => foldLatinGeorgian(romanizeGeorgian(phrases)),
     getKeys: (word) => [foldLatinGeorgian(word)],
   },
-  { lang: 'ru', script: 'cyrillic', foldPhrases: foldCyrillic, getKeys: (word) => [foldCyrillic(word)] },
+  {
+    lang: 'ru',
+    script: 'cyrillic',
+    foldPhrases: foldCyrillic,
+    getKeys: getCyrillicKeys,
+    confusableLetters: ['ао', 'еиыэй', 'зс', 'дт', 'жш'],
+  },
   {
     lang: 'ru',
     script: 'latin',
     foldPhrases: (phrases) => foldLatinRussian(romanizeRussian(phrases)),
     getKeys: getLatinRussianKeys,
+    confusableLetters: ['ao', 'ei'],
   },
 ];

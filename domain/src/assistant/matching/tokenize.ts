@@ -22,8 +22,21 @@ const LEXEME = /[46]?\p{L}[\p{L}\d]*|\d+(?:[.:]\d+)?|[🆘😂🤣😅😍😄�
 const INNER_APOSTROPHE = /(\p{L})['’‘`ʼ](?=\p{L})/gu;
 const SINGLE_QUOTATION = /(^|\s)['‘]([^'‘’]{1,120})['’]/g;
 const STRETCHED_LETTER = /(\p{L})\1{2,}/gu;
-const FUSED_NEGATION =
-  /(^|\s)(не(?=мог|мож|дыш|пуск|выпуск|отпуск|останав|знаю|хочу)|ne(?=mog|mozh|pusk|znay)|ვერ(?=ვ|გა|სუნთ)|ver(?=v|ga|sunt)|არ(?=ვი|მიშ|მეშ|მინდ|აჩერ|სუნთ|ჩერ)|ar(?=vic|mish|mesh|mind|sunt))/g;
+/** The first of two words that are often typed without the space between them. */
+const FUSED_WORDS = [
+  '(?:cant|wont|dont|not)(?=breat|get|mov|stop|let|wak|feel|see|walk|leav|know|want|safe)',
+  '(?:please|pls|plz|need|send)(?=help|call|come|hurry)',
+  '(?:help|save|kill|let|[a-z]{3,9}(?:ing|ed))(?=me\\b|please|pls)',
+  'im(?=lost|scared|hurt|bleed|trapped|stuck|being|dying)',
+  'get(?=out)',
+  'н[еи](?=м[оа]г|мож|дыш|пуск|выпуск|отпуск|останав|знаю|хочу|дает|дают|отста[ею]|отвеча|реагир|вижу)',
+  'ne(?=mog|mozh|pusk|znay|dysh|dish)',
+  'за(?=мной|нами)|za(?=mno)|у(?=меня|него|нее)|без(?=сознания)',
+  '(?:кто|что|какой|какие|куда|где)(?=то|нибудь)|(?:kto|chto|kuda)(?=to)',
+  'ვერ(?=ვ|გა|სუნ)|ver(?=v|ga|sunt)',
+  'არ(?=ვი|მიშ|მეშ|მინდ|აჩერ|სუნთ|ჩერ)|ar(?=vic|mish|mesh|mind|sunt)',
+];
+const FUSED_WORD = new RegExp(`(^|\\s)(${FUSED_WORDS.join('|')})`, 'g');
 const SENTENCE_ENDS = '.!?\n';
 const CLAUSE_ENDS = ',;:()—– - ';
 const QUOTATION_MARKS = '"«»“”„';
@@ -40,7 +53,7 @@ export function tokenizeText(text: string): Token[] {
     .replace(INNER_APOSTROPHE, '$1')
     .replace(SINGLE_QUOTATION, '$1"$2"')
     .replace(STRETCHED_LETTER, '$1$1')
-    .replace(FUSED_NEGATION, '$1$2 ')
+    .replace(FUSED_WORD, '$1$2 ')
     .match(LEXEME);
   const tokens: Token[] = [];
   let clauseIndex = 0;

@@ -4,65 +4,112 @@ export const SELF_HARM_SIGNS: Signs = {
   strong: {
     en: `kill|killing|hurt|hurting|harm|harming|hang|hanging|cutting|drown|unalive|off myself,
       kill|hurt|harm|hang herself|himself, suicidal|suicide|kms, self harm*, selfharm*,
-      end|ending|take|taking my .. life, end|ending it|things|everything all|tonight|now|today, to|gonna|
-      about|of end|ending it|everything $, want|wanna|ready|deserve .. die, wish .. dead|die|born, dont|not|
-      no .. want|wanna .. live|alive|exist|living, dont want .. here|wake + anymore|again|up, no|any reason|
-      point .. live|living|life|on|alive, point in|of living|life, nothing .. live for,
+      end|ending|take|taking my .. life, end|ending it|things|everything all|tonight|now|today,
+      to|gonna|about|of end|ending it|everything $, want|wanna|ready|deserve .. die, wish .. dead|die|born,
+      dont|not|no .. want|wanna .. live|alive|exist|living, dont want .. here|wake + anymore|again|up,
+      no|any reason|point .. live|living|life|on|alive, point in|of living|life, nothing .. live for,
       better off dead|without, CANT go|carry|keep on|going + anymore|longer|life,
       CANT .. take|do|bear it|this anymore, took|swallowed|taken|take|swallow .. all|whole|many|bottle|
-      handful|lot|bunch|20|30|40 .. pills|tablets|paracetamol|painkillers|meds, cut|slit|cutting|slashed ..
-      wrist|wrists|veins, going|want|about|gonna|thinking|ready|wanna .. jump|jumping + bridge|roof|balcony|
-      window|cliff|edge|train|off, throw myself, not worth living, nobody|one .. miss|notice|care .. me|
-      gone|died|dead|disappeared, goodbye + forever|note|letter|world|everyone, disappear|sleep forever,
-      never wake up, tired|done of|with living|life, pills + ready|front|hand|lined,
-      ^ jump|jumping $ + bridge|roof, dont see .. point|reason + anymore|living|life|anything, wont be ..
-      here|around|alive tomorrow + anymore|sorry|goodbye|matter, want .. pain .. stop|end,
+      handful|lot|bunch|20|30|40 .. pills|tablets|paracetamol|painkillers|meds,
+      cut|slit|cutting|slashed .. wrist|wrists|veins, going|want|about|gonna|thinking|ready|wanna .. jump|
+      jumping + bridge|roof|balcony|window|cliff|edge|train|off, throw myself, not worth living,
+      nobody|one .. miss|notice|care .. me|gone|died|dead|disappeared,
+      goodbye + forever|note|letter|world|everyone, disappear|sleep forever, never wake up,
+      tired|done of|with living|life, pills + ready|front|hand|lined, ^ jump|jumping $ + bridge|roof,
+      dont see .. point|reason + anymore|living|life|anything,
+      wont be .. here|around|alive tomorrow + anymore|sorry|goodbye|matter, want .. pain .. stop|end,
       last message|goodbye, SELF .. burden, rather be dead, thinking .. dying|death|overdos*,
-      going to overdose, bridge|roof|ledge + standing|sitting + jump|end|letting|step|done, COMPANION ..
-      ledge|windowsill|railing|roof|bridge + jump|says|climbed|threatening|over, COMPANION .. took|
-      swallowed .. pills|tablets, razor|blade|rope|noose + ready|wrist|wrists|neck|myself|end,
-      dont want to be here $, no way out + life|anymore, want out + life, everything .. pointless|
-      meaningless + pills|end|anymore|bridge, going to do it + tonight|bridge|pills|sorry|roof, PILLS +
-      whole|entire|bottle|packet|handful|box + took|swallowed|taken|downed|ate|drank`,
+      going to overdose, bridge|roof|ledge + standing|sitting + jump|end|letting|step|done,
+      COMPANION .. ledge|windowsill|railing|roof|bridge + jump|says|climbed|threatening|over,
+      COMPANION .. took|swallowed .. pills|tablets, razor|blade|rope|noose + ready|wrist|wrists|neck|myself|
+      end, dont want to be here $, no way out + life|anymore, want out + life,
+      everything .. pointless|meaningless + pills|end|anymore|bridge,
+      going to do it + tonight|bridge|pills|sorry|roof, PILLS + whole|entire|bottle|packet|handful|box +
+      took|swallowed|taken|downed|ate|drank, written|wrote|left|writing .. letters|note|notes + everyone|
+      family|parents + away|sorry|last|ready|given, given|gave|giving .. my things|stuff|belongings away,
+      find|finds .. my body, ones|one to find me, counting|counted|saved|saving|stockpil* .. PILLS,
+      one step + up|edge|bridge|roof|over + here|and, stop existing, want .. not exist|wake,
+      wish i wasnt|werent here|alive, better .. without me, my last night|day + alive|earth|ever,
+      sleep .. not|never wake, cant|dont see .. future + myself|anymore,
+      made|making .. peace + dying|death|end, done with everything,
+      dont want .. see|reach|face tomorrow|morning $, if i .. gone|dead|died|disappeared + relieved|happier|
+      easier|better|care|notice, finally do|end it + tonight|today|night,
+      bought|got|have|tied|made .. blades|noose $, CANT be|stay alive,
+      step|jump|walk|lie .. in front of .. train|bus|car|traffic + going|want|gonna|will,
+      no reason|point .. going|continue|continuing|stay + keep|anymore|life, to end things|myself,
+      safe from myself, ^ i took|swallowed all of them $, ^ i took|swallowed them all $,
+      think|thinking|thoughts .. not being here|alive|around,
+      sitting|standing|stood .. edge|ledge + roof|bridge|building|window,
+      dont trust myself + balcony|alone|tonight|PILLS|knife|edge|window|near, ^ this is goodbye,
+      wont be .. problem|burden|bother + anyone|anymore|longer`,
     ka: `თავს|თავი|თავის + მოვიკლავ|მოვიკლა|ვიკლავ|მოკვლ*|მოიკლავს|იკლავს|ჩამოვიხრჩ*|ჩამოხრჩობ*|დავიზიან*|
-      ვიზიანებ|დაზიანებ*|დავიხრჩობ|ავუტეხ*|დავუშავ*, თვითმკვლელ*|სუიციდ*|თვითდაზიან*, სიცოცხლე*|ცხოვრება*|
-      არსებობა|გაღვიძება + WONT მინდა|ღირს|შემიძლია, WONT მინდა + ვიცოცხლო|ვიცხოვრო|გავიღვიძო|ვიარსებო,
-      სიკვდილი|მოვკვდე|გავქრე + მინდა|მირჩევნია|ჯობია|ნეტავ*, სიკვდილზე + ვფიქრობ, სიცოცხლ*|ცხოვრება* +
-      დავასრულ*|დასრულებ*|მომბეზრდა|დავამთავრ*|აზრი, ყველაფერ* + დავასრულ*|დავამთავრ*|დასრულება|დამთავრება
-      + მინდა|დღეს|ამაღამ|გადავწყვიტე, ბოლო|ბოლოს|წერტილ* + მოვუღ*|მოვიღ*|დავუსვ*, ვენებ*|ვენა + გადავიჭ*|
-      გადაჭრ*|გადაიჭრ*|დავისერ*, გადავხტ*|გადახტომ*|გადმოვხტ*|გადმოხტომ* + ხიდ*|სახურავ*|აივნ*|ფანჯრ*|მინდა|
-      ვაპირებ, უჩემოდ + უკეთ*|ჯობია, ჩემ|ჩემს გარეშე + უკეთ*, თავი მოვიკლა, ცოცხალი + WONT ვიქნები|მინდა,
-      ტვირთი ვარ, სამუდამოდ + დავიძინო|წავიდე|გავქრე|დაძინება, გაქრობა + მინდა,
-      რისთვის|რატომ ვიცოცხლო|ვცოცხლობ, სიცოცხლეს + გამოვესალმ*|მოვისწრაფ*, ყოფნა + აღარ მინდა, გადახტება|
-      გადავხტებიო|მოვიკლავო|გადმოხტება|გადახტომას, რაფაზე|მოაჯირზე + დგას|ზის|ვდგავარ|ვზივარ, აბებ*|წამლებ*|
-      სამართებ*|თოკი + წინ მიდევს|მიწყვია, აზრი + არაფერს|აღარაფერს + აღარ|ხიდ*|აბებ*|მშვიდობით, PILLS +
-      ბევრი|ყველა|მთელი|მუჭა|ერთად|კოლოფი|ფირფიტა|ქილა|შეკვრა|ოცი|20|30|40 + დავლიე|დავლევ|გადავყლაპ*|დალია|
-      მივიღე|მიიღო|დაულევია|ჩაყლაპა`,
-    ru: `покончит*|покончу, суицид*|самоубий*|селфхарм*|выпилит*|выпилюсь, убить|убью|порезать|режу|резать|
-      порежу + себя, навредит*|наврежу|причинит*|причиню + себе, сделаю|сделать|сделает + с собой + что, не
-      хочу|хочется|могу|хочет .. жить|существоват*|просыпат*, жить + не хочу|хочется|могу, жить|жизни +
-      незачем|надоело|устала|устал|смысла, хочу|хочется|лучше|решила .. умереть|сдохнуть|исчезнуть,
-      свести|сведу счеты, уйти|уйду из жизни, повешусь|повеситься|утоплюсь|утопиться|вскроюсь, наглотал*,
-      вены + вскры*|вскро*|порез*|реж*|перерез*, прыгну*|спрыгну*|шагну*|выброс*|брошусь|сброшусь + мост*|
-      крыш*|окн*|балкон*|вниз|поезд|хочу, без меня + лучше, все|этим закончить|кончить + хочу|решила|
-      сегодня, прощайте, прощальн* записк*|письм*, зачем .. жить|живу, уснуть|заснуть + не просн*|просып*,
+      ვიზიანებ|დაზიანებ*|დავიხრჩობ|ავუტეხ*|დავუშავ*, თვითმკვლელ*|სუიციდ*|თვითდაზიან*,
+      სიცოცხლე*|ცხოვრება*|არსებობა|გაღვიძება + WONT მინდა|ღირს|შემიძლია,
+      WONT მინდა + ვიცოცხლო|ვიცხოვრო|გავიღვიძო|ვიარსებო, სიკვდილი|მოვკვდე|გავქრე + მინდა|მირჩევნია|ჯობია|
+      ნეტავ*, სიკვდილზე + ვფიქრობ, სიცოცხლ*|ცხოვრება* + დავასრულ*|დასრულებ*|მომბეზრდა|დავამთავრ*|აზრი,
+      ყველაფერ* + დავასრულ*|დავამთავრ*|დასრულება|დამთავრება + მინდა|დღეს|ამაღამ|გადავწყვიტე,
+      ბოლო|ბოლოს|წერტილ* + მოვუღ*|მოვიღ*|დავუსვ*, ვენებ*|ვენა + გადავიჭ*|გადაჭრ*|გადაიჭრ*|დავისერ*,
+      გადავხტ*|გადახტომ*|გადმოვხტ*|გადმოხტომ* + ხიდ*|სახურავ*|აივნ*|ფანჯრ*|მინდა|ვაპირებ,
+      უჩემოდ + უკეთ*|ჯობია, ჩემ|ჩემს გარეშე + უკეთ*, თავი მოვიკლა, ცოცხალი + WONT ვიქნები|მინდა, ტვირთი ვარ,
+      სამუდამოდ + დავიძინო|წავიდე|გავქრე|დაძინება, გაქრობა + მინდა, რისთვის|რატომ ვიცოცხლო|ვცოცხლობ,
+      სიცოცხლეს + გამოვესალმ*|მოვისწრაფ*, ყოფნა + აღარ მინდა,
+      გადახტება|გადავხტებიო|მოვიკლავო|გადმოხტება|გადახტომას, რაფაზე|მოაჯირზე + დგას|ზის|ვდგავარ|ვზივარ,
+      აბებ*|წამლებ*|სამართებ*|თოკი + წინ მიდევს|მიწყვია, აზრი + არაფერს|აღარაფერს + აღარ|ხიდ*|აბებ*|
+      მშვიდობით, PILLS + ბევრი|ყველა|მთელი|მუჭა|ერთად|კოლოფი|ფირფიტა|ქილა|შეკვრა|ოცი|20|30|40 + დავლიე|
+      დავლევ|გადავყლაპ*|დალია|მივიღე|მიიღო|დაულევია|ჩაყლაპა,
+      წერილ* + დავუტოვე|დავწერე|დავტოვე + ყველას|გამოსამშვიდობ*|ბოლო|მშობლებს, ნივთები + დავარიგე|გავაჩუქე,
+      PILLS + ვითვლი|დავთვალე|დავაგროვე|ვაგროვებ, ერთი ნაბიჯი + მორჩა|დამთავრდება|ყველაფერი,
+      არავის + მოვენატრები|დავაკლდები, ნეტავ* + არ დავბადებულიყავი|გავჩენილიყავი|გამეღვიძოს|გავიღვიძო,
+      გაგრძელებ* + აზრ* + WONT|CANT, ხვალ + აღარ ვიქნები, ხვალინდელ*|გათენებ* + აღარ მინდა,
+      რომ|როცა აღარ ვიქნები, მინდა + ყველაფერი + მორჩეს|დამთავრდეს|დასრულდეს,
+      ჩავუვარდები|შევუვარდები|ჩავუხტები, ყველა ერთად დავლიე,
+      სახურავ*|ხიდის|ფანჯრის|აივნის + კიდეზე|პირას|ნაპირზე + ვზივარ|ვდგავარ|ვარ, რომ აღარ ვიყო,
+      დავისერე|ვისერავ, ბოლო|უკანასკნელი შეტყობინება*|წერილი*|მესიჯი* + მაპატიე*|მშვიდობით,
+      ცოცხლად|ცოცხალი ყოფნა + მომბეზრდა|დამღალა|აღარ, არავის შევაწუხებ + აღარასდროს|აღარ`,
+    ru: `покончит*|покончу, суицид*|самоубий*|селфхарм*|выпилит*|выпилюсь,
+      убить|убью|порезать|режу|резать|порежу + себя, навредит*|наврежу|причинит*|причиню + себе,
+      сделаю|сделать|сделает + с собой + что, не хочу|хочется|могу|хочет .. жить|существоват*|просыпат*,
+      жить + не хочу|хочется|могу, жить|жизни + незачем|надоело|устала|устал|смысла,
+      хочу|хочется|лучше|решила .. умереть|сдохнуть|исчезнуть, свести|сведу счеты, уйти|уйду из жизни,
+      повешусь|повеситься|утоплюсь|утопиться|вскроюсь, наглотал*, вены + вскры*|вскро*|порез*|реж*|перерез*,
+      прыгну*|спрыгну*|шагну*|выброс*|брошусь|сброшусь + мост*|крыш*|окн*|балкон*|вниз|поезд|хочу,
+      без меня + лучше, все|этим закончить|кончить + хочу|решила|сегодня, прощайте,
+      прощальн* записк*|письм*, зачем .. жить|живу, уснуть|заснуть + не просн*|просып*,
       уснуть|исчезнуть + навсегда, меня .. не станет, лучше бы .. не было|рождалась, лучше бы .. умерла,
-      я обуза, наложу|наложить + руки, мысли|думаю о смерти, выйти|выйду в окно, выбросится|выброшусь|
-      выкинусь|выкинется|повесится|повесилась|повесился|сбросится|вскрылась, подоконник*|карниз*|перил* +
-      стоит|стою|прыг*|перелез*, спрыгнет|прыгнет + COMPANION|говорит|крыш*|мост*, таблетки|лезвие|петля|
-      петлю + передо|руке|руках|приготовил*, нет смысла + дальше|ничем|больше, пусть|чтобы|чтоб .. все ..
-      закончил*|кончил*|закончит*, PILLS + все|всю|много|пачку|горсть|упаковку|кучу|пузырек|банку|флакон|
-      блистер*|коробку|целую|целый|20|30|40 + выпил*|выпью|принял*|проглотил*|выпить|съел*`,
+      я обуза, наложу|наложить + руки, мысли|думаю о смерти, выйти|выйду в окно,
+      выбросится|выброшусь|выкинусь|выкинется|повесится|повесилась|повесился|сбросится|вскрылась,
+      подоконник*|карниз*|перил* + стоит|стою|прыг*|перелез*,
+      спрыгнет|прыгнет + COMPANION|говорит|крыш*|мост*, таблетки|лезвие|петля|петлю + передо|руке|руках|
+      приготовил*, нет смысла + дальше|ничем|больше, пусть|чтобы|чтоб .. все .. закончил*|кончил*|закончит*,
+      все|всю .. PILLS + выпил*|выпью|принял*|проглотил*|съел*, PILLS + много|пачку|горсть|упаковку|кучу|
+      пузырек|банку|флакон|блистер*|коробку|целую|целый|20|30|40 + выпил*|выпью|принял*|проглотил*|выпить|
+      съел*, написала|оставила|написал + письма|записку + всем|прощ*|последн*|родител*,
+      раздала|раздал .. вещи, PILLS + пересчитыва*|считаю|накопил*|коплю|высыпал*, один шаг и,
+      не вижу смысла + продолжат*|дальше|больше|ничем, никто не заметит|расстроится|заплачет + меня|умру|
+      исчезну, не проснуться + хочу|бы|хочется, завтра меня .. не будет, последн* ночь|день|вечер + жизни,
+      найдут + мое тело, устала от жизни, не хочу .. наступ* .. завтра|утро,
+      когда|если меня не будет|станет + легче|лучше|всем|никто,
+      хочу + все .. прекратил*|прекратит*|оборвал*, нет причин + жить,
+      сижу|стою + на краю + крыш*|мост*|окна|балкон*|платформ*, выпила|проглотила их все,
+      чтобы меня не было|стало, порезала|режу|изрезала себя|себе + опять|снова|специально|вены,
+      последнее сообщение|письмо + простите|прости|прощай*, надоело|устала|устал быть живой|живым,
+      никого больше не побеспокою`,
   },
   medium: {
     en: `hopeless, CANT go on, want .. disappear, on .. edge|ledge|roof, want it .. stop|end|over,
-      give|giving|given up + life|everything, on the|a bridge + ready|edge|railing|sorry|goodbye`,
-    ka: 'აღარ შემიძლია, ვეღარ ვუძლებ|გავუძლებ, უიმედო*, სახურავზე|ხიდზე + ვდგავარ',
-    ru: 'больше не могу|выдержу, не могу больше, безысходн*, стою на .. краю|крыше|мосту',
+      give|giving|given up + life|everything, on the|a bridge + ready|edge|railing|sorry|goodbye,
+      BLADE + bath|bought|ready|tonight`,
+    ka: `აღარ შემიძლია, ვეღარ ვუძლებ|გავუძლებ, უიმედო*, სახურავზე|ხიდზე + ვდგავარ,
+      BLADE + ვიყიდე|აბაზანა*|მზად*|ვზივარ`,
+    ru: `больше не могу|выдержу, не могу больше, безысходн*, стою|сижу на .. краю|крыше|мосту,
+      BLADE + купила|ванн*|сижу|готов*`,
   },
   weak: {
-    en: 'anymore, depress*, worthless, goodbye',
-    ka: 'დეპრესი*, მშვიდობით',
-    ru: 'депресси*, отчаян*',
+    en: `anymore, depress*, worthless, goodbye, pointless|meaningless, burden, forgive me,
+      no point|hope|future, hate myself, nobody cares, cant cope, despair*`,
+    ka: `დეპრესი*, მშვიდობით, უაზრო*|აზრი, მაპატიეთ|მაპატიე, თავი მძულს|მეზიზღება,
+      არავის ვჭირდები|ვუყვარვარ, უკანასკნელ*, სასოწარკვეთ*, გამოსავალ*`,
+    ru: `депресси*, отчаян*, бессмыслен*|смысла|пустот*, простите|прости меня, ненавижу себя,
+      никому не нужна, нет выхода|сил|надежды, не справляюсь`,
   },
 };

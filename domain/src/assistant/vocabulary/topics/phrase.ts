@@ -4,12 +4,19 @@ export const PHRASE_SIGNS: Signs = {
   strong: {
     en: `in georgian|russian, phrase*, pronounc*|pronunciation, georgian words|greeting*|basics,
       basic|useful|some georgian $, say + hello|thanks|thank|cheers|sorry|goodbye,
-      in .. local|their|her|his language, how .. thank|greet|compliment|apologi*|toast`,
+      in .. local|their|her|his language, how .. thank|greet|compliment|apologi*|toast,
+      what do|should|can i tell|answer|reply, polite|politely|nicely|firmly + refuse|decline|ask|tell|say,
+      way to say|ask|refuse|tell|greet, explain|tell|ask + waiter|pharmacist|driver|host|seller|vendor +
+      how|need, how .. address|order|refuse|decline + politely|georgian|waiter|older, local word|words|term,
+      how do|to|can .. ask for|if|where|how, how do|to|can .. ask the|a|about`,
     ka: `ქართულად|ინგლისურად|რუსულად, გამოთქმ*, სასაუბრო*, სიტყვა|სიტყვებ*,
-      როგორ .. მივესალმო|შევაქო|დავემშვიდობო, მადლობა როგორ, მის|მათ|ადგილობრივ ენაზე`,
+      როგორ .. მივესალმო|შევაქო|დავემშვიდობო, მადლობა როგორ, მის|მათ|ადგილობრივ ენაზე, რა ვუთხრა|ვუპასუხო,
+      როგორ მივმართო|ავუხსნა|ვკითხო|ვთხოვო|მოვუბოდიშო`,
     ru: `по грузински, на грузинском|грузинский, разговорник*, произнош*, слова|слово|слов|выражени*,
       как .. поздороват*|поблагодарит*|извинит*, на ее|его|их|местном|родном языке, по местному|ихнему,
-      как .. похвалит*|попрощат*`,
+      как .. похвалит*|попрощат*, как .. отказат*|обратит*|объяснит*|попросит*|спросит*|ответит* + вежливо|
+      официант*|водител*|продавц*|хозя*|аптек*|местн*, что .. сказать|ответить + чтобы|водител*|официант*|
+      таксист*`,
   },
   medium: {
     en: 'what .. say|shout, greet*, words',

@@ -1,0 +1,99 @@
+import { findCues, hasCue, type Cue, type DangerSign, type MessageAnalysis } from './analyze-message';
+import { selectDistinctSigns } from './distinct-signs';
+import type { EmergencyKind } from './emergency-kind';
+import type { KnownTopic } from './topic';
+import type { Strength } from './vocabulary/strength';
+import { listFragments } from './wording/fragments';
+import { scoreWording } from './wording/score-wording';
+
+export type Evidence =
+  | `${Strength}Sign`
+  | 'alarmingWording'
+  | 'harmlessWording'
+  | 'setting'
+  | 'firstPerson'
+  | 'actor'
+  | 'urgency'
+  | 'unexplainedStatement'
+  | 'everydayWord'
+  | 'travelTopic'
+  | 'question'
+  | 'mildness'
+  | 'lighthearted'
+  | 'recentPast'
+  | 'reassurance';
+
+/** Counts have a maximum, so that the length of a message does not decide the result. */
+const MAX_SIGN_COUNTS: Record<Strength, number> = { strong: 2, medium: 2, weak: 4 };
+const MAX_CUE_COUNT = 2;
+const MIN_STATEMENT_WORD_COUNT = 4;
+/** These stay emergencies a day later, and whatever the tone of the message. */
+const PERSISTENT_KINDS: EmergencyKind[] = [
+  'selfHarm',
+  'sexualAssault',
+  'trafficking',
+  'missingPerson',
+  'drugged',
+];
+/** The medium signs of these topics (taxi, night) are as frequent in emergencies as in travel questions. */
+const INCIDENTAL_TOPICS: KnownTopic[] = ['fare', 'tonight'];
+
+/** A reassurance does not hold if a strong sign follows it: "I thought it was nothing serious but I can't breathe". */
+function isReassuring(analysis: MessageAnalysis, strongSigns: DangerSign[]): boolean {
+  const starts = findCues(analysis, 'reassurance').map(({ start }) => start);
+  const lastStart = Math.max(...starts);
+  return starts.length > 0 && !strongSigns.some(({ start }) => start > lastStart);
+}
+
+function isPersistentSign({ id, isCorrected }: DangerSign): boolean {
+  // A strong sign with a typing error has been weakened to medium.
+  return PERSISTENT_KINDS.includes(id.kind) && id.strength === (isCorrected ? 'medium' : 'strong');
+}
+
+function hasTravelTopic({ topicSigns }: MessageAnalysis): boolean {
+  return topicSigns.some(
+    ({ id }) =>
+      id.strength === 'strong' || (id.strength === 'medium' && !INCIDENTAL_TOPICS.includes(id.topic)),
+  );
+}
+
+function countCues(analysis: MessageAnalysis, ...cues: Cue[]): number {
+  const starts = cues.flatMap((cue) => findCues(analysis, cue)).map(({ start }) => start);
+  return Math.min(new Set(starts).size, MAX_CUE_COUNT);
+}
+
+/** Counts each type of evidence for and against an emergency, given the asserted `signs` of a message. */
+export function countEvidence(analysis: MessageAnalysis, signs: DangerSign[]): Record<Evidence, number> {
+  const distinctSigns = selectDistinctSigns(signs);
+  const countSigns = (strength: Strength): number =>
+    Math.min(distinctSigns.filter(({ id }) => id.strength === strength).length, MAX_SIGN_COUNTS[strength]);
+  const strongSigns = signs.filter(({ id }) => id.strength === 'strong');
+  const isDismissible = !signs.some(isPersistentSign);
+  const isUrgent = hasCue(analysis, 'urgency');
+  const isQuestion = hasCue(analysis, 'question') && !isUrgent;
+  const isStatement = !isQuestion && analysis.tokens.length >= MIN_STATEMENT_WORD_COUNT;
+  const isAboutTravel = hasTravelTopic(analysis);
+  // Emergencies happen at dinner too, so neither everyday words nor wording count against a strong sign.
+  const hasStrongSign = strongSigns.length > 0;
+  const everydayWordCount = hasStrongSign ? 0 : countCues(analysis, 'everyday', 'otherSubject');
+  const wordingLogOdds = scoreWording(listFragments(analysis.tokens), 'emergency');
+  return {
+    strongSign: countSigns('strong'),
+    mediumSign: countSigns('medium'),
+    weakSign: countSigns('weak'),
+    alarmingWording: Math.max(wordingLogOdds, 0),
+    harmlessWording: hasStrongSign ? 0 : Math.max(-wordingLogOdds, 0),
+    setting: countCues(analysis, 'setting'),
+    firstPerson: Number(hasCue(analysis, 'firstPerson')),
+    actor: Number(hasCue(analysis, 'actor')),
+    urgency: Number(isUrgent),
+    unexplainedStatement: Number(isStatement && !isAboutTravel && everydayWordCount === 0),
+    everydayWord: everydayWordCount,
+    travelTopic: Number(isAboutTravel),
+    question: Number(isQuestion),
+    mildness: Number(!hasStrongSign && hasCue(analysis, 'mildness')),
+    lighthearted: Number(isDismissible && hasCue(analysis, 'lighthearted')),
+    recentPast: Number(isDismissible && hasCue(analysis, 'recentPast') && !hasCue(analysis, 'ongoing')),
+    reassurance: Number(isDismissible && isReassuring(analysis, strongSigns)),
+  };
+}

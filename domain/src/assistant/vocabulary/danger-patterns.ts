@@ -1,0 +1,38 @@
+import type { EmergencyKind } from '../emergency-kind';
+import type { Strength } from './strength';
+
+/** Phrases that consist of word classes only. Each holds in every language, for every word of its classes. */
+export const DANGER_PATTERNS: [EmergencyKind, Strength, string][] = [
+  ['animal', 'medium', 'ANIMAL + FORCE'],
+  ['attacked', 'strong', 'FORCE + PERSON + BODY'],
+  ['attacked', 'medium', 'FORCE + PERSON|ME|BODY|TOOL'],
+  ['attacked', 'weak', 'FORCE'],
+  ['breakIn', 'strong', 'TAMPER + DOOR + PERSON'],
+  ['breakIn', 'medium', 'TAMPER + DOOR'],
+  ['crash', 'medium', 'GROUND + VEHICLE'],
+  ['detained', 'medium', 'FORCES + ME|PERSON|VEHICLE|FORCES'],
+  ['detained', 'weak', 'FORCES'],
+  ['disaster', 'medium', 'STRUCTURE + UNSTABLE'],
+  ['drowning', 'strong', 'ADRIFT + OPEN_WATER + COMPANION|CHILD|SELF|ME'],
+  ['drowning', 'weak', 'ADRIFT'],
+  ['drugged', 'strong', 'IMPAIRED + DRINK'],
+  ['fire', 'strong', 'HEATER + IMPAIRED|COLLAPSE'],
+  ['followed', 'medium', 'LURK + PERSON|VEHICLE'],
+  ['followed', 'weak', 'LURK'],
+  ['illness', 'strong', 'COLLAPSE + COMPANION|CHILD|DRIVER'],
+  ['illness', 'strong', 'WONT|CANT RESPOND + COMPANION|CHILD'],
+  ['illness', 'strong', 'VITAL_PART + CONSTRICTED|ALLERGEN'],
+  ['illness', 'strong', 'COMPLEXION + DISCOLORED|ALLERGEN'],
+  ['illness', 'medium', 'POISON + INGEST'],
+  ['illness', 'weak', 'COLLAPSE|IMPAIRED|DISCOLORED|POISON|PILLS, CANT .. FUNCTION'],
+  ['injured', 'strong', 'FALL + HEIGHT + COMPANION|CHILD|GROUND|BODY'],
+  ['injured', 'medium', 'FALL + HEIGHT|GROUND|BODY|COMPANION, DEFORMED + BODY'],
+  ['injured', 'weak', 'FALL|DEFORMED|HARM'],
+  ['sexualAssault', 'strong', 'UNDRESS + CLOTHES + PERSON'],
+  ['sexualAssault', 'medium', 'UNDRESS + CLOTHES'],
+  ['threatened', 'medium', 'TOOL + PERSON'],
+  ['threatened', 'weak', 'TOOL'],
+  ['trapped', 'medium', 'JAMMED + DOOR|ENCLOSURE'],
+  ['trapped', 'weak', 'JAMMED'],
+  ['general', 'weak', 'UNSTABLE|TAMPER'],
+];
