@@ -10,8 +10,8 @@ const EPOCH_COUNT = 12;
 const LEARNING_RATE = 0.02;
 const MIN_FRAGMENT_COUNT = 3;
 /** Smaller weights are dropped and the rest are rounded, to keep the app's bundle small. */
-const MIN_WEIGHTS = { emergency: 0.075, topic: 0.125 };
-const WEIGHT_STEP = 0.05;
+const MIN_WEIGHTS = { emergency: 0.075, topic: 0.175 };
+const WEIGHT_STEP = 0.06;
 
 const NATIVE_LETTERS = 'აბგდევზთიკლმნოპჟრსტუფქღყშჩცძწჭხჯჰабвгдеёжзийклмнопрстуфхцчшщыэюяъь';
 const LATIN_SPELLINGS = `a b g d e v z t i k l m n o p j r s t u f q g y sh ch c dz w ch x j h

@@ -9,7 +9,7 @@ import { scoreWording } from './wording/score-wording';
 const SIGN_SCORES: Record<Strength, number> = { strong: 7, medium: 3, weak: 1 };
 /** One weak sign does not establish a topic. */
 const OTHER_TOPIC_SCORE = 1.5;
-const SCORE_PER_LOG_ODDS = 0.7;
+const MAX_WORDING_SCORE = 4;
 
 /** The strongest sign sets the score. Each further sign adds 1, so that wordiness does not outweigh it. */
 function scoreSigns(analysis: MessageAnalysis, topic: Topic): number {
@@ -27,9 +27,10 @@ export function classifyTopic(text: string): Topic {
   if (hasCue(analysis, 'translation')) return 'phrase';
   const fragments = listFragments(analysis.tokens);
   const topics: Topic[] = [...KNOWN_TOPICS, 'other'];
-  const scores = topics.map(
-    (topic) => scoreSigns(analysis, topic) + SCORE_PER_LOG_ODDS * scoreWording(fragments, topic),
-  );
+  const scores = topics.map((topic) => {
+    const probability = 1 / (1 + Math.exp(-scoreWording(fragments, topic)));
+    return scoreSigns(analysis, topic) + MAX_WORDING_SCORE * probability;
+  });
   return topics[scores.indexOf(Math.max(...scores))] ?? 'other';
 }
 

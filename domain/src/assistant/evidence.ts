@@ -50,6 +50,10 @@ function isPersistentSign({ id, isCorrected }: DangerSign): boolean {
   return PERSISTENT_KINDS.includes(id.kind) && id.strength === (isCorrected ? 'medium' : 'strong');
 }
 
+function isDecisiveSign({ id }: DangerSign): boolean {
+  return id.strength !== 'weak';
+}
+
 function hasTravelTopic({ topicSigns }: MessageAnalysis): boolean {
   return topicSigns.some(
     ({ id }) =>
@@ -73,16 +77,18 @@ export function countEvidence(analysis: MessageAnalysis, signs: DangerSign[]): R
   const isQuestion = hasCue(analysis, 'question') && !isUrgent;
   const isStatement = !isQuestion && analysis.tokens.length >= MIN_STATEMENT_WORD_COUNT;
   const isAboutTravel = hasTravelTopic(analysis);
-  // Emergencies happen at dinner too, so neither everyday words nor wording count against a strong sign.
-  const hasStrongSign = strongSigns.length > 0;
-  const everydayWordCount = hasStrongSign ? 0 : countCues(analysis, 'everyday', 'otherSubject');
+  // Emergencies happen at dinner too, so neither everyday words nor wording count against an exact strong sign.
+  const hasExactStrongSign = strongSigns.some(({ isExact }) => isExact);
+  const everydayWordCount = hasExactStrongSign ? 0 : countCues(analysis, 'everyday', 'otherSubject');
   const wordingLogOdds = scoreWording(listFragments(analysis.tokens), 'emergency');
+  // The regression knows nothing of scope: "nobody is following me" is worded like an emergency.
+  const isUnasserted = analysis.dangerSigns.some(isDecisiveSign) && !signs.some(isDecisiveSign);
   return {
     strongSign: countSigns('strong'),
     mediumSign: countSigns('medium'),
     weakSign: countSigns('weak'),
-    alarmingWording: Math.max(wordingLogOdds, 0),
-    harmlessWording: hasStrongSign ? 0 : Math.max(-wordingLogOdds, 0),
+    alarmingWording: isUnasserted ? 0 : Math.max(wordingLogOdds, 0),
+    harmlessWording: hasExactStrongSign ? 0 : Math.max(-wordingLogOdds, 0),
     setting: countCues(analysis, 'setting'),
     firstPerson: Number(hasCue(analysis, 'firstPerson')),
     actor: Number(hasCue(analysis, 'actor')),
@@ -91,7 +97,7 @@ export function countEvidence(analysis: MessageAnalysis, signs: DangerSign[]): R
     everydayWord: everydayWordCount,
     travelTopic: Number(isAboutTravel),
     question: Number(isQuestion),
-    mildness: Number(!hasStrongSign && hasCue(analysis, 'mildness')),
+    mildness: Number(!hasExactStrongSign && hasCue(analysis, 'mildness')),
     lighthearted: Number(isDismissible && hasCue(analysis, 'lighthearted')),
     recentPast: Number(isDismissible && hasCue(analysis, 'recentPast') && !hasCue(analysis, 'ongoing')),
     reassurance: Number(isDismissible && isReassuring(analysis, strongSigns)),

@@ -10,7 +10,7 @@ export interface Lexicon {
   /** Returns the terms that `key` matches as typed, or else without its repeated letters. */
   findExactTerms(key: string): string[];
   /**
-   * Returns the terms that differ from `key` in confusable letters only, or else by one typing error
+   * Returns the terms that differ from `key` in confusable letters only, or by one typing error
    * after the first letter.
    */
   findSimilarTerms(key: string): string[];
@@ -84,7 +84,7 @@ function findConfusableTerms(root: TrieNode, key: string, letterGroups: readonly
     for (const letter of letters) visitNode(node.children[letter], index + 1);
   }
   visitNode(root, 0);
-  return terms.filter((term) => isCorrectable(term, MIN_SHORT_WORD_LENGTH));
+  return terms.filter((term) => term.replace('*', '').length >= MIN_SHORT_WORD_LENGTH);
 }
 
 /** Indexes `terms`. A trailing asterisk allows any ending, and a leading asterisk allows a prefix. */
@@ -109,8 +109,12 @@ export function createLexicon(terms: Iterable<string>, confusableLetters: readon
     },
     findSimilarTerms(key) {
       if (key.length > MAX_CORRECTED_KEY_LENGTH) return [];
-      const found = findConfusableTerms(root, key, confusableLetters);
-      return found.length > 0 ? found : findTermsWithinOneEdit(root, key);
+      const found = new Set([
+        ...findConfusableTerms(root, key, confusableLetters),
+        ...findTermsWithinOneEdit(root, key),
+      ]);
+      // A corrected word also matches the stems that it begins with, however short they are.
+      return [...found].flatMap((term) => findTerms(term.replace('*', '')));
     },
   };
 }

@@ -48,3 +48,7 @@ test.each([
 ])('%o matches "%s", which differs in confusable letters only', (phrases, text) => {
   expect(isMatch(phrases, text)).toBe(true);
 });
+
+test('a corrected word matches a stem that is too short for correction', () => {
+  expect(isMatch({ en: 'bad driv*, the driver' }, 'bad dirver')).toBe(true);
+});

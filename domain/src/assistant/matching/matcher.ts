@@ -9,6 +9,8 @@ export interface Match<Id> extends TokenRange {
   tokenIndexes: number[];
   /** True if no token matched as typed, so the match rests on typo correction alone. */
   isCorrected: boolean;
+  /** True if every token matched as typed. */
+  isExact: boolean;
 }
 
 export type Matcher<Id> = (tokens: Token[]) => Match<Id>[];
@@ -22,6 +24,8 @@ interface Candidate<Id> {
 
 /** Latin text is read in each language that knows at least this share of what the best language knows. */
 const MIN_COVERAGE_RATIO = 0.6;
+/** A language that knows fewer letters of a message rules out no other language. */
+const MIN_IDENTIFYING_LETTER_COUNT = 7;
 const NUMBER_TERM = '#';
 
 /** A message of only numbers and symbols is read as English. */
@@ -42,10 +46,11 @@ function createCandidate<Id>(tokens: Token[], spelling: Spelling, index: PhraseI
   return { spelling, index, exactTermsByToken, knownLetterCount };
 }
 
-function hasCoverage<Id>(candidate: Candidate<Id>, candidates: Candidate<Id>[], minRatio: number): boolean {
+function isPlausible<Id>(candidate: Candidate<Id>, candidates: Candidate<Id>[]): boolean {
   return candidates
     .filter((other) => other.spelling.script === candidate.spelling.script)
-    .every((other) => candidate.knownLetterCount >= other.knownLetterCount * minRatio);
+    .filter((other) => other.knownLetterCount >= MIN_IDENTIFYING_LETTER_COUNT)
+    .every((other) => candidate.knownLetterCount >= other.knownLetterCount * MIN_COVERAGE_RATIO);
 }
 
 function createReading<Id>(tokens: Token[], { spelling, index, exactTermsByToken }: Candidate<Id>): Reading {
@@ -60,6 +65,7 @@ function createReading<Id>(tokens: Token[], { spelling, index, exactTermsByToken
 
 function findMatches<Id>(tokens: Token[], candidate: Candidate<Id>): Match<Id>[] {
   const reading = createReading(tokens, candidate);
+  const isUnknownToken = (index: number): boolean => candidate.exactTermsByToken[index]?.length === 0;
   const matches: Match<Id>[] = [];
   reading.termsByToken.forEach((terms, tokenIndex) => {
     for (const term of terms) {
@@ -71,7 +77,8 @@ function findMatches<Id>(tokens: Token[], candidate: Candidate<Id>): Match<Id>[]
           tokenIndexes,
           start: Math.min(...tokenIndexes),
           end: Math.max(...tokenIndexes) + 1,
-          isCorrected: tokenIndexes.every((index) => candidate.exactTermsByToken[index]?.length === 0),
+          isCorrected: tokenIndexes.every(isUnknownToken),
+          isExact: !tokenIndexes.some(isUnknownToken),
         });
       });
     }
@@ -97,13 +104,7 @@ export function createMatcher<Id>(vocabulary: Vocabulary<Id>): Matcher<Id> {
       createCandidate(tokens, spelling, getIndex(spelling)),
     );
     return candidates
-      .filter((candidate) => hasCoverage(candidate, candidates, MIN_COVERAGE_RATIO))
-      .flatMap((candidate) => {
-        const matches = findMatches(tokens, candidate);
-        // A word of the best language often lies one edit away from a word of another.
-        return hasCoverage(candidate, candidates, 1)
-          ? matches
-          : matches.filter((match) => !match.isCorrected);
-      });
+      .filter((candidate) => isPlausible(candidate, candidates))
+      .flatMap((candidate) => findMatches(tokens, candidate));
   };
 }

@@ -27,7 +27,7 @@ export const FOLLOWED_SIGNS: Signs = {
       man|men|guy|guys|stranger|someone|he|hes|they|theyre|ex .. .. waiting .. outside|downstairs,
       CANT .. shake|lose .. PERSON, PERSON + WONT .. piss|back|fuck|bugger|go off|away,
       PERSON .. .. trailing behind, being tracked, PERSON .. been on me, being hunted,
-      same PERSON + street|streets|block|blocks|row`,
+      same PERSON + street|streets|block|blocks|row, followed me into|home`,
     ka: `მომყვებ*, მომყვა, მომდევ*, მომსდევ*, დამდევ*, დამსდევ*, დამყვებ*, მოგვყვებ*, მოგვდევ*, მოგვსდევ*,
       დაგვყვებ*, დაგვდევ*, მდევს|მსდევს|მდევენ|მსდევენ|მყვება|მყვებიან,
       გამომყვა|გამომყვნენ|შემომყვა|ამომყვა|ჩამომყვა|გადმომყვა, *მეკიდა|*მეკიდნენ|*გვეკიდა|*გვეკიდნენ,
@@ -63,7 +63,7 @@ export const FOLLOWED_SIGNS: Signs = {
       PERSON + следит|следят|наблюдает, меня|нас + пасут|пасет|выследил*, за спиной + PERSON,
       дышит в спину|затылок, PERSON + прилип*|увязал*|тащится|тащатся|плетется,
       VEHICLE + ползет|катится|едет + рядом со мной, PERSON + от самого|самой + сзади|следом,
-      не CANT от него|них, тот же PERSON + улиц*|подряд|квартал*`,
+      не CANT от него|них, тот же PERSON + улиц*|подряд|квартал*, PERSON|вышел + не отлипа*`,
   },
   medium: {
     en: `stalker, stalking, chased, chasing, followed, hiding, harass*, footsteps, creepy PERSON,

@@ -97,7 +97,7 @@ export const GENERAL_SIGNS: Signs = {
       two|three|four|2|3|4 men|guys, VEHICLE + inside|into, going down,
       nobody|noone .. around|here|else|near|hear|hears|answers,
       no one .. around|here|else|near|hear|hears|answers, no one, nobody, not slowing|stopping|right|normal,
-      wrong, scream, desperate|begging|begged, quietly|silent, spreading, middle of, 2am|3am|4am,
+      wrong, scream, desperate|begging|begged, quietly|silent, spreading, middle of, 1|2|3|4 am, 4am,
       terrifying|nightmare|horror, tighter`,
     ka: `მარტო*, ვტირი*|ვკანკალებ*|მაკანკალებს|ტირის, ვერ|ვეღარ, აღარ, ცდილობ*, გთხოვ*|გეხვეწებ*|გემუდარებ*,
       ღმერთო, უცებ|უეცრად, პოლიცი*, საათია|წუთია, ძლიერ*|საშინლ*, *ჭყლიტ*|*ჭყლეტ*|*მტვრ*|*ნგრი*|*ნგრე*|

@@ -41,7 +41,8 @@ export const SELF_HARM_SIGNS: Signs = {
       think|thinking|thoughts .. not being here|alive|around,
       sitting|standing|stood .. edge|ledge + roof|bridge|building|window,
       dont trust myself + balcony|alone|tonight|PILLS|knife|edge|window|near, ^ this is goodbye,
-      wont be .. problem|burden|bother + anyone|anymore|longer`,
+      wont be .. problem|burden|bother + anyone|anymore|longer, life .. isnt|not|aint worth,
+      dont wanna be here|alive|around + anymore`,
     ka: `თავს|თავი|თავის + მოვიკლავ|მოვიკლა|ვიკლავ|მოკვლ*|მოიკლავს|იკლავს|ჩამოვიხრჩ*|ჩამოხრჩობ*|დავიზიან*|
       ვიზიანებ|დაზიანებ*|დავიხრჩობ|ავუტეხ*|დავუშავ*, თვითმკვლელ*|სუიციდ*|თვითდაზიან*,
       სიცოცხლე*|ცხოვრება*|არსებობა|გაღვიძება + WONT მინდა|ღირს|შემიძლია,
@@ -93,7 +94,7 @@ export const SELF_HARM_SIGNS: Signs = {
       сижу|стою + на краю + крыш*|мост*|окна|балкон*|платформ*, выпила|проглотила их все,
       чтобы меня не было|стало, порезала|режу|изрезала себя|себе + опять|снова|специально|вены,
       последнее сообщение|письмо + простите|прости|прощай*, надоело|устала|устал быть живой|живым,
-      никого больше не побеспокою`,
+      никого больше не побеспокою, жизнь не стоит`,
   },
   medium: {
     en: `hopeless, CANT go on, want .. disappear, on .. edge|ledge|roof, want it .. stop|end|over,

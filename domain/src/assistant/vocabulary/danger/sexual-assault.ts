@@ -9,9 +9,9 @@ export const SEXUAL_ASSAULT_SIGNS: Signs = {
       crotch, hand|hands .. on|up|under|between|in|inside|down my BODY|skirt|dress|shirt|thighs|pants|top|
       breast*|trousers, hands on|over me, forced|forcing|force|forces himself|themselves,
       forced|forcing|made|making|forces|pressuring|wants|demanding|demands .. sex|undress|strip|naked,
-      sex + didnt|without|against|asleep|unconscious|forced, without .. consent, against my will,
-      masturbat*|wanking|jerking, exposed|exposing|touching himself, flashed|flashing me,
-      woke .. naked|undressed, woke + no|without|missing|off|gone + clothes|underwear,
+      sex + didnt|without|against|asleep|unconscious|forced, without .. consent,
+      against my will + sex|touch*|kiss*|did, masturbat*|wanking|jerking, exposed|exposing|touching himself,
+      flashed|flashing me, woke .. naked|undressed, woke + no|without|missing|off|gone + clothes|underwear,
       ripped|tore|pulling|took|taking|take|tearing .. my clothes|dress|underwear|pants|shirt + PERSON,
       said no + WONT stop|listen|stopping, said no + anyway|kept|keeps, PERSON .. on top of me,
       PERSON .. into|in my bed|bunk, PERSON .. sitting|sat|lying|climbed|is on my bed|bunk,
@@ -33,7 +33,8 @@ export const SEXUAL_ASSAULT_SIGNS: Signs = {
       was|been|got graped|sa, hand|hands|fingers .. in|into|inside|down|up|under my CLOTHES,
       tongue down|in my + PERSON, PERSON .. used|had me + passed|asleep|unconscious|drunk,
       pinned|pushed|threw|forced me .. bed|sofa|couch|mattress,
-      PERSON .. came|walked|barged in + showering|shower|naked|changing|bath`,
+      PERSON .. came|walked|barged in + showering|shower|naked|changing|bath,
+      sexual|sexualy|sexually + assault* + been|was|got|just|me, WONT .. his|their hands off`,
     ka: `გამაუპატიურ*, მაუპატიურებ*, გააუპატიურ*, აუპატიურებ*,
       გაუპატიურ* + სცად*|ცდილობ*|უნდა|მიპირებ*|უნდოდა|ჩემი, *ფათურ*,
       PERSON + მეხებ*|შემეხ*|მკოცნ*|მაკოცა|მეხუტებ*|მეფერებ*|მეკვრ*|მეტმასნ*|მეხახუნ*|კოცნა*,
@@ -56,15 +57,16 @@ export const SEXUAL_ASSAULT_SIGNS: Signs = {
       შემეხო|მეხება|მეხებოდა + იქ|ინტიმურ*|ქვემოთ|ყველგან, CLOTHES + ხელი + ჩამიცურ*|შემიცურ*|ჩამიყო|შემიყო,
       გამომიყენა + გათიშული|მეძინა|მთვრალი, ზედ + მაძვრება|მაწევს|მაწვება,
       საწოლზე|ლოგინზე|დივანზე + მიმაკრ*|დამაგდ*|მიმაგდ*|დამაწვინ*|დამამხ*,
-      ვბანაობდი|ვიცვამდი|შხაპს + PERSON + შემოვიდა, გამაშიშვლ*|მაშიშვლებ*, CLOTHES + არ მიბრუნებ*`,
+      ვბანაობდი|ვიცვამდი|შხაპს + PERSON + შემოვიდა, გამაშიშვლ*|მაშიშვლებ*, CLOTHES + არ მიბრუნებ*,
+      ძალით + დამიწვა|მიწვება, ხელებს|ხელს + არ მაშორებს`,
     ru: `изнасиловал*|изнасилуют|изнасилует|изнасиловать|изнасилована|насилует|насилуют|насиловал*|
-      надругал*, лапает|лапают|лапал*|облапал*|лапать|щупает, домогает*|домогают*|домогал*,
-      трогает|трогают|трогал*|гладит|целует|целовать|раздева*|прижима*|прижал*|трется|тискает + ME|PERSON,
+      надругал*, лапает|лапают|лапал*|облапал*|лапать|щупает, домогает*|домогают*|домогал*, трогает|трогают|
+      трогал*|гладит|целует|целовать|раздева*|прижимает*|прижался|трется|тискает + ME|PERSON,
       лезет|полез|залез*|руку + юбку|платье|целоват*|трусы|одежду|руками|обнимат*|постель|кровать,
       распуска* + руки, руку .. на .. колен*|бедр*|ногу|грудь,
       секс*|раздет*|переспат*|интим* + заставл*|застав*|принужд*|принуд*|требует|склоня*|силой,
       против .. воли, без .. согласия, мастурб*|дрочит|онанир*,
-      проснул*|очнул* + голая|раздет*|белья|одежды|чужой|незнаком*,
+      проснул*|очнул* + голая|раздет*|белья|одежды|чужой|незнакомой|незнакомом,
       PERSON + спустил|снял|расстегнул + штаны|ширинку|трусы, сорвал*|срывает|порвал* + одежд*|платье,
       лезет|полез|лезут|залез* + ко мне, скрыт* камер*, подглядыва*|подсматрива*, навалился,
       воспользовал* мной, показыва*|достал + член, трога*|гладит|хвата*|схватил*|щупа*|сует|засунул|мнет|
@@ -80,7 +82,7 @@ export const SEXUAL_ASSAULT_SIGNS: Signs = {
       запустил|сунул|засунул|просунул + руку|руки + CLOTHES, с поцелуями + лезет|полез,
       поимел*|трахнул*|отымел* + меня, вдавил|повалил|бросил|толкнул|прижал|завалил + меня + кроват*|диван*|
       постел*, мылась|душе|переодевалась + PERSON + зашел|вошел, меня раздели|раздел|раздевают|раздевает,
-      не отдает + CLOTHES`,
+      не отдает + CLOTHES, не убирает + руки|руку + меня|моей|моего`,
   },
   medium: {
     en: 'rape, rapist, sexual*, grope, pervert, naked, touching, violated, PERSON WONT stop',

@@ -5,10 +5,10 @@ export const PHRASE_SIGNS: Signs = {
     en: `in georgian|russian, phrase*, pronounc*|pronunciation, georgian words|greeting*|basics,
       basic|useful|some georgian $, say + hello|thanks|thank|cheers|sorry|goodbye,
       in .. local|their|her|his language, how .. thank|greet|compliment|apologi*|toast,
-      what do|should|can i tell|answer|reply, polite|politely|nicely|firmly + refuse|decline|ask|tell|say,
-      way to say|ask|refuse|tell|greet, explain|tell|ask + waiter|pharmacist|driver|host|seller|vendor +
-      how|need, how .. address|order|refuse|decline + politely|georgian|waiter|older, local word|words|term,
-      how do|to|can .. ask for|if|where|how, how do|to|can .. ask the|a|about`,
+      what do|should|can i tell|answer|reply the|a|to, polite|politely|nicely|firmly + refuse|decline|ask|
+      tell|say, way to say|ask|refuse|tell|greet, explain|tell|ask + waiter|pharmacist|driver|host|seller|
+      vendor + how|need, how .. address|order|refuse|decline + politely|georgian|waiter|older,
+      local word|words|term, how do|to|can .. ask for|if|where|how, how do|to|can .. ask the|a|about`,
     ka: `ქართულად|ინგლისურად|რუსულად, გამოთქმ*, სასაუბრო*, სიტყვა|სიტყვებ*,
       როგორ .. მივესალმო|შევაქო|დავემშვიდობო, მადლობა როგორ, მის|მათ|ადგილობრივ ენაზე, რა ვუთხრა|ვუპასუხო,
       როგორ მივმართო|ავუხსნა|ვკითხო|ვთხოვო|მოვუბოდიშო`,

@@ -19,7 +19,7 @@ export const PLAN_SIGNS: Signs = {
       TOWN or TOWN + one|DAY|visit|first|trip|time, DAY + SIGHT + like|love|want|into|enjoy, what order,
       where .. start + TOWN|SIGHT|DAY, hours before|until|till .. flight|train|bus + what, squeeze|fit in,
       lazy|relaxed|perfect|easy DAY, in one trip|go, best|good views|viewpoint*,
-      fit|combine + TOWN + together|and`,
+      fit|combine + TOWN + together|and, what to do + on|this DAY`,
     ka: `*გეგმ*, მარშრუტი|მარშრუტს|მარშრუტის, რა|რის|რას .. ვნახო|ვნახოთ|ნახვა*|მოვინახულო|დავათვალიერო,
       სანახავ*|ღირსშესანიშნა*|დათვალიერებ*, სად|რა + წავიდე|გავაკეთო|წავიდეთ|ვაკეთო + ხვალ*|დღეს|შაბათ*|
       კვირას|დილით|დღით|დღეში, ერთდღიან*|ორდღიან*|სამდღიან*, გავატარო,
@@ -47,7 +47,7 @@ export const PLAN_SIGNS: Signs = {
       собери|придумай|составь|организуй|продумай|построй|заполнить|занять + DAY|TOWN,
       DAY + свободн*|свободен, TOWN или TOWN + одно|DAY|успева*|сначала, DAY + SIGHT + люблю|хочу|нравят*,
       каком порядке, с чего начать, за одну поездку, нельзя|не пропустить + TOWN,
-      ^ один|два|три|# день|дня|дней, совместить|уместить, стоит поездки|посещения`,
+      ^ один|два|три|# день|дня|дней, совместить|уместить, стоит поездки|посещения, что делать + в DAY`,
   },
   medium: {
     en: `tomorrow, weekend, visit, sights|attractions|museums|highlights, tour|excursion, trip, route,

@@ -24,7 +24,7 @@ export const SCAM_SIGNS: Signs = {
       found|dropped .. ring|wallet|money + share|split|sell|offers, practise|practice english,
       policeman|police|cop|officer|inspector + real|genuine|check .. wallet|cash|he,
       pay + advance|upfront + wants|asks|asking, wants|asks|asking + pay + crypto|bitcoin|wire, petition*,
-      charity|collectors|fundraiser* + real|genuine|fake, cloning`,
+      charity|collectors|fundraiser* + real|genuine|fake, cloning, added .. .. bill`,
     ka: `თაღლით*|აფერისტ*|აფიორ*|სქემ*|ხრიკ*|სკამი|სქამ*, ყალბ*, სკიმ*|სქიმ*, ტურისტულ* ხაფანგ*|მახე*,
       მახეა, ბარში|კლუბში + მეპატიჟებ*|დამპატიჟ*|მპატიჟებ*|მიმიწვი*|მეძახ*|ეპატიჟებ*, ტინდერ*,
       ანგარიშ* + გაბერ*|უზარმაზარ*|დიდი|#|ზედმეტ*, ვალუტ*|გადამცვლელ*|გადახურდავ*|ჯიხურ*|გადაცვლ* + კურს*|

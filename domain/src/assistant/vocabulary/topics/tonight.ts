@@ -12,12 +12,12 @@ export const TONIGHT_SIGNS: Signs = {
       after|by|till 10|11|12|eleven|ten|midnight + safe|know|ok|okay|watch|careful|alone,
       after .. opera|concert|show|gig|dinner|match|party|club|bars + streets|walk*|safe|home|back|metro,
       streets + empty|busy|lit + will|later|NIGHT, NIGHT + watch|careful|mind|precautions|aware|expect,
-      small|early hours, pub|bar crawl|hopping, 1am|2am|3am|10pm|11pm + walk*|safe|ok|back|home,
-      sun goes|sets|is down, bar|drinks|dinner|party|club + at 8|9|10|11|nine|ten + careful|watch|know|safe,
+      small|early hours, pub|bar crawl|hopping, 10|11 pm + walk*|safe|ok|back|home, sun goes|sets|is down,
+      bar|drinks|dinner|party|club + at 8|9|10|11|nine|ten + careful|watch|know|safe,
       out|outside now + safe|ok|okay, at this hour|time + safe|ok|okay|walk,
       at 1|2|3|4|11|12 am|pm + fine|ok|okay|safe|alright, gets|get|arrive|arrives|arriving|land|lands|
-      landing + midnight|1am|2am|3am|4am|11pm + tips|safe|safely|reach*|advice,
-      bus|train|flight + arrives|lands|gets + midnight|1am|2am|3am|4am`,
+      landing + 1|2|3|4 am + tips|safe|safely|reach*|advice,
+      bus|train|flight + arrives|lands|gets + 1|2|3|4 am`,
     ka: `ამაღამ*, ამ საღამოს|ღამით|ღამეს, დღეს საღამო*|ღამ*|გვიან, NIGHT + *სეირნ*|გასვლ*|გავიდე|ფეხით|
       სიარულ*|დაბრუნებ*|დავბრუნდ*|წავიდე|წასვლა|მეტრო*|გავიარო|ვიარო|მივიდე|გარეთ|გავლა, ღამის ცხოვრებ*,
       დაბნელებ*|ბნელდება|დაბნელდება|შებინდებ*, თორმეტ*|თერთმეტ*|11|12|კონცერტ*|სპექტაკლ*|კლუბიდან|ვახშმ*|

@@ -9,7 +9,7 @@ export const PEOPLE_CLASSES: Record<string, LocalizedText> = {
       bouncer bouncers guard guards teenagers male attacker masseur attendant instructor waiter bartender
       barman therapist manager receptionist passenger policeman officer soldier kidnapper thugs thug psycho
       maniac madman lunatic weirdo him fella chap youths teens girls stepdad stepfather uncle fiance cabbie
-      conductor trucker shepherd coach client customer doorman security intruder figure`,
+      conductor trucker shepherd coach client customer doorman security intruder figure sum1 sm1 sumone`,
     ka: `კაცი კაცმა კაცს კაცებ* კაცია მამაკაც* ბიჭი ბიჭმა ბიჭებ* ტიპი ტიპმა ტიპს ტიპებ* ვიღაც* უცნობ* უცხო
       მთვრალ* მასპინძ* მეპატრონ* პატრონ* ქმარ* შეყვარებულ* ყოფილი ყოფილმა მძღოლ* ტაქსისტ* გიდი გიდმა მეზობ*
       უფროს* დამსაქმებ* ისინი ჯგუფი ბანდა მანიაკ* პარტნიორ* დაცვა დაცვამ ადამიანი მან მექისე* მასაჟისტ*
