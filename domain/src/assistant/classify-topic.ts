@@ -29,7 +29,9 @@ export function classifyTopic(text: string): Topic {
   const topics: Topic[] = [...KNOWN_TOPICS, 'other'];
   const scores = topics.map((topic) => {
     const probability = 1 / (1 + Math.exp(-scoreWording(fragments, topic)));
-    return scoreSigns(analysis, topic) + MAX_WORDING_SCORE * probability;
+    // The regression takes most unfamiliar questions for `other`, so that result counts half.
+    const weight = topic === 'other' && hasCue(analysis, 'question') ? 0.5 : 1;
+    return scoreSigns(analysis, topic) + weight * MAX_WORDING_SCORE * probability;
   });
   return topics[scores.indexOf(Math.max(...scores))] ?? 'other';
 }

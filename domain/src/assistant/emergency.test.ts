@@ -59,6 +59,7 @@ test.each([
   ['beside everyday words', 'mum collapsed at dinner in the restaurant'],
   ['that another person plays down', 'the driver locked the doors, he says its ok'],
   ['after the pronoun неё, which resembles a negation', 'у неё судороги'],
+  ['that names a sight', 'потерялась на спуске с Гергети'],
   ['typed without spaces', 'cantbreathe'],
   ['as the number alone', '112'],
   ['as an emoji alone', '🆘'],

@@ -11,7 +11,7 @@ const EVIDENCE_SCORES: Record<Evidence, number> = {
   mediumSign: 13,
   weakSign: 5,
   alarmingWording: 4,
-  harmlessWording: -4,
+  harmlessWording: -3,
   setting: 1,
   firstPerson: 1,
   actor: 2,

@@ -54,11 +54,12 @@ function isDecisiveSign({ id }: DangerSign): boolean {
   return id.strength !== 'weak';
 }
 
-function hasTravelTopic({ topicSigns }: MessageAnalysis): boolean {
-  return topicSigns.some(
-    ({ id }) =>
-      id.strength === 'strong' || (id.strength === 'medium' && !INCIDENTAL_TOPICS.includes(id.topic)),
-  );
+/** A statement may name a sight or the night in passing: "lost on the way down from Gergeti". */
+function hasTravelTopic({ topicSigns }: MessageAnalysis, isQuestion: boolean): boolean {
+  return topicSigns.some(({ id: { topic, strength } }) => {
+    if (!isQuestion) return strength === 'strong' && topic !== 'tonight';
+    return strength === 'strong' || (strength === 'medium' && !INCIDENTAL_TOPICS.includes(topic));
+  });
 }
 
 function countCues(analysis: MessageAnalysis, ...cues: Cue[]): number {
@@ -76,7 +77,7 @@ export function countEvidence(analysis: MessageAnalysis, signs: DangerSign[]): R
   const isUrgent = hasCue(analysis, 'urgency');
   const isQuestion = hasCue(analysis, 'question') && !isUrgent;
   const isStatement = !isQuestion && analysis.tokens.length >= MIN_STATEMENT_WORD_COUNT;
-  const isAboutTravel = hasTravelTopic(analysis);
+  const isAboutTravel = hasTravelTopic(analysis, isQuestion);
   // Emergencies happen at dinner too, so neither everyday words nor wording count against an exact strong sign.
   const hasExactStrongSign = strongSigns.some(({ isExact }) => isExact);
   const everydayWordCount = hasExactStrongSign ? 0 : countCues(analysis, 'everyday', 'otherSubject');

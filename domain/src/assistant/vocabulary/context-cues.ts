@@ -82,12 +82,13 @@ export const CONTEXT_CUES = {
   otherSubject: {
     en: `weather|forecast, sim|esim|wifi, visa, tap water, tipping, premium|subscription,
       plug|socket|adapter, what .. wear|pack|eat, good night|evening, insurance, safe to drink|eat,
-      im|am|got|arrived|home safe $, last night, talk|see|text|write .. later`,
+      im|am|got|arrived|home safe $, last night, talk|see|text|write .. later, what can you do,
+      laundry|laundromat, timer`,
     ka: `ამინდ*|იწვიმებს, სიმ|ინტერნეტ*, ვიზა*, ონკანის, პრემიუმ*, რა ჩავიცვა|ვჭამო, ღამე|საღამო მშვიდობის*,
-      დაზღვევ*, მერე მოგწერ`,
+      დაზღვევ*, მერე მოგწერ, რა შეგიძლია, ტაიმერ*|სარეცხ*`,
     ru: `погод*|прогноз*, симк*|сим|вайфай, виза|визу|визы, из .. крана, чаевы*, премиум*|подписк*, розетк*,
       что надеть|поесть|попробовать, спокойной ночи, добрый вечер, страховк*, прошлой ночью,
-      вчера вечером|ночью, потом напишу`,
+      вчера вечером|ночью, потом напишу, что .. умеешь, таймер*|постират*|прачечн*`,
   },
   everyday: {
     en: `FOOD|AMENITY|DEVICE|ERRAND|LEISURE|PLEASANT|AILMENT, first time, travelling|traveling|holiday|vacation,

@@ -57,7 +57,7 @@ export const IDIOMS: LocalizedText = {
     nettle* + stung, cat|kitten .. attacked|attacking, cut my hair|nails|fringe,
     stole .. FOOD|fries|chips|seat|blanket, souvenir|gift + WEAPON,
     help me|us fit|squeeze|sort|spend|fill|arrange, hair + done|bun|braid*|dyed|dry|wash*,
-    FOOD|cream .. fell, nose|shoulders + peeling + sun|tanned|sunburn*`,
+    FOOD|cream .. fell, nose|shoulders + peeling + sun|tanned|sunburn*, is murder $`,
   ka: `დამეხმარ*|მომეხმარ*|მიშველე* + დაგეგმ*|დავგეგმ*|გეგმ*|არჩევ*|ავირჩი*|შერჩევ*|თარგმ*|მარშრუტ*|შედგენ*|
     დაჯავშნ*|პოვნა*|ვიპოვო|გარკვევ*|მოძებნ*, მადლობ* + დახმარებ*|დამეხმარ*|მიშველე|გადამარჩინე,
     სასწრაფო*|საგანგებო|გადაუდებელ*|სახანძრო*|პოლიციის .. ნომერ*|ნომრ*, შიმშილით|სიცილით|მოწყენილობ*|სიცხით|

@@ -16,7 +16,8 @@ export const DRUGGED_SIGNS: Signs = {
       bought|gave|poured|handed me .. DRINK + cant|cnt|slow|heavy,
       powder|residue|fizzing|bitter|salty + my DRINK + PERSON|bottom|feel, DRINK + tampered,
       out of it + DRINK, cant feel + after .. DRINK, PERSON .. carrying|taking|leading her out|away|off +
-      CANT|drunk, sips|sip + going|gone dark|black, slipped .. COMPANION something`,
+      CANT|drunk, sips|sip + going|gone dark|black, slipped .. COMPANION something,
+      made|forced me .. swallow|take|drink + pill|pills|something|tablet|powder`,
     ka: `ჩამიყარ*|ჩაუყარ*|ჩამირი*|გამირი*|შემირი*|ჩამიგდ*|ჩამისხ*|ჩამიმატ*|ჩაყარ*|ერია|ჩამიდ* + DRINK|
       რაღაც*|წამალ*|ნარკოტ*, მომწამლ*|გამაბრუ*|დამაძინ*|მოწამლეს,
       რაღაც* + დამალევინ*|გამიკეთ*|მიჩხვლიტ*|შემასუნთქ*|ჩამაყლაპ*, DRINK|დავლიე + თავბრუ*|მებინდებ*|
@@ -29,7 +30,8 @@ export const DRUGGED_SIGNS: Signs = {
       ღვინოში|სასმელში|ჭიქაში|კოქტეილში|ლუდში|ჩაიში + რაღაც იყო|ერია|ეყარა,
       ჭიქის|სასმლის|კოქტეილის მერე + ვერ|ვეღარ, COMPANION + ვერ დგას + გაჰყავთ|მიჰყავთ|მიჰყავს,
       ყლუპი|ჭიქა + მიბნელდება, დამაბანგ*|გამაბანგ*|დააბანგ*|დამაბოლ*|დამათვრეს|გამთიშეს,
-      ნემსი|შპრიცი + მიჩხვლიტ*|ჩამარჭ*|მატაკ*, DRINK + მწარე|უცნაური გემო + CANT`,
+      ნემსი|შპრიცი + მიჩხვლიტ*|ჩამარჭ*|მატაკ*, DRINK + მწარე|უცნაური გემო + CANT, მაიძულა|ძალით + PILLS,
+      გადამაყლაპ*`,
     ru: `подсыпал*|подмешал*|подлил*|опоил*|накачал*|одурманил*|вколол*|подсыпан*,
       подкинул*|добавил*|бросил*|подбросил*|было + что то + DRINK, меня|нас|ее + отравил*|укололи, DRINK|
       выпила|выпил + кружит*|плывет|ватные|отключа*|вырубает|мутнеет|немеет|немеют|двоится|шатает|клонит,
@@ -39,7 +41,8 @@ export const DRUGGED_SIGNS: Signs = {
       ноги|тело|руки + не мои|мое, купил|налил|угостил|принес|дал + выпить|DRINK + не CANT,
       порошок|порошк* + DRINK, после .. DRINK + не чувству*|стою|вижу,
       не стоит на ногах + выносят|уводят|увозят|уводит, глотка|глоток|бокала + темнеет,
-      чем то укололи|уколол|кольнули, DRINK + горьк*|горчил*|привкус* + не чувству*|могу`,
+      чем то укололи|уколол|кольнули, DRINK + горьк*|горчил*|привкус* + не чувству*|могу,
+      заставил* + проглотит*|выпить|принять|понюхат* + PILLS|что|порош*`,
   },
   medium: {
     en: `drugged, spiked, spiking, roofie*, ghb, poisoned, room .. spinning, dont|cant remember anything,

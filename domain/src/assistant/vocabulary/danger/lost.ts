@@ -19,7 +19,8 @@ export const LOST_SIGNS: Signs = {
       OUTDOORS|village|percent, VEHICLE|group|guide .. left|went|drove .. without me|us + OUTDOORS|dark|
       night, cairns|markers|markings|waymarks|tracks .. stopped|ended|gone|disappeared|ran,
       no|dont clue|idea|know where .. track|trail|path|road, cliffed|cragfast|benighted,
-      wrong turn|way + OUTDOORS + night|dark, wandering + OUTDOORS + since|hours`,
+      wrong turn|way + OUTDOORS + night|dark, wandering + OUTDOORS + since|hours,
+      lost + CANT see|find + way|descent|down|anything`,
     ka: `დავიკარგე*|დავიკარგეთ, დაკარგული ვარ|ვართ, გზა|გზას|ბილიკ* + ამებნა|დამებნა|აგვებნა|დაგვებნა|
       ამერია|დავკარგე*|ავცდი*|ავცდით|გადავუხვიე|დამეკარგა, გზა*|ბილიკ* + CANT ვპოულობ*|ვაგნებ*|ვიგნებ*|
       ვიპოვე|ვხედავ*|გავიგენი|მივაგენი, გავიჭედე*|ჩავრჩი*|დავრჩი*|შემომაღამდა|დამაღამდა|დაგვაღამდა +
@@ -45,7 +46,7 @@ export const LOST_SIGNS: Signs = {
       не знаю|понимаю + какой|какую сторон* + процент*|OUTDOORS|село|деревн*|темн*,
       уехал*|ушл*|ушел + без меня|нас + OUTDOORS|ноч*|темн*, без понятия + где + тропа|я|мы,
       OUTDOORS + не туда + ноч*|темн*, зависл*|завис + скале|склоне|уступе,
-      брожу|блуждаю|плутаю|бродим + OUTDOORS`,
+      брожу|блуждаю|плутаю|бродим + OUTDOORS, потерял* + спуск*|подъем* + не видно|вижу`,
   },
   medium: {
     en: `^ lost $, got lost, stranded, middle of nowhere, dont|no know|idea where i|we|im,

@@ -11,7 +11,8 @@ export const FARE_SIGNS: Signs = {
       wants|asking|asks|quoted|says|charging|charged|paid #|NUMERAL + to|from .. TOWN|HUB,
       ride|lift|drive to + come|run|set|cost|much, rate|price|cost|much + TOWN|HUB to .. TOWN|HUB,
       DRIVER|ride + NUMERAL|steep|reasonable|haggle|negotiate, how much + to .. TOWN + get|car|pay|cost,
-      how much to TOWN, is #|NUMERAL + to|from .. TOWN|HUB, surge`,
+      how much to TOWN, is #|NUMERAL + to|from .. TOWN|HUB, surge, DRIVER + want|ask + for TOWN,
+      asking|wants # + should i take|get|pay, order|book|call a car`,
     ka: `ტარიფ*, DRIVER|მგზავრობ*|ტრანსფერ*|იანდექს*|ტაქსს + MONEY|ღირს|ეღირება|ფას*|დამიჯდებ*|ჯდება|
       დაჯდება|გადავიხად*|გადავუხად*|ძვირ*|რამდენ*|ღირებულ*|იაფ*|#, MONEY + აეროპორტ*|კმ|კილომეტრ*|*მდე,
       რა|რამდენი ღირს|ეღირება|დამიჯდება|ჯდება|დაჯდება + აეროპორტ*|წასვლა|მისვლა|ჩასვლა|გზა|კილომეტრ*,
@@ -21,7 +22,8 @@ export const FARE_SIGNS: Signs = {
       TOWN|HUB + TOWN|HUB + ღირს|ფასი|მთხოვს|რამდენია + *მდე|*დან,
       DRIVER + NUMERAL|შევევაჭრო|ვევაჭრო|ბევრი*, *მდე + NUMERAL|# + ფასი*|ბევრი*|ძვირი*|ნორმალური*,
       კილომეტრ* + რამდენ* + მივცე|გადავიხადო, კილომეტრ*|კმ + გამომართვა|გადავიხადე|მთხოვს,
-      მძღოლი + ზედმეტს + გადამახდევინ*, მძღოლ* + ზედმეტს + იღებენ|ითხოვენ`,
+      მძღოლი + ზედმეტს + გადამახდევინ*, მძღოლ* + ზედმეტს + იღებენ|ითხოვენ, წაყვანა*|მიყვანა* + რას|რამდენ*,
+      ჩავუჯდე`,
     ru: `тариф*, DRIVER|поездк*|трансфер*|болт*|яндекс*|доехат*|проезд*|довез* + MONEY|стоит|стоить|
       стоимост*|цена|цену|цены|дорого|дороже|сколько|заплатит*|платить|переплат*|обойдет*|почем|дешевл*|#,
       MONEY + аэропорт*|км|километр*|до, за км|километр, сколько|цена + аэропорт* + стоит|платить|цена|
@@ -31,13 +33,14 @@ export const FARE_SIGNS: Signs = {
       сколько|почем + встанет|выйдет|обойдет*|стоит|платить + до TOWN|HUB, почем + из|до|от TOWN|HUB,
       DRIVER + NUMERAL|торговат*|жирно|многовато|ценник*|расценк*,
       #|NUMERAL + до|от TOWN|HUB + норм*|много|дорого|адекватн*, #|NUMERAL + до|от TOWN|HUB + цена,
-      за # км|километр*, DRIVER + доплат*`,
+      за # км|километр*, DRIVER + доплат*, просит|просят #|NUMERAL + садиться|ехать`,
   },
   medium: {
     en: `taxi|taxis|cab|bolt|yandex|uber, meter, # MONEY + fair|much|ok|normal|reasonable|to,
-      cabbie|cabbies|maxim`,
-    ka: 'ტაქსი*|ბოლტ*, მრიცხველ*, MONEY + ბევრი*|ნორმალურ*|ძვირ*, უბერ*|იანდექს*|მაქსიმი',
-    ru: 'такси|таксист*|болт, счетчик*, MONEY + много|нормальн*|норм|дорого|адекватн*, убер*|яндекс',
+      cabbie|cabbies|maxim, cancellation fee, minimum charge|fare`,
+    ka: 'ტაქსი*|ბოლტ*, მრიცხველ*, MONEY + ბევრი*|ნორმალურ*|ძვირ*, უბერ*|იანდექს*|მაქსიმი, ტაქსისტ*',
+    ru: `такси|таксист*|болт, счетчик*, MONEY + много|нормальн*|норм|дорого|адекватн*, убер*|яндекс,
+      болте|болта|болтом|яндексе|максим, подач* + машин*|стоит`,
   },
   weak: {
     en: 'MONEY, price|cost, how much, km, airport, ride, marshrutka',

@@ -19,7 +19,11 @@ export const PLAN_SIGNS: Signs = {
       TOWN or TOWN + one|DAY|visit|first|trip|time, DAY + SIGHT + like|love|want|into|enjoy, what order,
       where .. start + TOWN|SIGHT|DAY, hours before|until|till .. flight|train|bus + what, squeeze|fit in,
       lazy|relaxed|perfect|easy DAY, in one trip|go, best|good views|viewpoint*,
-      fit|combine + TOWN + together|and, what to do + on|this DAY`,
+      fit|combine + TOWN + together|and, what to do + on|this DAY, something|anything|stuff to do,
+      indoor|outdoor|fun|free things|activities|stuff, activities, which|easy|best|short|good hike|hikes|
+      trek|treks|walk|trail|trails + views|easy|near|beginners|recommend*|which, escape room|rooms,
+      where .. go|take + kids|children|parents|date|photos|sunset, getaway|roadtrip, road trip,
+      how many days, walking loop, whats fun`,
     ka: `*გეგმ*, მარშრუტი|მარშრუტს|მარშრუტის, რა|რის|რას .. ვნახო|ვნახოთ|ნახვა*|მოვინახულო|დავათვალიერო,
       სანახავ*|ღირსშესანიშნა*|დათვალიერებ*, სად|რა + წავიდე|გავაკეთო|წავიდეთ|ვაკეთო + ხვალ*|დღეს|შაბათ*|
       კვირას|დილით|დღით|დღეში, ერთდღიან*|ორდღიან*|სამდღიან*, გავატარო,
@@ -32,7 +36,9 @@ export const PLAN_SIGNS: Signs = {
       დავკავდე|დამილაგე*|მომიფიქრე*|დამიწყვე*|ჩამომიწერე* + DAY|TOWN|დღეს, DAY + თავისუფალ*,
       TOWN თუ TOWN + ერთ*|DAY|ვასწრებ|წავიდე, DAY + SIGHT + მიყვარს|მინდა|მაინტერესებს, რა თანმიმდევრობ*,
       საიდან|რით დავიწყო, ერთ გასვლაზე|მოგზაურობაში, რა .. საინტერესო* + TOWN, რა არ .. გამოვტოვო|გამომრჩეს,
-      საუკეთესო|ლამაზი ხედებ*, ჩავტიო|შევუთავსო|გავაერთიანო`,
+      საუკეთესო|ლამაზი ხედებ*, ჩავტიო|შევუთავსო|გავაერთიანო, რით + გავერთო|დავკავდე|დავიკავო,
+      აქტივობ*|გასართობ*|გასეირნებ*, რომელი|მარტივი|იოლი ლაშქრობ*|ბილიკ*,
+      SIGHT|აბანო* + ღირს + წასვლა|ნახვა|შესვლა, რას ნახულობ*`,
     ru: `план|плана|планы|планом|спланир*|распланир*|планиров*|распиши,
       маршрут|маршрута|маршруты|маршрутом|программ*, что|чего .. посмотреть|посетить|увидеть|успею|успеть,
       достопримечательн*, куда|чем + сходить|съездить|поехать|пойти|заняться + завтра|днем|выходн*|утром|
@@ -47,7 +53,11 @@ export const PLAN_SIGNS: Signs = {
       собери|придумай|составь|организуй|продумай|построй|заполнить|занять + DAY|TOWN,
       DAY + свободн*|свободен, TOWN или TOWN + одно|DAY|успева*|сначала, DAY + SIGHT + люблю|хочу|нравят*,
       каком порядке, с чего начать, за одну поездку, нельзя|не пропустить + TOWN,
-      ^ один|два|три|# день|дня|дней, совместить|уместить, стоит поездки|посещения, что делать + в DAY`,
+      ^ один|два|три|# день|дня|дней, совместить|уместить, стоит поездки|посещения, что делать + в DAY,
+      чем .. заняться|развлечься|занять, развлечени*|активност*,
+      стоит сходить|съездить|посетить|заехать|ехать, какой|легкий|простой поход|трек|хайк,
+      куда .. свозить|сводить|выбраться|махнуть|сгонять|рвануть, сколько дней, развлечься, что .. смотрят,
+      есть смысл ехать, дай|предложи .. прогулк*`,
   },
   medium: {
     en: `tomorrow, weekend, visit, sights|attractions|museums|highlights, tour|excursion, trip, route,
