@@ -10,7 +10,8 @@ import { isClearOfOccupiedAreas } from './pack/occupied-areas';
 const bearingMessages = defineMessages({
   en: {
     directions: ['north', 'north-east', 'east', 'south-east', 'south', 'south-west', 'west', 'north-west'],
-    fromHere: (distance: string, direction: string) => `${distance} ${direction} of here`,
+    here: (distance: string, direction: string) => `${distance} ${direction} of here`,
+    there: (distance: string, direction: string) => `${distance} ${direction} of there`,
   },
   ka: {
     directions: [
@@ -23,7 +24,8 @@ const bearingMessages = defineMessages({
       'დასავლეთით',
       'ჩრდილო-დასავლეთით',
     ],
-    fromHere: (distance, direction) => `აქედან ${distance} ${direction}`,
+    here: (distance, direction) => `აქედან ${distance} ${direction}`,
+    there: (distance, direction) => `იქიდან ${distance} ${direction}`,
   },
   ru: {
     directions: [
@@ -36,11 +38,15 @@ const bearingMessages = defineMessages({
       'на запад',
       'на северо-запад',
     ],
-    fromHere: (distance, direction) => `${distance} ${direction} отсюда`,
+    here: (distance, direction) => `${distance} ${direction} отсюда`,
+    there: (distance, direction) => `${distance} ${direction} оттуда`,
   },
 });
 
-/** A straight line from her position. */
+/** Whether a bearing starts at her position, or at a place that she is going to. */
+export type Viewpoint = 'here' | 'there';
+
+/** A straight line. */
 export interface Bearing {
   distanceM: number;
   /** Clockwise from north, from 0 to 360. */
@@ -66,6 +72,13 @@ export function formatHeading(headingDegrees: number, lang: Lang): string {
   return bearingMessages[lang].directions[Math.round(headingDegrees / 45) % 8] as string;
 }
 
-export function formatBearing({ distanceM, headingDegrees }: Bearing, lang: Lang): string {
-  return bearingMessages[lang].fromHere(formatDistance(distanceM, lang), formatHeading(headingDegrees, lang));
+export function formatBearing(
+  { distanceM, headingDegrees }: Bearing,
+  lang: Lang,
+  viewpoint: Viewpoint = 'here',
+): string {
+  return bearingMessages[lang][viewpoint](
+    formatDistance(distanceM, lang),
+    formatHeading(headingDegrees, lang),
+  );
 }

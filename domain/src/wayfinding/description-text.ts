@@ -1,6 +1,6 @@
 import { MAX_POSITION_DESCRIPTION_LENGTH } from '../api/device-report';
 import { defineMessages, type Lang, type LocalizedText, mapLanguages } from '../language';
-import { formatBearing } from './bearing';
+import { formatBearing, type Viewpoint } from './bearing';
 import type { PositionDescription } from './describe-position';
 import type { Landmark } from './landmarks';
 
@@ -18,7 +18,7 @@ const descriptionMessages = defineMessages({
   },
   ka: {
     near: (name) => `ახლოსაა ${name}`,
-    closeBy: 'აქვე',
+    closeBy: 'ძალიან ახლოს',
     occupied: 'ოკუპირებული ტერიტორია',
     abroad: 'საქართველოს გარეთ',
     unknown: 'ახლომახლო ცნობილი ადგილი არ არის',
@@ -38,12 +38,16 @@ export interface DescriptionLines {
   landmarks: string[];
 }
 
-function formatLandmark({ name, bearing }: Landmark, lang: Lang): string {
+function formatLandmark({ name, bearing }: Landmark, lang: Lang, viewpoint: Viewpoint): string {
   const isCloseBy = bearing.distanceM < MIN_BEARING_DISTANCE_M;
-  return `${name[lang]}: ${isCloseBy ? descriptionMessages[lang].closeBy : formatBearing(bearing, lang)}`;
+  return `${name[lang]}: ${isCloseBy ? descriptionMessages[lang].closeBy : formatBearing(bearing, lang, viewpoint)}`;
 }
 
-export function getDescriptionLines(description: PositionDescription, lang: Lang): DescriptionLines {
+export function getDescriptionLines(
+  description: PositionDescription,
+  lang: Lang,
+  viewpoint: Viewpoint = 'here',
+): DescriptionLines {
   const messages = descriptionMessages[lang];
   if (description.kind === 'abroad') return { address: [messages.abroad], landmarks: [] };
   const qualifyLine = (line: string, index: number): string =>
@@ -62,7 +66,7 @@ export function getDescriptionLines(description: PositionDescription, lang: Lang
     address: address.map(qualifyLine),
     landmarks: landmarks
       .filter(({ name }) => isNewName(name))
-      .map((landmark) => formatLandmark(landmark, lang)),
+      .map((landmark) => formatLandmark(landmark, lang, viewpoint)),
   };
 }
 

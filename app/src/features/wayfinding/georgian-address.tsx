@@ -1,6 +1,7 @@
 import { formatCoordinates } from '@travel-safety/domain/geo/coordinates';
 import { type Lang, mapLanguages } from '@travel-safety/domain/language';
 import { formatDistance } from '@travel-safety/domain/text/format';
+import type { Viewpoint } from '@travel-safety/domain/wayfinding/bearing';
 import {
   describePosition,
   type MeasuredPosition,
@@ -25,6 +26,7 @@ import { StreetSign } from './street-sign';
 
 interface GeorgianAddressProps {
   position: MeasuredPosition;
+  viewpoint: Viewpoint;
   /** What she says before the address. */
   getIntroduction(lang: Lang): string;
   /** Her own text, such as a house number. */
@@ -36,13 +38,14 @@ interface GeorgianAddressProps {
 function DescribedAddress({
   description,
   position,
+  viewpoint,
   getIntroduction,
   label,
   children,
 }: GeorgianAddressProps & { description: PositionDescription }): ReactElement {
   const t = useMessages(whereAmIMessages);
   const lines = mapLanguages((lang) => {
-    const { address, landmarks } = getDescriptionLines(description, lang);
+    const { address, landmarks } = getDescriptionLines(description, lang, viewpoint);
     // Far from any street or zone, the nearest landmark is the address.
     const [headline = '', ...sublines] = address.length > 0 ? address : landmarks.slice(0, 1);
     return {

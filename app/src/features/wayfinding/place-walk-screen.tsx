@@ -1,6 +1,7 @@
 import { formatPhone } from '@travel-safety/domain/help/format-phone';
 import type { MapPlace } from '@travel-safety/domain/map/places';
 import { formatDate } from '@travel-safety/domain/text/format';
+import { isMetroOpen } from '@travel-safety/domain/wayfinding/nearby-help';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { helpMessages } from '../../i18n/help';
@@ -10,6 +11,7 @@ import { readingMessages } from '../../i18n/reading';
 import { walkMessages } from '../../i18n/walk';
 import { PinIcon } from '../../map/pin-icon';
 import { useAtlas } from '../../state/atlas-store';
+import { useClockValue } from '../../state/use-clock-value';
 import { useDial } from '../../state/use-dial';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
@@ -26,6 +28,7 @@ function PlaceWalk({ place }: { place: MapPlace }): ReactElement {
   const lang = useLang();
   const dial = useDial();
   const state = useWalk(place);
+  const isShut = useClockValue((now) => place.category === 'metro' && !isMetroOpen(now));
   const { phone, mapDataAsOf } = place;
   const unconfirmedNotice = mapDataAsOf !== undefined && (
     <Notice
@@ -40,7 +43,9 @@ function PlaceWalk({ place }: { place: MapPlace }): ReactElement {
       destination={place}
       destinationName={place.name[lang]}
       icon={<PinIcon symbol={place.category} size={40} />}
-      leadingContent={unconfirmedNotice}
+      leadingContent={
+        isShut ? <Notice tone="warning" title={walkMessages[lang].metroShut} /> : unconfirmedNotice
+      }
     >
       {phone !== undefined && (
         <Button

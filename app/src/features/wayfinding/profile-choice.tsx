@@ -42,21 +42,19 @@ export function ProfileChoice({ routeByProfile, profile, onChange }: ProfileChoi
     );
   }
 
-  const detourCost = t.detourCost(
-    formatMinutes(Math.max(0, night.minutes - direct.minutes), lang),
-    formatDistance(detourM, lang),
-  );
+  const detourMinutes = night.minutes - direct.minutes;
+  const detourCosts = [
+    ...(detourMinutes > 0 ? [`+${formatMinutes(detourMinutes, lang)}`] : []),
+    `+${formatDistance(detourM, lang)}`,
+  ];
   const texts = {
     night: {
-      title: `${t.nightRoute} · ${detourCost}`,
+      title: `${t.nightRoute} · ${detourCosts.join(', ')}`,
       details: [`${t.nightRouteDetail}.`, ...listCautions(night)],
     },
     direct: {
-      title: t.directRoute,
-      details: [
-        `${formatMinutes(direct.minutes, lang)}, ${formatDistance(direct.distanceM, lang)}.`,
-        ...listCautions(direct),
-      ],
+      title: `${t.directRoute} · ${formatMinutes(direct.minutes, lang)}`,
+      details: listCautions(direct),
     },
   };
   return (
@@ -70,7 +68,7 @@ export function ProfileChoice({ routeByProfile, profile, onChange }: ProfileChoi
             icon={option === profile ? CircleCheck : Circle}
             iconColor={option === profile ? 'primary' : 'outline'}
             title={texts[option].title}
-            detail={texts[option].details.join(' ')}
+            detail={texts[option].details.join(' ') || undefined}
             trailing={false}
             onPress={() => onChange(option)}
           />

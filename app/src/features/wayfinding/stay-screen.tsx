@@ -61,7 +61,7 @@ export function StayScreen({ initialPosition }: { initialPosition: LatLng | null
       }
     >
       <RouteMap positions={initialView} markedPosition={position} maxZoom={16.5} onPress={setPosition} />
-      <MapPanel heightRatio={isKeyboardVisible ? 4 : 0.6}>
+      <MapPanel heightRatio={isKeyboardVisible ? 4 : 0.75}>
         {isOutOfBounds && <Notice tone="danger" body={t.outOfBounds} isAnnounced />}
         {!isKeyboardVisible && (
           <View>

@@ -38,6 +38,7 @@ export function TaxiCardScreen(): ReactElement {
     >
       <GeorgianAddress
         position={stay}
+        viewpoint="there"
         label={stay.label}
         getIntroduction={(lang) => wayBackMessages[lang].takeMeHere}
       />

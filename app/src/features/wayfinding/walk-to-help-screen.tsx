@@ -88,7 +88,7 @@ function HelpOptions({ atlas, origin }: { atlas: Atlas; origin: LatLng }): React
           onOpen={openWalk}
         />
         <Text variant="detail" color="textMuted">
-          {t.openingNote}
+          {t.openingNote} {t.hospitalNote}
         </Text>
         <DataAgeNote />
       </MapPanel>

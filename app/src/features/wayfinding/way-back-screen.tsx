@@ -13,6 +13,7 @@ import { useConfirm } from '../../ui/confirm-dialog';
 import { Icon } from '../../ui/icon';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
+import { SlateLink } from './slate-link';
 import { NoStayScreen, StayOptions } from './stay-options';
 import { useAddress } from './use-address';
 import { useWalk } from './use-walk';
@@ -51,14 +52,22 @@ function StayWalk({ stay, checkInBanner }: WayBackProps & { stay: Stay }): React
     />
   );
   return (
-    <Screen title={t.title} isScrollable={false} footer={checkInButton || taxiButton}>
+    <Screen
+      title={t.title}
+      isScrollable={false}
+      headerAction={
+        checkInButton && (
+          <SlateLink icon={CarTaxiFront} label={t.taxi} aria-label={t.taxiCard} route="/taxi-card" />
+        )
+      }
+      footer={checkInButton || taxiButton}
+    >
       {checkInBanner}
       <WalkView
         state={state}
         destination={stay}
         destinationName={stay.label ? `${stay.label}, ${address}` : address}
         icon={<Icon glyph={BedDouble} size={30} color="onHeader" />}
-        leadingContent={checkInButton && taxiButton}
       >
         <Section title={t.change}>
           <StayOptions />

@@ -51,6 +51,7 @@ export function WhereAmIScreen(): ReactElement {
       {lastFix ? (
         <GeorgianAddress
           position={lastFix}
+          viewpoint="here"
           getIntroduction={(lang) => whereAmIMessages[lang][isFresh ? 'iAmHere' : 'lastKnown']}
         >
           <PositionNotices />
