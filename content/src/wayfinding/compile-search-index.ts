@@ -1,10 +1,7 @@
 import { encodeIntegers } from '@travel-safety/domain/map/pack/varint';
 import { listSearchKeys } from '@travel-safety/domain/wayfinding/pack/search-keys';
-import {
-  LOCATION_KINDS,
-  NO_TOWN,
-  type PackedSearchIndex,
-} from '@travel-safety/domain/wayfinding/pack/wayfinding-pack';
+import { encodeSearchEntries, NO_TOWN } from '@travel-safety/domain/wayfinding/pack/search-entry-codec';
+import type { PackedSearchIndex } from '@travel-safety/domain/wayfinding/pack/wayfinding-pack';
 import { listSearchEntries, type SearchEntry, type SearchSources } from './search-entries';
 
 // Thousands of names have these words. A query treats them as optional.
@@ -31,14 +28,13 @@ export function compileSearchIndex(sources: SearchSources): PackedSearchIndex {
 
   const keys = [...entryIndexesByKey.keys()].sort();
   return {
-    entries: entries.map(({ x, y, kind, recordIndex, name, town }) => [
-      x,
-      y,
-      LOCATION_KINDS.indexOf(kind),
-      recordIndex,
-      indexByEntry.get(town) ?? NO_TOWN,
-      Math.max(1, listIndexedKeys(name.en).length),
-    ]),
+    entries: encodeSearchEntries(
+      entries.map((entry) => ({
+        ...entry,
+        townEntryIndex: indexByEntry.get(entry.town) ?? NO_TOWN,
+        wordCount: Math.max(1, listIndexedKeys(entry.name.en).length),
+      })),
+    ),
     keys,
     postings: keys.map((key) => {
       const entryIndexes = entryIndexesByKey.get(key) as number[];

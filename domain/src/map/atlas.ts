@@ -2,6 +2,7 @@ import type { OccupiedArea } from '../content/occupied-area';
 import type { ContentPack } from '../content/pack';
 import type { Zone } from '../content/zone';
 import { TiledGraph } from '../wayfinding/graph/tiled-graph';
+import { decodeSearchEntries, type PackedSearchEntry } from '../wayfinding/pack/search-entry-codec';
 import type { MapPack } from './pack/map-pack';
 import { listMapPlaces, type MapPlace } from './places';
 import { type AreaReader, createAreaReader } from './reading';
@@ -20,6 +21,8 @@ export interface Atlas {
   tiles: TileSource;
   streetGraph: TiledGraph;
   roadGraph: TiledGraph;
+  /** Decodes them on the first call. */
+  getSearchEntries(): PackedSearchEntry[];
 }
 
 /** Replaces each coarse outline by the map data's, where it has one. */
@@ -36,6 +39,7 @@ export function createAtlas(
 ): Atlas {
   const places = listMapPlaces(content.places, mapPack);
   const occupiedAreas = sharpenOccupiedAreas(content.occupiedAreas, mapPack);
+  let searchEntries: PackedSearchEntry[] | undefined;
   return {
     mapPack,
     places,
@@ -46,5 +50,6 @@ export function createAtlas(
     tiles: new TileSource(mapPack),
     streetGraph: new TiledGraph(() => mapPack.streetGraph),
     roadGraph: new TiledGraph(() => mapPack.roadGraph),
+    getSearchEntries: () => (searchEntries ??= decodeSearchEntries(mapPack.searchIndex.entries)),
   };
 }

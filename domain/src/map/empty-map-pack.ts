@@ -22,5 +22,5 @@ export const EMPTY_MAP_PACK: MapPack = {
   streetGraph: EMPTY_GRAPH,
   roadGraph: EMPTY_GRAPH,
   settlements: [],
-  searchIndex: { entries: [], keys: [], postings: [] },
+  searchIndex: { entries: '', keys: [], postings: [] },
 };

@@ -19,21 +19,9 @@ export type LocationKind = (typeof LOCATION_KINDS)[number];
 
 export type PackedSettlement = [x: number, y: number, kindCode: number, nameIndex: number];
 
-export const NO_TOWN = -1;
-
-export type PackedSearchEntry = [
-  x: number,
-  y: number,
-  kindCode: number,
-  /** By kind, an index into the atlas's zones, occupied areas or places, or into the map pack's names. */
-  recordIndex: number,
-  /** The index of the entry of the town that it is in or near, or NO_TOWN. */
-  townEntryIndex: number,
-  wordCount: number,
-];
-
 export interface PackedSearchIndex {
-  entries: PackedSearchEntry[];
+  /** See `encodeSearchEntries`. */
+  entries: string;
   /** The search key of every word, sorted. */
   keys: string[];
   /** For each key, the indexes of its entries as encoded deltas. */

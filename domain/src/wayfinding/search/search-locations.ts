@@ -4,7 +4,8 @@ import type { Atlas } from '../../map/atlas';
 import type { Point } from '../../map/planar';
 import { toGridPoint } from '../pack/grid';
 import { listSearchKeys } from '../pack/search-keys';
-import { LOCATION_KINDS, type LocationKind, type PackedSearchEntry } from '../pack/wayfinding-pack';
+import type { PackedSearchEntry } from '../pack/search-entry-codec';
+import type { LocationKind } from '../pack/wayfinding-pack';
 import { matchEntries } from './key-matches';
 import { getSearchResult, type SearchResult } from './search-result';
 
@@ -62,8 +63,7 @@ function scoreEntry(
   terms: Term[],
   origin: Point | null,
 ): number {
-  // Indexed access, because array destructuring runs an iterator for each of thousands of entries.
-  const { 0: x, 1: y, 2: kindCode, 4: townEntryIndex, 5: wordCount } = entry;
+  const { x, y, kind, townEntryIndex, wordCount } = entry;
   let minQuality = 1;
   let matchedWordCount = 0;
   for (const { isOptional, qualityByEntryIndex } of terms) {
@@ -73,7 +73,7 @@ function scoreEntry(
       minQuality = Math.min(minQuality, quality || (qualityByEntryIndex.get(townEntryIndex) ?? 0));
     if (minQuality === 0) return 0;
   }
-  const { weight, penaltyPerDoubling } = KIND_RANKS[LOCATION_KINDS[kindCode] as LocationKind];
+  const { weight, penaltyPerDoubling } = KIND_RANKS[kind];
   const doublingCount = origin
     ? Math.log2(1 + Math.hypot(x - origin.x, y - origin.y) / BASE_DISTANCE)
     : DEFAULT_DOUBLING_COUNT;
@@ -87,7 +87,7 @@ function scoreEntry(
 
 /** Finds zones, streets, towns and places by a name in any of the three scripts, best first. */
 export function searchLocations(atlas: Atlas, query: string, origin: LatLng | null): SearchResult[] {
-  const { entries } = atlas.mapPack.searchIndex;
+  const entries = atlas.getSearchEntries();
   const terms = listTerms(atlas, query);
   const originPoint = origin && toGridPoint(origin);
 

@@ -8,7 +8,8 @@ import type { NamedPosition } from '../landmarks';
 import { getMapName } from '../map-name';
 import { toLatLng } from '../pack/grid';
 import { isInOccupiedArea } from '../pack/occupied-areas';
-import { LOCATION_KINDS, type LocationKind, type PackedSearchEntry } from '../pack/wayfinding-pack';
+import type { PackedSearchEntry } from '../pack/search-entry-codec';
+import type { LocationKind } from '../pack/wayfinding-pack';
 
 interface SearchRecord {
   name: LocalizedText;
@@ -24,8 +25,8 @@ export interface SearchResult extends SearchRecord, NamedPosition {
   isOccupied: boolean;
 }
 
-function getRecord(atlas: Atlas, [, , kindCode, recordIndex]: PackedSearchEntry): SearchRecord {
-  switch (LOCATION_KINDS[kindCode]) {
+function getRecord(atlas: Atlas, { kind, recordIndex }: PackedSearchEntry): SearchRecord {
+  switch (kind) {
     case 'zone': {
       const zone = atlas.zoneOutlines[recordIndex]?.area as Zone;
       const surroundings = zone.town.en === zone.name.en ? REGION_NAMES[zone.region] : zone.town;
@@ -45,13 +46,13 @@ function getRecord(atlas: Atlas, [, , kindCode, recordIndex]: PackedSearchEntry)
 }
 
 export function getSearchResult(atlas: Atlas, entryIndex: number): SearchResult {
-  const { entries } = atlas.mapPack.searchIndex;
+  const entries = atlas.getSearchEntries();
   const entry = entries[entryIndex] as PackedSearchEntry;
-  const [x, y, kindCode, , townEntryIndex] = entry;
+  const { x, y, kind, townEntryIndex } = entry;
   const townEntry = entries[townEntryIndex];
   return {
     entryIndex,
-    kind: LOCATION_KINDS[kindCode] as LocationKind,
+    kind,
     isOccupied: isInOccupiedArea(atlas.occupiedOutlines, { x, y }),
     surroundings: townEntry && getRecord(atlas, townEntry).name,
     ...toLatLng({ x, y }),
