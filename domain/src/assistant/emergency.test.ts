@@ -60,6 +60,8 @@ test.each([
   ['that another person plays down', 'the driver locked the doors, he says its ok'],
   ['after the pronoun неё, which resembles a negation', 'у неё судороги'],
   ['that names a sight', 'потерялась на спуске с Гергети'],
+  ['named by one word beside an everyday word', 'bomb at the museum'],
+  ['after a greeting', 'привет мне страшно'],
   ['typed without spaces', 'cantbreathe'],
   ['as the number alone', '112'],
   ['as an emoji alone', '🆘'],

@@ -78,9 +78,10 @@ export function countEvidence(analysis: MessageAnalysis, signs: DangerSign[]): R
   const isQuestion = hasCue(analysis, 'question') && !isUrgent;
   const isStatement = !isQuestion && analysis.tokens.length >= MIN_STATEMENT_WORD_COUNT;
   const isAboutTravel = hasTravelTopic(analysis, isQuestion);
-  // Emergencies happen at dinner too, so neither everyday words nor wording count against an exact strong sign.
-  const hasExactStrongSign = strongSigns.some(({ isExact }) => isExact);
-  const everydayWordCount = hasExactStrongSign ? 0 : countCues(analysis, 'everyday', 'otherSubject');
+  // Everyday words and wording never count against a correctly typed sign that suffices: "fire in the restaurant".
+  const sufficientSigns = isQuestion || isAboutTravel ? strongSigns : signs.filter(isDecisiveSign);
+  const hasReliableSign = sufficientSigns.some(({ isExact }) => isExact);
+  const everydayWordCount = hasReliableSign ? 0 : countCues(analysis, 'everyday', 'otherSubject');
   const wordingLogOdds = scoreWording(listFragments(analysis.tokens), 'emergency');
   // The regression knows nothing of scope: "nobody is following me" is worded like an emergency.
   const isUnasserted = analysis.dangerSigns.some(isDecisiveSign) && !signs.some(isDecisiveSign);
@@ -89,7 +90,7 @@ export function countEvidence(analysis: MessageAnalysis, signs: DangerSign[]): R
     mediumSign: countSigns('medium'),
     weakSign: countSigns('weak'),
     alarmingWording: isUnasserted ? 0 : Math.max(wordingLogOdds, 0),
-    harmlessWording: hasExactStrongSign ? 0 : Math.max(-wordingLogOdds, 0),
+    harmlessWording: hasReliableSign ? 0 : Math.max(-wordingLogOdds, 0),
     setting: countCues(analysis, 'setting'),
     firstPerson: Number(hasCue(analysis, 'firstPerson')),
     actor: Number(hasCue(analysis, 'actor')),
@@ -98,7 +99,7 @@ export function countEvidence(analysis: MessageAnalysis, signs: DangerSign[]): R
     everydayWord: everydayWordCount,
     travelTopic: Number(isAboutTravel),
     question: Number(isQuestion),
-    mildness: Number(!hasExactStrongSign && hasCue(analysis, 'mildness')),
+    mildness: Number(strongSigns.length === 0 && hasCue(analysis, 'mildness')),
     lighthearted: Number(isDismissible && hasCue(analysis, 'lighthearted')),
     recentPast: Number(isDismissible && hasCue(analysis, 'recentPast') && !hasCue(analysis, 'ongoing')),
     reassurance: Number(isDismissible && isReassuring(analysis, strongSigns)),

@@ -1,5 +1,9 @@
 interface TrieNode {
-  children: Record<string, TrieNode | undefined>;
+  depth: number;
+  /** The terms that continue below this node. */
+  longerTerms: string[];
+  /** Built from `longerTerms` on first use, since messages visit only a small part of the trie. */
+  children?: Record<string, TrieNode | undefined>;
   /** The term that matches when the key ends at this node. */
   word?: string;
   /** The term that matches whatever follows this node. */
@@ -24,20 +28,25 @@ const MIN_SHORT_WORD_LENGTH = 4;
 const MIN_EDITED_WORD_LENGTH = 5;
 const MIN_EDITED_STEM_LENGTH = 7;
 
-function insertTerm(root: TrieNode, term: string): void {
-  const isStem = term.endsWith('*');
-  const end = isStem ? term.length - 1 : term.length;
-  let node = root;
-  for (let index = term.startsWith('*') ? 1 : 0; index < end; index++) {
-    node = node.children[term.charAt(index)] ??= { children: {} };
+function buildChildren(node: TrieNode): Record<string, TrieNode | undefined> {
+  const children: Record<string, TrieNode | undefined> = {};
+  for (const term of node.longerTerms) {
+    const index = term[0] === '*' ? node.depth + 1 : node.depth;
+    const child = (children[term.charAt(index)] ??= { depth: node.depth + 1, longerTerms: [] });
+    if (index === term.length - 1) child.word = term;
+    else if (term[index + 1] === '*') child.stem = term;
+    else child.longerTerms.push(term);
   }
-  if (isStem) node.stem = term;
-  else node.word = term;
+  return children;
+}
+
+function getChildren(node: TrieNode): Record<string, TrieNode | undefined> {
+  return (node.children ??= buildChildren(node));
 }
 
 /** Adds to `terms` each term reached by following `key` from `offset`, starting at `start`. */
 function collectTerms(start: TrieNode | undefined, key: string, offset: number, terms: string[]): void {
-  for (let node = start, index = offset; node; node = node.children[key.charAt(index++)]) {
+  for (let node = start, index = offset; node; node = getChildren(node)[key.charAt(index++)]) {
     if (node.stem) terms.push(node.stem);
     if (index < key.length) continue;
     if (node.word) terms.push(node.word);
@@ -52,15 +61,21 @@ function isCorrectable(term: string, minWordLength: number): boolean {
 function findTermsWithinOneEdit(root: TrieNode, key: string): string[] {
   const transposedOrOmitted: string[] = [];
   const insertedOrReplaced: string[] = [];
-  let node = root.children[key.charAt(0)];
-  for (let index = 1; node && index <= key.length; node = node.children[key.charAt(index++)]) {
+  let node = getChildren(root)[key.charAt(0)];
+  for (let index = 1; node && index <= key.length; node = getChildren(node)[key.charAt(index++)]) {
     const hasLetter = index < key.length;
-    const transposedNode = node.children[key.charAt(index + 1)]?.children[key.charAt(index)];
-    collectTerms(transposedNode, key, index + 2, transposedOrOmitted);
+    const children = getChildren(node);
+    const swappedNode = children[key.charAt(index + 1)];
+    collectTerms(
+      swappedNode && getChildren(swappedNode)[key.charAt(index)],
+      key,
+      index + 2,
+      transposedOrOmitted,
+    );
     if (hasLetter) collectTerms(node, key, index + 1, insertedOrReplaced);
-    for (const letter in node.children) {
-      collectTerms(node.children[letter], key, index, transposedOrOmitted);
-      if (hasLetter) collectTerms(node.children[letter], key, index + 1, insertedOrReplaced);
+    for (const letter in children) {
+      collectTerms(children[letter], key, index, transposedOrOmitted);
+      if (hasLetter) collectTerms(children[letter], key, index + 1, insertedOrReplaced);
     }
   }
   return [
@@ -81,7 +96,7 @@ function findConfusableTerms(root: TrieNode, key: string, letterGroups: readonly
     }
     const typedLetter = key.charAt(index);
     const letters = letterGroups.find((group) => group.includes(typedLetter)) ?? typedLetter;
-    for (const letter of letters) visitNode(node.children[letter], index + 1);
+    for (const letter of letters) visitNode(getChildren(node)[letter], index + 1);
   }
   visitNode(root, 0);
   return terms.filter((term) => term.replace('*', '').length >= MIN_SHORT_WORD_LENGTH);
@@ -89,9 +104,9 @@ function findConfusableTerms(root: TrieNode, key: string, letterGroups: readonly
 
 /** Indexes `terms`. A trailing asterisk allows any ending, and a leading asterisk allows a prefix. */
 export function createLexicon(terms: Iterable<string>, confusableLetters: readonly string[] = []): Lexicon {
-  const root: TrieNode = { children: {} };
-  const prefixedRoot: TrieNode = { children: {} };
-  for (const term of terms) insertTerm(term.startsWith('*') ? prefixedRoot : root, term);
+  const root: TrieNode = { depth: 0, longerTerms: [] };
+  const prefixedRoot: TrieNode = { depth: 0, longerTerms: [] };
+  for (const term of terms) (term.startsWith('*') ? prefixedRoot : root).longerTerms.push(term);
 
   function findTerms(key: string): string[] {
     const found: string[] = [];

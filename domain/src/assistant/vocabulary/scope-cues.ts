@@ -54,10 +54,10 @@ export const SCOPE_CUES = {
       лавиноопасн*, советы, страховка покрыва*, легальн*|законно, опасность лавин*|схода`,
   },
   longPast: {
-    en: `last year|month|week|summer|winter|spring|autumn|time|trip,
-      years|year|months|month|weeks|week ago, as a child|kid|teenager, i once, was once, once got|had,
-      used to, back in #, in 2015|2016|2017|2018|2019|2020|2021|2022|2023|2024|2025|2008,
-      previous trip|visit, history|century`,
+    en: `last year|month|week|summer|winter|spring|autumn|time|trip, years|year|months|month|weeks|week ago,
+      as a child|kid|teenager, i once, was once, once got|had, used to, back in #,
+      in 2015|2016|2017|2018|2019|2020|2021|2022|2023|2024|2025|2008, previous trip|visit, history|century,
+      at first + was scared|afraid|nervous`,
     ka: `შარშან*|ბავშვობაში|ერთხელ|ოდესღაც|წლებში, წლის|თვის|კვირის|წლების წინ, წინა|გასულ|წასულ წელს|თვეში|
       კვირას|კვირაში|ზაფხულს|ჯერზე|ზამთარს, საუკუნ*|ისტორია*, # წელს`,
     ru: `прошлом|прошлый|прошлой|прошлым|позапрошлом|прошлую|том году|месяце|раз|неделе|летом|зимой|

@@ -26,7 +26,7 @@ export const DRIVER_SIGNS: Signs = {
       DRIVER + doing|going 140|150|160|170|180, missed|passed .. exit|turn|turnoff + he|DRIVER + phone|
       ignor*|silent|WONT|scared, he|DRIVER .. drove|went|driving past my,
       gave|giving me a lift|ride + turned|track|field|forest|WONT,
-      he|DRIVER .. WONT say|tell|telling|saying .. where`,
+      he|DRIVER .. WONT say|tell|telling|saying .. where + going|taking|driving|heading`,
     ka: `DRIVER|VEHICLE + WONT აჩერებ*|მიჩერებ*|ჩერდებ*|გააჩერ*|გამიჩერ*, WONT მიჩერებ*|ჩამსვა|ჩამომსვ*,
       მივყავარ*|მიმყავს|მივყევარ|წამიყვან*|მიმაქანებ*|გამიყვან* + სხვა*|სადღაც|უცნობ*|ტყ*|არასწორ*|გარეთ|
       საპირისპირო*|ვიცი|ქალაქგარეთ|ბნელ*|ძალით, DRIVER + გადაუხვი*|გადაუხვ*|შეუხვი*|აუხვი*,

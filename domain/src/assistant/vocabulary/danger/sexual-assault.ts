@@ -85,7 +85,7 @@ export const SEXUAL_ASSAULT_SIGNS: Signs = {
       не отдает + CLOTHES, не убирает + руки|руку + меня|моей|моего`,
   },
   medium: {
-    en: 'rape, rapist, sexual*, grope, pervert, naked, touching, violated, PERSON WONT stop',
+    en: 'rape, rapist, sexual*, grope, pervert, naked, touching, violated, he WONT stop',
     ka: 'გაუპატიურ*, სექსუალურ*, შევიწრო*, შიშველ*, გარყვნილ*, მეხება|მეხებიან',
     ru: 'изнасилован*, насильник*, домогательств*, извращен*, голая|голый, пристает|приставал*|приставать',
   },

@@ -30,7 +30,7 @@ export const BODY_CLASSES: Record<string, LocalizedText> = {
   },
   CONSTRICTED: {
     en: `narrow* tight* closing closed swell* swollen squeez* crush* pressure pressing heavy weight elephant
-      vice vise constrict* blocked skipping fluttering stabbing tearing shutting`,
+      vice vise constrict* skipping fluttering stabbing tearing shutting`,
     ka: `*ვიწროვ* მიჭერს უჭერს მეკეტებ* ეკეტებ* მეკვრ* სივდებ* *მისივ* მაწვებ* აწვებ* ლოდი სიმძიმ* მადევს
       მეხუთ* მეკუმშ* მჩხვლეტ* მიჩერდებ* ამოვარდ*`,
     ru: `сужа* сузил* сжима* сжал* сдавл* сдавил* стягива* перекры* перехват* закрыва* отека* давит плита
