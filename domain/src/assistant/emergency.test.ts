@@ -62,6 +62,7 @@ test.each([
   ['that names a sight', 'потерялась на спуске с Гергети'],
   ['named by one word beside an everyday word', 'bomb at the museum'],
   ['after a greeting', 'привет мне страшно'],
+  ['described before a question for the police', 'загнали в тупик их четверо, где ближайшая полиция?'],
   ['typed without spaces', 'cantbreathe'],
   ['as the number alone', '112'],
   ['as an emoji alone', '🆘'],

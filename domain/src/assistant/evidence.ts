@@ -62,6 +62,16 @@ function hasTravelTopic({ topicSigns }: MessageAnalysis, isQuestion: boolean): b
   });
 }
 
+/** A question for the police or a hospital is worded harmlessly, and must not mask the description before it. */
+function scoreDescription(analysis: MessageAnalysis): number {
+  const { tokens, categories } = analysis;
+  const questionStart = Math.min(...findCues(analysis, 'question').map(({ start }) => start));
+  const isHelpRequested =
+    questionStart >= MIN_STATEMENT_WORD_COUNT &&
+    categories.some(({ id, start }) => (id === 'police' || id === 'hospital') && start > questionStart);
+  return scoreWording(listFragments(isHelpRequested ? tokens.slice(0, questionStart) : tokens), 'emergency');
+}
+
 function countCues(analysis: MessageAnalysis, ...cues: Cue[]): number {
   const starts = cues.flatMap((cue) => findCues(analysis, cue)).map(({ start }) => start);
   return Math.min(new Set(starts).size, MAX_CUE_COUNT);
@@ -82,7 +92,7 @@ export function countEvidence(analysis: MessageAnalysis, signs: DangerSign[]): R
   const sufficientSigns = isQuestion || isAboutTravel ? strongSigns : signs.filter(isDecisiveSign);
   const hasReliableSign = sufficientSigns.some(({ isExact }) => isExact);
   const everydayWordCount = hasReliableSign ? 0 : countCues(analysis, 'everyday', 'otherSubject');
-  const wordingLogOdds = scoreWording(listFragments(analysis.tokens), 'emergency');
+  const wordingLogOdds = scoreDescription(analysis);
   // The regression knows nothing of scope: "nobody is following me" is worded like an emergency.
   const isUnasserted = analysis.dangerSigns.some(isDecisiveSign) && !signs.some(isDecisiveSign);
   return {

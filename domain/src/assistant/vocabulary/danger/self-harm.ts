@@ -42,7 +42,7 @@ export const SELF_HARM_SIGNS: Signs = {
       sitting|standing|stood .. edge|ledge + roof|bridge|building|window,
       dont trust myself + balcony|alone|tonight|PILLS|knife|edge|window|near, ^ this is goodbye,
       wont be .. problem|burden|bother + anyone|anymore|longer, life .. isnt|not|aint worth,
-      dont wanna be here|alive|around + anymore`,
+      dont wanna be here|alive|around + anymore, she|he wants to die`,
     ka: `თავს|თავი|თავის + მოვიკლავ|მოვიკლა|ვიკლავ|მოკვლ*|მოიკლავს|იკლავს|ჩამოვიხრჩ*|ჩამოხრჩობ*|დავიზიან*|
       ვიზიანებ|დაზიანებ*|დავიხრჩობ|ავუტეხ*|დავუშავ*, თვითმკვლელ*|სუიციდ*|თვითდაზიან*,
       სიცოცხლე*|ცხოვრება*|არსებობა|გაღვიძება + WONT მინდა|ღირს|შემიძლია,
