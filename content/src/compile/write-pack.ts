@@ -1,6 +1,9 @@
 import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
+// Hermes stores a literal with any non-ASCII character as UTF-16, so each long ASCII run gets its own literal.
+const LONG_ASCII_RUN = /([ -~]{24,})/;
+
 /** Renames into place, so a running bundler or test never reads a partial file. */
 function writeFileAtomically(filePath: string, text: string): void {
   const temporaryPath = `${filePath}.${process.pid}.tmp`;
@@ -16,10 +19,10 @@ export function writePack(outputDirectory: string, exportName: string, parts: ob
   mkdirSync(outputDirectory, { recursive: true });
   for (const [name, value] of Object.entries(parts)) {
     // A string literal costs the bundler and the JavaScript parser far less than an object literal.
-    const literal = JSON.stringify(JSON.stringify(value));
+    const literals = JSON.stringify(JSON.stringify(value).split(LONG_ASCII_RUN).filter(Boolean));
     writeFileAtomically(
       path.join(outputDirectory, `${name}.cjs`),
-      `module.exports = JSON.parse(${literal});\n`,
+      `module.exports = JSON.parse(${literals}.join(''));\n`,
     );
   }
   const getters = Object.keys(parts).map((name) => `  get ${name}() { return require('./${name}.cjs'); },\n`);

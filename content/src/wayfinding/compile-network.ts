@@ -12,9 +12,9 @@ import { createSurroundingsReader, type ScoredOutline } from './surroundings';
 import { listSettlements, type Settlement } from './towns';
 import { listWayLines } from './way-lines';
 
-const STREET_RESOLUTION: GraphResolution = { tileSize: 768, snapDistance: 3.4, simplificationTolerance: 2 };
+const STREET_RESOLUTION: GraphResolution = { tileSize: 768, snapDistance: 3.4, simplificationTolerance: 3 };
 // The national roads arrive more coarsely simplified, so their ends miss each other by more.
-const ROAD_RESOLUTION: GraphResolution = { tileSize: 16_384, snapDistance: 25, simplificationTolerance: 80 };
+const ROAD_RESOLUTION: GraphResolution = { tileSize: 16_384, snapDistance: 25, simplificationTolerance: 120 };
 
 /** The part of the editor's content on which the graphs depend. */
 export interface NetworkAreas {
