@@ -18,7 +18,8 @@ export const AREA_COLORS = {
 
 export type AreaLayerId = keyof typeof AREA_COLORS;
 
-/** From the bottom up. */
+// Both in drawing order. The minor lines go under the roads.
+export const MINOR_LINE_LAYER_IDS = ['river', 'border', 'railway', 'path'] as const;
 export const ROAD_LAYER_IDS = ['street', 'collector', 'mainRoad', 'highway'] as const;
 
 const WIDTH_ZOOMS = [6, 10, 12, 14, 16, 18];

@@ -10,12 +10,13 @@ import {
   getOccupiedStyle,
   getZoneEdgeScale,
   getZoneStyle,
+  MINOR_LINE_LAYER_IDS,
   ROAD_LAYER_IDS,
 } from '../../map/map-style';
 import { useMapPalette } from '../../ui/map-theme';
 import { AREA_LAYER_IDS, type OverlayPlan, toCoordinate } from './overlay-plan';
 
-const LINE_LAYER_IDS = ['river', 'border', 'railway', 'path', ...ROAD_LAYER_IDS] as const;
+const LINE_LAYER_IDS = [...MINOR_LINE_LAYER_IDS, ...ROAD_LAYER_IDS] as const;
 const STACKING_ORDER = [
   'background',
   'sea',

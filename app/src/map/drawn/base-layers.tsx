@@ -2,7 +2,15 @@ import type { Scene } from '@travel-safety/domain/map/scene/scene';
 import { memo, type ReactElement, useId } from 'react';
 import { Circle, Defs, G, Path, Pattern } from 'react-native-svg';
 import { type MapPalette, useMapPalette } from '../../ui/map-theme';
-import { AREA_COLORS, type AreaLayerId, getLineStyle, type LineLayerId, ROAD_LAYER_IDS } from '../map-style';
+import {
+  AREA_COLORS,
+  type AreaLayerId,
+  getLineStyle,
+  type LineLayerId,
+  type LineStyle,
+  MINOR_LINE_LAYER_IDS,
+  ROAD_LAYER_IDS,
+} from '../map-style';
 import { buildSvgPath, type SvgPath } from './svg-path';
 
 // Below this zoom a road is a single line in its casing colour.
@@ -12,6 +20,11 @@ const MIN_STIPPLE_ZOOM = 13;
 const STIPPLE_SPACING = 8;
 
 const DASH_PATTERNS: Partial<Record<LineLayerId, number[]>> = { path: [3, 3] };
+
+interface StyledLine extends LineStyle {
+  layerId: LineLayerId;
+  path: SvgPath | undefined;
+}
 
 function renderArea(
   layerId: AreaLayerId,
@@ -91,14 +104,13 @@ export const GroundLayers = memo(function GroundLayers({ scene }: { scene: Scene
 export const NetworkLayers = memo(function NetworkLayers({ scene }: { scene: Scene }): ReactElement {
   const palette = useMapPalette();
   const { zoom } = scene.viewport;
-  const [lines = [], roads = []] = [['river', 'border', 'railway', 'path'] as const, ROAD_LAYER_IDS].map(
-    (layerIds) =>
-      layerIds.map((layerId) => ({
-        layerId,
-        path: buildLinePath(layerId, scene),
-        ...getLineStyle(layerId, zoom, palette),
-      })),
-  );
+  const buildLine = (layerId: LineLayerId): StyledLine => ({
+    layerId,
+    path: buildLinePath(layerId, scene),
+    ...getLineStyle(layerId, zoom, palette),
+  });
+  const lines = MINOR_LINE_LAYER_IDS.map(buildLine);
+  const roads = ROAD_LAYER_IDS.map(buildLine);
   const hasRoadFill = zoom >= MIN_ROAD_FILL_ZOOM;
   return (
     <G fill="none">

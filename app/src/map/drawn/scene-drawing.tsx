@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useId } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 import { useMapPalette } from '../../ui/map-theme';
@@ -17,7 +17,7 @@ export const SceneDrawing = memo(function SceneDrawing({
 }: Pick<MapViewProps, 'scene' | 'period' | 'route'>): ReactElement {
   const palette = useMapPalette();
   const backgroundColor = getBackgroundColor(scene, palette);
-  const zoneGroups = groupZones(scene, period, palette);
+  const zoneGroups = groupZones(scene, period, palette, useId());
   const { margin, viewport } = scene;
   const width = viewport.width + 2 * margin;
   const height = viewport.height + 2 * margin;
@@ -27,7 +27,7 @@ export const SceneDrawing = memo(function SceneDrawing({
         <GroundLayers scene={scene} />
         <ZoneFillLayer groups={zoneGroups} />
         <NetworkLayers scene={scene} />
-        <ZoneEdgeLayer groups={zoneGroups} zoom={viewport.zoom} />
+        <ZoneEdgeLayer groups={zoneGroups} />
         <OccupiedLayer scene={scene} />
         {route && <RouteLayer route={route} viewport={viewport} />}
         <LabelLayer labels={scene.labels} />

@@ -2,7 +2,7 @@ import { OUTLINE_UNIT_ZOOM } from '@travel-safety/domain/map/scene/outline';
 import type { Scene } from '@travel-safety/domain/map/scene/scene';
 import { getZoneScore, hasLittleInformation, SCORES } from '@travel-safety/domain/map/score';
 import type { Period } from '@travel-safety/domain/time/period';
-import { type ReactElement, useId } from 'react';
+import { Fragment, type ReactElement } from 'react';
 import { ClipPath, G, Path } from 'react-native-svg';
 import type { MapPalette } from '../../ui/map-theme';
 import { getZoneEdgeScale, getZoneStyle, type ZoneStyle } from '../map-style';
@@ -12,12 +12,20 @@ const BAND_TO_EDGE_WIDTH_RATIO = 3.5;
 
 /** All the zones that have one style. */
 interface ZoneGroup {
-  key: string;
+  id: string;
   path: SvgPath;
   style: ZoneStyle;
+  /** In the units of `path`. */
+  edgeStrokeWidth: number;
 }
 
-export function groupZones({ zones, viewport }: Scene, period: Period, palette: MapPalette): ZoneGroup[] {
+/** `idPrefix` keeps the clip paths of two mounted maps apart. */
+export function groupZones(
+  { zones, viewport }: Scene,
+  period: Period,
+  palette: MapPalette,
+  idPrefix: string,
+): ZoneGroup[] {
   return SCORES.flatMap((score) =>
     [true, false].flatMap((isUncertain) => {
       const outlines = zones.filter(
@@ -25,50 +33,53 @@ export function groupZones({ zones, viewport }: Scene, period: Period, palette: 
       );
       if (!outlines[0]) return [];
       const batches = outlines.map((outline) => [outline]);
-      return {
-        key: `${score}-${isUncertain}`,
-        path: buildSvgPath(batches, OUTLINE_UNIT_ZOOM, viewport, true),
-        style: getZoneStyle(outlines[0].area, period, palette),
-      };
+      const path = buildSvgPath(batches, OUTLINE_UNIT_ZOOM, viewport, true);
+      const style = getZoneStyle(outlines[0].area, period, palette);
+      // Doubled, because the clip removes the outer half.
+      const edgeStrokeWidth = (2 * style.edgeWidth * getZoneEdgeScale(viewport.zoom)) / path.scale;
+      return { id: `${idPrefix}-${score}-${isUncertain}`, path, style, edgeStrokeWidth };
     }),
   );
 }
 
+/** The stroke is clipped to the zones, so each side of a shared border has the colour of its own score. */
+function renderInnerStroke({ id, path }: ZoneGroup, color: string, width: number): ReactElement {
+  return (
+    <Path
+      key={id}
+      d={path.data}
+      transform={path.transform}
+      clipPath={`url(#${id})`}
+      stroke={color}
+      strokeWidth={width}
+    />
+  );
+}
+
+/** Also defines the clip paths that `ZoneEdgeLayer` uses. */
 export function ZoneFillLayer({ groups }: { groups: ZoneGroup[] }): ReactElement {
   return (
-    <G testID="zone-fills">
-      {groups.map(({ key, path, style }) => (
-        <Path key={key} d={path.data} transform={path.transform} fill={style.fill} />
-      ))}
+    <G testID="zone-fills" fill="none" strokeLinejoin="round">
+      {groups.map((group) => {
+        const { id, path, style, edgeStrokeWidth } = group;
+        return (
+          <Fragment key={id}>
+            <ClipPath id={id}>
+              <Path d={path.data} />
+            </ClipPath>
+            <Path d={path.data} transform={path.transform} fill={style.fill} />
+            {style.band && renderInnerStroke(group, style.band, BAND_TO_EDGE_WIDTH_RATIO * edgeStrokeWidth)}
+          </Fragment>
+        );
+      })}
     </G>
   );
 }
 
-/** The strokes are clipped to the zones, so each side of a shared border has the colour of its own score. */
-function ZoneEdge({ group: { path, style }, zoom }: { group: ZoneGroup; zoom: number }): ReactElement {
-  const clipId = useId();
-  // Doubled, because the clip removes the outer half.
-  const strokeWidth = (2 * style.edgeWidth * getZoneEdgeScale(zoom)) / path.scale;
-  const pathProps = { d: path.data, transform: path.transform, clipPath: `url(#${clipId})` };
-  return (
-    <>
-      <ClipPath id={clipId}>
-        <Path d={path.data} />
-      </ClipPath>
-      {style.band && (
-        <Path {...pathProps} stroke={style.band} strokeWidth={BAND_TO_EDGE_WIDTH_RATIO * strokeWidth} />
-      )}
-      <Path {...pathProps} stroke={style.edge} strokeWidth={strokeWidth} />
-    </>
-  );
-}
-
-export function ZoneEdgeLayer({ groups, zoom }: { groups: ZoneGroup[]; zoom: number }): ReactElement {
+export function ZoneEdgeLayer({ groups }: { groups: ZoneGroup[] }): ReactElement {
   return (
     <G fill="none" strokeLinejoin="round">
-      {groups.map((group) => (
-        <ZoneEdge key={group.key} group={group} zoom={zoom} />
-      ))}
+      {groups.map((group) => renderInnerStroke(group, group.style.edge, group.edgeStrokeWidth))}
     </G>
   );
 }
