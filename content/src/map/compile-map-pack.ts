@@ -1,5 +1,5 @@
 import type { ContentPack } from '@travel-safety/domain/content/pack';
-import { sharpenOccupiedAreas } from '@travel-safety/domain/map/atlas';
+import { applyDetailedOutlines } from '@travel-safety/domain/map/atlas';
 import type { MapPack } from '@travel-safety/domain/map/pack/map-pack';
 import { listMapPlaces } from '@travel-safety/domain/map/places';
 import { LOCATION_KINDS } from '@travel-safety/domain/wayfinding/pack/wayfinding-pack';
@@ -25,7 +25,7 @@ export function compileMapPack(
   const basemap = runStage('basemap', null, () => compileBasemap(data));
   const mergedPlaces = mergePlaces(data, content.places, excludedPlaces);
   const occupiedOutlines = matchOccupiedOutlines(content.occupiedAreas, data.occupied);
-  const occupiedAreas = sharpenOccupiedAreas(content.occupiedAreas, { occupiedOutlines });
+  const occupiedAreas = applyDetailedOutlines(content.occupiedAreas, { occupiedOutlines });
 
   const areas = {
     zones: content.zones.map(({ polygon, nightScore }) => ({ polygon, nightScore })),

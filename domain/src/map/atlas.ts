@@ -26,7 +26,7 @@ export interface Atlas {
 }
 
 /** Replaces each coarse outline by the map data's, where it has one. */
-export function sharpenOccupiedAreas(
+export function applyDetailedOutlines(
   areas: OccupiedArea[],
   mapPack: Pick<MapPack, 'occupiedOutlines'>,
 ): OccupiedArea[] {
@@ -38,7 +38,7 @@ export function createAtlas(
   mapPack: MapPack,
 ): Atlas {
   const places = listMapPlaces(content.places, mapPack);
-  const occupiedAreas = sharpenOccupiedAreas(content.occupiedAreas, mapPack);
+  const occupiedAreas = applyDetailedOutlines(content.occupiedAreas, mapPack);
   let searchEntries: PackedSearchEntry[] | undefined;
   return {
     mapPack,
