@@ -1,5 +1,5 @@
 import { type Camera, clampCamera, type Size, type Viewport } from '@travel-safety/domain/map/camera';
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
 
 export interface MapCamera {
   /** `null` until the map has been measured. */
@@ -7,6 +7,8 @@ export interface MapCamera {
   targetCamera: Camera | null;
   /** True once a gesture or `moveTo` has moved the map. */
   hasMoved: boolean;
+  /** For event handlers, which then keep their identity while the map moves. */
+  getViewport(): Viewport | null;
   moveTo(camera: Camera): void;
   recordCamera(camera: Camera): void;
   recordSize(size: Size): void;
@@ -23,6 +25,12 @@ export function useMapCamera(getInitialCamera: (size: Size) => Camera): MapCamer
     [camera, layout],
   );
 
+  const viewportRef = useRef(viewport);
+  useLayoutEffect(() => {
+    viewportRef.current = viewport;
+  }, [viewport]);
+  const getViewport = useCallback(() => viewportRef.current, []);
+
   const moveTo = useCallback((target: Camera) => {
     setCamera(target);
     setTargetCamera(clampCamera(target));
@@ -36,5 +44,13 @@ export function useMapCamera(getInitialCamera: (size: Size) => Camera): MapCamer
     setLayout({ size, initialCamera: layout?.initialCamera ?? getInitialCamera(size) });
   }
 
-  return { viewport, targetCamera, hasMoved: camera !== null, moveTo, recordCamera: setCamera, recordSize };
+  return {
+    viewport,
+    targetCamera,
+    hasMoved: camera !== null,
+    getViewport,
+    moveTo,
+    recordCamera: setCamera,
+    recordSize,
+  };
 }

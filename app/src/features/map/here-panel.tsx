@@ -101,7 +101,7 @@ function HereReading({ atlas, fix, onPress }: { atlas: Atlas; fix: Fix; onPress(
 }
 
 interface HerePanelProps {
-  mapCentre: LatLng | null;
+  getMapCentre(): LatLng | null;
   onOpenReading(position: LatLng): void;
   onLocate(): void;
   children?: ReactNode;
@@ -109,7 +109,7 @@ interface HerePanelProps {
 
 /** The reading for where she stands, without a tap. The SOS button floats over its free right end. */
 export const HerePanel = memo(function HerePanel({
-  mapCentre,
+  getMapCentre,
   onOpenReading,
   onLocate,
   children,
@@ -119,6 +119,11 @@ export const HerePanel = memo(function HerePanel({
   const atlas = useAtlas();
   const fix = useRecentFix();
   const permission = useAppStore(createLocationStore, (location) => location.permission);
+
+  function openCentreReading(): void {
+    const centre = getMapCentre();
+    if (centre) onOpenReading(centre);
+  }
 
   function renderSummary(): ReactElement | null {
     if (!atlas) return null;
@@ -138,7 +143,7 @@ export const HerePanel = memo(function HerePanel({
       <SummaryRow
         title={fix ? t.abroadTitle : t.locatingTitle}
         detail={t.tapForReading}
-        onPress={() => mapCentre && onOpenReading(mapCentre)}
+        onPress={openCentreReading}
       />
     );
   }

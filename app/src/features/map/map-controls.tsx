@@ -67,7 +67,48 @@ const ScoreScale = memo(function ScoreScale(): ReactElement {
   );
 });
 
-interface MapControlsProps extends Pick<MapCamera, 'viewport' | 'moveTo'> {
+interface CameraButtonsProps extends Pick<MapCamera, 'getViewport' | 'moveTo'> {
+  hasZoomButtons: boolean;
+  canZoomIn: boolean;
+  onLocate(): void;
+}
+
+const CameraButtons = memo(function CameraButtons({
+  getViewport,
+  moveTo,
+  hasZoomButtons,
+  canZoomIn,
+  onLocate,
+}: CameraButtonsProps): ReactElement {
+  const t = useMessages(mapMessages);
+  const styles = useStyles();
+
+  function changeZoom(delta: number): void {
+    const viewport = getViewport();
+    if (viewport) moveTo(stepZoom(viewport, delta));
+  }
+
+  return (
+    <View style={styles.rightColumn}>
+      {hasZoomButtons && (
+        <View style={styles.floating}>
+          <IconButton icon={Plus} label={t.zoomIn} isDisabled={!canZoomIn} onPress={() => changeZoom(1)} />
+          <View style={styles.rule} />
+          <IconButton icon={Minus} label={t.zoomOut} onPress={() => changeZoom(-1)} />
+        </View>
+      )}
+      <IconButton
+        icon={LocateFixed}
+        label={t.myLocation}
+        color="primary"
+        onPress={onLocate}
+        style={styles.floating}
+      />
+    </View>
+  );
+});
+
+interface MapControlsProps extends Pick<MapCamera, 'viewport' | 'getViewport' | 'moveTo'> {
   onLocate(): void;
   onOpenLegend(): void;
 }
@@ -75,14 +116,12 @@ interface MapControlsProps extends Pick<MapCamera, 'viewport' | 'moveTo'> {
 /** The legend, the scale and the camera buttons, along the bottom of the map. */
 export const MapControls = memo(function MapControls({
   viewport,
-  moveTo,
-  onLocate,
   onOpenLegend,
+  ...buttonProps
 }: MapControlsProps): ReactElement | null {
   const t = useMessages(mapMessages);
   const styles = useStyles();
   if (!viewport) return null;
-  const changeZoom = (delta: number): void => moveTo(stepZoom(viewport, delta));
   return (
     <>
       <View style={styles.leftColumn}>
@@ -95,27 +134,11 @@ export const MapControls = memo(function MapControls({
         </Touchable>
         <MapFootnote viewport={viewport} />
       </View>
-      <View style={styles.rightColumn}>
-        {viewport.height >= MIN_HEIGHT_FOR_ZOOM_BUTTONS && (
-          <View style={styles.floating}>
-            <IconButton
-              icon={Plus}
-              label={t.zoomIn}
-              isDisabled={viewport.zoom >= MAX_ZOOM}
-              onPress={() => changeZoom(1)}
-            />
-            <View style={styles.rule} />
-            <IconButton icon={Minus} label={t.zoomOut} onPress={() => changeZoom(-1)} />
-          </View>
-        )}
-        <IconButton
-          icon={LocateFixed}
-          label={t.myLocation}
-          color="primary"
-          onPress={onLocate}
-          style={styles.floating}
-        />
-      </View>
+      <CameraButtons
+        {...buttonProps}
+        hasZoomButtons={viewport.height >= MIN_HEIGHT_FOR_ZOOM_BUTTONS}
+        canZoomIn={viewport.zoom < MAX_ZOOM}
+      />
     </>
   );
 });

@@ -73,12 +73,13 @@ export function MapScreen(slots: MapSlots): ReactElement {
         </View>
         <MapControls
           viewport={camera.viewport}
+          getViewport={camera.getViewport}
           moveTo={camera.moveTo}
           onLocate={showMyLocation}
           onOpenLegend={openLegend}
         />
       </View>
-      <HerePanel mapCentre={camera.viewport} onLocate={showMyLocation} onOpenReading={openReading}>
+      <HerePanel getMapCentre={camera.getViewport} onLocate={showMyLocation} onOpenReading={openReading}>
         {slots.quickActions}
       </HerePanel>
       {selection && (

@@ -34,14 +34,13 @@ export function useHomeCamera(): { camera: MapCamera; showMyLocation(): Promise<
   });
 
   // The first fix, or the atlas that places it abroad, can arrive after the map has opened.
-  const { hasMoved, moveTo } = camera;
+  const { hasMoved, getViewport, moveTo } = camera;
   useEffect(() => {
     if (hasMoved || !fix || !atlas || hasOpenedOnFixRef.current === null) return;
     const fixCamera = getFixCamera(atlas, fix);
     if (hasOpenedOnFixRef.current !== (fixCamera !== null)) moveTo(fixCamera ?? CENTRAL_TBILISI);
   }, [atlas, fix, hasMoved, moveTo]);
 
-  const currentZoom = camera.viewport?.zoom ?? 0;
   const showMyLocation = useCallback(async (): Promise<void> => {
     const location = getStore(createLocationStore).getState();
     if (location.permission === 'denied') return system.openSettings();
@@ -49,8 +48,8 @@ export function useHomeCamera(): { camera: MapCamera; showMyLocation(): Promise<
     if (!currentFix || (!fix && !isFreshFix(currentFix, clock.now()))) return showToast(t.noFix, 'error');
     const fixCamera = getFixCamera(atlas, currentFix);
     if (!fixCamera) return showToast(t.abroadTitle);
-    moveTo({ ...fixCamera, zoom: Math.max(fixCamera.zoom, currentZoom) });
-  }, [getStore, system, clock, atlas, fix, t, moveTo, currentZoom]);
+    moveTo({ ...fixCamera, zoom: Math.max(fixCamera.zoom, getViewport()?.zoom ?? 0) });
+  }, [getStore, system, clock, atlas, fix, t, moveTo, getViewport]);
 
   return { camera, showMyLocation };
 }

@@ -1,7 +1,7 @@
 import type { Fix, LatLng } from '@travel-safety/domain/geo/coordinates';
 import { toScreenPoint, type Viewport } from '@travel-safety/domain/map/camera';
 import { getMetresPerPixel } from '@travel-safety/domain/map/projection';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { FLOATING_SHADOW } from '../../ui/theme';
@@ -12,7 +12,13 @@ import { MARKER_INK, MARKER_SLATE, POSITION_COLOR, SELECTION_ARTWORK } from '../
 
 const DOT_RADIUS = 10;
 
-export function PositionMarker({ fix, viewport }: { fix: Fix; viewport: Viewport }): ReactElement {
+export const PositionMarker = memo(function PositionMarker({
+  fix,
+  viewport,
+}: {
+  fix: Fix;
+  viewport: Viewport;
+}): ReactElement {
   const { x, y } = toScreenPoint(viewport, fix);
   const accuracyRadius = (fix.accuracyM ?? 0) / getMetresPerPixel(fix.lat, viewport.zoom);
   const getCircleStyle = (radius: number): ViewStyle => ({
@@ -28,7 +34,7 @@ export function PositionMarker({ fix, viewport }: { fix: Fix; viewport: Viewport
       <View testID="map-position" style={[styles.dot, getCircleStyle(DOT_RADIUS)]} />
     </>
   );
-}
+});
 
 export function SelectionMarker({
   position,
