@@ -1,9 +1,23 @@
 import { cleanPastedText } from '../text/normalize';
 
 const NUMBER = /\p{Nd}(?:(?:\.|[\p{Zs}\p{Pd}()]{0,3})\p{Nd})*/gu;
-const CLOCK_TIME = /\d{1,2}:\d\d/g;
 const YEAR = /^(19|20)\d\d$/;
-const UNIT_AFTER = /^\s?(₾|%|lari|лар|ლარ|metre|meter|метр|მეტრ|(gel|k?m|к?м|კ?მ|min|мин|წთ)(?!\p{L}))/iu;
+const UNIT = String.raw`\s?(?:[₾%$€]|lari|лар|ლარ|dollar|доллар|დოლარ|euro|евро|ევრო|рубл|metre|meter|метр|მეტრ|kilomet|километ|კილომეტ|minute|минут|წუთ|(?:gel|k?m|к?м|კ?მ|min|мин|წთ)(?!\p{L}))`;
+const UNIT_AFTER = new RegExp(`^${UNIT}`, 'iu');
+/** Formats that no phone number has. Each must be a whole number, and not a group of a longer one. */
+const OTHER_FORMATS = {
+  clockTime: String.raw`\d{1,2}:\d\d`,
+  alwaysOpen: String.raw`24(?:/7|[ -](?:hour|час|საათ))`,
+  date: String.raw`20\d\d-[01]\d-[0-3]\d|[0-3]?\d\.[01]\d\.20\d\d`,
+  yearRange: String.raw`20\d\d\p{Pd}20\d\d`,
+  coordinateInGeorgia: String.raw`4[0-6][.,]\d{3,6}`,
+  decimal: String.raw`\d{1,3}[.,]\d{1,2}`,
+  startOfQuantityRange: String.raw`\d{1,4}(?=(?:\s?\p{Pd}\s?|-დან | (?:to|and|до|и) )[\d.,]{1,6}${UNIT})`,
+};
+const OTHER_FORMAT = new RegExp(
+  String.raw`(?<!\d\.?)(?:${Object.values(OTHER_FORMATS).join('|')})(?!\.?\d)`,
+  'giu',
+);
 const CURRENCY_BEFORE = /(₾|\$|€|gel)\s?$/i;
 const MIN_SHORT_CODE_DIGITS = 3;
 const MAX_QUANTITY_DIGITS = 6;
@@ -14,12 +28,12 @@ function extractDigits(number: string): string {
 }
 
 function normalizeText(text: string): string {
-  return cleanPastedText(text).replace(CLOCK_TIME, ':');
+  return cleanPastedText(text).replace(OTHER_FORMAT, ':');
 }
 
 /**
  * Returns whether `reply` has a number that could be dialled and is absent from `trustedText`.
- * Any number of 3 or more digits counts, unless it is a year, a clock time or a quantity with its unit.
+ * Any number of 3 or more digits counts, unless it is a year, a quantity with its unit or one of OTHER_FORMATS.
  */
 export function hasUnknownPhoneNumber(reply: string, trustedText: string): boolean {
   const trustedNumbers = (normalizeText(trustedText).match(NUMBER) ?? []).map(extractDigits);
