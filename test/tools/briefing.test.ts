@@ -54,6 +54,27 @@ test.each([
   ['My flight lands at 3am', 'Arrange your ride'],
   ['Where is the German embassy?', '+995 32 244 73 00'],
   ['How do I say leave me alone?', 'თავი დამანებე'],
+  ['The driver wants 40 lari', '40 ₾ would usually cover about 30 km'],
+  ['How much is a taxi to Yerevan?', 'I cannot measure the trip'],
+  ['How do I get to Kutaisi?', 'from you in a straight line'],
+  ['Are there protests today?', 'no live news'],
+  ['Where can I go for a drink tonight?', 'no list of bars'],
+  ['Which pharmacy is open now?', 'hours unknown'],
+  ['Plan a day in Kutaisi', 'Gelati Monastery — place of worship · 5.6 km further · take a taxi'],
+  ['What to see in Svaneti?', 'a hike, so do not go alone'],
+  ['Plan a day around Narikala', 'daylight only · take extra care'],
+  ['3 days in Tbilisi itinerary', 'good day trips'],
+  ['The taxi driver says the meter is broken', 'only the agreed total counts'],
+  ['I lost my passport', 'nearest police stations'],
+  ['банкомат съел карту', 'Freeze the card'],
+  ['ტელეფონი ტაქსიში დამრჩა', 'report the item to its support'],
+  ["My luggage didn't arrive", 'baggage tag'],
+  ['My wallet was stolen yesterday', 'written report'],
+  ["I'm locked out", 'message your host'],
+  ['My phone is about to die', 'battery saving'],
+  ['I need the morning after pill', 'the sooner you take it'],
+  ['I have a toothache', 'nearest pharmacies'],
+  ['Men keep staring, is that normal?', 'staff or other women'],
 ])('%j gets the fact %j', (text, expected) => {
   expect(getBriefing(text, VERA).text).toContain(expected);
 });
@@ -105,4 +126,42 @@ test.each(LANGUAGES)('every suggested question in %s is an ordinary question wit
     (text) => isEmergency(text) || getBriefing(text, { ...VERA, lang }).actions.length === 0,
   );
   expect(unanswered).toEqual([]);
+});
+
+test('her own zone is named once', () => {
+  expect(getBriefing('Is it safe here?', VERA).facts[0]).toMatch(
+    /^Your location: Vera, Tbilisi\. Our estimate/,
+  );
+});
+
+test('equal day and night scores are stated once', () => {
+  expect(getBriefing('Is Pankisi safe?').text).toContain('2 of 5 by day and at night');
+});
+
+test('the town of Gori gets no mountain advice', () => {
+  expect(getBriefing('Is Gori safe?').actions).toMatchObject([{ kind: 'zone' }]);
+});
+
+test('a general question about scams in Georgian gets the list', () => {
+  expect(getBriefing('რა თაღლითობებია აქ?', { lang: 'ka' }).actions).toHaveLength(4);
+});
+
+test('in an occupied territory she gets her coordinates', () => {
+  expect(getBriefing('Where am I?', { lat: 43.003, lng: 41.02 }).text).toContain('43.00300, 41.02000');
+});
+
+test.each(['How much is the metro?', 'Is the night train safe?', 'Is street food safe?'])(
+  '%j gets no unrelated facts',
+  (text) => {
+    expect(getBriefing(text, VERA).facts).toEqual([]);
+  },
+);
+
+test('a follow-up about an unknown place does not get the previous score', () => {
+  const history = [{ role: 'user', text: 'Is Gldani safe?' }];
+  expect(getBriefing('What about Paris?', { history }).text).toMatch(/^I do not know the place/);
+});
+
+test('a plan for after dark does not lead to another town', () => {
+  expect(getBriefing('What can I do tonight?', { lat: 42.11, lng: 43.04 }, NIGHT).actions).toEqual([]);
 });

@@ -29,18 +29,26 @@ function formatZoneAndTown({ name, town }: Zone, lang: Lang): string {
   return name.en.includes(town.en) ? name[lang] : `${name[lang]}, ${town[lang]}`;
 }
 
-function describeZone(inquiry: Inquiry, zone: Zone, position: LatLng): Findings {
+function formatScores(zone: Zone, firstPeriod: Period, lang: Lang): string {
+  const t = areaMessages[lang];
+  const formatScore = (period: Period, periodName = t.periods[period]): string =>
+    t.score(periodName, getZoneScore(zone, period), getScoreWord(zone, period, lang).toLowerCase());
+  if (zone.dayScore === zone.nightScore) return formatScore(firstPeriod, t.bothPeriods);
+  return `${formatScore(firstPeriod)}, ${formatScore(firstPeriod === 'day' ? 'night' : 'day')}`;
+}
+
+/** With `currentLocation`, the scores are introduced as those of the place where she is. */
+function describeZone(inquiry: Inquiry, zone: Zone, position: LatLng, currentLocation?: string): Findings {
   const { lang, period, now, subjects } = inquiry;
   const t = areaMessages[lang];
-  const periods: Period[] = period === 'day' ? ['day', 'night'] : ['night', 'day'];
-  const scores = periods.map((each) =>
-    t.score(t.periods[each], getZoneScore(zone, each), getScoreWord(zone, each, lang).toLowerCase()),
-  );
+  const scores = formatScores(zone, period, lang);
   const isDistant = inquiry.position && getDistance(inquiry.position, position) > SAME_TOWN_DISTANCE_M;
   const darkness = period === 'day' && !subjects.has('day') && getDaytimeDarkness(position, now);
   return createFindings(
     [
-      t.estimate(isDistant ? formatZoneAndTown(zone, lang) : zone.name[lang], scores.join(', ')),
+      currentLocation
+        ? `${t.here(currentLocation)} ${t.estimateHere(scores)}`
+        : t.estimate(isDistant ? formatZoneAndTown(zone, lang) : zone.name[lang], scores),
       darkness && t.darkness[darkness],
       (period === 'night' || darkness) && zone.nightScore <= MAX_LOW_SCORE && t.avoidWalking,
       hasLittleInformation(zone) && t.littleInformation,
@@ -105,7 +113,9 @@ function describeLocation(inquiry: Inquiry, location: NamedLocation): Findings {
   const name = location.name[inquiry.lang];
   if ('zones' in location) return describeZoneGroup(inquiry, name, location.zones);
   if (location.kind === 'zone') return describeZone(inquiry, location.zone, location.position);
+  const isInZone = inquiry.atlas.readArea(location.position, inquiry.period).kind === 'inside';
   return mergeFindings(
+    createFindings([location.kind === 'mapped' && isInZone && t.surroundingZone(name)]),
     describePosition(inquiry, location.position, t.unrated(name)),
     createFindings([location.kind === 'place' && location.place.sight?.isDaylightOnly && t.daylightOnly]),
   );
@@ -144,11 +154,16 @@ export function findAreaFacts(inquiry: Inquiry): Findings {
   if (cityFindings) return cityFindings;
   // Says whose score follows, because she may have named a place that we do not know.
   const reading = inquiry.atlas.readArea(position, inquiry.period);
-  const here =
-    (subjects.has('whereAmI') && inquiry.description) ||
-    (reading.kind === 'inside' && formatZoneAndTown(reading.zone, lang));
+  const description = subjects.has('whereAmI') ? inquiry.description : undefined;
+  if (reading.kind === 'inside')
+    return describeZone(
+      inquiry,
+      reading.zone,
+      position,
+      description ?? formatZoneAndTown(reading.zone, lang),
+    );
   return mergeFindings(
-    createFindings([here && areaMessages[lang].here(here)]),
+    createFindings([description && areaMessages[lang].here(description)]),
     describePosition(inquiry, position, areaMessages[lang].unratedHere),
   );
 }

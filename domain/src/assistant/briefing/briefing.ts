@@ -1,8 +1,8 @@
-import { getDistance } from 'geolib';
 import type { Question } from '../../api/assistant';
 import type { ContentPack } from '../../content/pack';
 import type { Score } from '../../content/zone';
 import type { LatLng } from '../../geo/coordinates';
+import { isAbroad } from '../../map/abroad';
 import type { Atlas } from '../../map/atlas';
 import { getDaytimeDarkness } from '../../map/darkness';
 import { getScoreWord } from '../../map/score';
@@ -10,10 +10,10 @@ import { formatGeorgiaDateTime } from '../../text/format';
 import { getGeorgiaHour } from '../../time/georgia-time';
 import { type Period, periodAt } from '../../time/period';
 import { HOUR_MS } from '../../time/units';
-import { classifyTopic } from '../classify-topic';
+import { classifyTopic, detectPlaceCategory } from '../classify-topic';
 import { createLocationFinder } from '../locations/location-finder';
 import { listNamedLocations } from '../locations/named-locations';
-import { hasPlaceName } from '../locations/unknown-name';
+import { listPlaceNames } from '../locations/unknown-name';
 import { createMatcher } from '../matching/matcher';
 import { tokenizeText } from '../matching/tokenize';
 import type { ReplyAction } from '../reply-action';
@@ -23,7 +23,7 @@ import { readFigures } from './figures';
 import { gatherFindings } from './gather-findings';
 import type { Inquiry } from './inquiry';
 import { resolveGenericName } from './local-names';
-import { sortByDistance } from './nearest-findings';
+import { resolveMapNames } from './map-locations';
 import { type Subject, SUBJECT_WORDS } from './subject-words';
 
 /** Everything of ours that an engine may state in its reply to one question. */
@@ -40,11 +40,11 @@ export interface Briefing {
 
 export type BriefingBuilder = (question: Question, now: Date) => Briefing;
 
-type TextAnalysis = Pick<Inquiry, 'text' | 'subjects' | 'locations' | 'figures'> & { topic: Topic };
+type TextAnalysis = Pick<Inquiry, 'text' | 'subjects' | 'locations' | 'category' | 'figures'> & {
+  topic: Topic;
+};
 
 const MAX_ACTION_COUNT = 4;
-/** Content has no national border. Every settled part of Georgia is this close to one of its places. */
-const MAX_COVERED_DISTANCE_M = 40_000;
 const MIN_CORRECTED_LENGTH = 7;
 
 function getAskedPeriod({ figures, subjects }: TextAnalysis, now: Date): Period {
@@ -56,26 +56,34 @@ function getAskedPeriod({ figures, subjects }: TextAnalysis, now: Date): Period 
 
 /** Completes a follow-up such as "and at night?" from the previous question. */
 function mergeFollowUp(current: TextAnalysis, previous: TextAnalysis): TextAnalysis {
-  const locations = current.locations.length > 0 ? current.locations : previous.locations;
+  const hasOwnPlace = current.locations.length > 0 || listPlaceNames(current.text).length > 0;
+  const locations = hasOwnPlace ? current.locations : previous.locations;
   if (current.topic !== 'other' && current.topic !== previous.topic) return { ...current, locations };
-  const isSameTrip = current.locations.length === 0;
   return {
     topic: previous.topic,
-    text: `${current.text}\n${previous.text}`,
+    text: hasOwnPlace ? current.text : `${current.text}\n${previous.text}`,
+    category: current.category ?? previous.category,
     subjects: new Set(
       [...previous.subjects, ...current.subjects].filter(
         (subject) => subject !== 'night' || !current.subjects.has('day'),
       ),
     ),
     locations,
-    figures: isSameTrip
-      ? {
+    figures: hasOwnPlace
+      ? current.figures
+      : {
           ...current.figures,
           km: current.figures.km ?? previous.figures.km,
           quoteGel: current.figures.quoteGel ?? previous.figures.quoteGel,
-        }
-      : current.figures,
+        },
   };
+}
+
+/** Resolves the names whose meaning depends on her position or on the map data. */
+function resolveLocations(inquiry: Inquiry): Inquiry {
+  const locations = resolveMapNames({ ...inquiry, locations: resolveGenericName(inquiry) });
+  const hasUnknownPlace = locations.length === 0 && listPlaceNames(inquiry.text).length > 0;
+  return { ...inquiry, locations, hasUnknownPlace };
 }
 
 /** Indexes `content`, and returns the pure function that briefs an engine on a question. */
@@ -88,14 +96,18 @@ export function createBriefingBuilder(content: ContentPack, atlas: Atlas): Brief
 
   function analyzeText(text: string): TextAnalysis {
     const tokens = tokenizeText(text);
-    const matches = matchSubjects(tokens).filter(
-      ({ isCorrected, start }) => !isCorrected || (tokens[start]?.text.length ?? 0) >= MIN_CORRECTED_LENGTH,
-    );
+    const matches = matchSubjects(tokens)
+      .filter(
+        ({ isCorrected, start }) => !isCorrected || (tokens[start]?.text.length ?? 0) >= MIN_CORRECTED_LENGTH,
+      )
+      // The town of Gori has the Latin spelling of the Russian for "mountains".
+      .filter(({ start }) => tokens[start]?.text !== 'gori');
     return {
       text,
       topic: classifyTopic(text),
       subjects: new Set(matches.map(({ id }) => id)),
       locations: findLocations(tokens),
+      category: detectPlaceCategory(text),
       figures: readFigures(text),
     };
   }
@@ -110,17 +122,15 @@ export function createBriefingBuilder(content: ContentPack, atlas: Atlas): Brief
   }
 
   function isOutsideGeorgia(position: LatLng): boolean {
-    const [nearest] = sortByDistance(content.places, position);
-    const isCovered = nearest !== undefined && getDistance(position, nearest) <= MAX_COVERED_DISTANCE_M;
-    return !isCovered && !atlas.readArea(position, 'day').occupied;
+    const { kind, occupied } = atlas.readArea(position, 'day');
+    return kind === 'unrated' && occupied?.kind !== 'inside' && isAbroad(atlas, position);
   }
 
   return (question, now) => {
     const { lang, lat, lng } = question;
     const analysis = analyzeQuestion(question);
     const reportedPosition = typeof lat === 'number' && typeof lng === 'number' ? { lat, lng } : null;
-    const isAbroad = reportedPosition !== null && isOutsideGeorgia(reportedPosition);
-    const position = isAbroad ? null : reportedPosition;
+    const position = reportedPosition && !isOutsideGeorgia(reportedPosition) ? reportedPosition : null;
     const inquiry: Inquiry = {
       ...analysis,
       content,
@@ -129,16 +139,13 @@ export function createBriefingBuilder(content: ContentPack, atlas: Atlas): Brief
       lang,
       now,
       position,
-      isAbroad,
-      hasUnknownPlace: analysis.locations.length === 0 && hasPlaceName(question.text),
+      isAbroad: reportedPosition !== null && position === null,
+      hasUnknownPlace: false,
       period: getAskedPeriod(analysis, now),
       description: question.description?.[lang],
       nationality: question.nationality ?? null,
     };
-    const { facts, actions } = gatherFindings(
-      { ...inquiry, locations: resolveGenericName(inquiry) },
-      analysis.topic,
-    );
+    const { facts, actions } = gatherFindings(resolveLocations(inquiry), analysis.topic);
     const period = periodAt(now);
     const reading = position && atlas.readArea(position, period);
     return {

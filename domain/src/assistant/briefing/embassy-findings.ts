@@ -32,14 +32,12 @@ function findNamedCountryCode({ text, content }: Inquiry): string | undefined {
 }
 
 export function findEmbassyFacts(inquiry: Inquiry): Findings {
-  const { content, lang, subjects } = inquiry;
+  const { content, lang } = inquiry;
   const t = guideMessages[lang];
-  const passportAdvice = subjects.has('lostPassport') && t.lostPassport;
   const countryCode = findNamedCountryCode(inquiry) ?? inquiry.nationality;
   const embassy = findEmbassy(content.embassies, countryCode);
   const screenAction = countryCode === inquiry.nationality && createScreenAction('embassy', lang);
-  if (!embassy)
-    return createFindings([passportAdvice, countryCode ? t.noEmbassy : t.noNationality], [screenAction]);
+  if (!embassy) return createFindings([countryCode ? t.noEmbassy : t.noNationality], [screenAction]);
 
   const [mission] = embassy.missions;
   const lines = [...(mission?.lines ?? []), ...embassy.emergencyLines].slice(0, MAX_LINE_COUNT);
@@ -49,7 +47,7 @@ export function findEmbassyFacts(inquiry: Inquiry): Findings {
     lines.map((line) => `${formatLineName(line, lang)}: ${formatPhone(line.phone)}`),
   ];
   return createFindings(
-    [passportAdvice, formatList(heading.join(' · '), details.flat()), embassy.note?.[lang]],
+    [formatList(heading.join(' · '), details.flat()), embassy.note?.[lang]],
     [...lines.map(({ phone }) => createDialAction(phone)), screenAction],
   );
 }

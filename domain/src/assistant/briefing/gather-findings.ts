@@ -1,5 +1,5 @@
+import { formatCoordinates } from '../../geo/coordinates';
 import { formatGeorgiaTime } from '../../text/format';
-import { detectPlaceCategory } from '../classify-topic';
 import type { Topic } from '../topic';
 import { createScreenAction } from './actions';
 import { findAreaFacts, findPositionFacts, findSunsetFacts, findTonightFacts } from './area-findings';
@@ -15,6 +15,7 @@ import {
 import { createFindings, type Findings, type Inquiry, mergeFindings } from './inquiry';
 import { areaMessages } from './messages/area';
 import { guideMessages } from './messages/guides';
+import { findMishapFacts } from './mishap-findings';
 import { findDistanceFacts, findNearestFacts } from './nearest-findings';
 import { findPhraseFacts } from './phrase-findings';
 import { findPlanFacts } from './plan-findings';
@@ -23,18 +24,29 @@ import type { Subject } from './subject-words';
 
 type FindersBySubject = Partial<Record<Subject, (inquiry: Inquiry) => Findings>>;
 
+function prependFact(fact: string, findings: Findings): Findings {
+  return mergeFindings(createFindings([fact]), findings);
+}
+
 /** Subjects that decide the answer whatever the topic, in order of precedence. */
 const SPECIFIC_SUBJECTS: FindersBySubject = {
   whereAmI: findPositionFacts,
-  lostPassport: findEmbassyFacts,
   embassy: findEmbassyFacts,
   numbers: findNumberFacts,
   medicines: (inquiry) => findAdviceFacts(inquiry, 'medicines'),
   dogs: (inquiry) => findAdviceFacts(inquiry, 'stray-dogs'),
-  protests: (inquiry) => findAdviceFacts(inquiry, 'protests'),
+  protests: (inquiry) =>
+    mergeFindings(
+      findAdviceFacts(inquiry, 'protests'),
+      createFindings([guideMessages[inquiry.lang].noLiveNews]),
+    ),
   insurance: (inquiry) => findAdviceFacts(inquiry, 'insurance'),
   minorities: (inquiry) => findAdvicePoints(inquiry, 'LGBT'),
-  transportHours: (inquiry) => findAdvicePoints(inquiry, 'count on public transport'),
+  transportHours: (inquiry) =>
+    mergeFindings(
+      findAdvicePoints(inquiry, 'count on public transport'),
+      inquiry.period === 'night' && findTaxiSafetyFacts(inquiry),
+    ),
   sunset: findSunsetFacts,
   scooters: (inquiry) => findTransportAppFacts(inquiry, 'scooter'),
   checkIn: ({ lang }) =>
@@ -49,7 +61,8 @@ const SPECIFIC_SUBJECTS: FindersBySubject = {
 const ACTIVITY_SUBJECTS: FindersBySubject = {
   rideApps: (inquiry) => findTransportAppFacts(inquiry, 'ride'),
   arrival: (inquiry) => findAdviceFacts(inquiry, 'arriving-at-night'),
-  simCard: (inquiry) => findAdvicePoints(inquiry, 'SIM'),
+  simCard: (inquiry) =>
+    prependFact(guideMessages[inquiry.lang].simAtAirport, findAdvicePoints(inquiry, 'SIM')),
   mountains: (inquiry) => findAdviceFacts(inquiry, 'mountains'),
   roads: (inquiry) => findAdviceFacts(inquiry, 'roads'),
   unsupported: () => createFindings([]),
@@ -81,18 +94,29 @@ function findOccupiedFacts(inquiry: Inquiry, topic: Topic): Findings | undefined
 function findInsideOccupiedFacts(inquiry: Inquiry): Findings | undefined {
   const { position, atlas, period, lang } = inquiry;
   if (!position || atlas.readArea(position, period).occupied?.kind !== 'inside') return undefined;
-  return mergeFindings(createFindings([areaMessages[lang].insideOccupied]), findEmbassyFacts(inquiry));
+  const t = areaMessages[lang];
+  return mergeFindings(
+    createFindings([t.insideOccupied, t.coordinates(formatCoordinates(position))]),
+    findEmbassyFacts(inquiry),
+  );
+}
+
+function findEveningFacts(inquiry: Inquiry): Findings {
+  const { subjects, lang } = inquiry;
+  if (!subjects.has('outing') || subjects.has('safety') || subjects.has('worstAreas'))
+    return findTonightFacts(inquiry);
+  return subjects.has('bar')
+    ? prependFact(guideMessages[lang].noVenues, findTonightFacts(inquiry))
+    : findPlanFacts(inquiry);
 }
 
 function findGeneralFacts(inquiry: Inquiry, topic: Topic): Findings {
   const { subjects, locations, position } = inquiry;
-  if (topic === 'other' && subjects.has('airport')) return findFareFacts(inquiry);
+  if (topic === 'other' && subjects.has('airport'))
+    return prependFact(guideMessages[inquiry.lang].taxiSafety, findFareFacts(inquiry));
   if (topic !== 'other' && subjects.has('publicTransport') && locations.every(({ kind }) => kind === 'city'))
     return findAdvicePoints(inquiry, 'public transport');
-  if (topic === 'tonight' && subjects.has('outing') && !subjects.has('safety') && !subjects.has('worstAreas'))
-    return findPlanFacts(inquiry);
-  if (topic === 'tonight') return findTonightFacts(inquiry);
-  // We have no prices except those of taxis.
+  if (topic === 'tonight') return findEveningFacts(inquiry);
   if (topic === 'other' && subjects.has('price') && !subjects.has('goThere')) return createFindings([]);
   if (locations.length > 0 && (topic === 'area' || !subjects.has('alone'))) return findAreaFacts(inquiry);
   const isAboutHere =
@@ -102,21 +126,29 @@ function findGeneralFacts(inquiry: Inquiry, topic: Topic): Findings {
   return subjects.has('bar') && findMatchingScam(inquiry) ? findScamFacts(inquiry) : createFindings([]);
 }
 
+function isAboutTicketPrice({ subjects, locations }: Inquiry): boolean {
+  const isAboutStation =
+    subjects.has('distance') || subjects.has('busStation') || locations.some(({ kind }) => kind !== 'city');
+  return subjects.has('price') && subjects.has('publicTransport') && !subjects.has('taxi') && !isAboutStation;
+}
+
 function findTopicFacts(inquiry: Inquiry, topic: Topic): Findings {
-  const { subjects, text, locations } = inquiry;
+  const { subjects, category, locations } = inquiry;
+  // We have no prices except those of taxis.
+  if (isAboutTicketPrice(inquiry)) return createFindings([]);
   if (topic === 'fare') {
     const isAboutApps = subjects.has('rideApps') && !subjects.has('price');
     return isAboutApps ? findTransportAppFacts(inquiry, 'ride') : findFareFacts(inquiry);
   }
-  const category = detectPlaceCategory(text);
   if (category === 'atm' && subjects.has('safety'))
     return mergeFindings(findScamFacts(inquiry), findNearestFacts(inquiry, category));
   const isAboutNamedPlace =
-    (subjects.has('distance') || topic === 'nearest') &&
+    (subjects.has('distance') || subjects.has('whereIs') || topic === 'nearest') &&
     !subjects.has('unsupported') &&
     !subjects.has('exchange') &&
     (category === null || (category === 'landmark' && locations.some(({ kind }) => kind === 'place')));
-  const distanceFindings = isAboutNamedPlace && topic !== 'area' && findDistanceFacts(inquiry);
+  const isAboutSafety = topic === 'area' && (subjects.has('safety') || !subjects.has('distance'));
+  const distanceFindings = isAboutNamedPlace && !isAboutSafety && findDistanceFacts(inquiry);
   if (distanceFindings) return distanceFindings;
   if (topic === 'plan' && subjects.has('goThere') && locations.some((location) => !('zones' in location)))
     return findAreaFacts(inquiry);
@@ -138,10 +170,16 @@ export function gatherFindings(inquiry: Inquiry, topic: Topic): Findings {
   if (occupiedFindings) return occupiedFindings;
   const isAboutRide = topic === 'fare' || figures.km !== null || subjects.has('taxi');
   if (figures.quoteGel !== null && isAboutRide) return findFareFacts(inquiry);
-  if (topic === 'scam') return findScamFacts(inquiry);
-  const isAboutService = topic === 'nearest' && ![null, 'metro'].includes(detectPlaceCategory(inquiry.text));
-  const finders = isAboutService
-    ? { numbers: findNumberFacts, medicines: SPECIFIC_SUBJECTS.medicines }
-    : SPECIFIC_SUBJECTS;
-  return findBySubject(inquiry, finders) ?? findTopicFacts(inquiry, topic);
+  if (topic === 'scam') return findMishapFacts(inquiry) ?? findScamFacts(inquiry);
+  const isAboutService = topic === 'nearest' && inquiry.category !== null && inquiry.category !== 'metro';
+  if (!isAboutService)
+    return (
+      findMishapFacts(inquiry) ?? findBySubject(inquiry, SPECIFIC_SUBJECTS) ?? findTopicFacts(inquiry, topic)
+    );
+  const { numbers, medicines } = SPECIFIC_SUBJECTS;
+  // The place that she asks for may differ from the one that the mishap suggests.
+  return mergeFindings(
+    findMishapFacts(inquiry),
+    findBySubject(inquiry, { numbers, medicines }) ?? findTopicFacts(inquiry, topic),
+  );
 }

@@ -1,4 +1,5 @@
 import type { ContentPack } from '../../content/pack';
+import type { PlaceCategory } from '../../content/place-category';
 import type { LatLng } from '../../geo/coordinates';
 import type { Lang } from '../../language';
 import type { Atlas } from '../../map/atlas';
@@ -21,8 +22,10 @@ export interface Inquiry {
   period: Period;
   subjects: Set<Subject>;
   locations: NamedLocation[];
-  /** Whether the question names a place that the content lacks. */
+  /** Whether the question names a place that neither the content nor the map data has. */
   hasUnknownPlace: boolean;
+  /** The category of place that the question asks for. */
+  category: PlaceCategory | null;
   figures: Figures;
   /** `null` when her position is unknown or outside Georgia. */
   position: LatLng | null;

@@ -1,7 +1,6 @@
 import { getDistance, getRhumbLineBearing } from 'geolib';
 import type { PlaceCategory } from '../../content/place-category';
 import type { LatLng } from '../../geo/coordinates';
-import type { Lang } from '../../language';
 import { formatOpeningHours } from '../../map/opening-hours';
 import { CATEGORY_NAMES, type MapPlace } from '../../map/places';
 import { EMERGENCY_NUMBER } from '../../sos/emergency-number';
@@ -34,16 +33,19 @@ function mergeClinicCategory(category: PlaceCategory): Exclude<PlaceCategory, 'c
   return category === 'clinic24' ? 'hospital' : category;
 }
 
+function needsOpenPlace({ period, subjects }: Inquiry): boolean {
+  return period === 'night' || subjects.has('openNow');
+}
+
 function listNearest(inquiry: Inquiry, category: PlaceCategory, origin: LatLng): MapPlace[] {
-  const { atlas, content, period, subjects } = inquiry;
+  const { atlas, content } = inquiry;
   // The map data's hospitals include dental and cosmetic clinics, so only the editor's are named.
   const candidates = category === 'hospital' || category === 'landmark' ? content.places : atlas.places;
   const places = sortByDistance(
     candidates.filter((place) => mergeClinicCategory(place.category) === category && !place.terminal),
     origin,
   );
-  const alwaysOpen =
-    (period === 'night' || subjects.has('openNow')) && places.find(({ hours }) => hours === '24/7');
+  const alwaysOpen = needsOpenPlace(inquiry) && places.find(({ hours }) => hours === '24/7');
   const preferred =
     alwaysOpen && getDistance(origin, alwaysOpen) <= MAX_CLOSE_DISTANCE_M * 2 ? [alwaysOpen] : [];
   const listed = [...new Set([...preferred, ...places.slice(0, LISTED_PLACE_COUNT)])].slice(
@@ -58,12 +60,17 @@ function listNearest(inquiry: Inquiry, category: PlaceCategory, origin: LatLng):
     .filter((place) => getSafeBearing(atlas, origin, place) !== null);
 }
 
-function formatPlace(place: MapPlace, origin: LatLng, lang: Lang): string {
+function formatPlace(inquiry: Inquiry, place: MapPlace, origin: LatLng): string {
+  const { lang } = inquiry;
   const details = [
     `${formatDistance(getDistance(origin, place), lang)} ${formatHeading(getRhumbLineBearing(origin, place), lang)}`,
     place.address?.[lang],
-    place.hours && formatOpeningHours(place.hours, lang),
-    place.careNote?.[lang],
+    // A care note states the hours itself, and which services they apply to.
+    place.careNote?.[lang] ?? (place.hours && formatOpeningHours(place.hours, lang)),
+    place.category === 'pharmacy' &&
+      !place.hours &&
+      needsOpenPlace(inquiry) &&
+      placeMessages[lang].hoursUnknown,
   ];
   return `${place.name[lang]} — ${details.filter(Boolean).join(' · ')}`;
 }
@@ -117,18 +124,18 @@ export function findNearestFacts(inquiry: Inquiry, askedCategory: PlaceCategory 
     (place) =>
       (category || place.name[lang].includes(CATEGORY_NAMES[place.category][lang])
         ? ''
-        : `${CATEGORY_NAMES[place.category][lang]}: `) + formatPlace(place, origin, lang),
+        : `${CATEGORY_NAMES[place.category][lang]}: `) + formatPlace(inquiry, place, origin),
   );
   const isUrgent = category === 'police' || category === 'hospital';
   return createFindings(
     [
-      !category && t.categories,
       places.every((place) => getDistance(origin, place) > MAX_CLOSE_DISTANCE_M) && t.noneClose,
       lines.length > 0 &&
         formatList(t.heading(category ? t.nearest[category] : t.helpPoints, location?.name[lang]), lines),
       getOccupiedWarning(inquiry, origin),
       isUrgent && t.emergency,
-      category === 'pharmacy' && t.hoursUnknown,
+      category === 'pharmacy' && t.checkHours,
+      !category && t.categories,
     ],
     [
       isUrgent && createDialAction(EMERGENCY_NUMBER),

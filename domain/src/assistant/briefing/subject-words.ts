@@ -1,7 +1,9 @@
 import type { LocalizedText } from '../../language';
+import { MISHAP_WORDS } from './mishap-words';
 
 /** What a question is about, in more detail than its topic. docs/recognition.md describes the syntax. */
 export const SUBJECT_WORDS = {
+  ...MISHAP_WORDS,
   whereAmI: {
     en: 'where am i, where i am $, what|which street|area|district|neighbourhood|neighborhood .. am|this, whats|is my location|address|coordinates',
     ka: 'სად ვარ|ვიმყოფები, რომელ ქუჩაზე|უბანში ვარ',
@@ -11,11 +13,6 @@ export const SUBJECT_WORDS = {
     en: 'embassy|embassies|consul*',
     ka: 'საელჩო*|საკონსულო*|კონსულ*',
     ru: 'посольств*|консульств*|консул',
-  },
-  lostPassport: {
-    en: 'passport + lost|lose|stolen|missing',
-    ka: 'პასპორტ* + *კარგ*|მომპარ*',
-    ru: 'паспорт* + потеря*|украл*|пропал*',
   },
   numbers: {
     en: 'emergency|police|ambulance|fire .. number|numbers, number .. police|ambulance|emergency|emergencies, hotline|helpline|112|911, what|which number, who .. call',
@@ -93,9 +90,9 @@ export const SUBJECT_WORDS = {
     ru: 'можно|стоит + пойти|идти|подняться|гулять|погулять',
   },
   publicTransport: {
-    en: 'metro|subway|bus|buses|train, public transport',
-    ka: 'მეტრო*|ავტობუს*|ტრანსპორტ*|მატარებ*',
-    ru: 'метро|автобус*|транспорт*|поезд|поезде',
+    en: 'metro|subway|bus|buses, public transport',
+    ka: 'მეტრო*|ავტობუს*|ტრანსპორტ*',
+    ru: 'метро|автобус*|транспорт*',
   },
   oldTown: { en: 'old town|city', ka: 'ძველ* ქალაქ*', ru: 'стар* город*' },
   seafront: {
@@ -113,9 +110,9 @@ export const SUBJECT_WORDS = {
   sunset: { en: 'sunset, get|gets dark', ka: 'ბნელდება, მზე ჩადის', ru: 'темнеет|стемнеет|закат' },
   safety: { en: 'safe|risky|dangerous|unsafe', ka: 'უსაფრთხო*|საშიშ*|სახიფათო*', ru: 'безопасно|опасно' },
   outing: {
-    en: 'where .. go, what .. see, things to do',
+    en: 'where .. go, what .. see, things to do, what .. do tonight, what .. do this evening',
     ka: 'სად წავიდე|გავისეირნო, რა ვნახო',
-    ru: 'куда .. сходить|пойти, где погулять, что посмотреть',
+    ru: 'куда .. сходить|пойти, где погулять, что посмотреть, чем заняться',
   },
   airport: { en: 'airport*', ka: 'აეროპორტ*', ru: 'аэропорт*' },
   taxi: { en: 'taxi*|cab|cabs|driver*', ka: 'ტაქს*|მძღოლ*', ru: 'такси*|водител*' },
@@ -150,6 +147,11 @@ export const SUBJECT_WORDS = {
     ka: 'ხვალ*|დღე|დღის|დღეში|დღიანი',
     ru: 'завтра*|выходны*|день|дня|дней',
   },
+  severalDays: {
+    en: '2|3|4|5|two|three|four|five|few days, a|one week',
+    ka: '2|3|4|5|ორ|ორი|სამ|სამი|ოთხი|რამდენიმე დღე|დღეში|დღით',
+    ru: '2|3|4|5|два|три|четыре|пять|несколько дня|дней, неделю',
+  },
   dayTrip: {
     en: 'day trip|trips, excursion*|outside',
     ka: 'ექსკურსი*|ქალაქგარეთ|ერთდღიან*',
@@ -172,10 +174,11 @@ export const SUBJECT_WORDS = {
     ru: '24|круглосуточн*|открыт*|дежурн*',
   },
   distance: {
-    en: 'how far, where is|are, wheres, how .. get to, directions',
-    ka: 'სად არის, სადაა, რა მანძილ*, შორს*, როგორ მივიდე|მოვხვდე|ჩავიდე',
-    ru: 'далеко, где находится, как дойти|добраться|доехать|пройти',
+    en: 'how far, how .. get to, directions',
+    ka: 'რა მანძილ*, შორს*, როგორ მივიდე|მოვხვდე|ჩავიდე',
+    ru: 'далеко, сколько идти, как дойти|добраться|доехать|пройти',
   },
+  whereIs: { en: 'where is|are, wheres', ka: 'სად არის, სადაა', ru: 'где находится' },
   price: {
     en: 'how much, price*|cost*|fare|fares|expensive|cheap*',
     ka: 'ღირს|ეღირება|ფას*|ძვირ*|რამდენ*|დამიჯდება',
@@ -185,9 +188,9 @@ export const SUBJECT_WORDS = {
   followUp: { en: '^ and, what|how about, safe|get|go|see there', ka: '^ და, იქ', ru: '^ а|и, там|туда' },
   time: { en: 'what time is it, local time', ka: 'რომელი საათია', ru: 'который час, сколько .. времени $' },
   unsupported: {
-    en: 'weather|forecast|visa|visas|wifi|tipping|plug|socket|restaurant*|supermarket*|khinkali|khachapuri|vegan|recipe|ticket|tickets, tap water, exchange rate',
-    ka: 'ამინდ*|ვიზა|რესტორ*|სუპერმარკეტ*|ხინკალ*|ხინკლ*|ხაჭაპურ*|ბილეთ*|ონკან*',
-    ru: 'погод*|виза|визу|чаевы*|розетк*|ресторан*|супермаркет*|хинкали|хачапури|билет*|крана',
+    en: 'weather|forecast|food|visa|visas|wifi|tipping|plug|socket|restaurant*|supermarket*|khinkali|khachapuri|vegan|recipe|ticket|tickets, tap water, exchange rate, i|we|to tip, trains, night|overnight|by train',
+    ka: 'ამინდ*|ვიზა|რესტორ*|სუპერმარკეტ*|ხინკალ*|ხინკლ*|ხაჭაპურ*|ბილეთ*|ონკან*|მატარებ*',
+    ru: 'погод*|виза|визу|чаевы*|розетк*|ресторан*|супермаркет*|хинкали|хачапури|билет*|крана|поезд|поезде',
   },
 } satisfies Record<string, LocalizedText>;
 

@@ -2,8 +2,9 @@
 export const LOCATION_ALIASES: Record<string, string> = {
   Abkhazia: `Sukhumi, Sokhumi, Sukhum, Сухум, სოხუმი, Gagra, Гагра, გაგრა, Pitsunda, Пицунда, ბიჭვინთა, Gali,
     გალი, Gudauta, Гудаута, Ochamchire, Очамчира, ოჩამჩირე, New Athos, Новый Афон, ახალი ათონი, Ritsa, Рица,
-    Рицу, Рице, რიწა, Kodori, Tkvarcheli`,
-  'South Ossetia': 'Ossetia, Осетия, ოსეთი, Tskhinvali, Цхинвал, ცხინვალი, Akhalgori, ახალგორი, სამაჩაბლო',
+    Рицу, Рице, რიწა, Kodori, Tkvarcheli, Gulripshi, Гульрипш, გულრიფში`,
+  'South Ossetia': `Ossetia, Осетия, ოსეთი, Tskhinvali, Цхинвал, ცხინვალი, Akhalgori, ახალგორი, სამაჩაბლო,
+    Leningor, Java, ჯავა, Kvaisa, Znauri`,
   Tbilisi: 'Tiflis, Tblisi',
   Kakheti: 'Кахетия',
   Imereti: 'Имеретия',

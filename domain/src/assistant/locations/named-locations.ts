@@ -7,6 +7,8 @@ import type { LocalizedText } from '../../language';
 
 export type NamedLocation = { name: LocalizedText; position: LatLng } & (
   | { kind: 'occupied' }
+  /** A street or settlement that only the map data has. */
+  | { kind: 'mapped' }
   | { kind: 'city' | 'region'; zones: Zone[] }
   | { kind: 'zone'; zone: Zone }
   | { kind: 'place'; place: Place }

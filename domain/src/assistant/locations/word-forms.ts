@@ -22,7 +22,7 @@ export function getSoundKey(word: string): string {
     .replace(/(.)\1/g, '$1');
 }
 
-function getStem({ text, script }: Token): string {
+export function getStem({ text, script }: Token): string {
   if (script === 'cyrillic') return text.replace(RUSSIAN_ENDING, '');
   const ending = script === 'georgian' ? GEORGIAN_CASE_ENDING : LATIN_GEORGIAN_CASE_ENDING;
   return text.replace(ending, '').replace(/[აეიოუaeiou]$/, '');

@@ -5,6 +5,10 @@ export const areaMessages = defineMessages({
     periods: { day: 'by day', night: 'at night' },
     score: (period: string, score: number, word: string) => `${score} of 5 ${period} (${word})`,
     estimate: (name: string, scores: string) => `${name}: our estimate is ${scores}.`,
+    bothPeriods: 'by day and at night',
+    estimateHere: (scores: string) => `Our estimate is ${scores}.`,
+    surroundingZone: (name: string) =>
+      `${name} has no score of its own. At least part of it lies in the area below. Names repeat, so check that this is the one you mean.`,
     here: (name: string) => `Your location: ${name}.`,
     coordinates: (coordinates: string) => `Your coordinates: ${coordinates}.`,
     approximate: (distance: string) =>
@@ -15,7 +19,7 @@ export const areaMessages = defineMessages({
       `${name}: we have no rating for this place. That does not mean it is safe, or that it is unsafe.`,
     unknownPlace:
       'I do not know the place you named, so I cannot say whether it is safe. I cover the main towns, neighbourhoods and sights of Georgia; try the nearest of those.',
-    avoidWalking: 'Avoid walking there alone after dark.',
+    avoidWalking: 'Avoid walking alone in this area after dark.',
     sunset: (time: string) => `The sun sets at about ${time} today.`,
     daylightOnly: 'Go there in daylight only.',
     noPosition: 'I do not know where you are. Name a town or neighbourhood, or turn on location.',
@@ -45,6 +49,10 @@ export const areaMessages = defineMessages({
     periods: { day: 'დღისით', night: 'ღამით' },
     score: (period, score, word) => `${period} 5-დან ${score} (${word})`,
     estimate: (name, scores) => `${name}: ჩვენი შეფასებით, ${scores}.`,
+    bothPeriods: 'დღისითაც და ღამითაც',
+    estimateHere: (scores) => `ჩვენი შეფასებით, ${scores}.`,
+    surroundingZone: (name) =>
+      `${name}: ცალკე შეფასება არ აქვს. მისი ნაწილი მაინც ქვემოთ აღწერილ უბანშია. სახელები მეორდება, ამიტომ გადაამოწმეთ, ამას გულისხმობთ თუ არა.`,
     here: (name) => `თქვენი მდებარეობა: ${name}.`,
     coordinates: (coordinates) => `თქვენი კოორდინატები: ${coordinates}.`,
     approximate: (distance) =>
@@ -56,7 +64,7 @@ export const areaMessages = defineMessages({
       `${name}: ეს ადგილი არ შეგვიფასებია. ეს არც იმას ნიშნავს, რომ უსაფრთხოა, და არც იმას, რომ სახიფათოა.`,
     unknownPlace:
       'ამ ადგილს არ ვიცნობ, ამიტომ ვერ გეტყვით, უსაფრთხოა თუ არა. ვიცნობ საქართველოს მთავარ ქალაქებს, უბნებსა და ღირსშესანიშნაობებს; დაასახელეთ მათგან უახლოესი.',
-    avoidWalking: 'დაბნელების შემდეგ იქ მარტო ფეხით სიარულს მოერიდეთ.',
+    avoidWalking: 'დაბნელების შემდეგ ამ უბანში მარტო ფეხით სიარულს მოერიდეთ.',
     sunset: (time) => `მზის ჩასვლა დღეს: დაახლოებით ${time}.`,
     daylightOnly: 'იქ მხოლოდ დღის სინათლეზე წადით.',
     noPosition: 'არ ვიცი, სად ხართ. დაასახელეთ ქალაქი ან უბანი, ან ჩართეთ მდებარეობა.',
@@ -87,6 +95,10 @@ export const areaMessages = defineMessages({
     periods: { day: 'днём', night: 'ночью' },
     score: (period, score, word) => `${period} ${score} из 5 (${word})`,
     estimate: (name, scores) => `${name}: по нашей оценке, ${scores}.`,
+    bothPeriods: 'и днём, и ночью',
+    estimateHere: (scores) => `По нашей оценке, ${scores}.`,
+    surroundingZone: (name) =>
+      `Отдельной оценки для этого места нет: ${name}. Хотя бы частично оно входит в район, описанный ниже. Названия повторяются, поэтому проверьте, то ли это место.`,
     here: (name) => `Ваше местоположение: ${name}.`,
     coordinates: (coordinates) => `Ваши координаты: ${coordinates}.`,
     approximate: (distance) => `У самой этой точки оценки нет. До ближайшего района с оценкой ${distance}.`,
@@ -97,7 +109,7 @@ export const areaMessages = defineMessages({
       `${name}: для этого места у нас нет оценки. Это не значит ни что там безопасно, ни что опасно.`,
     unknownPlace:
       'Этого места я не знаю, поэтому не могу сказать, безопасно ли там. Я знаю основные города, районы и достопримечательности Грузии: назовите ближайшие из них.',
-    avoidWalking: 'В темноте не ходите там в одиночку.',
+    avoidWalking: 'В темноте не ходите по этому району в одиночку.',
     sunset: (time) => `Закат сегодня примерно в ${time}.`,
     daylightOnly: 'Отправляйтесь туда только засветло.',
     noPosition: 'Я не знаю, где вы. Назовите город или район либо включите геолокацию.',

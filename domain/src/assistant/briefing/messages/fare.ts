@@ -14,8 +14,9 @@ export const fareMessages = defineMessages({
     upTo: (price: string) => `up to ${price}`,
     straightLine: (distance: string, period: string, fare: string) =>
       `That is ${distance} in a straight line, which would cost about ${fare} ${period}. The road is longer, so expect more.`,
-    needDistance: (quote: string) =>
-      `To judge ${quote} I need the road distance. Enter the kilometres in the fare checker, which is free.`,
+    unknownPlace: 'I do not know the place you named, so I cannot measure the trip.',
+    needDistance: (quote: string, distance: string) =>
+      `${quote} would usually cover about ${distance}. To judge it I need the road distance. Enter the kilometres in the fare checker, which is free.`,
     example: (period: string, shortFare: string, longFare: string) =>
       `A taxi ${period} costs about ${shortFare} for 3 km and ${longFare} for 10 km.`,
     foreignCurrency: 'I can only check a price in lari. Ask the driver for the total in lari.',
@@ -34,8 +35,9 @@ export const fareMessages = defineMessages({
     upTo: (price) => `მაქსიმუმ ${price}`,
     straightLine: (distance, period, fare) =>
       `სწორი ხაზით მანძილია ${distance}, რაც ${period} დაახლოებით ${fare} ეღირებოდა. გზა უფრო გრძელია, ამიტომ მეტს ელოდეთ.`,
-    needDistance: (quote) =>
-      `ამ ფასის (${quote}) შესაფასებლად გზის სიგრძე მჭირდება. კილომეტრები ფასის შემოწმების გვერდზე შეიყვანეთ, ეს უფასოა.`,
+    unknownPlace: 'ამ ადგილს არ ვიცნობ, ამიტომ მანძილს ვერ გავზომავ.',
+    needDistance: (quote, distance) =>
+      `${quote} ჩვეულებრივ დაახლოებით ${distance}-ის საფასურია. შესაფასებლად გზის სიგრძე მჭირდება. კილომეტრები ფასის შემოწმების გვერდზე შეიყვანეთ, ეს უფასოა.`,
     example: (period, shortFare, longFare) =>
       `${period} ტაქსით 3 კმ დაახლოებით ${shortFare} ღირს, 10 კმ კი — ${longFare}.`,
     foreignCurrency: 'ფასს მხოლოდ ლარში ვამოწმებ. მძღოლს სრული თანხა ლარში ჰკითხეთ.',
@@ -54,8 +56,9 @@ export const fareMessages = defineMessages({
     upTo: (price) => `до ${price}`,
     straightLine: (distance, period, fare) =>
       `По прямой это ${distance}, что ${period} стоило бы около ${fare}. Дорога длиннее, поэтому выйдет дороже.`,
-    needDistance: (quote) =>
-      `Чтобы оценить цену ${quote}, нужно расстояние по дороге. Введите километры в проверке цены, это бесплатно.`,
+    unknownPlace: 'Этого места я не знаю, поэтому не могу измерить расстояние.',
+    needDistance: (quote, distance) =>
+      `За ${quote} обычно можно проехать около ${distance}. Чтобы оценить цену, нужно расстояние по дороге. Введите километры в проверке цены, это бесплатно.`,
     example: (period, shortFare, longFare) =>
       `Такси ${period} стоит около ${shortFare} за 3 км и около ${longFare} за 10 км.`,
     foreignCurrency: 'Я проверяю цены только в лари. Попросите водителя назвать итоговую сумму в лари.',

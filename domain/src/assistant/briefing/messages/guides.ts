@@ -19,8 +19,9 @@ export const guideMessages = defineMessages({
     noNationality:
       'Name the country in your question, or choose your nationality in Profile, and I will give you the embassy’s address and number.',
     noEmbassy: 'I have no confirmed embassy contact for that country. Check its foreign ministry’s website.',
-    lostPassport:
-      'Report the loss to the police and ask for a written report. Then ask your embassy for an emergency travel document.',
+    noLiveNews: 'I have no live news, so I cannot tell you what is happening today.',
+    noVenues: 'I have no list of bars or clubs to recommend.',
+    simAtAirport: 'I only know how to get a SIM card at the airport.',
     time: (time: string) => `It is ${time}.`,
     checkIn:
       'Start a check-in from Help and choose how long you will be out. If you do not press “I’m safe” in time, we text your trusted contacts your last known location. Starting and confirming need a connection.',
@@ -50,8 +51,9 @@ export const guideMessages = defineMessages({
       'კითხვაში ქვეყანა დაასახელეთ ან პროფილში აირჩიეთ მოქალაქეობა და საელჩოს მისამართსა და ნომერს გეტყვით.',
     noEmbassy:
       'ამ ქვეყნის საელჩოს დადასტურებული კონტაქტი არ მაქვს. ნახეთ მისი საგარეო საქმეთა სამინისტროს საიტი.',
-    lostPassport:
-      'დაკარგვის შესახებ პოლიციას შეატყობინეთ და წერილობითი ცნობა მოითხოვეთ. შემდეგ საელჩოს დროებითი სამგზავრო დოკუმენტი სთხოვეთ.',
+    noLiveNews: 'მიმდინარე ამბები არ მაქვს, ამიტომ ვერ გეტყვით, დღეს რა ხდება.',
+    noVenues: 'ბარებისა და კლუბების სია არ მაქვს, რომ რომელიმე გირჩიოთ.',
+    simAtAirport: 'მხოლოდ ის ვიცი, როგორ იშოვოთ SIM-ბარათი აეროპორტში.',
     time: (time) => `ახლა არის ${time}.`,
     checkIn:
       'დახმარების გვერდზე ჩართეთ უსაფრთხოების ტაიმერი და აირჩიეთ დრო. თუ დროულად არ დააჭერთ ღილაკს „უსაფრთხოდ ვარ“, სანდო კონტაქტებს SMS-ით თქვენს ბოლო მდებარეობას გავუგზავნით. ჩართვასა და დადასტურებას ინტერნეტი სჭირდება.',
@@ -83,8 +85,9 @@ export const guideMessages = defineMessages({
       'Назовите в вопросе страну или выберите гражданство в профиле, и я дам адрес и номер посольства.',
     noEmbassy:
       'Подтверждённых контактов посольства этой страны у меня нет. Посмотрите сайт её министерства иностранных дел.',
-    lostPassport:
-      'Заявите о пропаже в полицию и попросите справку. Затем обратитесь в посольство за временным проездным документом.',
+    noLiveNews: 'Свежих новостей у меня нет, поэтому я не знаю, что происходит сегодня.',
+    noVenues: 'Списка баров и клубов, которые можно посоветовать, у меня нет.',
+    simAtAirport: 'Я знаю только, как получить SIM-карту в аэропорту.',
     time: (time) => `Сейчас ${time}.`,
     checkIn:
       'Включите таймер безопасности в разделе «Помощь» и выберите время. Если вы вовремя не нажмёте «Я в безопасности», мы отправим доверенным контактам SMS с вашим последним местоположением. Для запуска и подтверждения нужен интернет.',

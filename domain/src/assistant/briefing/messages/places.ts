@@ -14,7 +14,8 @@ export const placeMessages = defineMessages({
     heading: (nearest: string, origin: string | undefined) =>
       `${nearest} that I know, in a straight line from ${origin ?? 'you'}:`,
     noneClose: 'I know of none close by. There may be one that is not on our map, so ask locally.',
-    hoursUnknown: 'Places close and hours change, so check before you go far.',
+    hoursUnknown: 'hours unknown',
+    checkHours: 'Places close and hours change, so check before you go far.',
     emergency: 'In an emergency, call 112.',
     helpPoints: 'The nearest places to get help',
     categories: 'I can only find police, hospitals, pharmacies, ATMs, toilets, metro stations and sights.',
@@ -22,17 +23,6 @@ export const placeMessages = defineMessages({
       `${name} is ${distance} from ${origin ?? 'you'} in a straight line. The road is longer.`,
     onMap: (name: string) =>
       `${name} is on our map. I cannot give the distance without your position in Georgia.`,
-    plan: (name: string | undefined) =>
-      name
-        ? `${name}: here is what I would see, in this order.`
-        : 'Here is what I would see near you, in this order.',
-    dayTrips: 'These make good day trips. Pick one a day:',
-    access: { walk: '', ride: 'take a taxi', 'day-trip': 'half a day or more' },
-    daylightOnly: 'daylight only',
-    planAdvice:
-      'I do not have opening hours, so check them first. Start a check-in before you set off, and book a ride back if it is dark.',
-    noSights: 'I know of no sights there. Name another town in Georgia.',
-    noEveningSights: 'I would not suggest any sight there after dark. Ask me about tomorrow.',
     acrossOccupied: 'The straight line crosses occupied territory. Keep to the main roads that go round it.',
     noMetro: 'Only Tbilisi has a metro.',
   },
@@ -49,7 +39,8 @@ export const placeMessages = defineMessages({
     heading: (nearest, origin) =>
       `${nearest} ჩვენს რუკაზე (${origin ? `სწორი ხაზით; ათვლის წერტილი: ${origin}` : 'თქვენგან სწორი ხაზით'}):`,
     noneClose: 'ახლომახლო არცერთი ვიცი. შეიძლება ჩვენს რუკაზე არ იყოს, ამიტომ ადგილობრივებს ჰკითხეთ.',
-    hoursUnknown: 'სამუშაო საათები იცვლება, ამიტომ შორს წასვლამდე გადაამოწმეთ.',
+    hoursUnknown: 'საათები უცნობია',
+    checkHours: 'სამუშაო საათები იცვლება, ამიტომ შორს წასვლამდე გადაამოწმეთ.',
     emergency: 'გადაუდებელ შემთხვევაში დარეკეთ 112-ზე.',
     helpPoints: 'დახმარების უახლოესი პუნქტები',
     categories:
@@ -58,17 +49,6 @@ export const placeMessages = defineMessages({
       `${origin ? `${origin} — ${name}:` : `${name}: თქვენგან`} სწორი ხაზით ${distance}. გზა უფრო გრძელია.`,
     onMap: (name) =>
       `${name} ჩვენს რუკაზეა. მანძილს ვერ გეტყვით, რადგან საქართველოში თქვენი მდებარეობა არ ვიცი.`,
-    plan: (name) =>
-      name
-        ? `${name}: გირჩევთ, ამ თანმიმდევრობით ნახოთ.`
-        : 'თქვენთან ახლოს გირჩევთ, ამ თანმიმდევრობით ნახოთ.',
-    dayTrips: 'ერთდღიანი გასვლისთვის აირჩიეთ ერთ-ერთი:',
-    access: { walk: '', ride: 'ტაქსით', 'day-trip': 'ნახევარი დღე ან მეტი' },
-    daylightOnly: 'მხოლოდ დღისით',
-    planAdvice:
-      'სამუშაო საათები არ ვიცი, ამიტომ წინასწარ გადაამოწმეთ. გასვლამდე ჩართეთ უსაფრთხოების ტაიმერი, სიბნელეში კი ტაქსით დაბრუნდით.',
-    noSights: 'იქაურ ღირსშესანიშნაობებს არ ვიცნობ. დაასახელეთ საქართველოს სხვა ქალაქი.',
-    noEveningSights: 'დაბნელების შემდეგ იქ ვერაფრის ნახვას გირჩევთ. ხვალინდელ დღეზე მკითხეთ.',
     acrossOccupied:
       'სწორი ხაზი ოკუპირებულ ტერიტორიას კვეთს. იარეთ მხოლოდ მთავარი გზებით, რომლებიც მას გვერდს უვლის.',
     noMetro: 'მეტრო მხოლოდ თბილისშია.',
@@ -86,7 +66,8 @@ export const placeMessages = defineMessages({
     heading: (nearest, origin) =>
       `${nearest} на нашей карте (${origin ? `по прямой; точка отсчёта: ${origin}` : 'по прямой от вас'}):`,
     noneClose: 'Поблизости я ничего такого не знаю. На нашей карте есть не всё, поэтому спросите у местных.',
-    hoursUnknown: 'Часы работы меняются, поэтому уточните их, прежде чем идти далеко.',
+    hoursUnknown: 'часы работы неизвестны',
+    checkHours: 'Часы работы меняются, поэтому уточните их, прежде чем идти далеко.',
     emergency: 'В экстренном случае звоните 112.',
     helpPoints: 'Ближайшие пункты помощи',
     categories:
@@ -95,17 +76,6 @@ export const placeMessages = defineMessages({
       `${origin ? `${origin} — ${name}: ${distance}` : `${name}: ${distance} от вас`} по прямой. По дороге выйдет больше.`,
     onMap: (name) =>
       `${name} есть на нашей карте. Расстояние назвать не могу: не знаю вашего положения в Грузии.`,
-    plan: (name) =>
-      name
-        ? `${name}: советую посмотреть в таком порядке.`
-        : 'Рядом с вами советую посмотреть в таком порядке.',
-    dayTrips: 'Для поездки на день выберите что-то одно:',
-    access: { walk: '', ride: 'на такси', 'day-trip': 'полдня или больше' },
-    daylightOnly: 'только засветло',
-    planAdvice:
-      'Часов работы я не знаю, уточните их заранее. Перед выходом включите таймер безопасности, а в темноте возвращайтесь на такси.',
-    noSights: 'Достопримечательностей там я не знаю. Назовите другой город Грузии.',
-    noEveningSights: 'В темноте я не советую там ничего осматривать. Спросите меня про завтра.',
     acrossOccupied:
       'Прямая пересекает оккупированную территорию. Езжайте только по главным дорогам в объезд.',
     noMetro: 'Метро есть только в Тбилиси.',

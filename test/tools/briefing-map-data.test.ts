@@ -1,0 +1,49 @@
+import { mapPack } from '@travel-safety/content/map-pack';
+import { pack } from '@travel-safety/content/pack';
+import { createBriefingBuilder } from '@travel-safety/domain/assistant/briefing/briefing';
+import { createAtlas } from '@travel-safety/domain/map/atlas';
+import { describe, expect, test } from 'vitest';
+
+const TBILISI = { lat: 41.6934, lng: 44.8015 };
+const buildBriefing = createBriefingBuilder(pack, createAtlas(pack, mapPack));
+
+function getFactText(text: string, position = TBILISI) {
+  const { facts } = buildBriefing(
+    { text, lang: 'en', history: [], ...position },
+    new Date('2027-01-08T14:00+04:00'),
+  );
+  return facts.join('\n').replaceAll('\u00a0', ' ');
+}
+
+describe.skipIf(!mapPack.manifest)('with map data', () => {
+  test.each([
+    ['is Pekini street ok', 'Saburtalo'],
+    ['на улице Пекина безопасно?', 'Saburtalo'],
+    ['პეკინის ქუჩა უსაფრთხოა?', 'Saburtalo'],
+    ['is kazbegi avenue safe', 'Saburtalo'],
+    ['Is Paliashvili street safe?', 'Vake'],
+    ['Is Aghmashenebeli Avenue safe?', 'Marjanishvili'],
+    ['Is Chavchavadze street in Telavi safe?', 'Telavi'],
+  ])('in Tbilisi, %j gets the score of %s', (text, zoneName) => {
+    expect(getFactText(text)).toContain(`${zoneName}: our estimate`);
+  });
+
+  test('an unrated town is named as unrated', () => {
+    expect(getFactText('Is Manglisi safe?')).toMatch(/^Manglisi: we have no rating/);
+  });
+
+  test('a fare for an estimated distance is in whole lari', () => {
+    expect(getFactText('How much is a taxi to Manglisi?')).toMatch(/expect about \d+ ₾/);
+  });
+
+  test.each([
+    ['Hopa', { lat: 41.39, lng: 41.42 }],
+    ['Vladikavkaz', { lat: 43.03, lng: 44.67 }],
+  ])('%s is abroad', (_name, position) => {
+    expect(getFactText('Nearest police', position)).toContain('outside Georgia');
+  });
+
+  test('the border post at Sarpi is not abroad', () => {
+    expect(getFactText('Nearest police', { lat: 41.5215, lng: 41.548 })).toContain('nearest police stations');
+  });
+});
