@@ -25,9 +25,9 @@ const createSubscription = (state: string, expiryDay: number) => ({
   ],
 });
 
-async function setUpPlayStore() {
+async function setUpPlayStore(settingOverrides = {}) {
   const { state, settings, signPushToken } = await startLoopbackPlayStore();
-  const { server, install } = await startStoreTestServer(settings);
+  const { server, install } = await startStoreTestServer({ ...settings, ...settingOverrides });
   state.productsv2.pass = createPass();
   state.subscriptionsv2.subscription = createSubscription('ACTIVE', 1);
   return {
@@ -65,6 +65,20 @@ test('a token of the development sandbox store is refused', async () => {
   const { install, submitToken } = await setUpPlayStore();
   const { token } = await createSandboxReceipt(install, '5d');
   expect((await submitToken('5d', token)).body.code).toBe('invalid_receipt');
+});
+
+test("a licence tester's purchases are refused by default", async () => {
+  const { state, submitToken } = await setUpPlayStore();
+  state.productsv2.pass.testPurchaseContext = { fopType: 'TEST' };
+  state.subscriptionsv2.subscription.testPurchase = {};
+  expect((await submitToken('5d', 'pass')).body.code).toBe('invalid_receipt');
+  expect((await submitToken('monthly', 'subscription')).body.code).toBe('invalid_receipt');
+});
+
+test("PLAY_STORE_ACCEPT_TEST_PURCHASES admits a licence tester's purchase", async () => {
+  const { state, submitToken } = await setUpPlayStore({ PLAY_STORE_ACCEPT_TEST_PURCHASES: 'true' });
+  state.productsv2.pass.testPurchaseContext = { fopType: 'TEST' };
+  expect((await submitToken('5d', 'pass')).body.active).toBe(true);
 });
 
 test('one access token serves several requests', async () => {

@@ -23,7 +23,18 @@ const subscriptionPurchaseSchema = z.object({
   ),
 });
 
+const testMarkersSchema = z.object({
+  testPurchaseContext: z.object({}).nullish(),
+  testPurchase: z.object({}).nullish(),
+});
+
 const STATES_WITH_ACCESS = ['ACTIVE', 'CANCELED', 'IN_GRACE_PERIOD'];
+
+/** Whether `json`, a purchase resource of either kind, was bought by a licence tester, who pays nothing. */
+export function isTestPurchase(json: unknown): boolean {
+  const { testPurchaseContext, testPurchase } = testMarkersSchema.parse(json);
+  return Boolean(testPurchaseContext ?? testPurchase);
+}
 
 /** Converts `json`, a ProductPurchaseV2 resource. */
 export function parseProductPurchase(json: unknown, purchaseToken: string, reportedAt: Date): Verification {

@@ -3,7 +3,7 @@ import { createRemoteJWKSet, jwtVerify } from 'jose';
 import { z } from 'zod';
 import type { PurchaseVerifier, StoreNotification, Verification } from '../../purchase-verifier';
 import { createPlayStoreApi, type PurchaseResource } from './play-store-api';
-import { parseProductPurchase, parseSubscriptionPurchase } from './play-store-purchases';
+import { isTestPurchase, parseProductPurchase, parseSubscriptionPurchase } from './play-store-purchases';
 import { toUnavailable } from './store-failure';
 import type { PlayStoreSettings } from './store-settings';
 
@@ -32,7 +32,9 @@ export function createPlayStoreVerifier(settings: PlayStoreSettings, clock: Cloc
     const reportedAt = clock.now();
     try {
       const json = await api.getPurchase(resource, purchaseToken);
-      return json === null ? { kind: 'invalid' } : PARSERS[resource](json, purchaseToken, reportedAt);
+      if (json === null) return { kind: 'invalid' };
+      if (isTestPurchase(json) && !settings.PLAY_STORE_ACCEPT_TEST_PURCHASES) return { kind: 'invalid' };
+      return PARSERS[resource](json, purchaseToken, reportedAt);
     } catch (error) {
       return toUnavailable(error as Error);
     }

@@ -50,6 +50,7 @@ export const playStoreSettingsSchema = z.object({
   PLAY_STORE_PUSH_JWKS_URL: baseUrlSchema,
   PLAY_STORE_PUSH_AUDIENCE: z.string(),
   PLAY_STORE_PUSH_EMAIL: z.string(),
+  PLAY_STORE_ACCEPT_TEST_PURCHASES: z.stringbool().default(false),
 });
 
 export type PlayStoreSettings = z.infer<typeof playStoreSettingsSchema>;
