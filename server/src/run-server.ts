@@ -4,6 +4,7 @@ import type { Config } from './config';
 import { StartupError } from './startup-error';
 
 const SHUTDOWN_TIMEOUT_MS = 35_000;
+const STOP_SIGNALS: closeWithGrace.Signals[] = ['SIGINT', 'SIGTERM'];
 
 /** Listens until SIGINT or SIGTERM, then finishes the requests and jobs in progress. */
 export async function listenUntilSignal(app: FastifyInstance, { HOST, PORT }: Config): Promise<void> {
@@ -17,11 +18,19 @@ export async function listenUntilSignal(app: FastifyInstance, { HOST, PORT }: Co
         : `Cannot listen on HOST ${HOST}, PORT ${PORT} (${code}).`;
     throw new StartupError(message, { cause: error });
   }
-  closeWithGrace({ delay: SHUTDOWN_TIMEOUT_MS, logger: false }, async ({ err, signal }) => {
-    if (err) app.log.fatal({ err }, 'uncaught error');
-    app.log.info({ signal }, 'shutting down');
-    await app.close();
+  const shutdown = closeWithGrace(
+    { delay: SHUTDOWN_TIMEOUT_MS, logger: false, skip: STOP_SIGNALS },
+    async ({ err }) => {
+      if (err) app.log.fatal({ err }, 'uncaught error');
+      app.log.info('shutting down');
+      await app.close();
+    },
+  );
+  // Ctrl-C arrives twice, from the terminal and from npm, and close-with-grace exits at once on a second signal.
+  const firstSignal = new Promise((resolve) => {
+    for (const signal of STOP_SIGNALS) process.on(signal, resolve);
   });
+  void firstSignal.then(shutdown.close);
 }
 
 /** Runs an entry point. A `StartupError` prints one line and exits with status 1. */

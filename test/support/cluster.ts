@@ -46,22 +46,23 @@ export async function createCluster() {
   const client = await connectClient(database.url);
   const twilio = await startTwilioServer();
   const nodes: ReturnType<typeof spawnNode>[] = [];
+  const nodeSettings = {
+    DATABASE_URL: database.url,
+    DATABASE_POOL_SIZE: '5',
+    PORT: '0',
+    PUBLIC_URL: 'https://safety.test',
+    SECRET_KEY: 'test-key-with-at-least-32-characters',
+    ...twilio.settings,
+  };
   let seededCount = 0;
 
   return {
     twilio,
     client,
+    nodeSettings,
     databaseUrl: database.url,
     async startNode(settings: Record<string, string> = {}) {
-      const node = spawnNode({
-        DATABASE_URL: database.url,
-        DATABASE_POOL_SIZE: '5',
-        PORT: '0',
-        PUBLIC_URL: 'https://safety.test',
-        SECRET_KEY: 'test-key-with-at-least-32-characters',
-        ...twilio.settings,
-        ...settings,
-      });
+      const node = spawnNode({ ...nodeSettings, ...settings });
       nodes.push(node);
       return { url: await node.listeningUrl, kill: node.kill };
     },
