@@ -2,7 +2,7 @@ import formbody from '@fastify/formbody';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
-import { createLoggerOptions } from '../logging';
+import { createLoggerOptions, SingleLineLogController } from '../logging';
 import type { ServerDeps } from '../ports';
 import { registerErrorHandlers } from './errors';
 
@@ -20,6 +20,7 @@ function allowEmptyJsonBody(app: FastifyInstance): void {
 export async function createHttpServer(deps: ServerDeps): Promise<FastifyInstance> {
   const app = Fastify({
     logger: createLoggerOptions(deps),
+    logController: new SingleLineLogController(),
     bodyLimit: MAX_BODY_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: deps.config.TRUSTED_PROXIES ?? false,
