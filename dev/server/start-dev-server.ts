@@ -1,4 +1,5 @@
 import type { Config } from '@travel-safety/server/config';
+import { warmUpAssistant } from '@travel-safety/server/features/assistant/briefing-builder';
 import { listenUntilSignal } from '@travel-safety/server/run-server';
 import { createDevServer } from './create-dev-server';
 import { createDevClock } from './dev-clock';
@@ -18,6 +19,7 @@ export async function startDevServer(): Promise<Config> {
   const config = loadDevConfig({ ...RAISED_LIMITS, ...process.env });
   await createDatabaseIfMissing(config.DATABASE_URL);
   const { app } = await createDevServer({ config, clock: createDevClock() });
+  warmUpAssistant(new Date());
   await listenUntilSignal(app, config);
   console.log(`Server: ${config.PUBLIC_URL} (outbox and clock at ${config.PUBLIC_URL}/dev)`);
   return config;

@@ -22,6 +22,16 @@ export const baseUrlSchema = z.url({ protocol: /^https?$/ }).transform((url) => 
 
 const countSchema = z.coerce.number().int().min(1);
 
+const addressSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+
+const addressListSchema = z
+  .string()
+  .transform((list) => list.split(',').map((address) => address.trim()))
+  .refine(
+    (addresses) => addressSchema.array().safeParse(addresses).success,
+    'must list IP addresses or CIDR ranges',
+  );
+
 export const configSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'must start with postgres://'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
@@ -31,7 +41,9 @@ export const configSchema = z.object({
   /** Keys the hashes of phone numbers, addresses and codes, which are too short to hash without a key. */
   SECRET_KEY: z.string().min(32, 'must have at least 32 characters'),
   /** Comma-separated addresses or CIDR ranges of the proxies whose X-Forwarded-For header is trusted. */
-  TRUSTED_PROXIES: z.string().optional(),
+  TRUSTED_PROXIES: addressListSchema.optional(),
+  /** Shown as text on the privacy and terms pages. */
+  OPERATOR_CONTACT: z.string().optional(),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   /** Messages that one node has in flight at the SMS provider. */

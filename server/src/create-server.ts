@@ -14,6 +14,7 @@ import { getAlertBacklog } from './features/check-ins/delivery/backlog-queries';
 import { registerCheckIns } from './features/check-ins/register-check-ins';
 import { registerContributions } from './features/contributions/routes';
 import { registerInstallRoutes } from './features/installs/routes';
+import { registerLegalPages } from './features/legal/routes';
 import { registerLocationShares } from './features/location-shares/routes';
 import { registerMonitoringRoutes } from './features/monitoring/routes';
 import { registerPremiumRoutes } from './features/premium/routes';
@@ -65,6 +66,7 @@ export async function createServer(deps: ServerDeps): Promise<FastifyInstance> {
     isSignedIn: async ({ installId, userId }) => (await findInstallAccount(db, installId))?.userId === userId,
     hasPremium: async ({ userId }) => (await premium.getEntitlement(userId)).active,
   });
+  registerLegalPages(app, config);
   registerMonitoringRoutes(app, context, () => getAlertBacklog(db, clock.now()));
   return app;
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { configSchema, parseSettings } from './config';
 import { createServer } from './create-server';
+import { warmUpAssistant } from './features/assistant/briefing-builder';
 import { createChatCompletionsEngine } from './providers/assistant/chat-completions-engine';
 import { createSmtpMailSender } from './providers/smtp-mail-sender';
 import { createPurchaseVerifiers } from './providers/stores/create-purchase-verifiers';
@@ -16,13 +17,17 @@ const settingsSchema = z.object({
 await runEntryPoint(async () => {
   const settings = parseSettings(settingsSchema, process.env);
   const clock = { now: () => new Date() };
+  const assistantEngine = createChatCompletionsEngine(process.env);
   const app = await createServer({
     config: settings,
     clock,
-    assistantEngine: createChatCompletionsEngine(process.env),
+    assistantEngine,
     mailSender: createSmtpMailSender(process.env),
     purchaseVerifiers: createPurchaseVerifiers(process.env, clock),
     smsSender: createTwilioSmsSender(settings),
   });
+  if (!settings.OPERATOR_CONTACT)
+    app.log.warn('OPERATOR_CONTACT is not set: /privacy and /terms name no contact');
+  if (assistantEngine) warmUpAssistant(clock.now());
   await listenUntilSignal(app, settings);
 });

@@ -3,7 +3,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { FREEDOM_SQUARE, getPagePath, startCheckIn, startCheckInServer } from '../support/check-ins';
 import { launchChromium } from '../support/launch-chromium';
 
-test('the contact pages pass axe and fit 320 px, in light and dark', async () => {
+test('the contact and legal pages pass axe and fit 320 px, in light and dark', async () => {
   const server = await startCheckInServer();
   const travellerName = 'W'.repeat(60);
   const shareToken = 'a'.repeat(32);
@@ -19,6 +19,8 @@ test('the contact pages pass axe and fit 320 px, in light and dark', async () =>
     [alertPath, 'light'],
     [`${alertPath}?lang=ka`, 'dark'],
     [`/l/${shareToken}`, 'light'],
+    ['/privacy?lang=ka', 'light'],
+    ['/terms?lang=ru', 'dark'],
   ] as const;
   for (const [path, colorScheme] of variants) {
     await page.emulateMedia({ colorScheme });

@@ -18,6 +18,8 @@ export type Tables = IdentityTables &
 export type Database = Kysely<Tables>;
 
 const CONNECTION_TIMEOUT_MS = 5000;
+/** Releases the locks of a frozen node. The sweep skips locked check-ins, and waiting requests fill other nodes' pools. */
+const IDLE_TRANSACTION_TIMEOUT_MS = 5000;
 
 export function createDatabase(
   poolConfig: pg.PoolConfig,
@@ -25,6 +27,7 @@ export function createDatabase(
 ): Database {
   const pool = new pg.Pool({
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    idle_in_transaction_session_timeout: IDLE_TRANSACTION_TIMEOUT_MS,
     keepAlive: true,
     ...poolConfig,
   });

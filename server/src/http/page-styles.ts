@@ -24,5 +24,10 @@ button, .button { display: block; width: 100%; min-height: 48px; padding: .75rem
 .secondary { color: var(--primary); background: transparent; border-color: var(--muted); }
 .danger { color: #FFFFFF; background: var(--danger); }
 .muted { color: var(--muted); font-size: .9375rem; }
+article h2 { margin-top: 2rem; font-size: 1.3rem; line-height: 1.3; }
+article dl { padding: 0 1rem; background: var(--surface); border: 1px solid var(--rule); border-radius: 8px; }
+article dt { padding-top: .75rem; font-weight: 600; }
+article dd { margin: .125rem 0 .75rem; color: var(--muted); }
+article dd + dt { border-top: 1px solid var(--rule); }
 .user-text { white-space: pre-wrap; }
 ${CONTACT_PAGE_STYLES}`;

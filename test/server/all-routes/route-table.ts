@@ -104,6 +104,8 @@ const ROWS: [RouteCase['route'], RouteCase['statuses'], RouteCase['request']?][]
   ['GET /health', PUBLIC],
   ['GET /metrics', PUBLIC],
   ['GET /openapi.json', PUBLIC],
+  ['GET /privacy', PUBLIC],
+  ['GET /terms', PUBLIC],
   ['POST /v1/installs', PUBLIC, { body: {} }],
 
   ['PUT /v1/check-ins/:id', OWNING_INSTALL, prepareCheckIn('', CHECK_IN)],

@@ -9,8 +9,6 @@ export function runIdentityChange<Result>(
   change: (transaction: Database) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction().execute(async (transaction) => {
-    // Deletion locks installs and check-ins, which a frozen node must not keep.
-    await sql`SET LOCAL idle_in_transaction_session_timeout = '5s'`.execute(transaction);
     await sql`SELECT pg_advisory_xact_lock(hashtext('accounts'))`.execute(transaction);
     return change(transaction);
   });

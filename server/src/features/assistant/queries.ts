@@ -1,8 +1,6 @@
-import { DAY_MS } from '@travel-safety/domain/time/units';
 import type { Database } from '../../db/database';
 import type { AssistantTables, AttemptRow } from '../../db/tables/assistant';
-
-const REPORT_RETENTION_MS = 30 * DAY_MS;
+import { REPLY_REPORT_RETENTION_MS } from '../../retention-periods';
 
 export async function getUsedCount(db: Database, installId: string): Promise<number> {
   const usage = await db
@@ -85,6 +83,6 @@ export async function deleteExpiredRows(db: Database, now: Date): Promise<void> 
   await db.deleteFrom('assistant_attempts').where('expires_at', '<=', now).execute();
   await db
     .deleteFrom('assistant_reports')
-    .where('created_at', '<=', new Date(now.getTime() - REPORT_RETENTION_MS))
+    .where('created_at', '<=', new Date(now.getTime() - REPLY_REPORT_RETENTION_MS))
     .execute();
 }

@@ -1,16 +1,16 @@
 import { ENGINE_TIMEOUT_MS, FREE_QUESTION_COUNT, type Question } from '@travel-safety/domain/api/assistant';
-import { DAY_MS, SECOND_MS } from '@travel-safety/domain/time/units';
+import { SECOND_MS } from '@travel-safety/domain/time/units';
 import { randomUUID } from 'node:crypto';
 import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
 import type { AttemptRow } from '../../db/tables/assistant';
 import { createFailure, type Failure } from '../../http/register-endpoint';
+import { QUESTION_HASH_RETENTION_MS } from '../../retention-periods';
 import { hashWithKey } from '../../secrets';
 import { listAttempts, lockUsedCount, saveAttempt, setUsedCount } from './queries';
 
 /** After a crash, the reserved question is free again once this has passed. */
 const RESERVATION_MS = ENGINE_TIMEOUT_MS + 5 * SECOND_MS;
-const RETRY_WINDOW_MS = DAY_MS;
 /** A retry runs the engine again, because replies are not stored. This bounds the free runs. */
 const MAX_ATTEMPTS_PER_QUESTION = 5;
 
@@ -68,7 +68,7 @@ export function countAnswer({ db, clock }: ServerContext, attempt: AttemptRow): 
     await saveAttempt(transaction, {
       ...attempt,
       is_answered: true,
-      expires_at: new Date(now.getTime() + RETRY_WINDOW_MS),
+      expires_at: new Date(now.getTime() + QUESTION_HASH_RETENTION_MS),
     });
     await setUsedCount(transaction, attempt.install_id, usedCount);
     return FREE_QUESTION_COUNT - usedCount;

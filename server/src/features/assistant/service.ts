@@ -1,13 +1,6 @@
-import { mapPack } from '@travel-safety/content/map-pack';
-import { pack } from '@travel-safety/content/pack';
 import { type askQuestionEndpoint, FREE_QUESTION_COUNT } from '@travel-safety/domain/api/assistant';
-import {
-  type BriefingBuilder,
-  createBriefingBuilder,
-} from '@travel-safety/domain/assistant/briefing/briefing';
 import { detectEmergency } from '@travel-safety/domain/assistant/emergency';
 import { getEmergencyGuidance } from '@travel-safety/domain/assistant/emergency-guidance';
-import { createAtlas } from '@travel-safety/domain/map/atlas';
 import { DAY_MS, MINUTE_MS } from '@travel-safety/domain/time/units';
 import type { AssistantEngine } from '../../assistant-engine';
 import type { ServerContext } from '../../context';
@@ -20,6 +13,7 @@ import {
   type EndpointResult,
   type Failure,
 } from '../../http/register-endpoint';
+import { getBriefingBuilder } from './briefing-builder';
 import { deleteAttempt, getUsedCount } from './queries';
 import { countAnswer, type QuotaFailure, reserveQuestion } from './quota-service';
 import { generateCheckedReply } from './reply-service';
@@ -40,14 +34,6 @@ export interface AssistantContext extends ServerContext {
 
 type QuestionRequest = EndpointRequest<typeof askQuestionEndpoint>;
 type Admission = { ok: true; attempt: AttemptRow | null } | QuotaFailure;
-
-let briefingBuilder: BriefingBuilder | undefined;
-
-/** Built on first use, so that a restarted node resumes its alerts without waiting for the indexes. */
-function getBriefingBuilder(): BriefingBuilder {
-  briefingBuilder ??= createBriefingBuilder(pack, createAtlas(pack, mapPack));
-  return briefingBuilder;
-}
 
 /** Returns `null` with Premium. */
 export async function getQuestionsLeft(

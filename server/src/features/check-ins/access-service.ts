@@ -6,7 +6,7 @@ import type { Database } from '../../db/database';
 import type { CheckInRow } from '../../db/tables/check-ins';
 import type { Caller } from '../../http/caller';
 import { createFailure, type Failure } from '../../http/register-endpoint';
-import { findCheckIn, lockCheckIn, runInTransaction } from './check-in-queries';
+import { findCheckIn, lockCheckIn } from './check-in-queries';
 import { verifyPin } from './pin/service';
 import { findCheckInView } from './view-queries';
 
@@ -39,7 +39,7 @@ export async function changeCheckIn<Code extends string = never>(
   request: CheckInRequest,
   change: Change<Code>,
 ): Promise<CheckInResult<Code>> {
-  const failure = await runInTransaction(context.db, async (transaction) => {
+  const failure = await context.db.transaction().execute(async (transaction) => {
     const checkIn = await lockCheckIn(transaction, {
       id: request.params.id,
       installId: request.caller.installId,

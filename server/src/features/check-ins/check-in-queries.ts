@@ -1,22 +1,11 @@
 import { RUNNING_STATES } from '@travel-safety/domain/check-in/state';
-import { type Insertable, sql, type Updateable } from 'kysely';
+import type { Insertable, Updateable } from 'kysely';
 import type { Database } from '../../db/database';
 import type { CheckInRow, CheckInTables } from '../../db/tables/check-ins';
 
 export interface CheckInKey {
   id: string;
   installId: string;
-}
-
-/** Use for every transaction that locks a check-in: the sweep skips locked rows, so a frozen node must not keep one. */
-export function runInTransaction<Result>(
-  db: Database,
-  run: (transaction: Database) => Promise<Result>,
-): Promise<Result> {
-  return db.transaction().execute(async (transaction) => {
-    await sql`SET LOCAL idle_in_transaction_session_timeout = '5s'`.execute(transaction);
-    return run(transaction);
-  });
 }
 
 export async function lockInstall(db: Database, installId: string): Promise<void> {

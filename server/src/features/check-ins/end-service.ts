@@ -4,12 +4,13 @@ import type { ServerContext } from '../../context';
 import type { Database } from '../../db/database';
 import type { CheckInRow } from '../../db/tables/check-ins';
 import type { EndpointRequest, EndpointResult } from '../../http/register-endpoint';
+import { ALERT_RETENTION_MS, ALL_CLEAR_RETENTION_MS } from '../../retention-periods';
 import { changeCheckInWithPin } from './access-service';
 import { updateCheckIn } from './check-in-queries';
 import { cancelAlertRetries, lockAlertsAndListAttempted, queueDeliveries } from './delivery/queue-queries';
 import { releaseQuotaEntries } from './quota/queries';
 import { excludeDuressRecipients, removeOtherRecipients } from './recipient-queries';
-import { ALERT_RETENTION_MS, ALL_CLEAR_RETENTION_MS, ERASED_DETAILS } from './retention-queries';
+import { ERASED_DETAILS } from './retention-queries';
 
 function buildErasure(checkIn: CheckInRow, needsAllClear: boolean, now: Date): Partial<CheckInRow> {
   if (checkIn.duress_at) return { erase_at: new Date(checkIn.duress_at.getTime() + ALERT_RETENTION_MS) };

@@ -1,11 +1,7 @@
-import { DAY_MS, MINUTE_MS } from '@travel-safety/domain/time/units';
 import { sql } from 'kysely';
 import type { Database } from '../../db/database';
+import { ALERT_RETENTION_MS } from '../../retention-periods';
 import { buildDuressCondition } from './recipient-queries';
-
-export const ALERT_RETENTION_MS = 7 * DAY_MS;
-/** How long the page says "safe" after an all-clear. Leaves a margin within the promised hour. */
-export const ALL_CLEAR_RETENTION_MS = 55 * MINUTE_MS;
 
 export const ERASED_DETAILS = { nationality: null, note: null, position: null, battery: null };
 

@@ -10,13 +10,7 @@ import {
   type Failure,
 } from '../../http/register-endpoint';
 import { CHECK_IN_NOT_FOUND, getCheckIn } from './access-service';
-import {
-  findCheckIn,
-  hasRunningCheckIn,
-  insertCheckIn,
-  lockInstall,
-  runInTransaction,
-} from './check-in-queries';
+import { findCheckIn, hasRunningCheckIn, insertCheckIn, lockInstall } from './check-in-queries';
 import { countDailySmsUsage } from './quota/queries';
 import { reserveAlerts, reserveNumbers } from './quota/service';
 import { buildRecipients, listOptedOutPhones, type Recipient, upsertRecipients } from './recipient-queries';
@@ -60,7 +54,7 @@ export async function startCheckIn(
   request: EndpointRequest<StartEndpoint>,
 ): Promise<EndpointResult<StartEndpoint>> {
   const { caller, params, body } = request;
-  const failure = await runInTransaction(context.db, async (transaction) => {
+  const failure = await context.db.transaction().execute(async (transaction) => {
     // A retry that overlaps the first request waits here, and then finds its row.
     await lockInstall(transaction, caller.installId);
     const existing = await findCheckIn(transaction, params.id);
@@ -93,9 +87,11 @@ export async function findOptOuts(
   { caller: { installId }, clientAddress, body }: EndpointRequest<typeof findOptOutsEndpoint>,
 ): Promise<EndpointResult<typeof findOptOutsEndpoint>> {
   const { db, config } = context;
-  const reservation = await runInTransaction(db, (transaction) =>
-    reserveNumbers({ ...context, db: transaction }, { installId, clientAddress }, body.phones),
-  );
+  const reservation = await db
+    .transaction()
+    .execute((transaction) =>
+      reserveNumbers({ ...context, db: transaction }, { installId, clientAddress }, body.phones),
+    );
   if (!reservation.ok) return reservation;
   return {
     ok: true,

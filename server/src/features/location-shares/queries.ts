@@ -1,10 +1,7 @@
-import { DAY_MS } from '@travel-safety/domain/time/units';
 import type { Database } from '../../db/database';
 import type { LocationShareRow } from '../../db/tables/check-ins';
+import { ENDED_SHARE_RETENTION_MS } from '../../retention-periods';
 import { hashToken } from '../../secrets';
-
-// An ended share keeps an empty row, so that its page can say so and a delayed update cannot restart it.
-const ENDED_SHARE_RETENTION_MS = 7 * DAY_MS;
 
 export const ENDED_SHARE = { is_ended: true, traveller_name: null, position: null, battery: null };
 

@@ -5,7 +5,6 @@ import {
 } from '@travel-safety/domain/check-in/delivery';
 import { sql } from 'kysely';
 import type { Database } from '../../../db/database';
-import { runInTransaction } from '../check-in-queries';
 import { addSmsUsage } from '../quota/queries';
 
 /** Locks check-ins before their deliveries, as every other transaction does, so that none can deadlock. */
@@ -63,7 +62,7 @@ export function recordDeliveryEvents(
   eventsById: ReadonlyMap<string, DeliveryEvent>,
   now: Date,
 ): Promise<void> {
-  return runInTransaction(db, async (transaction) => {
+  return db.transaction().execute(async (transaction) => {
     const deliveries = await lockDeliveries(transaction, [...eventsById.keys()]);
     const updates = [...eventsById].flatMap(([id, event]) => {
       const delivery = deliveries.get(id);

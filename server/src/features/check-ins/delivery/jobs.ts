@@ -29,7 +29,6 @@ function createAlertDatabase({ config, log }: ServerContext): Database {
       // The pool closes an idle connection before its socket times out.
       idleTimeoutMillis: INACTIVITY_TIMEOUT_MS / 2,
       statement_timeout: INACTIVITY_TIMEOUT_MS,
-      idle_in_transaction_session_timeout: INACTIVITY_TIMEOUT_MS,
     },
     (err) => log.warn({ err }, 'alert database connection lost'),
   );

@@ -3,7 +3,7 @@ import { RUNNING_STATES } from '@travel-safety/domain/check-in/state';
 import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../../db/database';
 import type { DeliveryKind } from '../../../db/tables/check-ins';
-import { ALERT_RETENTION_MS } from '../retention-queries';
+import { ALERT_RETENTION_MS } from '../../../retention-periods';
 
 const EXPIRY_BATCH_SIZE = 1000;
 

@@ -3,9 +3,9 @@ import type { Lang } from '@travel-safety/domain/language';
 import { sql } from 'kysely';
 import type { Database } from '../../../db/database';
 import type { DeliveryKind } from '../../../db/tables/check-ins';
+import { ALL_CLEAR_RETENTION_MS } from '../../../retention-periods';
 import { hashToken } from '../../../secrets';
 import { UNRESOLVED_RECIPIENT_ID_SQL } from '../recipient-queries';
-import { ALL_CLEAR_RETENTION_MS } from '../retention-queries';
 
 export interface AlertRecord extends DeviceStatus {
   /** The kinds of message queued for this contact. */

@@ -11,7 +11,7 @@ import {
   type Failure,
 } from '../../../http/register-endpoint';
 import { hashWithKey } from '../../../secrets';
-import { listRunningCheckIns, runInTransaction } from '../check-in-queries';
+import { listRunningCheckIns } from '../check-in-queries';
 import { queueDuressAlerts } from '../delivery/queue-queries';
 import { retainQuotaEntries } from '../quota/queries';
 import { unlinkAlertedCheckIns } from '../retention-queries';
@@ -65,7 +65,7 @@ export async function verifyPin(
   const isDuress = stored.duress_pin_hash !== null && timingSafeEqual(hash, stored.duress_pin_hash);
   const isAccepted = isAttemptAllowed && (isDuress || timingSafeEqual(hash, stored.pin_hash));
 
-  await runInTransaction(db, async (transaction) => {
+  await db.transaction().execute(async (transaction) => {
     // Also during a lockout: whoever forces her to enter a PIN may have used up the attempts first.
     if (isDuress) await queueDuressAlerts(transaction, runningIds, clock.now());
     // Duress alerts must count against the quotas. Every PIN counts, or the quotas would reveal a duress PIN.
@@ -104,7 +104,7 @@ export function resetPin(
   { db }: ServerContext,
   installId: string,
 ): Promise<EndpointResult<typeof resetPinEndpoint>> {
-  return runInTransaction(db, async (transaction) => {
+  return db.transaction().execute(async (transaction) => {
     if (!(await findPin(transaction, installId))) return { ok: true, value: { hasPin: false } };
     const running = await listRunningCheckIns(transaction, { installId });
     if (running.some((checkIn) => checkIn.state === 'active')) {

@@ -1,7 +1,8 @@
-import { DAY_MS, SECOND_MS } from '@travel-safety/domain/time/units';
+import { SECOND_MS } from '@travel-safety/domain/time/units';
 import type { Config } from '../../../config';
 import type { ServerContext } from '../../../context';
 import type { RateLimitResult } from '../../../db/rate-limiter';
+import { LIMIT_RETENTION_MS } from '../../../retention-periods';
 import { hashWithKey } from '../../../secrets';
 import type { Recipient } from '../recipient-queries';
 import { lockQuotaUsage, type QuotaEntry, upsertQuotaEntries } from './queries';
@@ -32,7 +33,7 @@ async function reserveQuotas(
       subject_hash: hashSubject(request),
       item_hash: hashWithKey(config.SECRET_KEY, request.setting, `${request.subject} ${item}`),
       check_in_id: request.checkInId ?? null,
-      expires_at: new Date(now.getTime() + DAY_MS),
+      expires_at: new Date(now.getTime() + LIMIT_RETENTION_MS),
     })),
   );
   if (entries.length === 0) return { ok: true };
@@ -42,7 +43,7 @@ async function reserveQuotas(
     const subjectHash = hashSubject(request);
     const usage = usages.find((candidate) => candidate.subject_hash.equals(subjectHash));
     if ((usage?.item_count ?? 0) + request.items.length <= config[request.setting]) continue;
-    const waitMs = usage ? usage.first_expires_at.getTime() - now.getTime() : DAY_MS;
+    const waitMs = usage ? usage.first_expires_at.getTime() - now.getTime() : LIMIT_RETENTION_MS;
     return {
       ok: false,
       code: 'rate_limited',
