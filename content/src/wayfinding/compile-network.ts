@@ -8,6 +8,7 @@ import { createNameTable } from '../map/compile-basemap';
 import type { MapData, MapFeature } from '../map/map-data';
 import { compileGraph, type GraphResolution } from './compile-graph';
 import { listNamedStreets, type NamedStreet } from './named-streets';
+import { listGapLines } from './road-gaps';
 import { createSurroundingsReader, type ScoredOutline } from './surroundings';
 import { listSettlements, type Settlement } from './towns';
 import { listWayLines } from './way-lines';
@@ -50,10 +51,11 @@ export function compileNetwork(
   };
   const streetLines = listWayLines(data.streets, getNameIndex).filter(({ way }) => way.kind !== 'motorway');
   const roadLines = listWayLines(data.roads, () => NO_NAME);
+  const gapLines = listGapLines(roadLines, ROAD_RESOLUTION.snapDistance);
   const settlements = listSettlements(data.settlements, getNameIndex);
   return {
     streetGraph: compileGraph(streetLines, { ...options, ...STREET_RESOLUTION }),
-    roadGraph: compileGraph(roadLines, { ...options, ...ROAD_RESOLUTION }),
+    roadGraph: compileGraph([...roadLines, ...gapLines], { ...options, ...ROAD_RESOLUTION }),
     settlements,
     streets: listNamedStreets(streetLines, settlements),
   };
