@@ -1,7 +1,7 @@
 import { mapPack } from '@travel-safety/content/map-pack';
 import { pack } from '@travel-safety/content/pack';
 import { createAtlas } from '@travel-safety/domain/map/atlas';
-import { searchLocations } from '@travel-safety/domain/wayfinding/search/search-locations';
+import { findHouseNumber, searchLocations } from '@travel-safety/domain/wayfinding/search/search-locations';
 import { expect, test } from 'vitest';
 import { buildAtlas, createLine, createPoint, SAMPLE_TOWN, toPosition } from '../support/sample-town';
 
@@ -30,6 +30,7 @@ test.each([
   ['Signagi', 'Sighnaghi'],
   ['mcxeta', 'Mtskheta'],
   ['metsia', 'Mestia'],
+  ['Vardsia', 'Vardzia'],
   ['borj', 'Borjomi'],
   ['  narikala   fortress! ', 'Narikala Fortress'],
 ])('%j finds %s first', (query, expected) => {
@@ -42,6 +43,8 @@ test.each([
   'ул. Руставели',
   '12 Rustaveli St, Sampletown, Georgia',
   'ustaveli',
+  'Hotel Iveria, 12 Rustaveli Ave, Sampletown 4600',
+  'гостиница, пр. Руставели, д. 12, кв. 3',
 ])('%j finds the street', (query) => {
   expect(searchSample(query)[0].name.en).toBe('Rustaveli Avenue');
 });
@@ -57,12 +60,28 @@ test('a category lists its places, nearest first', () => {
   expect(searchSample('аптека').map(({ name }) => name.en)).toEqual(['First', 'Second']);
 });
 
-test('a town in an occupied area finds the warning', () => {
-  expect(searchLocations(countryAtlas, 'Сухуми', null)[0]).toMatchObject({
-    name: { en: 'Abkhazia' },
-    isOccupied: true,
-  });
+test('a result that matches every word hides those that match only some', () => {
+  expect(searchSample('pushkin farville')).toHaveLength(1);
 });
+
+test.each([
+  ['rustaveli 37a, 0108', 'Rustaveli Avenue', '37a'],
+  ['ул. Руставели, д.15, кв. 3', 'Rustaveli Avenue', '15'],
+  ['9 april street 4/6', '9 April Street', '4/6'],
+  ['rustaveli 0108', 'Rustaveli Avenue', ''],
+])('the house number of %j on %s is %j', (query, streetName, expected) => {
+  expect(findHouseNumber(query, { name: { en: streetName } })).toBe(expected);
+});
+
+test.each(['Сухуми', 'Гагры', 'Новый Афон', 'Рица'])(
+  '%s finds the warning for its occupied area',
+  (query) => {
+    expect(searchLocations(countryAtlas, query, null)[0]).toMatchObject({
+      name: { en: 'Abkhazia' },
+      isOccupied: true,
+    });
+  },
+);
 
 test.each(
   ['', ' ', '(*[', '東京', '__proto__', 'lmnop'.repeat(10_000)].map((query) => [query.slice(0, 10), query]),

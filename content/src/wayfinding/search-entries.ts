@@ -15,11 +15,17 @@ import { createTownFinder, type Settlement } from './towns';
 // About 4 km, in grid units.
 const MAX_DUPLICATE_DISTANCE = 4500;
 
-// A search for one of these towns must find the warning, and not a street that is named after it.
+// A search for one of these places must find the warning, and not a street that is named after it.
+// prettier-ignore
 const OCCUPIED_AREA_ALIASES: Record<string, string[]> = {
-  abkhazia: ['Sukhumi', 'Sokhumi', 'Gagra', 'Gali', 'Pitsunda', 'Bichvinta', 'Gudauta', 'Ochamchire'],
-  'south-ossetia': ['Akhalgori', 'Leningor'],
+  abkhazia: [
+    'Sukhumi', 'Sokhumi', 'Gagra', 'Гагры', 'Gali', 'Pitsunda', 'Bichvinta', 'Gudauta', 'Ochamchire',
+    'Tkvarcheli', 'Gulripshi', 'Ritsa', 'Athos', 'Афон', 'ათონი',
+  ],
+  'south-ossetia': ['Akhalgori', 'Leningor', 'Java', 'Kvaisa', 'Znauri'],
 };
+// By Georgian name.
+const CITY_ALIASES: Record<string, string[]> = { თბილისი: ['Tiflis'] };
 
 export interface SearchEntry extends Point {
   kind: LocationKind;
@@ -91,6 +97,7 @@ export function listSearchEntries(sources: SearchSources): SearchEntry[] {
   const entryBySettlement = new Map<Settlement | undefined, SearchEntry>(
     settlements.map((settlement) => {
       const entry = createMapEntry(settlement);
+      if (entry.kind === 'city') entry.aliases = CITY_ALIASES[entry.name.ka];
       return [settlement, areaEntries.find((area) => isSameArea(area, entry)) ?? entry];
     }),
   );

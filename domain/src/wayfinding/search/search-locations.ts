@@ -19,6 +19,8 @@ const OPTIONAL_WORDS =
 
 const MATCH_QUALITY_WEIGHT = 100;
 const NAME_COVERAGE_WEIGHT = 12;
+// Greater than the sum of the other weights, so the entry that matches the most words ranks first.
+const MISSING_TERM_PENALTY = 200;
 // She looks for a town or a sight anywhere in the country, but for a street or a service near her.
 const KIND_RANKS: Record<LocationKind, { weight: number; penaltyPerDoubling: number }> = {
   city: { weight: 46, penaltyPerDoubling: 0.5 },
@@ -56,7 +58,7 @@ function listTerms({ mapPack }: Atlas, query: string): Term[] {
   }));
 }
 
-/** Returns 0 unless every required term matches the entry or its town. */
+/** The score is positive only when every required term matches the entry or its town. */
 function scoreEntry(
   entryIndex: number,
   entry: PackedSearchEntry,
@@ -66,12 +68,14 @@ function scoreEntry(
   const { x, y, kind, townEntryIndex, wordCount } = entry;
   let minQuality = 1;
   let matchedWordCount = 0;
+  let missingTermCount = 0;
   for (const { isOptional, qualityByEntryIndex } of terms) {
     const quality = qualityByEntryIndex.get(entryIndex) ?? 0;
     if (quality > 0) matchedWordCount++;
-    if (!isOptional)
-      minQuality = Math.min(minQuality, quality || (qualityByEntryIndex.get(townEntryIndex) ?? 0));
-    if (minQuality === 0) return 0;
+    if (isOptional) continue;
+    const termQuality = quality || qualityByEntryIndex.get(townEntryIndex);
+    if (termQuality === undefined) missingTermCount++;
+    else minQuality = Math.min(minQuality, termQuality);
   }
   const { weight, penaltyPerDoubling } = KIND_RANKS[kind];
   const doublingCount = origin
@@ -81,11 +85,15 @@ function scoreEntry(
     MATCH_QUALITY_WEIGHT * minQuality +
     NAME_COVERAGE_WEIGHT * Math.min(1, matchedWordCount / wordCount) +
     weight -
-    penaltyPerDoubling * doublingCount
+    penaltyPerDoubling * doublingCount -
+    MISSING_TERM_PENALTY * missingTermCount
   );
 }
 
-/** Finds zones, streets, towns and places by a name in any of the three scripts, best first. */
+/**
+ * Finds zones, streets, towns and places by a name in any of the three scripts, best first. When nothing matches every
+ * word, as with a pasted address that names a hotel, the entries that match the most words are returned.
+ */
 export function searchLocations(atlas: Atlas, query: string, origin: LatLng | null): SearchResult[] {
   const entries = atlas.getSearchEntries();
   const terms = listTerms(atlas, query);
@@ -95,11 +103,21 @@ export function searchLocations(atlas: Atlas, query: string, origin: LatLng | nu
   for (const term of terms.filter(({ isOptional }) => !isOptional)) {
     term.qualityByEntryIndex.forEach((_, entryIndex) => {
       const score = scoreEntry(entryIndex, entries[entryIndex] as PackedSearchEntry, terms, originPoint);
-      if (score > 0) queue.push(entryIndex, -score);
+      queue.push(entryIndex, -score);
     });
   }
   const bestEntryIndexes = new Set<number>();
-  while (queue.length > 0 && bestEntryIndexes.size < MAX_RESULT_COUNT)
+  const getNextScore = (): number => -(queue.peekValue() ?? Infinity);
+  const minScore = getNextScore() > 0 ? 0 : -Infinity;
+  while (getNextScore() > minScore && bestEntryIndexes.size < MAX_RESULT_COUNT)
     bestEntryIndexes.add(queue.pop() as number);
   return [...bestEntryIndexes].map((entryIndex) => getSearchResult(atlas, entryIndex));
+}
+
+/** Returns the first house number in `query`, such as `15` or `37a`, or an empty string. A postcode has 4 digits. */
+export function findHouseNumber(query: string, { name }: SearchResult): string {
+  const nameNumbers: string[] = Object.values(name).join().match(/\d+/g) ?? [];
+  const isHouseNumber = (word: string): boolean =>
+    /^\d{1,3}(\p{L}|\/\d+)?$/u.test(word) && !nameNumbers.includes(word);
+  return query.split(/[\s,.#№]+/).find(isHouseNumber) ?? '';
 }
