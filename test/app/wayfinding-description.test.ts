@@ -67,8 +67,14 @@ test('inside an occupied area, gives no direction', () => {
   expect(describePoint([11_000, 0]).en).toBe('Abkhazia, Occupied territory');
 });
 
-test('abroad, names no Georgian place', () => {
-  expect(describePoint([-900_000, 0]).en).toBe('Outside Georgia');
+test('names an airport once, without its town', () => {
+  const zones = [createZone('Sampletown Airport', [-500, -500, 500, 500])];
+  const atlas = buildAtlas({}, { zones, places: [createPlace('landmark', 'Sampletown Airport', [0, 20])] });
+  expect(describePoint([0, 0], 10, atlas).en).toBe('Sampletown Airport');
+});
+
+test.each([10, 840])('%i km beyond the border, names no Georgian place', (distanceKm) => {
+  expect(describePoint([-60_000 - distanceKm * 1000, 0]).en).toBe('Outside Georgia');
 });
 
 test('the server accepts the description of a street with a very long name', () => {

@@ -1,6 +1,13 @@
 import { findNearbyHelp } from '@travel-safety/domain/wayfinding/nearby-help';
 import { expect, test } from 'vitest';
-import { buildAtlas, createPlace, createPoint, SAMPLE_TOWN, toPosition } from '../support/sample-town';
+import {
+  buildAtlas,
+  createArea,
+  createPlace,
+  createPoint,
+  SAMPLE_TOWN,
+  toPosition,
+} from '../support/sample-town';
 
 function findHelp(places, { layers = {}, origin = [900, 240], time = '14:00' } = {}) {
   const atlas = buildAtlas({ ...SAMPLE_TOWN, ...layers }, { places });
@@ -59,4 +66,26 @@ test('nearer help beyond an occupied area is passed over', () => {
     createPlace('police', 'Behind her', [500, 0]),
   ];
   expect(listNames(findHelp(places, { origin: [9000, 0] }).editorOptions)).toEqual(['Behind her']);
+});
+
+test('without streets, a metro that closes during the walk is not listed', () => {
+  const help = findHelp([createPlace('metro', 'Metro', [200, 0])], {
+    layers: { streets: [] },
+    time: '23:55',
+  });
+  expect(help.editorOptions).toEqual([]);
+});
+
+test('inside a zone with no help nearby, she is not directed to a village', () => {
+  const layers = { settlements: [createPoint([3000, 0], { kind: 'village', name: 'Hillside' })] };
+  const { currentZone, fallbackLandmark } = findHelp([], { layers });
+  expect([currentZone.id, fallbackLandmark]).toEqual(['Centre', undefined]);
+});
+
+test('a village across a lake is not the nearest known place', () => {
+  const layers = {
+    settlements: [createPoint([500, 10_000], { kind: 'village', name: 'Far Shore' })],
+    water: [createArea([-1000, 8500, 2000, 9500])],
+  };
+  expect(findHelp([], { layers, origin: [500, 8000] }).fallbackLandmark.name.en).toBe('Sampletown');
 });

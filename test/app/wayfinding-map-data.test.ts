@@ -10,6 +10,7 @@ import {
   toLatLng,
 } from '@travel-safety/domain/wayfinding/pack/grid';
 import { estimateTripDistance } from '@travel-safety/domain/wayfinding/road-distance';
+import { searchLocations } from '@travel-safety/domain/wayfinding/search/search-locations';
 import { describe, expect, test } from 'vitest';
 import { readMapData } from '../../content/src/map/map-data';
 import { MAP_DATA_DIRECTORY } from '../../content/src/paths';
@@ -61,6 +62,16 @@ describe.skipIf(mapPack.manifest === null)('with map data', () => {
     ).length;
     await annotate(`${routedCount} of ${POINT_COUNT} routed`);
     expect(routedCount / POINT_COUNT).toBeGreaterThanOrEqual(0.95);
+  });
+
+  test('Poti to Senaki, which crosses a gap in the supplied roads, is under 50 km', () => {
+    expect(
+      estimateTripDistance(atlas, { lat: 42.146, lng: 41.672 }, { lat: 42.269, lng: 42.068 }).km,
+    ).toBeLessThan(50);
+  });
+
+  test('Tiflis finds Tbilisi', () => {
+    expect(searchLocations(atlas, 'Тифлис', null)[0].name.en).toBe('Tbilisi');
   });
 
   test('the distance from Tbilisi airport is at least the sourced one, and at most a quarter more', () => {

@@ -140,6 +140,35 @@ describe('an occupied area', () => {
   });
 });
 
+describe('a straight line', () => {
+  const land = [createArea([-5000, -5000, 5000, 5000])];
+
+  test.each([
+    ['out of the country', {}, [4000, 0], [6000, 0]],
+    ['into the country', {}, [6000, 0], [4000, 0]],
+    ['over a lake', { water: [createArea([1000, -500, 2000, 500])] }, [0, 0], [3000, 0]],
+  ])('%s is refused', (_, layers, from, to) => {
+    expect(planWalk(buildAtlas({ land, ...layers }), from, to)).toEqual({
+      kind: 'refused',
+      reason: 'acrossBarrier',
+    });
+  });
+
+  test.each([
+    ['from a beach 50 m outside the land', {}, [5050, 0], [4000, 0]],
+    ['over a river 100 m wide', { water: [createArea([1000, -3000, 1100, 3000])] }, [0, 0], [3000, 0]],
+  ])('%s is given', (_, layers, from, to) => {
+    expect(planWalk(buildAtlas({ land, ...layers }), from, to).kind).toBe('straight');
+  });
+
+  test('is not given from 20 km beyond the border', () => {
+    expect(planWalk(buildAtlas({ land }), [0, 25_000], [0, 0])).toEqual({
+      kind: 'refused',
+      reason: 'abroad',
+    });
+  });
+});
+
 test.each([
   [2, 15],
   [20, 35],
@@ -155,6 +184,15 @@ describe('the distance of a taxi trip', () => {
 
   test('of 20 km by road is rounded up with an allowance', () => {
     expect(estimateTrip({ roads }, [0, 0], [10_000, 10_000])).toEqual({ kind: 'road', km: 23 });
+  });
+
+  test('does not take a long detour around a 350 m gap in a trunk road', () => {
+    const brokenRoads = [
+      createLine([0, 0, 0, 10_000], { kind: 'trunk' }),
+      createLine([0, 10_350, 0, 20_000], { kind: 'trunk' }),
+      createLine([0, 0, -15_000, 0, -15_000, 20_000, 0, 20_000], { kind: 'primary' }),
+    ];
+    expect(estimateTrip({ roads: brokenRoads }, [0, 0], [0, 19_900])).toEqual({ kind: 'road', km: 23 });
   });
 
   test('ignores a shorter footway', () => {

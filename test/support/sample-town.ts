@@ -65,7 +65,8 @@ export function buildAtlas(layers = {}, contentOverrides = {}) {
     ],
     ...contentOverrides,
   };
-  const data = { ...EMPTY_MAP_DATA, manifest: SAMPLE_MAP_DATA.manifest, ...layers };
+  const land = [createArea([-60_000, -60_000, 60_000, 60_000])];
+  const data = { ...EMPTY_MAP_DATA, manifest: SAMPLE_MAP_DATA.manifest, land, ...layers };
   return createAtlas(content, compileMapPack(data, content, []));
 }
 

@@ -10,10 +10,11 @@ export const walkMessages = defineMessages({
     nearest: 'Nearest',
     nearestKnownPlace: 'Nearest known place',
     remoteTitle: 'We know of no help within 2 km',
-    remoteBody: 'If you are in danger or hurt, call 112 before you set out.',
+    remoteBody:
+      'Ask staff or other people near you first. If you are in danger or hurt, call 112, or ask someone to call, before you set out.',
     openingNote: 'We do not know whether a place is open now.',
     hospitalNote: 'Not every hospital takes emergencies.',
-    metroShut: 'The metro is shut from midnight to 06:00 Georgia time.',
+    metroClosed: 'The metro is shut from midnight to 06:00 Georgia time.',
     suggestionNote:
       'The route is a suggestion. We cannot see lighting, hills, locked gates or road crossings.',
     steps: 'Streets in order',
@@ -42,6 +43,10 @@ export const walkMessages = defineMessages({
         title: 'No directions to this place',
         body: 'The direct line leads into or close to an occupied territory. Do not walk that way.',
       },
+      acrossBarrier: {
+        title: 'No direct way to this place',
+        body: 'The direct line crosses a state border or open water. Keep to the road, or take a taxi.',
+      },
     },
     showWholeRoute: 'Show the whole route',
     routeChoice: 'Route',
@@ -60,10 +65,11 @@ export const walkMessages = defineMessages({
     nearest: 'უახლოესი',
     nearestKnownPlace: 'უახლოესი ცნობილი ადგილი',
     remoteTitle: '2 კმ-ის რადიუსში დახმარების ადგილი არ ვიცით',
-    remoteBody: 'თუ საფრთხეში ხართ ან დაშავდით, წასვლამდე დარეკეთ 112-ზე.',
+    remoteBody:
+      'ჯერ პერსონალს ან ახლოს მყოფ ადამიანებს მიმართეთ. თუ საფრთხეში ხართ ან დაშავდით, წასვლამდე დარეკეთ 112-ზე, ან სხვას სთხოვეთ დარეკვა.',
     openingNote: 'არ ვიცით, ახლა ღიაა თუ არა ესა თუ ის ადგილი.',
     hospitalNote: 'გადაუდებელ პაციენტებს ყველა საავადმყოფო არ იღებს.',
-    metroShut: 'მეტრო დაკეტილია 00:00-დან 06:00-მდე საქართველოს დროით.',
+    metroClosed: 'მეტრო დაკეტილია 00:00-დან 06:00-მდე საქართველოს დროით.',
     suggestionNote:
       'მარშრუტი მხოლოდ რჩევაა. განათებას, აღმართებს, დაკეტილ ჭიშკრებსა და გადასასვლელებს ვერ ვხედავთ.',
     steps: 'ქუჩები თანმიმდევრობით',
@@ -92,6 +98,10 @@ export const walkMessages = defineMessages({
         title: 'ამ ადგილამდე გზას არ ვაჩვენებთ',
         body: 'პირდაპირი ხაზი ოკუპირებულ ტერიტორიაზე ან მის ახლოს გადის. იქით ნუ წახვალთ.',
       },
+      acrossBarrier: {
+        title: 'ამ ადგილამდე პირდაპირ ვერ მიხვალთ',
+        body: 'პირდაპირი ხაზი სახელმწიფო საზღვარს, ზღვას ან ტბას კვეთს. გზას გაჰყევით ან ტაქსით იმგზავრეთ.',
+      },
     },
     showWholeRoute: 'მთელი მარშრუტის ჩვენება',
     routeChoice: 'მარშრუტი',
@@ -110,10 +120,11 @@ export const walkMessages = defineMessages({
     nearest: 'Ближе всего',
     nearestKnownPlace: 'Ближайшее известное место',
     remoteTitle: 'Мы не знаем, где найти помощь ближе 2 км',
-    remoteBody: 'Если вы в опасности или получили травму, сначала позвоните 112.',
+    remoteBody:
+      'Сначала обратитесь к персоналу или людям рядом. При опасности или травме позвоните 112 или попросите кого-нибудь позвонить.',
     openingNote: 'Мы не знаем, открыто ли место сейчас.',
     hospitalNote: 'Не каждая больница принимает экстренных пациентов.',
-    metroShut: 'Метро закрыто с полуночи до 06:00 по времени Грузии.',
+    metroClosed: 'Метро закрыто с полуночи до 06:00 по времени Грузии.',
     suggestionNote:
       'Маршрут — только подсказка. Мы не видим освещения, подъёмов, запертых ворот и переходов.',
     steps: 'Улицы по порядку',
@@ -141,6 +152,10 @@ export const walkMessages = defineMessages({
       towardsOccupied: {
         title: 'Путь к этому месту не показываем',
         body: 'Прямая линия проходит по оккупированной территории или рядом с ней. Не идите в ту сторону.',
+      },
+      acrossBarrier: {
+        title: 'Напрямую туда не пройти',
+        body: 'Прямая линия пересекает государственную границу, море или озеро. Держитесь дороги или возьмите такси.',
       },
     },
     showWholeRoute: 'Показать весь маршрут',

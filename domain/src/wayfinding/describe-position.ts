@@ -1,7 +1,8 @@
+import type { Zone } from '../content/zone';
 import type { LatLng } from '../geo/coordinates';
 import type { LocalizedText } from '../language';
+import { isAbroad } from '../map/abroad';
 import type { Atlas } from '../map/atlas';
-import { isWithinMapLimits } from '../map/camera';
 import { NO_NAME } from '../map/pack/tile-codec';
 import { listEdgePoints } from './graph/edge-point';
 import {
@@ -47,14 +48,20 @@ function listRuralLandmarks(atlas: Atlas, position: LatLng): (Landmark | undefin
   return isSameTown ? [settlement] : [settlement, regional];
 }
 
+/** A name such as "Kutaisi Airport" already contains its town, and can be 20 km outside it. */
+function listAreaNames({ name, town }: Zone, hasNeighbourhood: boolean): LocalizedText[] {
+  if (!hasNeighbourhood) return [town];
+  return name.en.includes(town.en) ? [name] : [name, town];
+}
+
 export function describePosition(atlas: Atlas, position: MeasuredPosition): PositionDescription {
-  if (!isWithinMapLimits(position)) return { kind: 'abroad' };
   const accuracyM = position.accuracyM ?? 0;
   const isPoorFix = position.accuracyM === null || accuracyM > MAX_ACCURACY_M.exact;
   const reading = atlas.readArea(position, 'day');
   if (reading.occupied?.kind === 'inside') {
     return { kind: 'occupied', area: reading.occupied.area.name, isApproximate: isPoorFix };
   }
+  if (reading.kind === 'unrated' && isAbroad(atlas, position)) return { kind: 'abroad' };
 
   const [street] =
     accuracyM <= MAX_ACCURACY_M.street
@@ -67,8 +74,7 @@ export function describePosition(atlas: Atlas, position: MeasuredPosition): Posi
       : [];
   const zone = reading.kind === 'unrated' ? undefined : reading.zone;
   const hasNeighbourhood =
-    zone &&
-    zone.name.en !== zone.town.en &&
+    zone !== undefined &&
     accuracyM <= MAX_ACCURACY_M.neighbourhood &&
     !(street && STREET_TERM.test(zone.name.ka));
   const landmarks = zone
@@ -80,10 +86,11 @@ export function describePosition(atlas: Atlas, position: MeasuredPosition): Posi
     isApproximate:
       isPoorFix || (street ? street.distanceM > MAX_ON_STREET_DISTANCE_M : reading.kind !== 'inside'),
     street: street && getMapName(atlas.mapPack, street.edge.way.nameIndex),
-    areas: [hasNeighbourhood ? zone.name : undefined, zone?.town].filter((area) => area !== undefined),
+    areas: zone ? listAreaNames(zone, hasNeighbourhood) : [],
     // From a fix that is less accurate than the landmark is far, the direction could be the opposite one.
     landmarks: landmarks
       .filter((landmark) => landmark !== undefined)
+      .filter(({ name }) => reading.kind !== 'inside' || name.en !== reading.zone.name.en)
       .filter(({ bearing }) => !isPoorFix || bearing.distanceM > accuracyM),
   };
 }

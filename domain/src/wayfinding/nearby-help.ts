@@ -1,11 +1,13 @@
 import type { PlaceCategory } from '../content/place-category';
+import type { Zone } from '../content/zone';
 import type { LatLng } from '../geo/coordinates';
 import type { Atlas } from '../map/atlas';
 import type { MapPlace } from '../map/places';
 import { getGeorgiaHour } from '../time/georgia-time';
 import { MINUTE_MS } from '../time/units';
+import { isAcrossBarrier } from './barriers';
 import { findNearestSettlement, findRegionalLandmark, type Landmark, listNearbyPlaces } from './landmarks';
-import { createWalkPlanner, type Guidance } from './walk';
+import { createWalkPlanner, getWalkingMinutes, type Guidance } from './walk';
 import { selectWalkingProfile } from './walking-costs';
 
 const NEARBY_RADIUS_M = 2000;
@@ -31,11 +33,13 @@ export interface NearbyHelp {
   nearestOption?: HelpOption;
   /** True when no help is known within NEARBY_RADIUS_M. The options are then the nearest of any kind. */
   isRemote: boolean;
-  /** Set when `isRemote`: the nearest village, town or sight, where there may be people. */
+  /** Set when `isRemote` and she is inside a zone, such as an airport, which she should not leave for a village. */
+  currentZone?: Zone;
+  /** Set when `isRemote` and she is in no zone: the nearest village, town or sight, where there may be people. */
   fallbackLandmark?: Landmark;
 }
 
-export function isMetroOpen(instant: Date): boolean {
+function isMetroOpen(instant: Date): boolean {
   return getGeorgiaHour(instant) >= METRO_OPENING_HOUR;
 }
 
@@ -50,9 +54,21 @@ function compareOptions({ guidance: first }: HelpOption, { guidance: second }: H
   );
 }
 
-function isShutOnArrival({ place, guidance }: HelpOption, now: Date): boolean {
-  const walkMs = guidance.kind === 'route' ? guidance.minutes * MINUTE_MS : 0;
-  return place.category === 'metro' && !isMetroOpen(new Date(now.getTime() + walkMs));
+/** Only the metro's hours are known well enough to tell. */
+export function isClosedOnArrival(place: MapPlace, distanceM: number, now: Date): boolean {
+  const arrival = new Date(now.getTime() + getWalkingMinutes(distanceM) * MINUTE_MS);
+  return place.category === 'metro' && !isMetroOpen(arrival);
+}
+
+function findFallback(atlas: Atlas, origin: LatLng): Pick<NearbyHelp, 'currentZone' | 'fallbackLandmark'> {
+  const reading = atlas.readArea(origin, 'day');
+  if (reading.kind === 'inside') return { currentZone: reading.zone };
+  const landmarks = [findNearestSettlement(atlas, origin), findRegionalLandmark(atlas, origin)];
+  return {
+    fallbackLandmark: landmarks.find(
+      (landmark) => landmark && !isAcrossBarrier(atlas.tiles, origin, landmark),
+    ),
+  };
 }
 
 export function findNearbyHelp(atlas: Atlas, origin: LatLng, now: Date): NearbyHelp {
@@ -69,7 +85,7 @@ export function findNearbyHelp(atlas: Atlas, origin: LatLng, now: Date): NearbyH
       const option = { place, guidance };
       if (!nearest || compareOptions(option, nearest) < 0) nearest = option;
     }
-    return nearest && !isShutOnArrival(nearest, now) ? [nearest] : [];
+    return nearest && !isClosedOnArrival(nearest.place, nearest.guidance.distanceM, now) ? [nearest] : [];
   }
 
   function listOptions(categories: PlaceCategory[], radiusM: number): HelpOption[] {
@@ -91,8 +107,6 @@ export function findNearbyHelp(atlas: Atlas, origin: LatLng, now: Date): NearbyH
     unconfirmedOptions: options.filter((option) => !isEditorPlace(option)),
     nearestOption: options[0],
     isRemote,
-    fallbackLandmark: isRemote
-      ? (findNearestSettlement(atlas, origin) ?? findRegionalLandmark(atlas, origin))
-      : undefined,
+    ...(isRemote && findFallback(atlas, origin)),
   };
 }

@@ -1,7 +1,7 @@
 import { getDistance } from 'geolib';
 import type { LatLng } from '../geo/coordinates';
+import { isAbroad } from '../map/abroad';
 import type { Atlas } from '../map/atlas';
-import { isWithinMapLimits } from '../map/camera';
 import { findCheapestPath } from './graph/cheapest-path';
 import { sumLegLengthsM } from './graph/edge-point';
 import { selectPathEnds, type SnapOptions, snapToGraph } from './graph/snap';
@@ -81,7 +81,7 @@ export function estimateTripDistance(atlas: Atlas, origin: LatLng, destination: 
   if (ends.some((end) => isInOccupiedArea(atlas.occupiedOutlines, toGridPoint(end))))
     return { kind: 'occupied' };
   const distanceM = getDistance(origin, destination);
-  if (!ends.every(isWithinMapLimits)) return { kind: 'straight', distanceM };
+  if (ends.some((end) => isAbroad(atlas, end))) return { kind: 'straight', distanceM };
 
   const streetOptions = { graph: atlas.streetGraph, radiusM: STREET_SNAP_RADIUS_M, isAccepted: isDrivable };
   const driveM =

@@ -5,7 +5,7 @@ import { getHeadingDegrees } from './bearing';
 import { getLegLengthM, type Leg, listLegPoints } from './graph/edge-point';
 import { getMapName, type MapNames } from './map-name';
 
-// A shorter stretch is a crossing or a jog, and needs no instruction of its own.
+// A shorter section is a crossing or a staggered junction, and needs no instruction of its own.
 const MIN_STEP_LENGTH_M = 25;
 // A heading is taken over this many grid units, so that a rounded corner reads as one turn.
 const HEADING_BASELINE = 15;
@@ -23,14 +23,14 @@ export interface RouteStep {
   lengthM: number;
 }
 
-interface Stretch {
+interface Section {
   nameIndex: number;
   surface: Surface;
   lengthM: number;
   points: Point[];
 }
 
-function toStretch(leg: Leg): Stretch {
+function toSection(leg: Leg): Section {
   const { kind, nameIndex } = leg.edge.way;
   const surface = kind === 'path' || kind === 'steps' ? kind : 'street';
   return { nameIndex, surface, lengthM: getLegLengthM(leg), points: listLegPoints(leg) };
@@ -43,7 +43,7 @@ function getInitialHeading(points: Point[]): number {
   return getHeadingDegrees({ start, end });
 }
 
-function getTurn(previous: Stretch, next: Stretch): Turn {
+function getTurn(previous: Section, next: Section): Turn {
   const backwardHeading = getInitialHeading([...previous.points].reverse());
   const turnDegrees = ((getInitialHeading(next.points) - backwardHeading + 360) % 360) - 180;
   if (Math.abs(turnDegrees) < MIN_TURN_DEGREES) return 'straight';
@@ -51,59 +51,59 @@ function getTurn(previous: Stretch, next: Stretch): Turn {
 }
 
 /** She can follow a name round a bend. Without a name, each turn needs an instruction. */
-function isContinuation(previous: Stretch, next: Stretch): boolean {
+function isContinuation(previous: Section, next: Section): boolean {
   if (previous.nameIndex !== next.nameIndex) return false;
   if (next.nameIndex !== NO_NAME) return (previous.surface === 'steps') === (next.surface === 'steps');
   return previous.surface === next.surface && getTurn(previous, next) === 'straight';
 }
 
-function mergeContinuations(stretches: Stretch[]): Stretch[] {
-  const merged: Stretch[] = [];
-  for (const stretch of stretches) {
+function mergeContinuations(sections: Section[]): Section[] {
+  const merged: Section[] = [];
+  for (const section of sections) {
     const previous = merged.at(-1);
-    if (previous && isContinuation(previous, stretch)) {
-      previous.lengthM += stretch.lengthM;
-      previous.points.push(...stretch.points);
-    } else merged.push(stretch);
+    if (previous && isContinuation(previous, section)) {
+      previous.lengthM += section.lengthM;
+      previous.points.push(...section.points);
+    } else merged.push(section);
   }
   return merged;
 }
 
 /** Part of a street often lacks its name in the data. */
-function isUnnamedGap(previous: Stretch, stretch: Stretch, next: Stretch | undefined): boolean {
+function isUnnamedGap(previous: Section, section: Section, next: Section | undefined): boolean {
   return (
-    stretch.nameIndex === NO_NAME &&
-    stretch.surface === 'street' &&
+    section.nameIndex === NO_NAME &&
+    section.surface === 'street' &&
     previous.nameIndex !== NO_NAME &&
     previous.nameIndex === next?.nameIndex &&
-    getTurn(previous, stretch) === 'straight' &&
-    getTurn(stretch, next) === 'straight'
+    getTurn(previous, section) === 'straight' &&
+    getTurn(section, next) === 'straight'
   );
 }
 
-/** Adds the length of each stretch that needs no instruction to the one before it. Steps are always listed. */
-function absorbMinorStretches(stretches: Stretch[]): Stretch[] {
-  const kept: Stretch[] = [];
-  stretches.forEach((stretch, index) => {
-    const previous = kept.at(-1);
-    const isShort = stretch.lengthM < MIN_STEP_LENGTH_M && stretch.surface !== 'steps';
-    if (previous && (isShort || isUnnamedGap(previous, stretch, stretches[index + 1])))
-      previous.lengthM += stretch.lengthM;
-    else kept.push(stretch);
+/** Adds the length of each section that needs no instruction to the one before it. Steps are always listed. */
+function mergeMinorSections(sections: Section[]): Section[] {
+  const merged: Section[] = [];
+  sections.forEach((section, index) => {
+    const previous = merged.at(-1);
+    const isShort = section.lengthM < MIN_STEP_LENGTH_M && section.surface !== 'steps';
+    if (previous && (isShort || isUnnamedGap(previous, section, sections[index + 1])))
+      previous.lengthM += section.lengthM;
+    else merged.push(section);
   });
-  return kept;
+  return merged;
 }
 
 export function listRouteSteps(legs: Leg[], names: MapNames): RouteStep[] {
-  const stretches = mergeContinuations(absorbMinorStretches(mergeContinuations(legs.map(toStretch))));
-  return stretches.map((stretch, index) => {
-    const previous = stretches[index - 1];
+  const sections = mergeContinuations(mergeMinorSections(mergeContinuations(legs.map(toSection))));
+  return sections.map((section, index) => {
+    const previous = sections[index - 1];
     return {
-      name: stretch.nameIndex === NO_NAME ? undefined : getMapName(names, stretch.nameIndex),
-      surface: stretch.surface,
-      turn: previous ? getTurn(previous, stretch) : 'start',
-      headingDegrees: getInitialHeading(stretch.points),
-      lengthM: stretch.lengthM,
+      name: section.nameIndex === NO_NAME ? undefined : getMapName(names, section.nameIndex),
+      surface: section.surface,
+      turn: previous ? getTurn(previous, section) : 'start',
+      headingDegrees: getInitialHeading(section.points),
+      lengthM: section.lengthM,
     };
   });
 }

@@ -1,8 +1,9 @@
 import { getDistance } from 'geolib';
 import { MIN_CHECK_IN_MINUTES } from '../check-in/duration';
 import type { LatLng } from '../geo/coordinates';
+import { isAbroad } from '../map/abroad';
 import type { Atlas } from '../map/atlas';
-import { isWithinMapLimits } from '../map/camera';
+import { isAcrossBarrier } from './barriers';
 import { type Bearing, getSafeBearing } from './bearing';
 import { findCheapestPath } from './graph/cheapest-path';
 import { type Leg, listLegPoints, sumLegLengthsM } from './graph/edge-point';
@@ -36,14 +37,18 @@ export interface WalkingRoute {
 
 export type Guidance = WalkingRoute | ({ kind: 'straight' } & Bearing);
 
-export type WalkRefusal = 'abroad' | 'insideOccupied' | 'towardsOccupied';
+export type WalkRefusal = 'abroad' | 'insideOccupied' | 'towardsOccupied' | 'acrossBarrier';
 
 export type Walk = Guidance | { kind: 'refused'; reason: WalkRefusal };
 
 /** Returns why no guidance can be given from `origin`. From inside an occupied area, any way out crosses the line. */
 export function getOriginRefusal(atlas: Atlas, origin: LatLng): WalkRefusal | null {
-  if (!isWithinMapLimits(origin)) return 'abroad';
+  if (isAbroad(atlas, origin)) return 'abroad';
   return isInOccupiedArea(atlas.occupiedOutlines, toGridPoint(origin)) ? 'insideOccupied' : null;
+}
+
+export function getWalkingMinutes(distanceM: number): number {
+  return Math.max(1, Math.ceil(distanceM / WALKING_METRES_PER_MINUTE));
 }
 
 function isSecludedLeg({ edge: { way } }: Leg): boolean {
@@ -75,7 +80,7 @@ export function createWalkPlanner(atlas: Atlas, origin: LatLng): WalkPlanner {
       kind: 'route',
       line: [origin, ...points.map(toLatLng), destination],
       distanceM,
-      minutes: Math.max(1, Math.ceil(distanceM / WALKING_METRES_PER_MINUTE)),
+      minutes: getWalkingMinutes(distanceM),
       secludedM: sumLegLengthsM(legs.filter(isSecludedLeg)),
       approachM: ends.origin.distanceM,
       steps: listRouteSteps(legs, atlas.mapPack),
@@ -86,7 +91,10 @@ export function createWalkPlanner(atlas: Atlas, origin: LatLng): WalkPlanner {
     const route = findRoute(destination, profile);
     if (route) return route;
     const bearing = getSafeBearing(atlas, origin, destination);
-    return bearing ? { kind: 'straight', ...bearing } : { kind: 'refused', reason: 'towardsOccupied' };
+    if (!bearing) return { kind: 'refused', reason: 'towardsOccupied' };
+    if (isAcrossBarrier(atlas.tiles, origin, destination))
+      return { kind: 'refused', reason: 'acrossBarrier' };
+    return { kind: 'straight', ...bearing };
   };
 }
 

@@ -1,7 +1,7 @@
 import { formatPhone } from '@travel-safety/domain/help/format-phone';
 import type { MapPlace } from '@travel-safety/domain/map/places';
 import { formatDate } from '@travel-safety/domain/text/format';
-import { isMetroOpen } from '@travel-safety/domain/wayfinding/nearby-help';
+import { isClosedOnArrival } from '@travel-safety/domain/wayfinding/nearby-help';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { helpMessages } from '../../i18n/help';
@@ -28,7 +28,8 @@ function PlaceWalk({ place }: { place: MapPlace }): ReactElement {
   const lang = useLang();
   const dial = useDial();
   const state = useWalk(place);
-  const isShut = useClockValue((now) => place.category === 'metro' && !isMetroOpen(now));
+  const distanceM = state.walk && state.walk.kind !== 'refused' ? state.walk.distanceM : 0;
+  const isClosed = useClockValue((now) => isClosedOnArrival(place, distanceM, now));
   const { phone, mapDataAsOf } = place;
   const unconfirmedNotice = mapDataAsOf !== undefined && (
     <Notice
@@ -44,7 +45,7 @@ function PlaceWalk({ place }: { place: MapPlace }): ReactElement {
       destinationName={place.name[lang]}
       icon={<PinIcon symbol={place.category} size={40} />}
       leadingContent={
-        isShut ? <Notice tone="warning" title={walkMessages[lang].metroShut} /> : unconfirmedNotice
+        isClosed ? <Notice tone="warning" title={walkMessages[lang].metroClosed} /> : unconfirmedNotice
       }
     >
       {phone !== undefined && (
