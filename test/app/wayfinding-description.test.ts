@@ -85,3 +85,7 @@ test('the server accepts the description of a street with a very long name', () 
   const location = { ...toPosition(500, 0), description: describePoint([500, 0], 10, atlas) };
   expect(deviceReportSchema.safeParse({ location }).error).toBeUndefined();
 });
+
+test('map data without an outline of the land does not put her abroad', () => {
+  expect(describePoint([5000, 0], 10, buildAtlas({ land: [] })).en).toBe('Sampletown: 4.5 km west of here');
+});

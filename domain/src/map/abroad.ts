@@ -8,10 +8,10 @@ const LAND_ZOOM = 9;
 // A beach, a pier or a border post can lie this far outside the simplified outline of the land.
 const BORDER_TOLERANCE_M = 3000;
 
-/** Without map data, only a position outside the box around Georgia is known to be abroad. */
+/** Without an outline of the land, only a position outside the box around Georgia is known to be abroad. */
 export function isAbroad(atlas: Atlas | null, position: LatLng): boolean {
   if (!isWithinMapLimits(position)) return true;
-  if (!atlas?.mapPack.manifest) return false;
+  if (!atlas || Object.keys(atlas.mapPack.coastTiles).length === 0) return false;
 
   const getToleranceAt = (zoom: number): number => BORDER_TOLERANCE_M / getMetresPerPixel(position.lat, zoom);
   const viewport = { ...position, zoom: LAND_ZOOM, width: 0, height: 0 };
