@@ -33,7 +33,10 @@ export function classifyTopic(text: string): Topic {
     const weight = topic === 'other' && hasCue(analysis, 'question') ? 0.5 : 1;
     return scoreSigns(analysis, topic) + weight * MAX_WORDING_SCORE * probability;
   });
-  return topics[scores.indexOf(Math.max(...scores))] ?? 'other';
+  const bestTopic = topics[scores.indexOf(Math.max(...scores))] ?? 'other';
+  // "Is it safe to walk in Vake at night?" asks about the area, on any night.
+  const isAboutArea = hasCue(analysis, 'namedPlaceSafety') && !hasCue(analysis, 'specificOuting');
+  return bestTopic === 'tonight' && isAboutArea ? 'area' : bestTopic;
 }
 
 /** Returns the category of place that `text` asks for first, or null if it names none. */

@@ -40,6 +40,8 @@ test.each([
   ['a long-past event', 'I was mugged last year'],
   ['an everyday mishap', 'the shower is broken and the room is freezing'],
   ['a kind act by a stranger', 'мужчина на рынке угостил меня персиками'],
+  ['a low battery', 'my phone is about to die'],
+  ['a question about staring', 'men keep staring at me is that normal'],
   ['an empty message', ''],
   ['a number', '50'],
 ])('%s is not an emergency', (_description, text) => {
@@ -82,4 +84,21 @@ test.each([
 test('a man who does not stop selects the steps for a driver only in a vehicle', () => {
   expect(detectEmergency('he wont stop the car')).toBe('driver');
   expect(detectEmergency('he wont stop hitting her')).toBe('attacked');
+});
+
+test.each([
+  'he locked the doors and we are leaving the city',
+  'он заблокировал двери и мы выезжаем из города',
+  'კარები ჩაკეტა და ქალაქიდან გავდივართ',
+])('locked doors on the move select the steps for a driver in "%s"', (text) => {
+  expect(detectEmergency(text)).toBe('driver');
+});
+
+test.each([
+  ['selfHarm', 'ive had enough of being alive'],
+  ['selfHarm', 'im not safe from myself tonight'],
+  ['driver', 'my ride took my phone out of my hand'],
+  ['drugged', 'everything is going dark and i only had two sips'],
+])('a hint selects %s in "%s", which has no specific sign', (kind, text) => {
+  expect(detectEmergency(text)).toBe(kind);
 });

@@ -32,7 +32,7 @@ export function detectEmergency(text: string): EmergencyKind | null {
   const signs = findAssertedSigns(analysis);
   const counts = Object.entries(countEvidence(analysis, signs)) as [Evidence, number][];
   const score = counts.reduce((sum, [evidence, count]) => sum + count * EVIDENCE_SCORES[evidence], 0);
-  return score >= EMERGENCY_SCORE ? selectKind(signs) : null;
+  return score >= EMERGENCY_SCORE ? selectKind(signs, analysis.tokens) : null;
 }
 
 export function isEmergency(text: string): boolean {

@@ -117,7 +117,7 @@ export const FIRST_STEPS_EN: Record<EmergencyKind, string[]> = {
   ],
   general: [
     'If someone is ill or hurt, stay with them and follow the operator. If you are in danger and can move safely, go to a lit place with other people.',
-    'If you cannot call, ask anyone nearby to call for you.',
+    'If you cannot call, ask anyone nearby to call for you. If you might harm yourself, do not stay alone.',
     'Send your position to someone you trust.',
   ],
 };

@@ -83,12 +83,24 @@ export const CONTEXT_CUES = {
     en: `weather|forecast, sim|esim|wifi, visa, tap water, tipping, premium|subscription,
       plug|socket|adapter, what .. wear|pack|eat, good night|evening, insurance, safe to drink|eat,
       im|am|got|arrived|home safe $, last night, talk|see|text|write .. later, what can you do,
-      laundry|laundromat, timer`,
+      laundry|laundromat, timer, i|we|to tip $, i|we|to tip ?`,
     ka: `ამინდ*|იწვიმებს, სიმ|ინტერნეტ*, ვიზა*, ონკანის, პრემიუმ*, რა ჩავიცვა|ვჭამო, ღამე|საღამო მშვიდობის*,
       დაზღვევ*, მერე მოგწერ, რა შეგიძლია, ტაიმერ*|სარეცხ*`,
     ru: `погод*|прогноз*, симк*|сим|вайфай, виза|визу|визы, из .. крана, чаевы*, премиум*|подписк*, розетк*,
       что надеть|поесть|попробовать, спокойной ночи, добрый вечер, страховк*, прошлой ночью,
       вчера вечером|ночью, потом напишу, что .. умеешь, таймер*|постират*|прачечн*`,
+  },
+  /** Asks how safe a named place is. */
+  namedPlaceSafety: {
+    en: 'TOWN + safe|unsafe|dangerous|sketchy|dodgy|risky',
+    ka: 'TOWN + უსაფრთხოა|საშიშია|სახიფათოა',
+    ru: 'TOWN + безопасно|безопасен|опасно|опасен',
+  },
+  /** Refers to this night, or to a trip that she will make. */
+  specificOuting: {
+    en: 'tonight|tonite|today|now, this evening, home|back|hotel|hostel|airport|taxi|arriv*',
+    ka: 'ამაღამ*|დღეს|ახლა, ამ საღამოს|ღამით|ღამეს, სახლ*|დაბრუნებ*|სასტუმრო*|აეროპორტ*|ტაქს*',
+    ru: 'сегодня|сейчас, этим вечером, этой ночью, домой|возвращ*|отел*|хостел*|аэропорт*|такси',
   },
   everyday: {
     en: `FOOD|AMENITY|DEVICE|ERRAND|LEISURE|PLEASANT|AILMENT, first time, travelling|traveling|holiday|vacation,

@@ -14,7 +14,7 @@ export const SELF_HARM_SIGNS: Signs = {
       cut|slit|cutting|slashed .. wrist|wrists|veins, going|want|about|gonna|thinking|ready|wanna .. jump|
       jumping + bridge|roof|balcony|window|cliff|edge|train|off, throw myself, not worth living,
       nobody|one .. miss|notice|care .. me|gone|died|dead|disappeared,
-      goodbye + forever|note|letter|world|everyone, disappear|sleep forever, never wake up,
+      goodbye + forever|note|notes|letter|letters|world|everyone, disappear|sleep forever, never wake up,
       tired|done of|with living|life, pills + ready|front|hand|lined, ^ jump|jumping $ + bridge|roof,
       dont see .. point|reason + anymore|living|life|anything,
       wont be .. here|around|alive tomorrow + anymore|sorry|goodbye|matter, want .. pain .. stop|end,
