@@ -34,7 +34,7 @@ export const guardianMessages = defineMessages({
     report: 'Report this reply',
     reportTitle: 'Report this reply?',
     reportBody:
-      'If it is wrong, unsafe or offensive, send it to us. We keep the reply for 30 days. Your question is not included.',
+      'If it is wrong, unsafe or offensive, send it to us. We keep the reply for 30 days. Your question is not included, but the reply may show where you were.',
     reportConfirm: 'Send report',
     reported: 'Reported',
     reportFailed: 'The report was not sent. Check your connection and try again.',
@@ -77,7 +77,7 @@ export const guardianMessages = defineMessages({
     report: 'პასუხის გასაჩივრება',
     reportTitle: 'გაასაჩივრებთ ამ პასუხს?',
     reportBody:
-      'თუ პასუხი არასწორი, სახიფათო ან შეურაცხმყოფელია, გამოგვიგზავნეთ. მას 30 დღე შევინახავთ. თქვენი კითხვა არ იგზავნება.',
+      'თუ პასუხი არასწორი, სახიფათო ან შეურაცხმყოფელია, გამოგვიგზავნეთ. მას 30 დღე შევინახავთ. თქვენი კითხვა არ იგზავნება, თუმცა პასუხიდან შეიძლება ჩანდეს, სად იყავით.',
     reportConfirm: 'საჩივრის გაგზავნა',
     reported: 'საჩივარი გაიგზავნა',
     reportFailed: 'საჩივარი არ გაიგზავნა. შეამოწმეთ კავშირი და ხელახლა სცადეთ.',
@@ -120,7 +120,7 @@ export const guardianMessages = defineMessages({
     report: 'Пожаловаться на ответ',
     reportTitle: 'Пожаловаться на этот ответ?',
     reportBody:
-      'Если ответ неверный, опасный или оскорбительный, отправьте его нам. Мы храним его 30 дней. Ваш вопрос не отправляется.',
+      'Если ответ неверный, опасный или оскорбительный, отправьте его нам. Мы храним его 30 дней. Ваш вопрос не отправляется, но из ответа может быть видно, где вы были.',
     reportConfirm: 'Отправить жалобу',
     reported: 'Жалоба отправлена',
     reportFailed: 'Жалоба не отправлена. Проверьте связь и повторите.',

@@ -1,6 +1,8 @@
 import { reportReplyEndpoint } from '@travel-safety/domain/api/assistant';
 import { getEmergencyGuidance } from '@travel-safety/domain/assistant/emergency-guidance';
 import type { EmergencyKind } from '@travel-safety/domain/assistant/emergency-kind';
+import type { ReplyAction } from '@travel-safety/domain/assistant/reply-action';
+import { EMERGENCY_NUMBER } from '@travel-safety/domain/sos/emergency-number';
 import { createStore, type StoreApi } from 'zustand';
 import type { AppContext } from '../app-context';
 import { createEntitlementStore } from '../entitlement-store';
@@ -10,6 +12,12 @@ import { type Exchange, EXCHANGES_KEY, MAX_SAVED_EXCHANGES, type Reply } from '.
 import { createConsentStore } from './consent-store';
 import { createQuotaStore } from './quota-store';
 import { sendQuestion } from './send-question';
+
+const EMERGENCY_CALL_ACTION: ReplyAction = {
+  kind: 'dial',
+  target: EMERGENCY_NUMBER,
+  label: EMERGENCY_NUMBER,
+};
 
 interface ChatState {
   /** Oldest first. */
@@ -74,8 +82,15 @@ export function createChatStore(context: AppContext): StoreApi<ChatState> {
         const { recordQuestionsLeft } = getStore(createQuotaStore).getState();
         if (result.ok) {
           const { reply, emergency, actions, questionsLeft } = result.value;
-          if (emergency) getStore(createSosStore).getState().setHighlighted(true);
-          saveReply(exchange.id, { text: reply, isEmergency: emergency, actions, isReported: false });
+          // The model begins with 112 when it sees a danger that recognition missed.
+          const isUrgent = reply.startsWith(EMERGENCY_NUMBER);
+          if (isUrgent) getStore(createSosStore).getState().setHighlighted(true);
+          saveReply(exchange.id, {
+            text: reply,
+            isEmergency: emergency,
+            actions: isUrgent ? [EMERGENCY_CALL_ACTION] : actions,
+            isReported: false,
+          });
           recordQuestionsLeft(questionsLeft);
         } else if (result.code === 'question_limit_reached') {
           recordQuestionsLeft(0);

@@ -59,7 +59,8 @@ export const IDIOMS: LocalizedText = {
     help me|us fit|squeeze|sort|spend|fill|arrange, hair + done|bun|braid*|dyed|dry|wash*,
     FOOD|cream .. fell, nose|shoulders + peeling + sun|tanned|sunburn*, is murder $,
     baby|kid|toddler|son|daughter|i .. fell asleep $, gone to sleep|bed,
-    DEVICE is about|going to die, DEVICE about|going to die, men|people .. stare|staring .. is that|it normal`,
+    phone|battery is about|going to die, phone|battery about|going to die,
+    men|people .. stare|staring .. is that|it normal`,
   ka: `დამეხმარ*|მომეხმარ*|მიშველე* + დაგეგმ*|დავგეგმ*|გეგმ*|არჩევ*|ავირჩი*|შერჩევ*|თარგმ*|მარშრუტ*|შედგენ*|
     დაჯავშნ*|პოვნა*|ვიპოვო|გარკვევ*|მოძებნ*, მადლობ* + დახმარებ*|დამეხმარ*|მიშველე|გადამარჩინე,
     სასწრაფო*|საგანგებო|გადაუდებელ*|სახანძრო*|პოლიციის .. ნომერ*|ნომრ*, შიმშილით|სიცილით|მოწყენილობ*|სიცხით|
