@@ -23,7 +23,7 @@ export const sosMessages = defineMessages({
       cancelled: { title: 'You closed the message', body: 'Nobody has been told.' },
       failed: {
         title: 'This phone cannot open an SMS',
-        body: 'Nobody has been told. Share the message another way.',
+        body: 'Nobody has been told. Share the message another way, or ask someone nearby to call for you.',
       },
     },
     noPosition: 'Your position is unknown, so the message has no location. Add where you are if you can.',
@@ -57,7 +57,7 @@ export const sosMessages = defineMessages({
       cancelled: { title: 'შეტყობინება დახურეთ', body: 'არავის ეცნობა.' },
       failed: {
         title: 'ამ ტელეფონზე SMS ვერ გაიხსნა',
-        body: 'არავის ეცნობა. შეტყობინება სხვა გზით გააზიარეთ.',
+        body: 'არავის ეცნობა. შეტყობინება სხვა გზით გააზიარეთ, ან ახლოს მყოფს სთხოვეთ დარეკვა.',
       },
     },
     noPosition: 'თქვენი მდებარეობა უცნობია და შეტყობინებაში არ წერია. თუ შეგიძლიათ, დაწერეთ, სად ხართ.',
@@ -88,7 +88,7 @@ export const sosMessages = defineMessages({
       cancelled: { title: 'Вы закрыли сообщение', body: 'Никто не оповещён.' },
       failed: {
         title: 'На этом телефоне SMS не открывается',
-        body: 'Никто не оповещён. Отправьте сообщение иначе.',
+        body: 'Никто не оповещён. Отправьте сообщение иначе или попросите кого-нибудь рядом позвонить.',
       },
     },
     noPosition: 'Геопозиция неизвестна, поэтому в сообщении её нет. Если можете, допишите, где вы.',

@@ -1,5 +1,5 @@
 import type { Fix } from '@travel-safety/domain/geo/coordinates';
-import { getFixAgeMs } from '@travel-safety/domain/geo/fix-quality';
+import { getFixAgeMs, isFreshFix } from '@travel-safety/domain/geo/fix-quality';
 import { MINUTE_MS } from '@travel-safety/domain/time/units';
 import { useAppStore } from './app-context';
 import { createLocationStore } from './location-store';
@@ -15,4 +15,10 @@ export function selectRecentFix(fix: Fix | null, now: Date): Fix | null {
 export function useRecentFix(): Fix | null {
   const lastFix = useAppStore(createLocationStore, (state) => state.lastFix);
   return useClockValue((now) => selectRecentFix(lastFix, now));
+}
+
+/** Returns the newest fix while it is new enough to be called "here", otherwise `null`. */
+export function useFreshFix(): Fix | null {
+  const lastFix = useAppStore(createLocationStore, (state) => state.lastFix);
+  return useClockValue((now) => (lastFix && isFreshFix(lastFix, now) ? lastFix : null));
 }

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { commonMessages } from '../../i18n/common';
 import { useMessages } from '../../i18n/language-context';
 import { sosMessages } from '../../i18n/sos';
+import { WayfindingLinks } from '../../map/wayfinding-links';
 import { useAppContext } from '../../state/app-context';
 import { createContactsStore } from '../../state/contacts-store';
 import { createSosStore } from '../../state/sos-store';
@@ -13,6 +14,7 @@ import { useDial } from '../../state/use-dial';
 import { Button } from '../../ui/button';
 import { Text } from '../../ui/text';
 import { createStyleHook, radii, spacing } from '../../ui/theme';
+import { PositionSummary } from './position-summary';
 import { ReplyText } from './reply-text';
 
 /** The buttons come before the steps, so that they are on screen on a small phone with large text. */
@@ -40,6 +42,8 @@ export function EmergencyCard({ guidance }: { guidance: string }): ReactElement 
       <View style={styles.body}>
         <Button label={call112} variant="danger" icon={Phone} onPress={() => dial(EMERGENCY_NUMBER)} />
         <Button label={share} icon={MapPin} onPress={sharePosition} />
+        <PositionSummary />
+        <WayfindingLinks />
         <ReplyText text={steps.join('\n')} />
       </View>
     </View>

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { commonMessages } from '../../i18n/common';
 import { useMessages } from '../../i18n/language-context';
 import { sosMessages } from '../../i18n/sos';
+import { WayfindingLinks } from '../../map/wayfinding-links';
 import { useAppStore } from '../../state/app-context';
 import { createSosStore } from '../../state/sos-store';
 import { useDial } from '../../state/use-dial';
@@ -12,7 +13,6 @@ import { Sheet } from '../../ui/sheet';
 import { LiveShareNotice } from './live-share-status';
 import { ShareActions } from './share-actions';
 import { ShareResult } from './share-result';
-import { WayfindingLinks } from './wayfinding-links';
 
 export function SosSheet(): ReactElement {
   const t = useMessages(sosMessages);

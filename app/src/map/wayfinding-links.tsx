@@ -2,13 +2,13 @@ import { router } from 'expo-router';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Signpost from 'lucide-react-native/icons/signpost';
 import type { ReactElement } from 'react';
-import { useLang } from '../../i18n/language-context';
-import { walkMessages } from '../../i18n/walk';
-import { whereAmIMessages } from '../../i18n/where-am-i';
-import { useAppStore } from '../../state/app-context';
-import { createSosStore } from '../../state/sos-store';
-import { Button } from '../../ui/button';
-import { WrapRow } from '../../ui/wrap-row';
+import { useLang } from '../i18n/language-context';
+import { walkMessages } from '../i18n/walk';
+import { whereAmIMessages } from '../i18n/where-am-i';
+import { useAppStore } from '../state/app-context';
+import { createSosStore } from '../state/sos-store';
+import { Button } from '../ui/button';
+import { WrapRow } from '../ui/wrap-row';
 
 export function WayfindingLinks(): ReactElement {
   const lang = useLang();
