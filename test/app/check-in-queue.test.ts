@@ -29,6 +29,13 @@ describe('"I\'m safe" with no signal', () => {
     );
   });
 
+  test('changes the notification at the deadline, which would ask her to press it again', async () => {
+    const phone = await queueOffline('confirm');
+    await waitUntil(() =>
+      expect(phone.notifications.get('check-in-reminder-0')?.body).toContain('has not reached us'),
+    );
+  });
+
   test('is sent after a restart', async () => {
     const phone = await queueOffline('confirm');
     phone.restartApp();

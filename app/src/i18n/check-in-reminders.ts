@@ -7,6 +7,7 @@ export const reminderMessages = defineMessages({
     unsentBody: (time: string) => `Open the app with internet before ${time}, or we alert your contacts.`,
     missedTitle: (time: string) => `Your check-in was due at ${time}`,
     missedBody: "If you are safe, open the app and press “I'm safe” to call off the alert.",
+    missedUnsentBody: "“I'm safe” has not reached us. Open the app with internet to send it.",
     localBody: 'This is only your reminder. It has told nobody.',
     deniedTitle: 'You will get no reminders',
     deniedBody: 'Notifications are off. The alert still goes out on time, so watch the clock.',
@@ -27,6 +28,7 @@ export const reminderMessages = defineMessages({
       `გახსენით აპი იქ, სადაც ინტერნეტია, თორემ კონტაქტებს განგაშს გავუგზავნით. ვადა: ${time}.`,
     missedTitle: (time) => `ტაიმერის ვადა ამოიწურა: ${time}`,
     missedBody: 'თუ კარგად ხართ, განგაშის გასაუქმებლად გახსენით აპი და დააჭირეთ „უსაფრთხოდ ვარ“.',
+    missedUnsentBody: '„უსაფრთხოდ ვარ“ არ მიგვიღია. მის გასაგზავნად გახსენით აპი იქ, სადაც ინტერნეტია.',
     localBody: 'ეს მხოლოდ შეხსენებაა. ის არავის არაფერს ატყობინებს.',
     deniedTitle: 'შეხსენებებს ვერ მიიღებთ',
     deniedBody: 'შეტყობინებები გამორთულია. განგაში მაინც დროულად გაიგზავნება, ამიტომ დროს თვალი ადევნეთ.',
@@ -48,6 +50,7 @@ export const reminderMessages = defineMessages({
     missedTitle: (time) => `Срок таймера истёк в ${time}`,
     missedBody:
       'Если всё в порядке, откройте приложение и нажмите «Я в безопасности», чтобы отменить тревогу.',
+    missedUnsentBody: '«Я в безопасности» до нас не дошло. Откройте приложение там, где есть интернет.',
     localBody: 'Это только напоминание. Оно никого не оповещает.',
     deniedTitle: 'Напоминаний не будет',
     deniedBody: 'Уведомления выключены. Тревога всё равно уйдёт вовремя, поэтому следите за часами.',

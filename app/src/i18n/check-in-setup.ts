@@ -6,6 +6,7 @@ export const checkInSetupMessages = defineMessages({
     question: 'I will be back in',
     promise: (time: string) =>
       `If you have not confirmed by ${time}, we text your contacts, even with your phone off.`,
+    needsInternet: 'Confirming needs internet. On a hike, allow time to get back into signal.',
     duration: 'Duration',
     shorter: 'Less time',
     longer: 'More time',
@@ -40,6 +41,8 @@ export const checkInSetupMessages = defineMessages({
     question: 'დაბრუნებამდე მჭირდება',
     promise: (time) =>
       `ვადა: ${time}. თუ არ დაადასტურებთ, კონტაქტებს მივწერთ, ტელეფონი გამორთულიც რომ გქონდეთ.`,
+    needsInternet:
+      'დადასტურებას ინტერნეტი სჭირდება. ლაშქრობისას კავშირის ზონაში დაბრუნების დროც გაითვალისწინეთ.',
     duration: 'ხანგრძლივობა',
     shorter: 'ნაკლები დრო',
     longer: 'მეტი დრო',
@@ -72,6 +75,7 @@ export const checkInSetupMessages = defineMessages({
     title: 'Таймер безопасности',
     question: 'Я вернусь через',
     promise: (time) => `Если вы не отметитесь до ${time}, мы напишем контактам, даже если телефон выключен.`,
+    needsInternet: 'Чтобы отметиться, нужен интернет. В походе учтите время на дорогу туда, где есть связь.',
     duration: 'Длительность',
     shorter: 'Меньше времени',
     longer: 'Больше времени',

@@ -36,6 +36,8 @@ export function RunningActions({
   const isJustStarted = useServerClockValue(
     (nowMs) => Math.abs(nowMs - Date.parse(checkIn.startedAt)) < DOUBLE_TAP_GUARD_MS,
   );
+  // A queued confirmation is sent first and ends the check-in, so a later extension would never apply.
+  const canExtend = isCounting && extensionMs > 0 && unsentKind !== 'confirm';
   const labels = { confirm: t.imSafe, extend: t.extend(formatDuration(extensionMs, lang)) };
   // Speaks after the start and after each extension.
   useAnnouncement(isCounting ? t.alertAt(formatGeorgiaTime(deadline, lang)) : undefined);
@@ -54,7 +56,7 @@ export function RunningActions({
           {t.waitingForInternet}
         </Text>
       )}
-      {isCounting && extensionMs > 0 && (
+      {canExtend && (
         <Button
           variant="secondary"
           label={labels.extend}

@@ -70,6 +70,7 @@ export function SetupScreen(defaults: SetupDefaults): ReactElement {
         />
       )}
       <DurationPicker minutes={form.minutes} isReminderOnly={!isOnline} onChange={form.setMinutes} />
+      {isOnline && <Text variant="detail">{t.needsInternet}</Text>}
       <ReminderWarning />
       <TextField
         label={t.note}

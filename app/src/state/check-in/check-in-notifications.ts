@@ -41,8 +41,9 @@ export function startCheckInNotifications(context: AppContext): Unsubscribe {
     const t = reminderMessages[lang];
     // The text gives the clock time, which stays true when the system delivers it late.
     const time = formatGeorgiaTime(deadline, lang);
-    if (leadMinutes === 0) return { at, title: t.missedTitle(time), body: t.missedBody };
     const unsentKind = selectUnsentKind(checkInStore.getState());
+    const missedBody = unsentKind === 'confirm' ? t.missedUnsentBody : t.missedBody;
+    if (leadMinutes === 0) return { at, title: t.missedTitle(time), body: missedBody };
     if (!unsentKind) return { at, title: t.dueTitle, body: t.dueBody(time) };
     return { at, title: checkInStatusMessages[lang].unsent[unsentKind], body: t.unsentBody(time) };
   }
