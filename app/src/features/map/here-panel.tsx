@@ -16,7 +16,7 @@ import { useAppStore } from '../../state/app-context';
 import { useAtlas } from '../../state/atlas-store';
 import { createLocationStore } from '../../state/location-store';
 import { useClockValue } from '../../state/use-clock-value';
-import { useRecentFix } from '../../state/use-recent-fix';
+import { useFreshFix, useRecentFix } from '../../state/use-recent-fix';
 import { ContourLines } from '../../ui/contour-lines';
 import { Notice } from '../../ui/notice';
 import { ScoreBadge } from '../../ui/score';
@@ -69,9 +69,9 @@ function HereReading({ atlas, fix, onPress }: { atlas: Atlas; fix: Fix; onPress(
   const clockPeriod = useClockValue(periodAt);
   const period = darkness ? 'night' : clockPeriod;
   const reading = atlas.readArea(fix, period);
-  const positionLabel = isImpreciseFix(fix)
-    ? t.youAreWithin(formatDistance(fix.accuracyM, lang))
-    : t.youAreHere;
+  const isFresh = useFreshFix() !== null;
+  const freshLabel = isImpreciseFix(fix) ? t.youAreWithin(formatDistance(fix.accuracyM, lang)) : t.youAreHere;
+  const positionLabel = isFresh ? freshLabel : t.lastKnownPosition;
   return (
     <>
       {reading.occupied && (

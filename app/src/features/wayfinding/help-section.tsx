@@ -58,7 +58,7 @@ export function HelpSection({
               onPress={() => onOpen(place.id)}
             >
               <View style={styles.badges}>
-                {option === nearestOption && <Badge tone="success" label={t.nearest} />}
+                {option === nearestOption && <Badge label={t.nearest} />}
                 {place.mapDataAsOf !== undefined && (
                   <Badge
                     tone="warning"

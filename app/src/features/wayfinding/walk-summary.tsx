@@ -13,17 +13,24 @@ const ARRIVAL_DISTANCE_M = 40;
 
 interface WalkSummaryProps {
   guidance: Guidance;
+  /** False for an old or imprecise fix, from which arrival cannot be told. */
+  isFixReliable: boolean;
   destinationName: string;
   icon: ReactElement;
 }
 
-export function WalkSummary({ guidance, destinationName, icon }: WalkSummaryProps): ReactElement {
+export function WalkSummary({
+  guidance,
+  isFixReliable,
+  destinationName,
+  icon,
+}: WalkSummaryProps): ReactElement {
   const t = useMessages(walkMessages);
   const lang = useLang();
   const styles = useStyles();
 
   function getHeadline(): string {
-    if (guidance.distanceM <= ARRIVAL_DISTANCE_M) return t.arrived;
+    if (isFixReliable && guidance.distanceM <= ARRIVAL_DISTANCE_M) return t.arrived;
     if (guidance.kind === 'straight') return formatStraightLine(guidance, lang);
     return `${formatMinutes(guidance.minutes, lang)} · ${formatDistance(guidance.distanceM, lang)}`;
   }

@@ -41,7 +41,7 @@ function HelpOptions({ atlas, origin }: { atlas: Atlas; origin: LatLng }): React
     () => findNearbyHelp(atlas, origin, new Date(epochMinute * MINUTE_MS)),
     [atlas, origin, epochMinute],
   );
-  const { editorOptions, unconfirmedOptions, nearestOption, isRemote, fallbackLandmark } = help;
+  const { editorOptions, unconfirmedOptions, nearestOption, isRemote, currentZone, fallbackLandmark } = help;
 
   const mapProps = useMemo(() => {
     const options = [...editorOptions, ...unconfirmedOptions];
@@ -64,6 +64,7 @@ function HelpOptions({ atlas, origin }: { atlas: Atlas; origin: LatLng }): React
       <MapPanel heightRatio={2.2}>
         <PositionNotices />
         {isRemote && <Notice tone="warning" title={t.remoteTitle} body={t.remoteBody} />}
+        {currentZone && <Notice tone="info" title={currentZone.name[lang]} body={currentZone.notes[lang]} />}
         {fallbackLandmark && (
           <Section title={t.nearestKnownPlace}>
             <ListCard>
@@ -74,6 +75,11 @@ function HelpOptions({ atlas, origin }: { atlas: Atlas; origin: LatLng }): React
               />
             </ListCard>
           </Section>
+        )}
+        {nearestOption && (
+          <Text variant="detail" color="textMuted">
+            {t.openingNote} {t.hospitalNote}
+          </Text>
         )}
         <HelpSection
           title={t.editorPlaces}
@@ -87,9 +93,6 @@ function HelpOptions({ atlas, origin }: { atlas: Atlas; origin: LatLng }): React
           nearestOption={nearestOption}
           onOpen={openWalk}
         />
-        <Text variant="detail" color="textMuted">
-          {t.openingNote} {t.hospitalNote}
-        </Text>
         <DataAgeNote />
       </MapPanel>
     </>

@@ -1,8 +1,10 @@
 import type { LatLng } from '@travel-safety/domain/geo/coordinates';
+import { isImpreciseFix } from '@travel-safety/domain/geo/fix-quality';
 import { MAX_WALK_DISTANCE_M } from '@travel-safety/domain/wayfinding/walk';
 import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useMessages } from '../../i18n/language-context';
 import { walkMessages } from '../../i18n/walk';
+import { useFreshFix } from '../../state/use-recent-fix';
 import { Notice } from '../../ui/notice';
 import { DataAgeNote } from './data-age-note';
 import { MapPanel } from './map-panel';
@@ -37,6 +39,8 @@ export function WalkView({
 }: WalkViewProps): ReactElement {
   const t = useMessages(walkMessages);
   const { origin, walk, routeByProfile, profile, setProfile } = state;
+  const fix = useFreshFix();
+  const isFixReliable = fix !== null && !isImpreciseFix(fix);
   const guidance = walk?.kind === 'refused' ? null : walk;
   const route = walk?.kind === 'route' ? walk : undefined;
   const positions = useMemo<[LatLng, ...LatLng[]]>(
@@ -46,8 +50,13 @@ export function WalkView({
 
   const header = guidance && (
     <>
-      <WalkSummary guidance={guidance} destinationName={destinationName} icon={icon} />
-      {route && <NextTurn steps={route.steps} />}
+      <WalkSummary
+        guidance={guidance}
+        isFixReliable={isFixReliable}
+        destinationName={destinationName}
+        icon={icon}
+      />
+      {route && isFixReliable && <NextTurn steps={route.steps} />}
     </>
   );
 

@@ -1,4 +1,3 @@
-import { isFreshFix } from '@travel-safety/domain/geo/fix-quality';
 import { mapLanguages } from '@travel-safety/domain/language';
 import { router } from 'expo-router';
 import Footprints from 'lucide-react-native/icons/footprints';
@@ -8,9 +7,8 @@ import { walkMessages } from '../../i18n/walk';
 import { whereAmIMessages } from '../../i18n/where-am-i';
 import { useAppStore } from '../../state/app-context';
 import { createLocationStore } from '../../state/location-store';
-import { useClockValue } from '../../state/use-clock-value';
 import { useKeepAwake } from '../../state/use-keep-awake';
-import { useRecentFix } from '../../state/use-recent-fix';
+import { useFreshFix, useRecentFix } from '../../state/use-recent-fix';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
@@ -39,7 +37,7 @@ export function WhereAmIScreen(): ReactElement {
   const { helpTitle } = useMessages(walkMessages);
   const { lastFix, acquireFix } = useAppStore(createLocationStore, (state) => state);
   const hasRecentFix = useRecentFix() !== null;
-  const isFresh = useClockValue((now) => lastFix !== null && isFreshFix(lastFix, now));
+  const isFresh = useFreshFix() !== null;
   useKeepAwake();
   useEffect(() => {
     if (!isFresh) void acquireFix();
