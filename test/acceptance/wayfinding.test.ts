@@ -99,6 +99,38 @@ test('the way back follows her position to the door', async () => {
   await expectUi(page.getByTestId('walk-summary')).toContainText('You are almost there');
 });
 
+test.each([{ accuracyM: 1500 }, { fixAgeMinutes: 5 }])(
+  'a fix with %j is not called "here" or the door',
+  async (quality) => {
+    const { page, pressButton } = await openOfflineApp({
+      stored: { stay: STAY },
+      device: { position: STAY, ...quality },
+    });
+    await expectUi(page.getByTestId('here-reading')).toContainText(/You are within|Last known position/);
+    await pressButton('Way back');
+    await expectUi(page.getByTestId('walk-summary')).toContainText(/\d\sm/);
+    await expectUi(page.getByRole('button', { name: 'I am there now' })).toHaveCount(0);
+  },
+);
+
+test('a searched stay gets coordinates on the taxi card only after she marks the entrance', async () => {
+  const app = await openOfflineApp();
+  const { page, pressButton } = app;
+  await pressButton('Way back');
+  await pressButton('Search for the street');
+  await chooseSearchResult(app, 'Sighnaghi', 'Sighnaghi');
+  await pressButton('Save');
+  await pressButton('Card for the taxi driver');
+  await expectUi(page.getByTestId('street-sign')).toHaveText(/^\D+$/);
+  await pressButton(/^Back$/);
+  await pressButton('Mark the entrance');
+  await page.getByRole('img', { name: 'Safety map' }).tap({ position: { x: 100, y: 100 } });
+  await expectUi(page.getByText('Sighnaghi, Kakheti').filter({ visible: true })).toHaveCount(0);
+  await pressButton('Save');
+  await pressButton('Card for the taxi driver');
+  await expectUi(page.getByTestId('street-sign')).toContainText(/41\.6\d+, 45\.9\d+/);
+});
+
 test.runIf(hasStreets)('at night the way back shows what the detour costs', async () => {
   const { page, pressButton } = await openOfflineApp({
     stored: { stay: STAY },

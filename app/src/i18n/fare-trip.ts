@@ -7,7 +7,8 @@ export const fareTripMessages = defineMessages({
     myPosition: 'Your position',
     chooseOrigin: 'Your position is not known well enough. Choose the start.',
     chooseDestination: 'Choose a place to fill in the distance',
-    byRoad: (km: string) => `About ${km} km by road, rounded up to allow for one-way streets.`,
+    byRoad: (km: string) =>
+      `About ${km} km by road, rounded up to allow for one-way streets. Change it if the driver must go another way.`,
     straightTitle: 'Enter the distance yourself',
     straightBody: (distance: string) =>
       `We know only the straight line, ${distance}, and the road can be much longer. Ask the driver for the kilometres.`,
@@ -18,7 +19,8 @@ export const fareTripMessages = defineMessages({
     myPosition: 'თქვენი მდებარეობა',
     chooseOrigin: 'თქვენი ზუსტი მდებარეობა უცნობია. აირჩიეთ საწყისი ადგილი.',
     chooseDestination: 'აირჩიეთ ადგილი და მანძილს ჩვენ ჩავწერთ',
-    byRoad: (km) => `გზით დაახლოებით ${km} კმ, ცალმხრივი ქუჩების გათვალისწინებით.`,
+    byRoad: (km) =>
+      `გზით დაახლოებით ${km} კმ, ცალმხრივი ქუჩების გათვალისწინებით. თუ სხვა გზით მიდიხართ, მანძილი შეცვალეთ.`,
     straightTitle: 'მანძილი თავად შეიყვანეთ',
     straightBody: (distance) =>
       `ვიცით მხოლოდ პირდაპირი მანძილი: ${distance}. გზა შეიძლება ბევრად გრძელი იყოს. მანძილი მძღოლს ჰკითხეთ.`,
@@ -29,7 +31,8 @@ export const fareTripMessages = defineMessages({
     myPosition: 'Ваше местоположение',
     chooseOrigin: 'Ваше точное местоположение неизвестно. Выберите начало поездки.',
     chooseDestination: 'Выберите место, и мы подставим расстояние',
-    byRoad: (km) => `Около ${km} км по дороге, с запасом на улицы с односторонним движением.`,
+    byRoad: (km) =>
+      `Около ${km} км по дороге, с запасом на улицы с односторонним движением. Если нужен объезд, измените расстояние.`,
     straightTitle: 'Введите расстояние сами',
     straightBody: (distance) =>
       `Мы знаем только расстояние по прямой — ${distance}, а дорога может быть намного длиннее. Спросите километраж у водителя.`,

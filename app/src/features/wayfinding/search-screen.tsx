@@ -1,5 +1,9 @@
 import { isWithinMapLimits } from '@travel-safety/domain/map/camera';
-import { MAX_SEARCH_LENGTH, searchLocations } from '@travel-safety/domain/wayfinding/search/search-locations';
+import {
+  findHouseNumber,
+  MAX_SEARCH_LENGTH,
+  searchLocations,
+} from '@travel-safety/domain/wayfinding/search/search-locations';
 import type { SearchResult } from '@travel-safety/domain/wayfinding/search/search-result';
 import { router } from 'expo-router';
 import SearchX from 'lucide-react-native/icons/search-x';
@@ -12,6 +16,7 @@ import { wayBackMessages } from '../../i18n/way-back';
 import { useAppStore } from '../../state/app-context';
 import { useAtlas } from '../../state/atlas-store';
 import { createFareTripStore, type TripEnd, type TripEndRole } from '../../state/fare-trip-store';
+import type { Stay } from '../../state/stay-store';
 import { EmptyState } from '../../ui/empty-state';
 import { Screen, scrollContentStyles } from '../../ui/screen';
 import { Spinner } from '../../ui/spinner';
@@ -20,8 +25,8 @@ import { TextField } from '../../ui/text-field';
 import { createStyleHook } from '../../ui/theme';
 import { SearchRow } from './search-row';
 import { CategorySuggestions, StaySuggestion } from './search-suggestions';
-import { getStayEditorRoute } from './stay-options';
 import { useRouteOrigin } from './use-route-origin';
+import { useStayEditor } from './use-stay-editor';
 
 /** What the chosen result is for: the Map, where she is staying, or an end of a taxi trip. */
 export const SEARCH_PURPOSES = ['map', 'stay', 'origin', 'destination'] as const;
@@ -34,6 +39,12 @@ function getMapParams({ place, zone, lat, lng }: SearchResult): Record<string, s
   return zone ? { zoneId: zone.id } : { lat, lng };
 }
 
+function createStayDraft(result: SearchResult, query: string): Stay {
+  const { lat, lng, place, name, surroundings } = result;
+  const searchedNames = place ? undefined : [name, surroundings].filter((text) => text !== undefined);
+  return { lat, lng, label: findHouseNumber(query, result), searchedNames };
+}
+
 export function SearchScreen({ purpose }: { purpose: (typeof SEARCH_PURPOSES)[number] }): ReactElement {
   const t = useMessages(searchMessages);
   const lang = useLang();
@@ -42,6 +53,7 @@ export function SearchScreen({ purpose }: { purpose: (typeof SEARCH_PURPOSES)[nu
   const position = useRouteOrigin(RERANK_DISTANCE_M);
   const origin = position && isWithinMapLimits(position) ? position : null;
   const setTripEnd = useAppStore(createFareTripStore, (state) => state.setTripEnd);
+  const openStayEditor = useStayEditor();
   const [typedQuery, setTypedQuery] = useState('');
   const query = useDeferredValue(typedQuery.trim());
   const hasQuery = query.length >= MIN_QUERY_LENGTH;
@@ -58,7 +70,7 @@ export function SearchScreen({ purpose }: { purpose: (typeof SEARCH_PURPOSES)[nu
   function chooseResult(result: SearchResult): void {
     Keyboard.dismiss();
     if (purpose === 'map') return router.dismissTo({ pathname: '/', params: getMapParams(result) });
-    if (purpose === 'stay') return router.push(getStayEditorRoute(result));
+    if (purpose === 'stay') return openStayEditor(createStayDraft(result, query));
     const name = [result.name[lang], result.surroundings?.[lang]].filter(Boolean).join(', ');
     chooseTripEnd(purpose, { lat: result.lat, lng: result.lng, name });
   }

@@ -10,7 +10,7 @@ import { useMessages } from '../../i18n/language-context';
 import { wayBackMessages } from '../../i18n/way-back';
 import { useAppStore } from '../../state/app-context';
 import { useAtlas } from '../../state/atlas-store';
-import { createStayStore } from '../../state/stay-store';
+import { createStayStore, type Stay } from '../../state/stay-store';
 import { useRecentFix } from '../../state/use-recent-fix';
 import { Button } from '../../ui/button';
 import { Notice } from '../../ui/notice';
@@ -25,17 +25,17 @@ import { useAddress } from './use-address';
 
 const MAX_LABEL_LENGTH = 60;
 
-export function StayScreen({ initialPosition }: { initialPosition: LatLng | null }): ReactElement {
+export function StayScreen(): ReactElement {
   const t = useMessages(wayBackMessages);
   const common = useMessages(commonMessages);
   const atlas = useAtlas();
   const fix = useRecentFix();
   const isKeyboardVisible = useIsKeyboardVisible();
-  const { stay, saveStay } = useAppStore(createStayStore, (state) => state);
-  // A position from a search or a fix is a new address, to which the old house number does not belong.
-  const initialLabel = initialPosition ? '' : (stay?.label ?? '');
+  const { stay, draft, saveStay } = useAppStore(createStayStore, (state) => state);
+  const initialLabel = (draft ?? stay)?.label ?? '';
   const [label, setLabel] = useState(initialLabel);
-  const [position, setPosition] = useState<LatLng | null>(initialPosition ?? stay);
+  // A tap on the map replaces the whole value, which drops `searchedNames`.
+  const [position, setPosition] = useState<Omit<Stay, 'label'> | null>(draft ?? stay);
   const [initialView] = useState((): [LatLng, ...LatLng[]] => {
     const centre = position ?? fix;
     return centre && isWithinMapLimits(centre) ? [centre] : [NORTH_WEST_LIMIT, SOUTH_EAST_LIMIT];
@@ -47,7 +47,7 @@ export function StayScreen({ initialPosition }: { initialPosition: LatLng | null
 
   function submitStay(): void {
     if (!position) return;
-    saveStay({ lat: position.lat, lng: position.lng, label: cleanPastedText(label) });
+    saveStay({ ...position, label: cleanPastedText(label) });
     releaseGuard();
     router.dismissTo('/way-back');
   }

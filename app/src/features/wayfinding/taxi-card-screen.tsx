@@ -1,3 +1,4 @@
+import { type LocalizedText, mapLanguages } from '@travel-safety/domain/language';
 import { router } from 'expo-router';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import type { ReactElement } from 'react';
@@ -10,7 +11,25 @@ import { useKeepAwake } from '../../state/use-keep-awake';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { GeorgianAddress } from './georgian-address';
+import { ReadingAids } from './reading-aids';
 import { NoStayScreen } from './stay-options';
+import { StreetSign } from './street-sign';
+
+/** Has no coordinates or landmark, which would send the driver to the middle of the street. */
+function SearchedAddress({ names, label }: { names: LocalizedText[]; label: string }): ReactElement {
+  const lines = mapLanguages((lang) => {
+    const [street = '', town = ''] = names.map((name) => name[lang]);
+    return [street, label, town].filter(Boolean);
+  });
+  return (
+    <>
+      <StreetSign overline={`${wayBackMessages.ka.takeMeHere}:`} lines={lines.ka} />
+      <ReadingAids
+        text={mapLanguages((lang) => `${wayBackMessages[lang].takeMeHere}: ${lines[lang].join(', ')}`)}
+      />
+    </>
+  );
+}
 
 export function TaxiCardScreen(): ReactElement {
   const t = useMessages(wayBackMessages);
@@ -36,12 +55,16 @@ export function TaxiCardScreen(): ReactElement {
         />
       }
     >
-      <GeorgianAddress
-        position={stay}
-        viewpoint="there"
-        label={stay.label}
-        getIntroduction={(lang) => wayBackMessages[lang].takeMeHere}
-      />
+      {stay.searchedNames ? (
+        <SearchedAddress names={stay.searchedNames} label={stay.label} />
+      ) : (
+        <GeorgianAddress
+          position={stay}
+          viewpoint="there"
+          label={stay.label}
+          getIntroduction={(lang) => wayBackMessages[lang].takeMeHere}
+        />
+      )}
     </Screen>
   );
 }

@@ -11,11 +11,13 @@ import { createStayStore, type Stay } from '../../state/stay-store';
 import { Button } from '../../ui/button';
 import { useConfirm } from '../../ui/confirm-dialog';
 import { Icon } from '../../ui/icon';
+import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { SlateLink } from './slate-link';
 import { NoStayScreen, StayOptions } from './stay-options';
 import { useAddress } from './use-address';
+import { useStayEditor } from './use-stay-editor';
 import { useWalk } from './use-walk';
 import { WalkCheckInButton } from './walk-check-in-button';
 import { WalkView } from './walk-view';
@@ -31,6 +33,7 @@ function StayWalk({ stay, checkInBanner }: WayBackProps & { stay: Stay }): React
   const confirm = useConfirm();
   const deleteStay = useAppStore(createStayStore, (state) => state.deleteStay);
   const isCheckInRunning = useRunningCheckIn() !== null;
+  const openEditor = useStayEditor();
   const address = useAddress(stay);
   const state = useWalk(stay);
   const { walk } = state;
@@ -44,12 +47,12 @@ function StayWalk({ stay, checkInBanner }: WayBackProps & { stay: Stay }): React
     <WalkCheckInButton walkMinutes={walk.minutes} />
   );
   const taxiButton = (
-    <Button
-      variant="secondary"
-      icon={CarTaxiFront}
-      label={t.taxiCard}
-      onPress={() => router.push('/taxi-card')}
-    />
+    <Button icon={CarTaxiFront} label={t.taxiCard} onPress={() => router.push('/taxi-card')} />
+  );
+  const midpointNotice = stay.searchedNames && (
+    <Notice tone="info" body={t.midpointPin}>
+      <Button variant="secondary" label={t.markEntrance} onPress={() => openEditor(null)} />
+    </Notice>
   );
   return (
     <Screen
@@ -68,6 +71,7 @@ function StayWalk({ stay, checkInBanner }: WayBackProps & { stay: Stay }): React
         destination={stay}
         destinationName={stay.label ? `${stay.label}, ${address}` : address}
         icon={<Icon glyph={BedDouble} size={30} color="onHeader" />}
+        leadingContent={midpointNotice}
       >
         <Section title={t.change}>
           <StayOptions />
