@@ -84,7 +84,8 @@ export function getInteriorPoint(segments: Segment[]): Point {
 }
 
 export function getPointDistance(first: Point, second: Point): number {
-  return Math.hypot(first.x - second.x, first.y - second.y);
+  // Math.hypot is slower, and a route search calls this for every node.
+  return Math.sqrt((first.x - second.x) ** 2 + (first.y - second.y) ** 2);
 }
 
 export function interpolatePoint(start: Point, end: Point, fraction: number): Point {

@@ -66,9 +66,17 @@ function listEnds(inquiry: Inquiry, airport: LatLng | undefined): LatLng[] {
   return position && !isCurrentCity ? [position, first.position] : [first.position];
 }
 
+const locationsByRoutePrice = new WeakMap<RoutePrice, Inquiry['locations']>();
+
+function findRouteLocations({ findLocations }: Inquiry, routePrice: RoutePrice): Inquiry['locations'] {
+  const locations = locationsByRoutePrice.get(routePrice) ?? findLocations(tokenizeText(routePrice.name.en));
+  locationsByRoutePrice.set(routePrice, locations);
+  return locations;
+}
+
 function listReportedPrices(inquiry: Inquiry, ends: LatLng[]): RoutePrice[] {
-  return inquiry.content.routePrices.filter(({ name }) => {
-    const locations = inquiry.findLocations(tokenizeText(name.en));
+  return inquiry.content.routePrices.filter((routePrice) => {
+    const locations = findRouteLocations(inquiry, routePrice);
     const routeEnds = listEnds(
       { ...inquiry, locations, position: null, hasUnknownPlace: false },
       locations.find(isAirport)?.position,

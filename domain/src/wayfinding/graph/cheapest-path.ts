@@ -15,6 +15,8 @@ interface Visit extends Leg {
   previous: Visit | null;
 }
 
+let lastSearchId = 0;
+
 function listLegs(lastVisit: Visit): Leg[] {
   const legs: Leg[] = [];
   for (let visit: Visit | null = lastVisit; visit; visit = visit.previous) legs.push(visit);
@@ -30,7 +32,7 @@ export function findCheapestPath(
 ): Leg[] {
   const metresPerUnit = getMetresPerUnit(destination.point);
   const queue = new FlatQueue<Visit>();
-  const costByNode = new Map<GraphNode, number>();
+  const searchId = ++lastSearchId;
 
   function enqueueLeg(
     previous: Visit | null,
@@ -42,8 +44,9 @@ export function findCheapestPath(
     const lengthM = edge.way.lengthM * Math.abs(toFraction - fromFraction);
     const cost = (previous?.cost ?? 0) + lengthM * getCostFactor(edge.way);
     if (node) {
-      if (cost >= (costByNode.get(node) ?? Infinity)) return;
-      costByNode.set(node, cost);
+      if (node.searchId === searchId && cost >= node.searchCost) return;
+      node.searchId = searchId;
+      node.searchCost = cost;
     }
     const remainingM = node ? getPointDistance(node, destination.point) * metresPerUnit : 0;
     queue.push({ edge, fromFraction, toFraction, node, cost, previous }, cost + remainingM);
@@ -57,7 +60,7 @@ export function findCheapestPath(
   for (let visit = queue.pop(); visit; visit = queue.pop()) {
     const { node } = visit;
     if (!node) return listLegs(visit);
-    if (visit.cost !== costByNode.get(node)) continue;
+    if (visit.cost !== node.searchCost) continue;
     if (node === destination.edge.start) enqueueLeg(visit, destination.edge, 0, destination.fraction, null);
     if (node === destination.edge.end) enqueueLeg(visit, destination.edge, 1, destination.fraction, null);
     for (const edge of graph.listNodeEdges(node)) {

@@ -7,6 +7,9 @@ export interface GraphNode extends Point {
   /** Incomplete while `hasUndecodedEdges` is true; read it through `listNodeEdges`. */
   edges: GraphEdge[];
   hasUndecodedEdges: boolean;
+  /** The lowest cost at which the search `searchId` reached this node. Fields are much faster than a Map. */
+  searchCost: number;
+  searchId: number;
 }
 
 export interface GraphEdge {
@@ -82,7 +85,14 @@ export class TiledGraph {
     const key = getPointKey({ x, y });
     let node = this.nodeByPointKey.get(key);
     if (!node) {
-      node = { x, y, edges: [], hasUndecodedEdges: x % tileSize === 0 || y % tileSize === 0 };
+      node = {
+        x,
+        y,
+        edges: [],
+        hasUndecodedEdges: x % tileSize === 0 || y % tileSize === 0,
+        searchCost: Infinity,
+        searchId: 0,
+      };
       this.nodeByPointKey.set(key, node);
     }
     return node;
