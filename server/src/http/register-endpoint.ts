@@ -86,7 +86,10 @@ export function registerEndpoint<E extends Endpoint>(
         query,
         body,
         caller,
-        clientAddress: getClientAddress(request),
+        // A getter, because parsing the address is costly and few endpoints use it.
+        get clientAddress() {
+          return getClientAddress(request);
+        },
       } as EndpointRequest<E>;
       const result = await handleRequest(parsed);
       return result.ok

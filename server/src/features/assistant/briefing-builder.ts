@@ -10,8 +10,12 @@ import { LANGUAGES } from '@travel-safety/domain/language';
 import { createAtlas } from '@travel-safety/domain/map/atlas';
 
 const WARM_UP_POSITION = { lat: 41.7, lng: 44.8 };
-/** The first route decodes nearly all national roads, and the second loads the street graph. */
-const WARM_UP_FARE_TEXTS = ['Taxi price from Sighnaghi to Batumi', 'Taxi price to Avlabari'];
+/** The first route decodes nearly all national roads. The others load the street graph and the search index. */
+const WARM_UP_FARE_TEXTS = [
+  'Taxi price from Sighnaghi to Batumi',
+  'Taxi price to Avlabari',
+  'Taxi price to Pekini Avenue',
+];
 
 let briefingBuilder: BriefingBuilder | undefined;
 

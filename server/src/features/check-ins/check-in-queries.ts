@@ -26,27 +26,21 @@ export function lockCheckIn(db: Database, { id, installId }: CheckInKey): Promis
     .executeTakeFirst();
 }
 
-export type CheckInOwner = { installId: string } | { userId: string };
-
-/** Lists the running check-ins of one install, or of every install of a user, earliest deadline first. */
+/** Lists the running check-ins of one install, earliest deadline first. */
 export function listRunningCheckIns(
   db: Database,
-  owner: CheckInOwner,
+  { installId }: { installId: string },
 ): Promise<Pick<CheckInRow, 'id' | 'state'>[]> {
-  const installIds =
-    'installId' in owner
-      ? [owner.installId]
-      : db.selectFrom('installs').select('id').where('user_id', '=', owner.userId);
   return db
     .selectFrom('check_ins')
     .select(['id', 'state'])
-    .where('install_id', 'in', installIds)
+    .where('install_id', '=', installId)
     .where('state', 'in', RUNNING_STATES)
     .orderBy('deadline')
     .execute();
 }
 
-export async function hasRunningCheckIn(db: Database, owner: CheckInOwner): Promise<boolean> {
+export async function hasRunningCheckIn(db: Database, owner: { installId: string }): Promise<boolean> {
   return (await listRunningCheckIns(db, owner)).length > 0;
 }
 

@@ -12,11 +12,10 @@ import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../../context';
 import { registerEndpoint } from '../../http/register-endpoint';
 import { getCheckIn } from './access-service';
-import { listRunningCheckIns } from './check-in-queries';
 import { confirmCheckIn } from './end-service';
 import { findOptOuts, startCheckIn } from './start-service';
 import { extendCheckIn, refreshCheckIn, replaceContacts } from './update-service';
-import { findCheckInView } from './view-queries';
+import { findRunningCheckInView } from './view-queries';
 
 export function registerCheckInRoutes(app: FastifyInstance, context: ServerContext): void {
   const { db, clock } = context;
@@ -29,8 +28,7 @@ export function registerCheckInRoutes(app: FastifyInstance, context: ServerConte
   registerEndpoint(app, findOptOutsEndpoint, (request) => findOptOuts(context, request));
 
   registerEndpoint(app, getCurrentCheckInEndpoint, async ({ caller: { installId } }) => {
-    const [earliest] = await listRunningCheckIns(db, { installId });
-    const checkIn = earliest && (await findCheckInView(db, { id: earliest.id, installId }, clock.now()));
+    const checkIn = await findRunningCheckInView(db, installId, clock.now());
     return { ok: true, value: { checkIn: checkIn ?? null, serverNow: clock.now().toISOString() } };
   });
 }

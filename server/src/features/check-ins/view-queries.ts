@@ -1,7 +1,7 @@
 import type { CheckIn, CheckInContact } from '@travel-safety/domain/api/check-ins';
 import { type Delivery, getContactStatus } from '@travel-safety/domain/check-in/delivery';
-import { isRunningState } from '@travel-safety/domain/check-in/state';
-import { sql } from 'kysely';
+import { isRunningState, RUNNING_STATES } from '@travel-safety/domain/check-in/state';
+import { type RawBuilder, sql } from 'kysely';
 import type { Database } from '../../db/database';
 import type { CheckInRow } from '../../db/tables/check-ins';
 import type { CheckInKey } from './check-in-queries';
@@ -11,20 +11,25 @@ interface ContactRow extends CheckInContact {
   alert: Pick<Delivery, 'status' | 'failureCount'> | null;
 }
 
+type ViewRow = Pick<
+  CheckInRow,
+  'id' | 'state' | 'started_at' | 'deadline' | 'traveller_name' | 'note' | 'position' | 'was_alert_attempted'
+> & { has_pin: boolean; contacts: ContactRow[] };
+
 function buildContactView({ alert, isOptedOut, ...contact }: ContactRow): CheckIn['contacts'][number] {
   const status = getContactStatus(alert, isOptedOut);
   return { ...contact, status, isRetrying: status === 'not-delivered' && alert?.status === 'pending' };
 }
 
 /** Returns everything that the phone can see of a check-in. No part of it may depend on the duress PIN. */
-export async function findCheckInView(
+async function findEarliestView(
   db: Database,
-  key: CheckInKey,
+  condition: RawBuilder<unknown>,
   now: Date,
 ): Promise<CheckIn | undefined> {
   // One statement, so that the state and the contacts' statuses come from one snapshot.
-  const { rows } = await sql<CheckInRow & { has_pin: boolean; contacts: ContactRow[] }>`
-    SELECT c.*,
+  const { rows } = await sql<ViewRow>`
+    SELECT c.id, c.state, c.started_at, c.deadline, c.traveller_name, c.note, c.position, c.was_alert_attempted,
       EXISTS (SELECT FROM check_in_pins WHERE install_id = c.install_id) AS has_pin,
       ARRAY(
         SELECT json_build_object(
@@ -37,7 +42,7 @@ export async function findCheckInView(
         )
         FROM recipients r WHERE r.check_in_id = c.id AND NOT r.is_hidden ORDER BY r.sort_index
       ) AS contacts
-    FROM check_ins c WHERE c.id = ${key.id} AND c.install_id = ${key.installId}
+    FROM check_ins c WHERE ${condition} ORDER BY c.deadline LIMIT 1
   `.execute(db);
   const [row] = rows;
   if (!row) return undefined;
@@ -56,4 +61,16 @@ export async function findCheckInView(
     hasPin: row.has_pin,
     isAllClearQueued: row.was_alert_attempted,
   };
+}
+
+export function findCheckInView(db: Database, key: CheckInKey, now: Date): Promise<CheckIn | undefined> {
+  return findEarliestView(db, sql`c.id = ${key.id} AND c.install_id = ${key.installId}`, now);
+}
+
+export function findRunningCheckInView(
+  db: Database,
+  installId: string,
+  now: Date,
+): Promise<CheckIn | undefined> {
+  return findEarliestView(db, sql`c.install_id = ${installId} AND c.state = ANY(${RUNNING_STATES})`, now);
 }

@@ -1,5 +1,6 @@
+import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
-import type { Database } from '../../db/database';
+import type { Database, Tables } from '../../db/database';
 import type { Caller } from '../../http/caller';
 import { hashToken } from '../../secrets';
 
@@ -12,10 +13,14 @@ export async function insertInstall(db: Database, token: string, now: Date): Pro
     .execute();
 }
 
-export function findCaller(db: Database, token: string): Promise<Caller | undefined> {
-  return db
-    .selectFrom('installs')
-    .select(['id as installId', 'user_id as userId'])
-    .where('token_hash', '=', hashToken(token))
-    .executeTakeFirst();
+/** Returns one result for each of `tokens`, in the same order. */
+export async function findCallers(db: Database, tokens: readonly string[]): Promise<(Caller | undefined)[]> {
+  const tokenHashes = tokens.map(hashToken);
+  const { rows } = await sql<Omit<Tables['installs'], 'created_at'>>`
+    SELECT id, user_id, token_hash FROM installs WHERE token_hash = ANY(${tokenHashes})
+  `.execute(db);
+  return tokenHashes.map((tokenHash) => {
+    const install = rows.find((row) => row.token_hash.equals(tokenHash));
+    return install && { installId: install.id, userId: install.user_id };
+  });
 }

@@ -1,11 +1,12 @@
 import { createInstallEndpoint } from '@travel-safety/domain/api/installs';
 import { HOUR_MS } from '@travel-safety/domain/time/units';
+import DataLoader from 'dataloader';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../../context';
 import type { RateLimit } from '../../db/rate-limiter';
 import { registerEndpoint } from '../../http/register-endpoint';
 import { generateToken } from '../../secrets';
-import { findCaller, insertInstall } from './queries';
+import { findCallers, insertInstall } from './queries';
 
 export function registerInstallRoutes(
   app: FastifyInstance,
@@ -16,7 +17,13 @@ export function registerInstallRoutes(
     maxCount: config.MAX_INSTALLS_PER_ADDRESS_PER_HOUR,
     windowMs: HOUR_MS,
   };
-  app.decorate('findCaller', (token: string) => findCaller(db, token));
+  // The requests of one event-loop turn share a query. Nothing is cached, so a revoked session ends at once.
+  const callerLoader = new DataLoader((tokens: readonly string[]) => findCallers(db, tokens), {
+    cache: false,
+    maxBatchSize: 100,
+    batchScheduleFn: setImmediate,
+  });
+  app.decorate('findCaller', (token: string) => callerLoader.load(token));
 
   registerEndpoint(app, createInstallEndpoint, async ({ clientAddress }) => {
     const limit = await rateLimiter.consume(db, installLimit, clientAddress);

@@ -1,16 +1,24 @@
-import type { Database } from '../../db/database';
+import type { SelectQueryBuilder } from 'kysely';
+import type { Database, Tables } from '../../db/database';
 import type { LocationShareRow } from '../../db/tables/check-ins';
 import { ENDED_SHARE_RETENTION_MS } from '../../retention-periods';
 import { hashToken } from '../../secrets';
 
 export const ENDED_SHARE = { is_ended: true, traveller_name: null, position: null, battery: null };
 
+function selectShare(
+  db: Database,
+  token: string,
+): SelectQueryBuilder<Tables, 'location_shares', LocationShareRow> {
+  return db.selectFrom('location_shares').selectAll().where('token_hash', '=', hashToken(token));
+}
+
 export function findShare(db: Database, token: string): Promise<LocationShareRow | undefined> {
-  return db
-    .selectFrom('location_shares')
-    .selectAll()
-    .where('token_hash', '=', hashToken(token))
-    .executeTakeFirst();
+  return selectShare(db, token).executeTakeFirst();
+}
+
+export function lockShare(db: Database, token: string): Promise<LocationShareRow | undefined> {
+  return selectShare(db, token).forNoKeyUpdate().executeTakeFirst();
 }
 
 /** Returns the share of `token`, locked. An existing share keeps its owner and its end time. */

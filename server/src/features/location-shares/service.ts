@@ -15,7 +15,7 @@ import {
   type EndpointResult,
   type Failure,
 } from '../../http/register-endpoint';
-import { ENDED_SHARE, findShare, lockOrInsertShare, updateShare } from './queries';
+import { ENDED_SHARE, lockOrInsertShare, lockShare, updateShare } from './queries';
 
 const SHARES_PER_INSTALL: RateLimit = { name: 'shares-per-install', maxCount: 60, windowMs: HOUR_MS };
 
@@ -30,12 +30,13 @@ function changeShare<Result>(
   change: (transaction: Database, share: LocationShareRow) => Promise<Result>,
 ): Promise<Result | Failure<'not_found' | 'rate_limited'>> {
   return db.transaction().execute(async (transaction) => {
-    if (!(await findShare(transaction, token))) {
+    let share = await lockShare(transaction, token);
+    if (!share) {
       const limit = await rateLimiter.consume(transaction, SHARES_PER_INSTALL, installId);
       if (!limit.ok) return limit;
+      const endsAt = new Date(clock.now().getTime() + LOCATION_SHARE_MINUTES * MINUTE_MS);
+      share = await lockOrInsertShare(transaction, token, installId, endsAt);
     }
-    const endsAt = new Date(clock.now().getTime() + LOCATION_SHARE_MINUTES * MINUTE_MS);
-    const share = await lockOrInsertShare(transaction, token, installId, endsAt);
     if (share.install_id === installId) return change(transaction, share);
     return createFailure('not_found', 'This install has no location share with this token.');
   });
