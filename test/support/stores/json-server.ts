@@ -5,6 +5,7 @@ import { onTestFinished } from 'vitest';
 /** Serves `handleRequest` on loopback. A numeric result is an error status, and an exception is a 401. */
 export async function startJsonServer(
   handleRequest: (url: URL, request: IncomingMessage) => Promise<object | number>,
+  registerCleanup = onTestFinished,
 ) {
   const server = createServer(async (request, response) => {
     const result = await handleRequest(new URL(request.url, 'http://127.0.0.1'), request).catch(() => 401);
@@ -13,6 +14,6 @@ export async function startJsonServer(
     response.end(JSON.stringify(isError ? {} : result));
   }).listen(0, '127.0.0.1');
   await once(server, 'listening');
-  onTestFinished(() => server.close().closeAllConnections());
+  registerCleanup(() => server.close().closeAllConnections());
   return `http://127.0.0.1:${server.address().port}`;
 }

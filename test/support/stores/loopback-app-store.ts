@@ -8,7 +8,7 @@ const APP = { bundleId: 'test.travelsafety', environment: 'Production' };
 const APP_APPLE_ID = 1234;
 
 /** The App Store Server API for one customer. It serves one transaction a page, to exercise paging. */
-export async function startLoopbackAppStore() {
+export async function startLoopbackAppStore(registerCleanup = onTestFinished) {
   const { rootPem, signPayload } = await createCertificateChain();
   const apiKeys = generateKeyPairSync('ec', { namedCurve: 'P-256' });
   const state = { history: [], renewal: { autoRenewStatus: 1 }, failureStatus: undefined };
@@ -36,7 +36,7 @@ export async function startLoopbackAppStore() {
       revision: String(index + 1),
       hasMore: index + 1 < state.history.length,
     };
-  });
+  }, registerCleanup);
 
   return {
     url,
@@ -51,8 +51,11 @@ export async function startLoopbackAppStore() {
       APP_STORE_APP_ID: String(APP_APPLE_ID),
       APP_STORE_ISSUER_ID: 'test-issuer',
       APP_STORE_KEY_ID: 'test-key',
-      APP_STORE_PRIVATE_KEY_FILE: writePemFile(apiKeys.privateKey.export({ type: 'pkcs8', format: 'pem' })),
-      APP_STORE_ROOT_CERTIFICATE_FILES: writePemFile(rootPem),
+      APP_STORE_PRIVATE_KEY_FILE: writePemFile(
+        apiKeys.privateKey.export({ type: 'pkcs8', format: 'pem' }),
+        registerCleanup,
+      ),
+      APP_STORE_ROOT_CERTIFICATE_FILES: writePemFile(rootPem, registerCleanup),
       APP_STORE_API_URL: url,
     },
   };
