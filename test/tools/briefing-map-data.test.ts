@@ -2,10 +2,13 @@ import { mapPack } from '@travel-safety/content/map-pack';
 import { pack } from '@travel-safety/content/pack';
 import { createBriefingBuilder } from '@travel-safety/domain/assistant/briefing/briefing';
 import { createAtlas } from '@travel-safety/domain/map/atlas';
+import { describePosition } from '@travel-safety/domain/wayfinding/describe-position';
+import { formatDescription } from '@travel-safety/domain/wayfinding/description-text';
 import { describe, expect, test } from 'vitest';
 
 const TBILISI = { lat: 41.6934, lng: 44.8015 };
-const buildBriefing = createBriefingBuilder(pack, createAtlas(pack, mapPack));
+const atlas = createAtlas(pack, mapPack);
+const buildBriefing = createBriefingBuilder(pack, atlas);
 
 function getFactText(text: string, position = TBILISI) {
   const { facts } = buildBriefing(
@@ -41,6 +44,10 @@ describe.skipIf(!mapPack.manifest)('with map data', () => {
     ['Vladikavkaz', { lat: 43.03, lng: 44.67 }],
   ])('%s is abroad', (_name, position) => {
     expect(getFactText('Nearest police', position)).toContain('outside Georgia');
+  });
+
+  test('her position on a square names it once in Russian', () => {
+    expect(formatDescription(describePosition(atlas, TBILISI), 'ru').match(/Свободы/g)).toHaveLength(1);
   });
 
   test('the border post at Sarpi is not abroad', () => {

@@ -58,7 +58,8 @@ export function getDescriptionLines(
 
   const { street, areas, landmarks } = description;
   // A square can be both the street and the landmark.
-  const isNewName = (name: LocalizedText): boolean => name[lang] !== street?.[lang];
+  const isNewName = (name: LocalizedText): boolean =>
+    name[lang].toLowerCase() !== street?.[lang].toLowerCase();
   const areaNames = areas.map((area) => area[lang]);
   const address = [street?.[lang] ?? '', areaNames.join(', ')].filter(Boolean);
   if (address.length + landmarks.length === 0) return { address: [messages.unknown], landmarks: [] };

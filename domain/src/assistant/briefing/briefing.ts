@@ -14,8 +14,8 @@ import { classifyTopic, detectPlaceCategory } from '../classify-topic';
 import { createLocationFinder } from '../locations/location-finder';
 import { listNamedLocations } from '../locations/named-locations';
 import { listPlaceNames } from '../locations/unknown-name';
-import { createMatcher } from '../matching/matcher';
-import { tokenizeText } from '../matching/tokenize';
+import { createMatcher, type Match } from '../matching/matcher';
+import { type Token, tokenizeText } from '../matching/tokenize';
 import type { ReplyAction } from '../reply-action';
 import type { Topic } from '../topic';
 import { KNOWN_WORDS } from '../vocabulary/known-words';
@@ -46,6 +46,11 @@ type TextAnalysis = Pick<Inquiry, 'text' | 'subjects' | 'locations' | 'category'
 
 const MAX_ACTION_COUNT = 4;
 const MIN_CORRECTED_LENGTH = 7;
+
+/** Accepts a corrected typing error only in one long word. In a phrase it turns "closest metro" into "metro closes". */
+function isReliableMatch({ isExact, tokenIndexes, start }: Match<Subject>, tokens: Token[]): boolean {
+  return isExact || (tokenIndexes.length === 1 && (tokens[start]?.text.length ?? 0) >= MIN_CORRECTED_LENGTH);
+}
 
 function getAskedPeriod({ figures, subjects }: TextAnalysis, now: Date): Period {
   if (figures.hour !== null)
@@ -97,9 +102,7 @@ export function createBriefingBuilder(content: ContentPack, atlas: Atlas): Brief
   function analyzeText(text: string): TextAnalysis {
     const tokens = tokenizeText(text);
     const matches = matchSubjects(tokens)
-      .filter(
-        ({ isCorrected, start }) => !isCorrected || (tokens[start]?.text.length ?? 0) >= MIN_CORRECTED_LENGTH,
-      )
+      .filter((match) => isReliableMatch(match, tokens))
       // The town of Gori has the Latin spelling of the Russian for "mountains".
       .filter(({ start }) => tokens[start]?.text !== 'gori');
     return {

@@ -82,7 +82,9 @@ export function findFareFacts(inquiry: Inquiry): Findings {
   const { lang, figures } = inquiry;
   const t = fareMessages[lang];
   const trip = resolveTrip(inquiry);
-  const km = figures.km ?? trip.typicalKm ?? trip.mappedKm;
+  const oneWayKm = trip.typicalKm ?? trip.mappedKm;
+  const isReturnTrip = figures.km === null && oneWayKm !== null && inquiry.subjects.has('returnTrip');
+  const km = isReturnTrip ? 2 * oneWayKm : (figures.km ?? oneWayKm);
   // A stated distance, or the rule that was fitted to the report, makes the report redundant.
   const reports =
     figures.km || trip.rule.typicalKm || inquiry.hasUnknownPlace
@@ -93,6 +95,7 @@ export function findFareFacts(inquiry: Inquiry): Findings {
     km ? checkRoadDistance(inquiry, trip, km) : estimateWithoutRoadDistance(inquiry, trip),
     createFindings(
       [
+        isReturnTrip && t.returnTrip,
         reports.length > 0 && formatList(t.reported, reports),
         trip.ends.length === 0 && t.assumedRule(trip.rule.name[lang]),
         t.advice,

@@ -170,6 +170,7 @@ export function gatherFindings(inquiry: Inquiry, topic: Topic): Findings {
   if (occupiedFindings) return occupiedFindings;
   const isAboutRide = topic === 'fare' || figures.km !== null || subjects.has('taxi');
   if (figures.quoteGel !== null && isAboutRide) return findFareFacts(inquiry);
+  if (topic === 'scam' && subjects.has('fareDispute')) return findScamFacts(inquiry);
   if (topic === 'scam') return findMishapFacts(inquiry) ?? findScamFacts(inquiry);
   const isAboutService = topic === 'nearest' && inquiry.category !== null && inquiry.category !== 'metro';
   if (!isAboutService)

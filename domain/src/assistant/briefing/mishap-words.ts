@@ -33,7 +33,7 @@ export const MISHAP_WORDS = {
     ru: 'ключ|ключи + потерял*|забыл*, дверь + захлопнул*',
   },
   lowBattery: {
-    en: 'phone|battery .. .. die|dying|dead|died, battery + low',
+    en: 'phone|battery .. .. die|dying, battery + low',
     ka: 'ტელეფონი|ბატარეა + მიჯდება|ჯდება|დამიჯდა',
     ru: 'телефон|батаре*|зарядка + садится|сядет|разряж*|разрядил*',
   },

@@ -7,6 +7,7 @@ import { guideMessages } from './messages/guides';
 import { createKeywordScorer, findBestMatch, listStems } from './relevance';
 
 const DEFAULT_PHRASE_IDS = ['help', 'call-police', 'leave-me-alone', 'thank-you'];
+const REFUSAL_PHRASE_ID = 'do-not-want';
 const TAXI_PHRASE_IDS = ['stop-here', 'ride-price', 'agreed-price'];
 /** Words of the request itself, and words too common to identify a phrase. */
 const IGNORED_WORDS = `how do i you say tell in georgian the a an to is am my me it this please have can what for
@@ -18,7 +19,9 @@ function getPronunciation({ ka }: Phrase, lang: Lang): string {
   return transliterateForPronunciation(ka, lang === 'ru' ? 'cyrillic' : 'latin');
 }
 
-function findMatchingPhrase({ content, text }: Inquiry): Phrase | undefined {
+function findMatchingPhrase({ content, text, subjects }: Inquiry): Phrase | undefined {
+  // By shared words, "no thanks" would get "Thank you", which accepts the offer.
+  if (subjects.has('refusal')) return content.phrases.find(({ id }) => id === REFUSAL_PHRASE_ID);
   const ignoredStems = listStems(IGNORED_WORDS);
   const askedStems = listStems(text);
   const scoreKeywords = createKeywordScorer(text);

@@ -5,7 +5,7 @@ import { MISHAP_WORDS } from './mishap-words';
 export const SUBJECT_WORDS = {
   ...MISHAP_WORDS,
   whereAmI: {
-    en: 'where am i, where i am $, what|which street|area|district|neighbourhood|neighborhood .. am|this, whats|is my location|address|coordinates',
+    en: 'where am i, where i am $, part of .. am i, what|which street|area|district|neighbourhood|neighborhood .. am|this, whats|is my location|address|coordinates',
     ka: 'სად ვარ|ვიმყოფები, რომელ ქუჩაზე|უბანში ვარ',
     ru: 'где я $, где .. нахожусь, где я сейчас, какой|каком улице|районе я, я .. какой|каком улице|районе, мои координаты',
   },
@@ -20,9 +20,9 @@ export const SUBJECT_WORDS = {
     ru: 'полици*|скорой|скорую|экстрен*|пожарн* + номер*|телефон*, как вызвать скорую|полицию, горячая линия, 112|911',
   },
   rideApps: {
-    en: 'bolt|uber|yandex|maxim|lyft, taxi|ride|cab|rides|taxis|hailing + app|apps, how .. get|book|order|call .. taxi|cab',
+    en: 'bolt|uber|yandex|maxim|lyft, taxi|ride|cab|car|rides|taxis|hailing + app|apps, how .. get|book|order|call .. taxi|cab',
     ka: 'ბოლტ*|უბერ*|იანდექს*|მაქსიმ*, ტაქსი* + აპი|აპლიკაცი*|აპით|გამოვიძახ*',
-    ru: 'болт|убер*|яндекс*|максим, такси + приложени*|вызвать|заказать',
+    ru: 'болт|убер*|яндекс*|максим, такси + приложен*|вызвать|заказать',
   },
   scooters: {
     en: 'scooter*|moped*',
@@ -34,7 +34,7 @@ export const SUBJECT_WORDS = {
     ka: 'მეტრო*|ავტობუს*|ტრანსპორტ* + მუშაობ*|იკეტებ*|საათამდე|დადის|ბოლო|იხსნებ*|ღიაა',
     ru: 'метро|автобус*|транспорт* + работа*|закрыва*|ходит|ходят|скольки|последн*|открыва*',
   },
-  dogs: { en: 'dog|dogs|rabies|stray|strays', ka: 'ძაღლ*|ცოფ*', ru: 'собак*|бешенств*|псы|псов' },
+  dogs: { en: 'dog|dogs|rabies|stray|strays', ka: 'ძაღლ*|ცოფი|ცოფის|ცოფზე', ru: 'собак*|бешенств*|псы|псов' },
   protests: {
     en: 'protest*|demonstration*|rally|rallies',
     ka: 'აქცი*|*პროტესტ*|დემონსტრაცი*|მიტინგ*',
@@ -114,10 +114,21 @@ export const SUBJECT_WORDS = {
     ka: 'სად წავიდე|გავისეირნო, რა ვნახო',
     ru: 'куда .. сходить|пойти, где погулять, что посмотреть, чем заняться',
   },
+  returnTrip: {
+    en: 'and back, return|round trip, both ways',
+    ka: 'და უკან, ორივე გზა|მხარეს',
+    ru: 'и|туда обратно, обе стороны',
+  },
+  withinCity: {
+    en: 'in|around|within tbilisi|batumi|kutaisi',
+    ka: 'თბილისში|ბათუმში|ქუთაისში',
+    ru: 'по тбилиси|батуми|кутаиси',
+  },
+  refusal: { en: 'no thanks|thank', ka: 'არა მადლობა|გმადლობთ', ru: 'нет спасибо' },
   airport: { en: 'airport*', ka: 'აეროპორტ*', ru: 'аэропорт*' },
   taxi: { en: 'taxi*|cab|cabs|driver*', ka: 'ტაქს*|მძღოლ*', ru: 'такси*|водител*' },
   exchange: {
-    en: 'exchang*|currency, change .. money|dollars|euros|cash',
+    en: 'exchang*|currency, change|changing .. money|dollars|euros|cash',
     ka: 'ვალუტ*|*ხურდავ*|გადაცვლ*|გადავცვალ*|კურს*',
     ru: 'обмен*|валют*|курс, поменять|менять + деньги|доллары|евро|рубли',
   },
@@ -159,12 +170,12 @@ export const SUBJECT_WORDS = {
   },
   indoors: { en: 'rain*|museum*|indoor*', ka: 'წვიმ*|მუზეუმ*', ru: 'дожд*|музе*' },
   safestAreas: {
-    en: 'safest, where|area|neighbourhood|neighborhood|district .. stay|live',
+    en: 'safest + area*|neighbo*|district*|part|parts|place|places, where|area|neighbourhood|neighborhood|district .. stay|live',
     ka: 'ყველაზე უსაფრთხო, სად|უბანში .. დავრჩე|გავჩერდე|დავბინავდე|ვიცხოვრო',
-    ru: 'самый|самые|самом безопасн*, где|районе .. остановиться|жить|поселиться',
+    ru: 'самый|самые|самом безопасн* район*|мест*, где|районе .. остановиться|жить|поселиться',
   },
   worstAreas: {
-    en: 'avoid, not|never|shouldnt .. go, most dangerous, dangerous|worst|bad areas|parts',
+    en: 'avoid + area*|neighbo*|district*|parts|places|spots|streets|where, not|never|shouldnt .. go, most dangerous, dangerous|worst|bad areas|parts',
     ka: 'მოვერიდო|ავარიდო, არ .. წავიდე, სახიფათო|საშიში უბნებ*',
     ru: 'избегать, опасные районы|места, не .. ходить|пойти|идти',
   },
@@ -188,9 +199,9 @@ export const SUBJECT_WORDS = {
   followUp: { en: '^ and, what|how about, safe|get|go|see there', ka: '^ და, იქ', ru: '^ а|и, там|туда' },
   time: { en: 'what time is it, local time', ka: 'რომელი საათია', ru: 'который час, сколько .. времени $' },
   unsupported: {
-    en: 'weather|forecast|food|visa|visas|wifi|tipping|plug|socket|restaurant*|supermarket*|khinkali|khachapuri|vegan|recipe|ticket|tickets, tap water, exchange rate, i|we|to tip, trains, night|overnight|by train',
-    ka: 'ამინდ*|ვიზა|რესტორ*|სუპერმარკეტ*|ხინკალ*|ხინკლ*|ხაჭაპურ*|ბილეთ*|ონკან*|მატარებ*',
-    ru: 'погод*|виза|визу|чаевы*|розетк*|ресторан*|супермаркет*|хинкали|хачапури|билет*|крана|поезд|поезде',
+    en: 'weather|forecast|humid|temperature|food|visa|visas|wifi|tipping|plug|socket|restaurant*|supermarket*|khinkali|khachapuri|vegan|recipe|ticket|tickets, tap water, will it rain, exchange rate, i|we|to tip, trains, night|overnight|by train',
+    ka: 'ამინდ*|ვიზა|რესტორ*|სუპერმარკეტ*|ხინკალ*|ხინკლ*|ხაჭაპურ*|ბილეთ*|ონკან*, მატარებლით, ღამის მატარებ*',
+    ru: 'погод*|виза|визу|чаевы*|розетк*|ресторан*|супермаркет*|хинкали|хачапури|билет*|крана, ночной поезд, на|ночном поезде',
   },
 } satisfies Record<string, LocalizedText>;
 

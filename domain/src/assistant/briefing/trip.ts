@@ -63,7 +63,8 @@ function listEnds(inquiry: Inquiry, airport: LatLng | undefined): LatLng[] {
   if (second) return [first.position, second.position];
   const isCurrentCity =
     first.kind === 'city' && position && getDistance(position, first.position) < CITY_RADIUS_M;
-  return position && !isCurrentCity ? [position, first.position] : [first.position];
+  const isLocalTrip = isCurrentCity || inquiry.subjects.has('withinCity');
+  return position && !isLocalTrip ? [position, first.position] : [first.position];
 }
 
 const locationsByRoutePrice = new WeakMap<RoutePrice, Inquiry['locations']>();

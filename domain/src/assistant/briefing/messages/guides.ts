@@ -4,7 +4,7 @@ export const guideMessages = defineMessages({
   en: {
     knownScam: (title: string, body: string) => `A known scam to watch for: “${title}”. ${body}`,
     scamSteps: 'If it happens:',
-    scamList: 'The scams to watch for:',
+    scamList: 'These are scams that I have reports of. There may be others:',
     exchange:
       'Change money only at a bank or a licensed booth, and ask for the final sum before you hand anything over.',
     phrase: (meaning: string, georgian: string, sound: string) =>
@@ -33,7 +33,7 @@ export const guideMessages = defineMessages({
   ka: {
     knownScam: (title, body) => `ცნობილი თაღლითობა: „${title}“. ${body}`,
     scamSteps: 'თუ ასე მოხდა:',
-    scamList: 'უფრთხილდით ამ თაღლითობებს:',
+    scamList: 'ამ თაღლითობების შესახებ ცნობები მაქვს. შეიძლება სხვებიც იყოს:',
     exchange: 'ფული მხოლოდ ბანკში ან ლიცენზირებულ ჯიხურში გადაცვალეთ და საბოლოო თანხა წინასწარ იკითხეთ.',
     phrase: (_meaning, georgian) => `თქვით ასე: „${georgian}“`,
     showPhrase: 'შეგიძლიათ ბარათი გახსნათ და ეკრანზე აჩვენოთ.',
@@ -65,7 +65,7 @@ export const guideMessages = defineMessages({
   ru: {
     knownScam: (title, body) => `Известная схема обмана: «${title}». ${body}`,
     scamSteps: 'Если это случилось:',
-    scamList: 'Остерегайтесь этих схем:',
+    scamList: 'Вот схемы, о которых у меня есть сведения. Могут быть и другие:',
     exchange:
       'Меняйте деньги только в банке или лицензированном обменнике и заранее спрашивайте итоговую сумму.',
     phrase: (meaning, georgian, sound) =>
