@@ -1,8 +1,17 @@
 import { mkdirSync, renameSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 
-// Hermes stores a literal with any non-ASCII character as UTF-16, so each long ASCII run gets its own literal.
-const LONG_ASCII_RUN = /([ -~]{24,})/;
+/** A non-ASCII word, or several that are consecutive items of a JSON array. */
+const NON_ASCII_RUN = /([^ -~]+(?:","[^ -~]+)* ?)/;
+const AFTER_SEPARATOR = /(?<= |":"|",")/;
+
+/** Hermes stores equal literals once, and a literal with any non-ASCII character as UTF-16. */
+function splitIntoLiterals(json: string): string[] {
+  return json
+    .split(NON_ASCII_RUN)
+    .flatMap((run) => (NON_ASCII_RUN.test(run) ? run : run.split(AFTER_SEPARATOR)))
+    .filter(Boolean);
+}
 
 /** Renames into place, so a running bundler or test never reads a partial file. */
 function writeFileAtomically(filePath: string, text: string): void {
@@ -18,8 +27,8 @@ function writeFileAtomically(filePath: string, text: string): void {
 export function writePack(outputDirectory: string, exportName: string, parts: object): void {
   mkdirSync(outputDirectory, { recursive: true });
   for (const [name, value] of Object.entries(parts)) {
-    // A string literal costs the bundler and the JavaScript parser far less than an object literal.
-    const literals = JSON.stringify(JSON.stringify(value).split(LONG_ASCII_RUN).filter(Boolean));
+    // An array of strings costs the bundler and the JavaScript parser far less than an object literal.
+    const literals = JSON.stringify(splitIntoLiterals(JSON.stringify(value)));
     writeFileAtomically(
       path.join(outputDirectory, `${name}.cjs`),
       `module.exports = JSON.parse(${literals}.join(''));\n`,
