@@ -13,6 +13,7 @@ import { useForegroundTask } from '../state/use-foreground-task';
 import { useLocationTracking } from '../state/use-location-tracking';
 import { useNotificationTaps } from '../state/use-notification-taps';
 import { usePremiumSync } from '../state/use-premium-sync';
+import { AfterFirstFrame } from '../ui/after-first-frame';
 import { ConfirmProvider } from '../ui/confirm-dialog';
 import { PinPromptProvider } from '../ui/pin-prompt';
 
@@ -28,19 +29,22 @@ function BackgroundTasks(): null {
   return null;
 }
 
+/** The first frame holds only SOS, so it can be pressed while the screens and stores load. */
 export default function RootLayout(): ReactElement {
   return (
     <AppFrame>
       <SosLayer>
-        <FakeCallLayer>
-          <ConfirmProvider>
-            <PinPromptProvider>
-              <RootStack />
-            </PinPromptProvider>
-          </ConfirmProvider>
-        </FakeCallLayer>
+        <AfterFirstFrame>
+          <FakeCallLayer>
+            <ConfirmProvider>
+              <PinPromptProvider>
+                <RootStack />
+              </PinPromptProvider>
+            </ConfirmProvider>
+          </FakeCallLayer>
+          <BackgroundTasks />
+        </AfterFirstFrame>
       </SosLayer>
-      <BackgroundTasks />
     </AppFrame>
   );
 }

@@ -1,7 +1,7 @@
 import { pack } from '@travel-safety/content/pack';
 import { type Atlas, createAtlas } from '@travel-safety/domain/map/atlas';
 import { EMPTY_MAP_PACK } from '@travel-safety/domain/map/empty-map-pack';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import { createStore, type StoreApi } from 'zustand';
 import { useAppStore } from './app-context';
 
@@ -31,5 +31,6 @@ export function createAtlasStore(): StoreApi<AtlasState> {
 export function useAtlas(): Atlas | null {
   const { atlas, loadAtlas } = useAppStore(createAtlasStore, (state) => state);
   useEffect(() => void loadAtlas(), [loadAtlas]);
-  return atlas;
+  // The first scene then renders in a task of its own, so a press on SOS does not wait for both.
+  return useDeferredValue(atlas);
 }

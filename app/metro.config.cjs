@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('./config/metro-config.cjs');
+
+module.exports = createMetroConfig(__dirname);

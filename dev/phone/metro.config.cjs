@@ -1,0 +1,3 @@
+const { createMetroConfig } = require('@travel-safety/app/config/metro-config.cjs');
+
+module.exports = createMetroConfig(__dirname);
