@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { type ColorRole, useTheme } from './theme';
 
@@ -10,11 +10,11 @@ interface IconProps {
 }
 
 /** Decorative: the control that contains it carries the label. */
-export function Icon({ glyph: Glyph, size = 22, color = 'text' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ glyph: Glyph, size = 22, color = 'text' }: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
       <Glyph size={size} color={colors[color]} strokeWidth={1.8} />
     </View>
   );
-}
+});

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { type ColorRole, typography, useTheme } from './theme';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { type ColorRole, createStyleHook, typography } from './theme';
 
 type TextVariant = keyof typeof typography;
 
@@ -13,12 +13,18 @@ interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', color = 'text', style, ...props }: TextProps): ReactElement {
-  const { colors } = useTheme();
+  const colorStyles = useColorStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
-      style={[typography[variant], { color: colors[color] }, style]}
+      style={[variantStyles[variant], colorStyles[color], style]}
       {...props}
     />
   );
 }
+
+const variantStyles = StyleSheet.create(typography);
+
+const useColorStyles = createStyleHook(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([role, color]) => [role, { color }])),
+);

@@ -1,3 +1,4 @@
+import { createContext, useContext } from 'react';
 import { type ImageStyle, StyleSheet, type TextStyle, useColorScheme, type ViewStyle } from 'react-native';
 
 const lightColors = {
@@ -92,8 +93,17 @@ export const typography = {
   caption: { ...regularFont, fontSize: 12, lineHeight: 17 },
 } as const;
 
-export function useTheme(): Theme {
+const ThemeContext = createContext(lightTheme);
+
+export const AppThemeProvider = ThemeContext.Provider;
+
+/** For the provider only: each caller adds a listener to the system's appearance. */
+export function useSystemTheme(): Theme {
   return useColorScheme() === 'dark' ? darkTheme : lightTheme;
+}
+
+export function useTheme(): Theme {
+  return useContext(ThemeContext);
 }
 
 /** Returns a hook that yields the style sheet of the current theme. Each sheet is built once, on first use. */

@@ -76,6 +76,7 @@ export function MyPlacesScreen(): ReactElement {
     >
       <FlatList
         data={entries}
+        windowSize={5}
         renderItem={({ item }) => (
           <ListCard>
             <EntryRow entry={item} />

@@ -19,7 +19,7 @@ import { useGuardianAccess } from './use-guardian-access';
 import { Welcome } from './welcome';
 
 const INDEX_DELAY_MS = 500;
-const INITIAL_EXCHANGE_COUNT = 6;
+const EXCHANGES_PER_PAGE = 6;
 
 export function GuardianScreen(): ReactElement {
   const t = useMessages(guardianMessages);
@@ -28,9 +28,9 @@ export function GuardianScreen(): ReactElement {
   const exchanges = useAppStore(createChatStore, (chat) => chat.exchanges);
   const refreshQuota = useAppStore(createQuotaStore, (quota) => quota.refreshQuota);
   const isOnline = useAppStore(createNetworkStore, (network) => network.isOnline);
-  const [isHistoryExpanded, setHistoryExpanded] = useState(false);
+  const [visibleCount, setVisibleCount] = useState(EXCHANGES_PER_PAGE);
   const scrollRef = useRef<ScrollView>(null);
-  const visibleExchanges = isHistoryExpanded ? exchanges : exchanges.slice(-INITIAL_EXCHANGE_COUNT);
+  const visibleExchanges = exchanges.slice(-visibleCount);
   const latestExchange = exchanges.at(-1);
   // A fixed banner would cover the first steps, so it then scrolls below them.
   const hasEmergency = latestExchange?.reply?.isEmergency;
@@ -63,7 +63,11 @@ export function GuardianScreen(): ReactElement {
       >
         {!latestExchange && <Welcome isLocked={isLocked} />}
         {visibleExchanges.length < exchanges.length && (
-          <Button label={t.showEarlier} variant="plain" onPress={() => setHistoryExpanded(true)} />
+          <Button
+            label={t.showEarlier}
+            variant="plain"
+            onPress={() => setVisibleCount(visibleCount + EXCHANGES_PER_PAGE)}
+          />
         )}
         {visibleExchanges.slice(0, -1).map((exchange) => (
           <ExchangeView key={exchange.id} exchange={exchange} />

@@ -47,6 +47,7 @@ export function NationalityScreen({ onChosen }: { onChosen?(): void }): ReactEle
         data={searchCountries(query)}
         keyExtractor={({ code }) => code}
         initialNumToRender={14}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={scrollContentStyles.sosClearance}
         ListEmptyComponent={

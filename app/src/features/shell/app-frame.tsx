@@ -4,24 +4,25 @@ import { KeyboardAvoidingView } from 'react-native';
 import { LanguageProvider } from '../../i18n/language-context';
 import { useAppStore } from '../../state/app-context';
 import { createSettingsStore } from '../../state/settings-store';
-import { createStyleHook } from '../../ui/theme';
+import { AppThemeProvider, useSystemTheme } from '../../ui/theme';
 import { ToastHost } from '../../ui/toast';
 
 /** The whole app shrinks above the keyboard, so no screen needs its own handling and SOS stays reachable. */
 export function AppFrame({ children }: { children: ReactNode }): ReactElement {
-  const styles = useStyles();
+  const theme = useSystemTheme();
   const lang = useAppStore(createSettingsStore, (settings) => settings.lang);
   return (
     <LanguageProvider value={lang}>
-      <StatusBar style="light" />
-      <KeyboardAvoidingView behavior="padding" style={styles.frame}>
-        {children}
-      </KeyboardAvoidingView>
-      <ToastHost />
+      <AppThemeProvider value={theme}>
+        <StatusBar style="light" />
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={{ flex: 1, backgroundColor: theme.colors.background }}
+        >
+          {children}
+        </KeyboardAvoidingView>
+        <ToastHost />
+      </AppThemeProvider>
     </LanguageProvider>
   );
 }
-
-const useStyles = createStyleHook(({ colors }) => ({
-  frame: { flex: 1, backgroundColor: colors.background },
-}));
