@@ -16,13 +16,12 @@ function listSafetyRoutes() {
 }
 
 test('no safety screen asks a lapsed, signed-out traveller to pay or sign in', async () => {
-  const { page } = await openApp({ premium: 'lapsed', stored: { contacts: [NINO] } });
+  const { page, loadPath } = await openApp({ premium: 'lapsed', stored: { contacts: [NINO] } });
   const routes = listSafetyRoutes();
   expect(routes).toEqual(expect.arrayContaining(['/', '/help', '/embassy', '/scams', '/fares']));
 
   for (const route of routes) {
-    await page.goto(route);
-    await page.getByRole('button', { name: 'SOS', exact: true }).waitFor();
+    await loadPath(route);
     await expectUi(page).toHaveURL(route);
     expect(await page.locator('body').ariaSnapshot(), route).not.toMatch(PAYMENT_OR_SIGN_IN_PATTERN);
   }

@@ -3,12 +3,11 @@ import { createServer } from 'node:http';
 import sirv from 'sirv';
 import { REPOSITORY_ROOT, runExpo } from './run-expo';
 
-const OUTPUT_DIRECTORY = `${REPOSITORY_ROOT}dev/browser/dist`;
-
-/** Exports the browser entry and serves it. `REUSE_BROWSER_BUILD=1` serves the previous export instead. */
-export async function serveBrowserBuild() {
-  if (!process.env.REUSE_BROWSER_BUILD) await runExpo('dev/browser', ['export', '--platform', 'web']);
-  const server = createServer(sirv(OUTPUT_DIRECTORY, { single: true })).listen(0, '127.0.0.1');
+/** Exports an Expo project for the web and serves it. `REUSE_BROWSER_BUILD=1` serves the previous export. */
+export async function serveBrowserBuild(projectDirectory = 'dev/browser') {
+  if (!process.env.REUSE_BROWSER_BUILD) await runExpo(projectDirectory, ['export', '--platform', 'web']);
+  const outputDirectory = `${REPOSITORY_ROOT}${projectDirectory}/dist`;
+  const server = createServer(sirv(outputDirectory, { single: true })).listen(0, '127.0.0.1');
   await once(server, 'listening');
   return {
     url: `http://127.0.0.1:${server.address().port}`,

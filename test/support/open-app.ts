@@ -1,70 +1,32 @@
 import { expect as playwrightExpect } from '@playwright/test';
-import { randomUUID } from 'node:crypto';
 import { afterAll, expect, inject, onTestFinished } from 'vitest';
 import type { SimulatedDevice } from '../../dev/browser/simulated-device';
 import { launchChromium } from './launch-chromium';
+import { createPhoneContext, type PhoneOptions, UI_TIMEOUT_MS } from './phone-context';
 import { grantLapsedPremium, grantPremium } from './premium';
 import { startTestServer, type TestServer, type TestServerOptions } from './test-server';
-
-const UI_TIMEOUT_MS = 20_000;
 
 /** Playwright's retrying assertions, for locators and `expectUi.poll`. */
 export const expectUi = playwrightExpect.configure({ timeout: UI_TIMEOUT_MS });
 
-export interface OpenAppOptions {
+export interface OpenAppOptions extends PhoneOptions {
   path?: string;
-  lang?: 'en' | 'ka' | 'ru';
-  /** Starts with an empty device store, at onboarding. */
-  isFreshInstall?: boolean;
-  /** Device store values by key name, written at version 1. */
-  stored?: Record<string, unknown>;
   /** Starts with an install that has a running or an expired 5-day pass on the server. */
   premium?: 'active' | 'lapsed';
-  device?: Partial<SimulatedDevice>;
   /** An existing server, for a second phone. Otherwise one is started with `serverOptions`. */
   server?: TestServer;
   serverOptions?: TestServerOptions;
-  viewport?: { width: number; height: number };
-  colorScheme?: 'light' | 'dark';
 }
 
 let pendingBrowser: ReturnType<typeof launchChromium> | undefined;
 
 afterAll(async () => (await pendingBrowser)?.close());
 
-function buildLocalStorage(
-  server: TestServer,
-  { lang = 'en', isFreshInstall, stored, device }: OpenAppOptions,
-) {
-  const permission = isFreshInstall ? 'undetermined' : 'granted';
-  const simulatedDevice = {
-    apiUrl: server.url,
-    storeAccount: randomUUID(),
-    serverClockOffsetMs: server.clock.now().getTime() - Date.now(),
-    locationPermission: permission,
-    notificationPermission: permission,
-    ...device,
-  };
-  const onboardedValues = {
-    'settings.isOnboarded': true,
-    'settings.lang': lang,
-    'settings.travellerName': 'Anna',
-  };
-  const storedEntries = Object.entries({ ...(!isFreshInstall && onboardedValues), ...stored });
-  return [
-    { name: 'dev.device', value: JSON.stringify(simulatedDevice) },
-    ...storedEntries.map(([name, value]) => ({
-      name: `app.${name}`,
-      value: JSON.stringify({ version: 1, value }),
-    })),
-  ];
-}
-
-/** Returns the local storage entry that holds the new install's token. */
+/** Returns the new install's token. */
 async function createPremiumInstall(server: TestServer, premium: 'active' | 'lapsed') {
   const install = await server.createInstall();
   await (premium === 'active' ? grantPremium(install) : grantLapsedPremium(install));
-  return { name: 'app.secret.install-token', value: install.token };
+  return install.token;
 }
 
 /** Opens the exported app in Chromium against the real server. An uncaught page error fails the test. */
@@ -72,25 +34,8 @@ export async function openApp(options: OpenAppOptions = {}) {
   const appUrl = inject('appUrl');
   const server = options.server ?? (await startTestServer(options.serverOptions));
   const browser = await (pendingBrowser ??= launchChromium());
-  const context = await browser.newContext({
-    baseURL: appUrl,
-    viewport: options.viewport ?? { width: 390, height: 844 },
-    colorScheme: options.colorScheme,
-    locale: options.lang ?? 'en',
-    // Not Georgia's zone, so a time formatted in the phone's zone fails a test.
-    timezoneId: 'Europe/London',
-    hasTouch: true,
-  });
-  context.setDefaultTimeout(UI_TIMEOUT_MS);
-  const entries = buildLocalStorage(server, options);
-  if (options.premium) entries.push(await createPremiumInstall(server, options.premium));
-  await context.addInitScript(
-    ({ origin, entries }) => {
-      const isFirstLoad = window.location.origin === origin && localStorage.getItem('dev.device') === null;
-      if (isFirstLoad) for (const { name, value } of entries) localStorage.setItem(name, value);
-    },
-    { origin: appUrl, entries },
-  );
+  const installToken = options.premium && (await createPremiumInstall(server, options.premium));
+  const context = await createPhoneContext({ browser, appUrl, server }, { installToken, ...options });
 
   const page = await context.newPage();
   const pageErrors: Error[] = [];
@@ -99,8 +44,13 @@ export async function openApp(options: OpenAppOptions = {}) {
     await context.close();
     expect(pageErrors).toEqual([]);
   });
-  await page.goto(options.path ?? '/');
-  await page.getByRole('button', { name: 'SOS', exact: true }).waitFor();
+
+  /** Starts the app at `path`. Waits for a heading or a tab, because SOS is drawn before the screen. */
+  async function loadPath(path: string) {
+    await page.goto(path);
+    await page.getByRole('heading').or(page.getByRole('tab')).first().waitFor();
+  }
+  await loadPath(options.path ?? '/');
 
   const setDevice = (changes: Partial<SimulatedDevice>) =>
     page.evaluate((state) => window.simulatedDevice.setState(state), changes);
@@ -113,6 +63,7 @@ export async function openApp(options: OpenAppOptions = {}) {
   return {
     page,
     server,
+    loadPath,
     setDevice,
     listDeviceEvents,
     pressButton: (name: string | RegExp) => page.getByRole('button', { name }).click(),
