@@ -29,5 +29,7 @@ await runEntryPoint(async () => {
   if (!settings.OPERATOR_CONTACT)
     app.log.warn('OPERATOR_CONTACT is not set: /privacy and /terms name no contact');
   if (assistantEngine) warmUpAssistant(clock.now());
+  // Node loads its HTTP client on first use, which would delay the first alert. This URL opens no connection.
+  await fetch('data:,');
   await listenUntilSignal(app, settings);
 });
