@@ -2,9 +2,9 @@ import { foldText } from '../../text/normalize';
 
 /** The word beside "street" or "avenue". In Georgian it is in the genitive. */
 const STREET_NAME_PATTERNS = [
-  /(\p{L}{4,}) (?:street|st|avenue|ave)(?!\p{L})/giu,
+  /(?<!\p{L})(\p{L}{4,}) (?:street|st|avenue|ave)(?!\p{L})/giu,
   /(?:улиц\p{L}+|ул\.|проспект\p{L}*|uli(?:ts|c)[aeu]|prospekte?) (\p{L}{4,})/giu,
-  /(\p{L}{3,}[სs]) (?:ქუჩ|გამზირ|[kq]uch|gamzir)/giu,
+  /(?<!\p{L})(\p{L}{3,}[სs]) (?:ქუჩ|გამზირ|[kq]uch|gamzir)/giu,
 ];
 /**
  * A capitalised word after a preposition, "is" or "street", the subject of "is … safe", a Georgian locative, or
@@ -14,8 +14,8 @@ const PLACE_NAME_PATTERNS = [
   /(?:^|\s)(?:[Ii][sn]|on|to|around|about|visit|[Вв]|[Нн]а|[дп]о|районе?|[Уу]лиц\p{L}|[Пп]роспекте?) (\p{Lu}\p{Ll}{2,})/gu,
   /^is (\p{L}{4,}) (?:(?:street|avenue) )?(?:safe|dangerous|ok)/giu,
   /^в (\p{L}{4,}) (?:без)?опасно/giu,
-  /([ა-ჰ]{3,}ში)(?![ა-ჰ])/gu,
-  /([ა-ჰ]{3,}ს) (?:ქუჩ|გამზირ)/gu,
+  /(?<!\p{L})([ა-ჰ]{3,}ში)(?![ა-ჰ])/gu,
+  /(?<!\p{L})([ა-ჰ]{3,}ს) (?:ქუჩ|გამზირ)/gu,
 ];
 const COMMON_WORD = new RegExp(
   `^(${`georgia english russian this that here there which what main$ side$ \\w+ing$ \\w+day$ tonight metro downtown
