@@ -1,9 +1,12 @@
 import { createContactsStore } from '@travel-safety/app/src/state/contacts-store';
 import { createDraftStore } from '@travel-safety/app/src/state/contributions/draft-store';
+import { deliverPurchase } from '@travel-safety/app/src/state/deliver-purchase';
+import { createEntitlementStore } from '@travel-safety/app/src/state/entitlement-store';
 import { expect, test } from 'vitest';
 import { ANNA_EMAIL } from '../support/accounts';
 import { createContributor, createImage, PLACE, REVIEW } from '../support/contributions';
 import { startSignedInPhone } from '../support/memory-phone';
+import { createSandboxReceipt } from '../support/premium';
 import { NINO } from '../support/sample-contacts';
 import { startTestServer } from '../support/test-server';
 
@@ -55,6 +58,15 @@ test('a list that arrives after sign-out is not stored', async () => {
   phone.interceptNextResponse(() => phone.getAccounts().signOut());
   await phone.getContributions().syncContributions();
   expect(findAccountValues()).toEqual([]);
+});
+
+test("a purchase confirmed after sign-out does not return the account's Premium to the phone", async () => {
+  const { phone, otherInstall } = await setUpPhone();
+  const receipt = await createSandboxReceipt(otherInstall, '5d');
+  phone.interceptNextResponse(() => phone.getAccounts().signOut());
+  const context = { ...phone.getContext(), purchases: { store: receipt.store } };
+  await deliverPurchase(context, { ...receipt, state: 'finished' });
+  expect(phone.getState(createEntitlementStore).status).toBe('free');
 });
 
 test('a phone whose session was revoked clears the account when it next connects', async () => {

@@ -40,6 +40,7 @@ export async function startSignedInPhone(server: TestServer) {
 
   const phone = {
     ...services,
+    getContext: () => context,
     getState: (factory) => context.getStore(factory).getState(),
     getAccounts: () => phone.getState(createAccountStore),
     getContributions: () => phone.getState(createContributionStore),

@@ -1,5 +1,6 @@
 import { recordPurchaseEndpoint } from '@travel-safety/domain/api/premium';
 import type { StorePurchase } from '../purchase-service';
+import { createAccountStore } from './account/account-store';
 import type { AppContext } from './app-context';
 import { createEntitlementStore } from './entitlement-store';
 
@@ -9,9 +10,14 @@ const VERIFICATION_TIMEOUT_MS = 30_000;
 /** `active` and `inactive` describe the entitlement after the server has recorded the purchase. */
 export type Delivery = 'active' | 'inactive' | 'pending' | 'unverified';
 
+function getAccountUserId({ getStore }: AppContext): string | undefined {
+  return getStore(createAccountStore).getState().account?.userId;
+}
+
 /** Has the server record `purchase`, and only then finishes it. Until then the store keeps it for another attempt. */
 export async function deliverPurchase(context: AppContext, purchase: StorePurchase): Promise<Delivery> {
   if (purchase.state === 'pending') return 'pending';
+  const userIdAtRequest = getAccountUserId(context);
   const result = await context.api.request(
     recordPurchaseEndpoint,
     { body: { store: context.purchases.store, productId: purchase.productId, token: purchase.token } },
@@ -20,7 +26,10 @@ export async function deliverPurchase(context: AppContext, purchase: StorePurcha
   if (!result.ok) return result.code === 'purchase_pending' ? 'pending' : 'unverified';
 
   const entitlement = result.value;
-  context.getStore(createEntitlementStore).getState().setEntitlement(entitlement);
+  const { setEntitlement, refreshEntitlement } = context.getStore(createEntitlementStore).getState();
+  // After a sign-in or a sign-out during the request, `entitlement` belongs to the previous user.
+  if (getAccountUserId(context) === userIdAtRequest) setEntitlement(entitlement);
+  else await refreshEntitlement();
   try {
     if (purchase.state === 'unfinished') await purchase.finish();
     if (!entitlement.active) await purchase.consume?.();
