@@ -1,5 +1,6 @@
 import { jwtVerify } from 'jose';
 import { generateKeyPairSync } from 'node:crypto';
+import { onTestFinished } from 'vitest';
 import { createCertificateChain } from './certificate-chain';
 import { startJsonServer } from './json-server';
 import { writePemFile } from './pem-file';
