@@ -11,13 +11,13 @@ export const privacyEn: LegalDocument = {
       title: 'On your phone',
       paragraphs: [
         'The map, guides, trusted contacts and chat history are stored on your phone. The app has no advertising and no analytics of ours.',
-        'Your position reaches our server only with a check-in, a shared live location or a question to Guardian. The app does not read it in the background.',
+        'Your position reaches our server only with a check-in, a shared live location or a question to Guardian. The app does not read it in the background. A place that you add is stored with its position.',
       ],
     },
     {
       title: 'Check-ins and live location',
       paragraphs: [
-        'A check-in sends us your name, note, nationality, latest position and battery level, and your contacts’ names, numbers and languages. Each position replaces the one before: we keep no trail.',
+        'A check-in sends us your name, note, nationality, latest position and battery level, and your contacts’ names, numbers and languages. Each position replaces the one before: we keep no trail. Before a check-in starts, the app sends your contacts’ numbers to learn who has stopped our messages.',
       ],
       entries: [
         { term: 'You press “I’m safe” in time', description: 'All of this is erased at once.' },
