@@ -44,6 +44,8 @@ export function NationalityScreen({ onChosen }: { onChosen?(): void }): ReactEle
         />
       </View>
       <FlatList
+        // A new query starts at the top and renders only the first rows.
+        key={query}
         data={searchCountries(query)}
         keyExtractor={({ code }) => code}
         initialNumToRender={14}
