@@ -1,6 +1,6 @@
 // Comes first, because it installs the mocks for Reanimated and the gesture handler.
 import 'expo-router/testing-library';
-import { renderAsync } from '@testing-library/react-native';
+import { renderAsync, screen } from '@testing-library/react-native';
 import { createApp } from '@travel-safety/app/src/create-app';
 import { createDeviceServices } from '@travel-safety/app/src/device/create-device-services';
 import * as Location from 'expo-location';
@@ -42,4 +42,6 @@ export async function renderApp() {
   // The map views load through import(), which Jest's CommonJS runtime does not support.
   const App = createApp({ ...services, mapViews: { drawn: () => null } });
   await renderAsync(<App />);
+  // The tabs mount one frame after the SOS button.
+  await screen.findByText('Guides', { includeHiddenElements: true });
 }
