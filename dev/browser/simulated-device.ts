@@ -33,6 +33,8 @@ export interface SimulatedDevice extends SandboxSettings {
   isNotificationTimingExact: boolean;
   pendingNotifications: PendingNotification[];
   batteryPercent: number | null;
+  /** The system's text size; 2 is 200%. */
+  fontScale: number;
   /** `error` makes the composer reject. */
   composerResult: ComposerResult | 'error';
   serverClockOffsetMs: number;
@@ -53,6 +55,7 @@ const DEFAULT_DEVICE: SimulatedDevice = {
   isNotificationTimingExact: true,
   pendingNotifications: [],
   batteryPercent: 80,
+  fontScale: 1,
   composerResult: 'unknown',
   serverClockOffsetMs: 0,
   clockSkewMinutes: 0,

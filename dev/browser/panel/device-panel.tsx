@@ -38,6 +38,7 @@ export function DevicePanel(): ReactElement {
         <DeviceSelect label="Notifications" field="notificationPermission" options={PERMISSIONS} />
         <DeviceCheckbox label="Exact alarms" field="isNotificationTimingExact" />
         <DeviceSelect label="Battery, %" field="batteryPercent" options={[80, 15, 3, null]} />
+        <DeviceSelect label="Text size" field="fontScale" options={[1, 1.3, 1.5, 2]} />
         <button onClick={reinstallApp}>Reinstall the app</button>
         <a href={`${getApiUrl()}/dev`} target="_blank" rel="noreferrer">
           Server outbox
