@@ -7,6 +7,7 @@ import { GuardianConsentSection } from '../../features/guardian/consent-section'
 import { NationalitySection } from '../../features/help/nationality-section';
 import { SubscriptionSection } from '../../features/premium/subscription-section';
 import { MapViewSection } from '../../features/map/map-view-section';
+import { AboutSection } from '../../features/profile/about-section';
 import { LanguageSection } from '../../features/profile/language-section';
 import { ProfileScreen } from '../../features/profile/profile-screen';
 
@@ -15,13 +16,14 @@ export default function ProfileRoute(): ReactElement {
     <ProfileScreen>
       <ContactsSection />
       <CheckInSection />
+      <LanguageSection />
+      <NationalitySection />
       <SubscriptionSection />
       <MyPlacesSection />
-      <LanguageSection />
       <MapViewSection />
-      <NationalitySection />
       <GuardianConsentSection />
       <AccountSection />
+      <AboutSection />
     </ProfileScreen>
   );
 }

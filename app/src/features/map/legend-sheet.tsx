@@ -1,11 +1,11 @@
 import type { MapManifest } from '@travel-safety/domain/map/pack/map-pack';
 import { SCORES, scoreWords } from '@travel-safety/domain/map/score';
-import { formatDate } from '@travel-safety/domain/text/format';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useLang, useMessages } from '../../i18n/language-context';
+import { useMessages } from '../../i18n/language-context';
 import { mapMessages } from '../../i18n/map';
 import { scoreMessages } from '../../i18n/score';
+import { MapCredits } from '../../map/map-credits';
 import { getOccupiedStyle } from '../../map/map-style';
 import { PinIcon } from '../../map/pin-icon';
 import { useMapPalette } from '../../ui/map-theme';
@@ -14,9 +14,6 @@ import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
 import { radii, spacing } from '../../ui/theme';
 import { MapSheet } from './map-sheet';
-
-// The editor's places take their positions from OpenStreetMap, so it is credited even without map data.
-const MINIMUM_ATTRIBUTION = '© OpenStreetMap contributors (ODbL)';
 
 function LegendRow({ label, children }: { label: string; children: ReactElement }): ReactElement {
   return (
@@ -39,7 +36,6 @@ export function LegendSheet({
   const t = useMessages(mapMessages);
   const words = useMessages(scoreWords);
   const { method } = useMessages(scoreMessages);
-  const lang = useLang();
   const palette = useMapPalette();
   const occupied = getOccupiedStyle(0, palette);
   return (
@@ -75,12 +71,7 @@ export function LegendSheet({
       </View>
       <Text variant="detail">{method}</Text>
       <Section title={t.credits}>
-        <Text variant="detail">
-          {manifest ? t.mapDataDate(formatDate(manifest.asOf, lang)) : t.noMapData}
-        </Text>
-        <Text variant="caption" color="textMuted" selectable>
-          {manifest ? [manifest.attribution, ...manifest.licenceUrls].join('\n') : MINIMUM_ATTRIBUTION}
-        </Text>
+        <MapCredits manifest={manifest} />
       </Section>
     </MapSheet>
   );
