@@ -29,7 +29,7 @@ function listHelpVisits(lang: Lang): ScreenVisit[] {
     {
       button: phraseMessages[lang].title,
       expectedText: 'პოლიცია გამოიძახეთ!',
-      child: { button: 'დამეხმარეთ!', expectedText: 'damekhmaret!' },
+      child: { button: 'დამეხმარეთ!', expectedText: lang === 'ru' ? 'дамехмарет!' : 'damekhmaret!' },
     },
     { button: fakeCallMessages[lang].title, expectedText: fakeCallMessages[lang].intro },
   ];

@@ -29,7 +29,8 @@ export const commonMessages = defineMessages({
     retry: 'ხელახლა ცდა',
     loading: 'იტვირთება',
     openSettings: 'პარამეტრების გახსნა',
-    call112: 'დარეკეთ 112-ზე',
+    // U+2060 keeps the suffix on the same line as the number.
+    call112: 'დარეკეთ 112-\u2060ზე',
     diallerFailed: (number) => `ნომრის აკრეფა ვერ მოხერხდა. ნებისმიერი ტელეფონიდან აკრიფეთ ${number}.`,
     discardTitle: 'გახვალთ შენახვის გარეშე?',
     discardBody: 'აკრეფილი ტექსტი დაიკარგება.',

@@ -44,7 +44,7 @@ export const contributionFormMessages = defineMessages({
     pickerFailed: 'ფოტო ვერ დაემატა. ხელახლა სცადეთ ან სხვა აირჩიეთ.',
     draftRestored: 'ეს თქვენ მიერ ადრე დაწყებული მონახაზია.',
     discardDraft: 'მონახაზის წაშლა',
-    notSaved: 'ჯერ არ არის შენახული. შეამოწმეთ მონიშნული ველები.',
+    notSaved: 'ჯერ არ შენახულა. შეამოწმეთ მონიშნული ველები.',
     tooLong: (maxLength) => `გამოიყენეთ მაქსიმუმ ${maxLength} სიმბოლო.`,
     errors: {
       position: 'რუკაზე აირჩიეთ წერტილი საქართველოში.',

@@ -19,7 +19,7 @@ export const contributionMessages = defineMessages({
     signInForPlaces: 'Sign in to get your saved places',
     draftDetail: 'Draft, not saved yet',
     edit: 'Edit',
-    showOnMap: 'Show on the map',
+    showOnMap: 'Show on map',
     deleteTitle: { place: 'Delete this place?', review: 'Delete this review?' },
     deleteBody:
       'It is removed with its photos from this phone now, and from our server as soon as you are online.',
@@ -97,7 +97,7 @@ export const contributionMessages = defineMessages({
     signInForPlaces: 'Войти и вернуть сохранённые места',
     draftDetail: 'Черновик, ещё не сохранён',
     edit: 'Изменить',
-    showOnMap: 'Показать на карте',
+    showOnMap: 'На карте',
     deleteTitle: { place: 'Удалить это место?', review: 'Удалить этот отзыв?' },
     deleteBody:
       'Запись и её фотографии исчезнут с телефона сразу, а с сервера — как только появится интернет.',

@@ -8,6 +8,7 @@ import { whereAmIMessages } from '../i18n/where-am-i';
 import { useAppStore } from '../state/app-context';
 import { createSosStore } from '../state/sos-store';
 import { Button } from '../ui/button';
+import { FixedArea } from '../ui/large-text';
 import { WrapRow } from '../ui/wrap-row';
 
 export function WayfindingLinks(): ReactElement {
@@ -20,19 +21,21 @@ export function WayfindingLinks(): ReactElement {
   }
 
   return (
-    <WrapRow>
-      <Button
-        variant="secondary"
-        icon={Signpost}
-        label={whereAmIMessages[lang].title}
-        onPress={() => openScreen('/where-am-i')}
-      />
-      <Button
-        variant="secondary"
-        icon={Footprints}
-        label={walkMessages[lang].helpTitle}
-        onPress={() => openScreen('/walk-to-help')}
-      />
-    </WrapRow>
+    <FixedArea>
+      <WrapRow>
+        <Button
+          variant="secondary"
+          icon={Signpost}
+          label={whereAmIMessages[lang].title}
+          onPress={() => openScreen('/where-am-i')}
+        />
+        <Button
+          variant="secondary"
+          icon={Footprints}
+          label={walkMessages[lang].helpTitle}
+          onPress={() => openScreen('/walk-to-help')}
+        />
+      </WrapRow>
+    </FixedArea>
   );
 }

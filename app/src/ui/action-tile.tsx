@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Icon } from './icon';
+import { useIsLargeText } from './large-text';
 import { Text } from './text';
 import { createStyleHook, radii, spacing } from './theme';
 import { Touchable } from './touchable';
@@ -17,10 +18,11 @@ interface ActionTileProps {
 /** An oversized button for an urgent action. */
 export function ActionTile({ icon, title, detail, tone, onPress }: ActionTileProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const color = tone === 'danger' ? 'onDanger' : 'onPrimary';
   return (
     <Touchable onPress={() => onPress()} style={[styles.tile, styles[tone]]}>
-      <Icon glyph={icon} size={30} color={color} />
+      {!isLargeText && <Icon glyph={icon} size={30} color={color} />}
       <View style={styles.texts}>
         <Text variant="title" color={color}>
           {title}

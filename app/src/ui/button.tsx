@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
 import { Icon } from './icon';
+import { useIsLargeText } from './large-text';
 import { Spinner } from './spinner';
 import { Text } from './text';
 import { type ColorRole, createStyleHook, radii, spacing } from './theme';
@@ -33,6 +34,7 @@ export function Button({
   isDisabled,
 }: ButtonProps): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const color = CONTENT_COLORS[variant];
   return (
     <Touchable
@@ -42,7 +44,11 @@ export function Button({
       onPress={() => onPress()}
       style={[styles.button, styles[variant]]}
     >
-      {isBusy ? <Spinner color={color} /> : icon && <Icon glyph={icon} size={20} color={color} />}
+      {isBusy ? (
+        <Spinner color={color} />
+      ) : (
+        icon && !isLargeText && <Icon glyph={icon} size={20} color={color} />
+      )}
       <Text variant="bodyStrong" color={color} style={styles.label}>
         {label}
       </Text>

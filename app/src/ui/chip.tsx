@@ -55,5 +55,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   selected: { backgroundColor: colors.primary, borderColor: colors.primary },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, textAlign: 'center' },
 }));

@@ -4,6 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Chip } from './chip';
 import { spacing } from './theme';
 
+const MAX_SINGLE_ROW_COUNT = 4;
+
 export interface ChoiceGroupProps<Value> {
   /** Read by screen readers; the visible title is the caller's. */
   label: string;
@@ -29,7 +31,7 @@ export function ChoiceGroup<Value>({
           icon={option.icon}
           isSelected={option.value === value}
           onPress={() => onChange(option.value)}
-          style={styles.option}
+          style={[styles.option, options.length > MAX_SINGLE_ROW_COUNT && styles.gridOption]}
         />
       ))}
     </View>
@@ -39,4 +41,6 @@ export function ChoiceGroup<Value>({
 const styles = StyleSheet.create({
   group: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   option: { flexGrow: 1 },
+  // At most three in a row, so that a fifth chip is not left alone on the next.
+  gridOption: { minWidth: '30%' },
 });

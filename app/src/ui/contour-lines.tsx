@@ -42,7 +42,13 @@ export const ContourLines = memo(function ContourLines({
   return (
     <View aria-hidden style={[StyleSheet.absoluteFill, styles.layer]}>
       <Svg width="100%" height="100%" viewBox="0 0 390 260" preserveAspectRatio="xMaxYMin slice">
-        <Path d={CONTOUR_PATH} fill="none" stroke={colors[color]} strokeWidth={1} />
+        <Path
+          d={CONTOUR_PATH}
+          fill="none"
+          stroke={colors[color]}
+          strokeWidth={1}
+          vectorEffect="non-scaling-stroke"
+        />
       </Svg>
     </View>
   );

@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { ScrollView, View } from 'react-native';
+import { FixedArea } from './large-text';
 import { Text } from './text';
 import { createStyleHook, sizes, spacing } from './theme';
 
@@ -68,7 +69,7 @@ export function LargeGeorgianCard({ text, children }: LargeGeorgianCardProps): R
         )}
       </ScrollView>
       <ScrollView style={styles.footer} contentContainerStyle={styles.footerContent}>
-        {children}
+        <FixedArea>{children}</FixedArea>
       </ScrollView>
     </View>
   );

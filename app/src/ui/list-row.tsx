@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { type AccessibilityProps, StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
+import { useIsLargeText } from './large-text';
 import { Text } from './text';
 import { type ColorRole, spacing } from './theme';
 import { Touchable } from './touchable';
@@ -10,6 +11,8 @@ import { Touchable } from './touchable';
 interface ListRowProps extends AccessibilityProps {
   title: string;
   detail?: string;
+  /** A short figure, shown at the end of the row, or below the detail in large text. */
+  value?: string;
   icon?: LucideIcon;
   iconColor?: ColorRole;
   /** Replaces the chevron. It must not be a control when `onPress` is set. */
@@ -20,15 +23,22 @@ interface ListRowProps extends AccessibilityProps {
 export function ListRow({
   title,
   detail,
+  value,
   icon,
   iconColor = 'primary',
   trailing,
   onPress,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const valueText = value !== undefined && (
+    <Text variant="label" color="textMuted">
+      {value}
+    </Text>
+  );
   const content = (
     <>
-      {icon && <Icon glyph={icon} color={iconColor} />}
+      {icon && !isLargeText && <Icon glyph={icon} color={iconColor} />}
       <View style={styles.texts}>
         <Text variant={detail === undefined ? 'body' : 'bodyStrong'}>{title}</Text>
         {detail !== undefined && (
@@ -36,7 +46,9 @@ export function ListRow({
             {detail}
           </Text>
         )}
+        {isLargeText && valueText}
       </View>
+      {!isLargeText && valueText}
       {trailing ?? (onPress && <Icon glyph={ChevronRight} size={20} color="outline" />)}
     </>
   );

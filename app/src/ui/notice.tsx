@@ -6,6 +6,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
+import { useIsLargeText } from './large-text';
 import { Text } from './text';
 import { radii, spacing, useTheme } from './theme';
 import { type Tone, TONE_COLORS } from './tone';
@@ -31,6 +32,7 @@ interface NoticeProps {
 
 export function Notice({ tone, title, body, icon, isAnnounced, children }: NoticeProps): ReactElement {
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const { foreground, background } = TONE_COLORS[tone];
   useAnnouncement(isAnnounced ? [title, body].filter(Boolean).join('. ') : undefined);
   return (
@@ -38,9 +40,9 @@ export function Notice({ tone, title, body, icon, isAnnounced, children }: Notic
       role={isAnnounced ? 'alert' : undefined}
       style={[styles.notice, { backgroundColor: colors[background] }]}
     >
-      <View style={styles.row}>
+      <View style={isLargeText ? styles.column : styles.row}>
         <Icon glyph={icon ?? TONE_ICONS[tone]} color={foreground} />
-        <View style={styles.texts}>
+        <View style={!isLargeText && styles.texts}>
           {title !== undefined && (
             <Text variant="bodyStrong" color={foreground}>
               {title}
@@ -57,5 +59,6 @@ export function Notice({ tone, title, body, icon, isAnnounced, children }: Notic
 const styles = StyleSheet.create({
   notice: { gap: spacing.md, padding: spacing.md, borderRadius: radii.md },
   row: { flexDirection: 'row', gap: spacing.md },
+  column: { gap: spacing.xs },
   texts: { flex: 1, justifyContent: 'center' },
 });

@@ -7,6 +7,7 @@ import { pinMessages } from '../i18n/pin';
 import { Button } from './button';
 import { FieldError } from './field-error';
 import { IconButton } from './icon-button';
+import { FixedArea } from './large-text';
 import { Sheet } from './sheet';
 import { Text } from './text';
 import { createStyleHook, radii, spacing } from './theme';
@@ -67,7 +68,11 @@ export function PinSheet({
   );
   return (
     <Sheet title={title} onClose={() => onDone(null)} footer={submitButton}>
-      {error !== undefined && <FieldError message={error} />}
+      {error !== undefined && (
+        <FixedArea>
+          <FieldError message={error} />
+        </FixedArea>
+      )}
       <View accessible role="img" aria-label={t.digitCount(pin.length)} style={styles.dots}>
         {Array.from({ length: Math.max(MIN_PIN_LENGTH, pin.length) }, (_, index) => (
           <View key={index} style={[styles.dot, index < pin.length && styles.filledDot]} />

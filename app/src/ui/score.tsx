@@ -35,7 +35,11 @@ export function ScoreBadge({ score, isUncertain, isLarge }: ScoreBadgeProps): Re
       role="img"
       aria-label={t.outOfFive(score)}
     >
-      <Text variant={isLarge ? 'display' : 'label'} style={{ color: isUncertain ? colors.text : ink }}>
+      <Text
+        variant={isLarge ? 'display' : 'label'}
+        maxFontSizeMultiplier={1.3}
+        style={{ color: isUncertain ? colors.text : ink }}
+      >
         {score}
       </Text>
     </View>

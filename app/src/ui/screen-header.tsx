@@ -5,9 +5,13 @@ import { commonMessages } from '../i18n/common';
 import { useMessages } from '../i18n/language-context';
 import { ContourLines } from './contour-lines';
 import { IconButton } from './icon-button';
+import { FixedArea } from './large-text';
 import { navigateBack } from './navigate-back';
 import { Text } from './text';
 import { createStyleHook, spacing } from './theme';
+
+// Keeps the overline and the subtitle smaller than the title, which grows less than body text.
+const SECONDARY_MAX_FONT_SCALE = 1.5;
 
 export interface HeaderProps {
   title: string;
@@ -22,16 +26,12 @@ export function NavigationHeader({ title, headerAction }: HeaderProps): ReactEle
     <View style={[styles.header, styles.navigation]}>
       <ContourLines />
       <IconButton icon={ArrowLeft} label={t.back} color="onHeader" onPress={navigateBack} />
-      <Text
-        role="heading"
-        variant="heading"
-        color="onHeader"
-        maxFontSizeMultiplier={1.3}
-        style={styles.texts}
-      >
-        {title}
-      </Text>
-      {headerAction}
+      <FixedArea>
+        <Text role="heading" variant="heading" color="onHeader" style={styles.texts}>
+          {title}
+        </Text>
+        {headerAction}
+      </FixedArea>
     </View>
   );
 }
@@ -56,14 +56,18 @@ export function LargeHeader({
       <ContourLines />
       <View style={styles.texts}>
         {overline !== undefined && (
-          <Text variant="label" color="onHeaderMuted">
+          <Text variant="label" color="onHeaderMuted" maxFontSizeMultiplier={SECONDARY_MAX_FONT_SCALE}>
             {overline}
           </Text>
         )}
         <Text role="heading" variant="display" color="onHeader">
           {title}
         </Text>
-        {subtitle !== undefined && <Text color="onHeaderMuted">{subtitle}</Text>}
+        {subtitle !== undefined && (
+          <Text color="onHeaderMuted" maxFontSizeMultiplier={SECONDARY_MAX_FONT_SCALE}>
+            {subtitle}
+          </Text>
+        )}
       </View>
       {headerAction}
     </View>

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { FixedArea } from './large-text';
 import { LargeHeader, type LargeHeaderProps, NavigationHeader } from './screen-header';
 import { createStyleHook, sizes, spacing } from './theme';
 import { useBottomInset } from './use-bottom-inset';
@@ -50,7 +51,11 @@ export function Screen({
           {children}
         </View>
       )}
-      {footer && <View style={styles.footer}>{footer}</View>}
+      {footer && (
+        <View style={styles.footer}>
+          <FixedArea>{footer}</FixedArea>
+        </View>
+      )}
     </View>
   );
 }

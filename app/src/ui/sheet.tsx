@@ -1,10 +1,13 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonMessages } from '../i18n/common';
 import { useMessages } from '../i18n/language-context';
+import { useAppStore } from '../state/app-context';
+import { createLayoutStore } from '../state/layout-store';
 import { IconButton } from './icon-button';
+import { FixedArea } from './large-text';
 import { Text } from './text';
 import { createStyleHook, radii, sizes, spacing } from './theme';
 import { useAnnouncement } from './use-announcement';
@@ -33,6 +36,8 @@ export function Sheet({
   const styles = useStyles();
   const { top: topInset } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
+  const registerSheet = useAppStore(createLayoutStore, (layout) => layout.registerSheet);
+  useLayoutEffect(() => registerSheet(), [registerSheet]);
   useAnnouncement(title);
   useHardwareBack(onClose);
 
@@ -46,15 +51,19 @@ export function Sheet({
       <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.backdrop} />
       <View style={[styles.sheet, { paddingBottom: bottomInset }]} onAccessibilityEscape={onClose}>
         <View style={styles.header}>
-          <Text role="heading" variant="title" style={styles.title}>
-            {title}
-          </Text>
+          <FixedArea>
+            <Text role="heading" variant="title" style={styles.title}>
+              {title}
+            </Text>
+          </FixedArea>
           <IconButton icon={X} label={t.close} color="textMuted" onPress={onClose} />
         </View>
         <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
           {children}
         </ScrollView>
-        <View style={[styles.footer, hasSosClearance && styles.sosClearance]}>{footer}</View>
+        <View style={[styles.footer, hasSosClearance && styles.sosClearance]}>
+          <FixedArea>{footer}</FixedArea>
+        </View>
       </View>
     </View>
   );
@@ -76,7 +85,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     paddingRight: spacing.xs,
     paddingVertical: spacing.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, paddingVertical: spacing.xs },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
   footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.md },
   sosClearance: { minHeight: sizes.sosClearance, paddingRight: sizes.sosClearance },

@@ -1,13 +1,11 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement, ReactNode } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { Icon } from './icon';
+import { useIsLargeText } from './large-text';
 import { Text } from './text';
 import { createStyleHook, radii, spacing } from './theme';
 import { Touchable } from './touchable';
-
-// Above this font scale a long Georgian word is wider than half of a small screen.
-const MAX_TWO_COLUMN_FONT_SCALE = 1.15;
 
 interface ShortcutTileProps {
   icon: LucideIcon;
@@ -24,10 +22,12 @@ export function TileGrid({ children }: { children: ReactNode }): ReactElement {
 
 export function ShortcutTile({ icon, title, detail, isWide, onPress }: ShortcutTileProps): ReactElement {
   const styles = useStyles();
-  const { fontScale } = useWindowDimensions();
-  const isFullRow = isWide || fontScale > MAX_TWO_COLUMN_FONT_SCALE;
+  const isLargeText = useIsLargeText();
   return (
-    <Touchable onPress={() => onPress()} style={[styles.tile, isFullRow && styles.fullRow]}>
+    <Touchable
+      onPress={() => onPress()}
+      style={[styles.tile, isLargeText ? styles.fullWidth : isWide && styles.fullRow]}
+    >
       <View style={styles.symbol}>
         <Icon glyph={icon} size={24} color="onPrimary" />
       </View>
@@ -54,6 +54,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.surface,
     overflow: 'hidden',
   },
+  fullWidth: { flexBasis: '100%' },
   fullRow: { flexBasis: '100%', flexDirection: 'row', alignItems: 'center', minHeight: 80 },
   symbol: {
     width: 44,

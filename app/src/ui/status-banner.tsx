@@ -3,13 +3,11 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from './icon';
+import { FixedArea, useIsLargeText } from './large-text';
 import { Text } from './text';
 import { createStyleHook, spacing, useTheme } from './theme';
 import { type Tone, TONE_COLORS } from './tone';
 import { Touchable } from './touchable';
-
-// A banner does not scroll, so at larger sizes it would leave no room for the tab's content.
-const MAX_FONT_SCALE = 1.3;
 
 export interface StatusBannerProps {
   tone: Tone;
@@ -32,24 +30,24 @@ export function StatusBanner({
 }: StatusBannerProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  // The screen that the banner opens repeats the detail.
+  const isLargeText = useIsLargeText();
   const { foreground, background } = TONE_COLORS[tone];
   return (
     <View style={[styles.banner, { backgroundColor: colors[background] }]}>
-      <Touchable onPress={() => onPress()} style={styles.summary}>
-        <Icon glyph={icon} color={foreground} />
-        <View style={styles.texts}>
-          <Text variant="label" color={foreground} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {title}
-          </Text>
-          {detail !== undefined && (
-            <Text variant="caption" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-              {detail}
+      <FixedArea>
+        <Touchable onPress={() => onPress()} style={styles.summary}>
+          {!isLargeText && <Icon glyph={icon} color={foreground} />}
+          <View style={styles.texts}>
+            <Text variant="label" color={foreground}>
+              {title}
             </Text>
-          )}
-        </View>
-        {!action && <Icon glyph={ChevronRight} size={20} color={foreground} />}
-      </Touchable>
-      {action}
+            {detail !== undefined && !isLargeText && <Text variant="caption">{detail}</Text>}
+          </View>
+          {!action && <Icon glyph={ChevronRight} size={20} color={foreground} />}
+        </Touchable>
+        {action}
+      </FixedArea>
     </View>
   );
 }

@@ -1,6 +1,7 @@
 import { type ReactElement, type Ref, useState } from 'react';
 import { TextInput, type TextInputProps, View } from 'react-native';
 import { FieldError } from './field-error';
+import { useIsLargeText } from './large-text';
 import { Text } from './text';
 import { createStyleHook, radii, spacing, typography, useTheme } from './theme';
 
@@ -14,6 +15,7 @@ interface TextFieldProps extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
 export function TextField({ label, hint, error, style, ...inputProps }: TextFieldProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const isLargeText = useIsLargeText();
   const [isFocused, setFocused] = useState(false);
   return (
     <View style={styles.field}>
@@ -26,7 +28,7 @@ export function TextField({ label, hint, error, style, ...inputProps }: TextFiel
         onBlur={() => setFocused(false)}
         style={[
           styles.input,
-          inputProps.multiline && styles.multiline,
+          inputProps.multiline && [styles.multiline, isLargeText && styles.tallMultiline],
           isFocused && styles.focused,
           error !== undefined && styles.invalid,
           style,
@@ -58,6 +60,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: radii.md,
   },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
+  tallMultiline: { minHeight: 192 },
   focused: {
     borderColor: colors.primary,
     outlineColor: colors.primary,

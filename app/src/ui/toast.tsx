@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { FixedArea } from './large-text';
 import { Notice } from './notice';
 import { FLOATING_SHADOW, radii, spacing } from './theme';
 import type { Tone } from './tone';
@@ -16,7 +17,9 @@ function renderToast(tone: Tone, { text1, isVisible }: ToastConfigParams<unknown
   if (!isVisible) return null;
   return (
     <View style={styles.toast}>
-      <Notice tone={tone} title={text1} isAnnounced />
+      <FixedArea>
+        <Notice tone={tone} title={text1} isAnnounced />
+      </FixedArea>
     </View>
   );
 }

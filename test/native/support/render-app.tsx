@@ -34,11 +34,11 @@ function mockPositionInTbilisi() {
 }
 
 /** Renders the app with its real device adapters and no server address, after onboarding with one contact. */
-export async function renderApp() {
+export async function renderApp(stored: Record<string, unknown> = {}) {
   mockPositionInTbilisi();
   const services = createDeviceServices(undefined);
-  services.storage.set('settings.isOnboarded', JSON.stringify({ version: 1, value: true }));
-  services.storage.set('contacts', JSON.stringify({ version: 1, value: [NINO] }));
+  for (const [key, value] of Object.entries({ 'settings.isOnboarded': true, contacts: [NINO], ...stored }))
+    services.storage.set(key, JSON.stringify({ version: 1, value }));
   // The map views load through import(), which Jest's CommonJS runtime does not support.
   const App = createApp({ ...services, mapViews: { drawn: () => null } });
   await renderAsync(<App />);

@@ -41,7 +41,7 @@ export function DurationPicker({ minutes, isReminderOnly, onChange }: DurationPi
   return (
     <>
       <HeroPanel caption={isReminderOnly ? reminders.localWarning : t.promise(deadline)}>
-        <Text variant="label" color="onHeaderMuted">
+        <Text variant="label" color="onHeaderMuted" style={styles.question}>
           {t.question}
         </Text>
         <Text variant="display" color="onHeader" style={styles.value}>
@@ -85,6 +85,7 @@ export function DurationPicker({ minutes, isReminderOnly, onChange }: DurationPi
 }
 
 const useStyles = createStyleHook(({ colors }) => ({
+  question: { textAlign: 'center' },
   value: {
     fontSize: typography.display.fontSize * VALUE_SCALE,
     lineHeight: typography.display.lineHeight * VALUE_SCALE,

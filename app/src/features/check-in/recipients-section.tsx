@@ -1,3 +1,4 @@
+import { formatPhone } from '@travel-safety/domain/help/format-phone';
 import { router } from 'expo-router';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -59,7 +60,7 @@ export function RecipientsSection(): ReactElement {
               key={id}
               icon={isOptedOut ? BellOff : UserRound}
               title={name}
-              detail={isOptedOut ? t.statuses['opted-out'] : phoneE164}
+              detail={isOptedOut ? t.statuses['opted-out'] : formatPhone(phoneE164)}
               onPress={() => router.push(`/contacts/${id}`)}
             />
           );

@@ -1,4 +1,5 @@
 import { MAX_CONTACT_COUNT } from '@travel-safety/domain/contacts/trusted-contact';
+import { formatPhone } from '@travel-safety/domain/help/format-phone';
 import { LANGUAGE_NAMES } from '@travel-safety/domain/language';
 import { router } from 'expo-router';
 import UserRound from 'lucide-react-native/icons/user-round';
@@ -24,7 +25,7 @@ export function ContactsSection(): ReactElement {
             key={id}
             icon={UserRound}
             title={isPrimary ? `${name} · ${t.primaryBadge}` : name}
-            detail={`${phoneE164} · ${LANGUAGE_NAMES[lang]}`}
+            detail={`${formatPhone(phoneE164)} · ${LANGUAGE_NAMES[lang]}`}
             onPress={() => router.push(`/contacts/${id}`)}
           />
         ))}

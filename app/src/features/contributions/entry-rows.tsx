@@ -9,6 +9,7 @@ import { useMessages } from '../../i18n/language-context';
 import type { Draft } from '../../state/contributions/draft-store';
 import type { Entry } from '../../state/contributions/entries';
 import { Icon } from '../../ui/icon';
+import { useIsLargeText } from '../../ui/large-text';
 import { ListRow } from '../../ui/list-row';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
@@ -22,19 +23,22 @@ import { useSubject } from './use-entries';
 export function EntryRow({ entry }: { entry: Entry }): ReactElement {
   const { id, content } = entry;
   const { name } = useSubject(content);
+  const isLargeText = useIsLargeText();
   const [photoId] = content.photoIds;
   const icon = content.kind === 'place' ? CATEGORY_ICONS[content.category] : MessageSquareText;
   return (
     <Touchable onPress={() => router.push(`/my-places/${id}`)} style={styles.row}>
-      <View aria-hidden style={styles.picture}>
-        {photoId ? (
-          <Photo key={photoId} contributionId={id} photoId={photoId} size="thumbnail" />
-        ) : (
-          <PhotoFrame>
-            <Icon glyph={icon} size={26} color="primary" />
-          </PhotoFrame>
-        )}
-      </View>
+      {!isLargeText && (
+        <View aria-hidden style={styles.picture}>
+          {photoId ? (
+            <Photo key={photoId} contributionId={id} photoId={photoId} size="thumbnail" />
+          ) : (
+            <PhotoFrame>
+              <Icon glyph={icon} size={26} color="primary" />
+            </PhotoFrame>
+          )}
+        </View>
+      )}
       <View style={styles.texts}>
         <Text variant="bodyStrong">{name}</Text>
         <View style={styles.facts}>

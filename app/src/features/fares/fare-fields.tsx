@@ -1,9 +1,12 @@
 import { pack } from '@travel-safety/content/pack';
+import Moon from 'lucide-react-native/icons/moon';
+import Sun from 'lucide-react-native/icons/sun';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fareMessages } from '../../i18n/fares';
 import { useLang, useMessages } from '../../i18n/language-context';
 import { ChoiceGroup } from '../../ui/choice-group';
+import { useIsLargeText } from '../../ui/large-text';
 import { TextField } from '../../ui/text-field';
 import { spacing } from '../../ui/theme';
 import type { FareForm } from './use-fare-form';
@@ -13,6 +16,7 @@ const MAX_INPUT_LENGTH = 16;
 export function FareFields({ form }: { form: FareForm }): ReactElement {
   const t = useMessages(fareMessages);
   const lang = useLang();
+  const fieldStyle = useIsLargeText() ? styles.fullWidthField : styles.field;
   const { kmError, quoteError, setValues } = form;
   return (
     <>
@@ -23,7 +27,7 @@ export function FareFields({ form }: { form: FareForm }): ReactElement {
         onChange={(rule) => setValues({ rule })}
       />
       <View style={styles.row}>
-        <View style={styles.field}>
+        <View style={fieldStyle}>
           <TextField
             label={t.distance}
             value={form.kmText}
@@ -34,7 +38,7 @@ export function FareFields({ form }: { form: FareForm }): ReactElement {
             maxLength={MAX_INPUT_LENGTH}
           />
         </View>
-        <View style={styles.field}>
+        <View style={fieldStyle}>
           <TextField
             label={t.quote}
             value={form.quoteText}
@@ -48,7 +52,11 @@ export function FareFields({ form }: { form: FareForm }): ReactElement {
       </View>
       <ChoiceGroup
         label={t.when}
-        options={(['day', 'night'] as const).map((value) => ({ value, label: t.periods[value] }))}
+        options={(['day', 'night'] as const).map((value) => ({
+          value,
+          label: t.periods[value],
+          icon: value === 'day' ? Sun : Moon,
+        }))}
         value={form.period}
         onChange={(period) => setValues({ period })}
       />
@@ -57,6 +65,7 @@ export function FareFields({ form }: { form: FareForm }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   field: { flex: 1 },
+  fullWidthField: { width: '100%' },
 });

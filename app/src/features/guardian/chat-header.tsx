@@ -37,7 +37,7 @@ export function ChatHeader({ isUnlimited }: { isUnlimited: boolean }): ReactElem
         <Text role="heading" variant="title" color="onHeader">
           {tabs.guardian}
         </Text>
-        <Text variant="detail" color="onHeaderMuted" maxFontSizeMultiplier={1.5}>
+        <Text variant="detail" color="onHeaderMuted">
           {isUnlimited ? t.unlimited : t.questionsLeft(questionsLeft)}
         </Text>
       </View>

@@ -11,15 +11,22 @@ import { createChatStore } from '../../state/guardian/chat-store';
 import { Button } from '../../ui/button';
 import { FieldError } from '../../ui/field-error';
 import { IconButton } from '../../ui/icon-button';
+import { useMaxFontScale } from '../../ui/large-text';
 import { createStyleHook, radii, sizes, spacing, typography, useTheme } from '../../ui/theme';
 import { useSubmitMessage } from './use-submit-message';
 
 const MAX_INPUT_HEIGHT = 132;
 
-export function Composer({ isLocked }: { isLocked: boolean }): ReactElement {
+interface ComposerProps {
+  isLocked: boolean;
+  hasDangerButton: boolean;
+}
+
+export function Composer({ isLocked, hasDangerButton }: ComposerProps): ReactElement {
   const t = useMessages(guardianMessages);
   const styles = useStyles();
   const { colors } = useTheme();
+  const maxFontScale = useMaxFontScale();
   const [draft, setDraft] = useState('');
   const submitMessage = useSubmitMessage();
   const answerEmergency = useAppStore(createChatStore, (chat) => chat.answerEmergency);
@@ -31,7 +38,7 @@ export function Composer({ isLocked }: { isLocked: boolean }): ReactElement {
 
   return (
     <View style={styles.composer}>
-      {isLocked && (
+      {hasDangerButton && (
         <View style={styles.aboveInput}>
           <Button
             label={t.inDanger}
@@ -53,6 +60,7 @@ export function Composer({ isLocked }: { isLocked: boolean }): ReactElement {
             aria-disabled={isLocked}
             editable={!isLocked}
             multiline
+            maxFontSizeMultiplier={maxFontScale}
             enterKeyHint="send"
             submitBehavior="submit"
             placeholder={isLocked ? t.lockedPlaceholder : t.placeholder}

@@ -1,17 +1,15 @@
-import { EMERGENCY_NUMBER } from '@travel-safety/domain/sos/emergency-number';
 import MapPin from 'lucide-react-native/icons/map-pin';
-import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { commonMessages } from '../../i18n/common';
 import { useMessages } from '../../i18n/language-context';
 import { sosMessages } from '../../i18n/sos';
 import { WayfindingLinks } from '../../map/wayfinding-links';
 import { useAppContext } from '../../state/app-context';
 import { createContactsStore } from '../../state/contacts-store';
 import { createSosStore } from '../../state/sos-store';
-import { useDial } from '../../state/use-dial';
 import { Button } from '../../ui/button';
+import { EmergencyCallButton } from '../../ui/emergency-call-button';
+import { FixedArea } from '../../ui/large-text';
 import { Text } from '../../ui/text';
 import { createStyleHook, radii, spacing } from '../../ui/theme';
 import { PositionSummary } from './position-summary';
@@ -19,11 +17,9 @@ import { ReplyText } from './reply-text';
 
 /** The buttons come before the steps, so that they are on screen on a small phone with large text. */
 export function EmergencyCard({ guidance }: { guidance: string }): ReactElement {
-  const { call112 } = useMessages(commonMessages);
   const { share } = useMessages(sosMessages);
   const styles = useStyles();
   const { getStore } = useAppContext();
-  const dial = useDial();
   const [headline, ...steps] = guidance.split('\n');
 
   function sharePosition(): void {
@@ -36,12 +32,16 @@ export function EmergencyCard({ guidance }: { guidance: string }): ReactElement 
 
   return (
     <View style={styles.card}>
-      <Text variant="title" color="onDanger" style={styles.headline}>
-        {headline}
-      </Text>
+      <FixedArea>
+        <Text variant="title" color="onDanger" style={styles.headline}>
+          {headline}
+        </Text>
+      </FixedArea>
       <View style={styles.body}>
-        <Button label={call112} variant="danger" icon={Phone} onPress={() => dial(EMERGENCY_NUMBER)} />
-        <Button label={share} icon={MapPin} onPress={sharePosition} />
+        <FixedArea>
+          <EmergencyCallButton />
+          <Button label={share} icon={MapPin} onPress={sharePosition} />
+        </FixedArea>
         <PositionSummary />
         <WayfindingLinks />
         <ReplyText text={steps.join('\n')} />

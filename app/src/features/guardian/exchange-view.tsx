@@ -9,6 +9,7 @@ import type { Exchange } from '../../state/guardian/chat-history';
 import { createChatStore } from '../../state/guardian/chat-store';
 import { createNetworkStore } from '../../state/network-store';
 import { Button } from '../../ui/button';
+import { useIsLargeText } from '../../ui/large-text';
 import { Notice } from '../../ui/notice';
 import { Spinner } from '../../ui/spinner';
 import { Text } from '../../ui/text';
@@ -50,17 +51,21 @@ export const ExchangeView = memo(function ExchangeView({ exchange }: { exchange:
   const styles = useStyles();
   const isPending = useAppStore(createChatStore, (chat) => chat.pendingId === exchange.id);
   const { text, reply } = exchange;
+  // In large text her own message would push Call 112 out of view.
+  const isQuestionHidden = useIsLargeText() && reply?.isEmergency;
   return (
     <View style={styles.exchange}>
-      <View style={styles.question}>
-        <Text
-          selectable
-          color="onPrimary"
-          numberOfLines={reply?.isEmergency ? MAX_LINES_ABOVE_EMERGENCY : undefined}
-        >
-          {text}
-        </Text>
-      </View>
+      {!isQuestionHidden && (
+        <View style={styles.question}>
+          <Text
+            selectable
+            color="onPrimary"
+            numberOfLines={reply?.isEmergency ? MAX_LINES_ABOVE_EMERGENCY : undefined}
+          >
+            {text}
+          </Text>
+        </View>
+      )}
       {reply?.isEmergency && <EmergencyCard guidance={reply.text} />}
       {reply && !reply.isEmergency && <ReplyCard exchange={exchange} reply={reply} />}
       {!reply && !isPending && <FailureNotice exchange={exchange} />}

@@ -8,6 +8,7 @@ import { createChatStore } from '../../state/guardian/chat-store';
 import { createQuotaStore } from '../../state/guardian/quota-store';
 import { createNetworkStore } from '../../state/network-store';
 import { Button } from '../../ui/button';
+import { FixedArea, useIsLargeText } from '../../ui/large-text';
 import { scrollContentStyles } from '../../ui/screen';
 import { createStyleHook, spacing } from '../../ui/theme';
 import { useAnnouncement } from '../../ui/use-announcement';
@@ -32,9 +33,13 @@ export function GuardianScreen(): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const visibleExchanges = exchanges.slice(-visibleCount);
   const latestExchange = exchanges.at(-1);
-  // A fixed banner would cover the first steps, so it then scrolls below them.
+  const isLargeText = useIsLargeText();
   const hasEmergency = latestExchange?.reply?.isEmergency;
+  // A fixed banner would cover an emergency's first steps, or most of a reply in large text.
+  const isBannerInline = hasEmergency || isLargeText;
   const isLocked = access === 'exhausted' || access === 'unconfirmed';
+  // In large text the button would cover the card that it has already opened.
+  const hasDangerButton = isLocked && !(hasEmergency && isLargeText);
   useAnnouncement(latestExchange?.reply?.text);
 
   useEffect(() => {
@@ -54,7 +59,9 @@ export function GuardianScreen(): ReactElement {
 
   return (
     <View style={styles.screen}>
-      <ChatHeader isUnlimited={access === 'unlimited'} />
+      <FixedArea>
+        <ChatHeader isUnlimited={access === 'unlimited'} />
+      </FixedArea>
       <ScrollView
         ref={scrollRef}
         tabIndex={0}
@@ -77,10 +84,12 @@ export function GuardianScreen(): ReactElement {
             <ExchangeView exchange={latestExchange} />
           </View>
         )}
-        {hasEmergency && <AccessBanner />}
+        {isBannerInline && <AccessBanner />}
       </ScrollView>
-      {!hasEmergency && <AccessBanner />}
-      <Composer isLocked={isLocked} />
+      {!isBannerInline && <AccessBanner />}
+      <FixedArea>
+        <Composer isLocked={isLocked} hasDangerButton={hasDangerButton} />
+      </FixedArea>
     </View>
   );
 }

@@ -45,7 +45,9 @@ export function PointList({
               </Text>
             </View>
           ) : (
-            <View style={styles.bullet} />
+            <Text aria-hidden variant="bodyStrong" color="primary">
+              –
+            </Text>
           )}
           <Text selectable style={styles.text}>
             {point[lang]}
@@ -79,6 +81,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     borderRadius: radii.sm,
     backgroundColor: colors.primary,
   },
-  bullet: { width: spacing.sm, height: 2, marginTop: 11, backgroundColor: colors.primary },
   text: { flex: 1 },
 }));

@@ -1,15 +1,12 @@
 import { pack } from '@travel-safety/content/pack';
-import { EMERGENCY_NUMBER } from '@travel-safety/domain/sos/emergency-number';
 import { Redirect, router } from 'expo-router';
 import Calculator from 'lucide-react-native/icons/calculator';
-import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
-import { commonMessages } from '../../i18n/common';
 import { guideMessages } from '../../i18n/guides';
 import { useLang, useMessages } from '../../i18n/language-context';
-import { useDial } from '../../state/use-dial';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
+import { EmergencyCallButton } from '../../ui/emergency-call-button';
 import { GuidanceNote } from '../../ui/guidance-note';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
@@ -21,22 +18,11 @@ import { SCAM_ICONS } from './guide-icons';
 export function ScamScreen({ scamId }: { scamId: string }): ReactElement {
   const t = useMessages(guideMessages);
   const lang = useLang();
-  const dial = useDial();
   const scam = pack.scams.find(({ id }) => id === scamId);
   if (!scam) return <Redirect href="/scams" />;
 
   return (
-    <Screen
-      title={t.scams}
-      footer={
-        <Button
-          variant="danger"
-          icon={Phone}
-          label={commonMessages[lang].call112}
-          onPress={() => dial(EMERGENCY_NUMBER)}
-        />
-      }
-    >
+    <Screen title={t.scams} footer={<EmergencyCallButton />}>
       <ArticleTitle icon={SCAM_ICONS[scam.category]} title={scam.title[lang]} />
       <Section title={t.happeningNow}>
         <Card>

@@ -7,6 +7,7 @@ import { helpMessages } from '../../i18n/help';
 import { useMessages } from '../../i18n/language-context';
 import { useDial } from '../../state/use-dial';
 import { Icon } from '../../ui/icon';
+import { FixedArea } from '../../ui/large-text';
 import { SourceNote } from '../../ui/source-note';
 import { Text } from '../../ui/text';
 import { createStyleHook, radii, spacing } from '../../ui/theme';
@@ -30,12 +31,14 @@ export function PhoneRow({ phone, label, detail, sourceIds }: PhoneRowProps): Re
     <Touchable accessibilityHint={t.call(formattedPhone)} onPress={() => dial(phone)} style={styles.row}>
       <View style={styles.heading}>
         <View style={styles.texts}>
-          <Text
-            variant={phone.startsWith('+') ? 'heading' : 'display'}
-            color={isEmergency ? 'dangerText' : 'primary'}
-          >
-            {formattedPhone}
-          </Text>
+          <FixedArea>
+            <Text
+              variant={phone.startsWith('+') ? 'heading' : 'display'}
+              color={isEmergency ? 'dangerText' : 'primary'}
+            >
+              {formattedPhone}
+            </Text>
+          </FixedArea>
           <Text variant="label">{label}</Text>
         </View>
         <View style={[styles.symbol, isEmergency && styles.emergencySymbol]}>

@@ -35,7 +35,7 @@ export const CategoryChips = memo(function CategoryChips({
           >
             <View style={[styles.chip, isSelected && styles.selected]}>
               <PinIcon symbol={category} size={24} />
-              <Text variant="label" color={isSelected ? 'onPrimary' : 'text'} maxFontSizeMultiplier={1.5}>
+              <Text variant="label" color={isSelected ? 'onPrimary' : 'text'}>
                 {CATEGORY_NAMES[category][lang]}
               </Text>
             </View>

@@ -18,6 +18,7 @@ import { createLocationStore } from '../../state/location-store';
 import { useClockValue } from '../../state/use-clock-value';
 import { useFreshFix, useRecentFix } from '../../state/use-recent-fix';
 import { ContourLines } from '../../ui/contour-lines';
+import { FixedArea } from '../../ui/large-text';
 import { Notice } from '../../ui/notice';
 import { ScoreBadge } from '../../ui/score';
 import { Text } from '../../ui/text';
@@ -41,15 +42,15 @@ function SummaryRow({ badge, overline, title, detail, onPress }: SummaryRowProps
       {badge}
       <View style={styles.texts}>
         {overline !== undefined && (
-          <Text variant="caption" color="onHeaderMuted" maxFontSizeMultiplier={1.3}>
+          <Text variant="caption" color="onHeaderMuted">
             {overline}
           </Text>
         )}
-        <Text variant="bodyStrong" color="onHeader" maxFontSizeMultiplier={1.3}>
+        <Text variant="bodyStrong" color="onHeader">
           {title}
         </Text>
         {detail !== undefined && (
-          <Text variant="detail" color="onHeaderMuted" maxFontSizeMultiplier={1.3}>
+          <Text variant="detail" color="onHeaderMuted">
             {detail}
           </Text>
         )}
@@ -151,8 +152,10 @@ export const HerePanel = memo(function HerePanel({
   return (
     <View style={styles.panel}>
       <Ornament />
-      {children !== undefined && <View style={styles.extraRow}>{children}</View>}
-      {renderSummary()}
+      <FixedArea>
+        {children !== undefined && <View style={styles.extraRow}>{children}</View>}
+        {renderSummary()}
+      </FixedArea>
     </View>
   );
 });

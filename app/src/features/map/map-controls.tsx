@@ -18,6 +18,8 @@ import { Touchable } from '../../ui/touchable';
 
 // On a lower map the zoom buttons would cover the category chips.
 const MIN_HEIGHT_FOR_ZOOM_BUTTONS = 330;
+// Likewise the other buttons, when banners and large text leave only a strip of the map.
+const MIN_HEIGHT_FOR_BUTTONS = 180;
 
 // Each includes its distance from the corner of the map.
 const LEFT_COLUMN_SIZE: Size = { width: 200, height: 74 };
@@ -122,6 +124,13 @@ export const MapControls = memo(function MapControls({
   const t = useMessages(mapMessages);
   const styles = useStyles();
   if (!viewport) return null;
+  if (viewport.height < MIN_HEIGHT_FOR_BUTTONS) {
+    return (
+      <View style={styles.leftColumn}>
+        <MapFootnote viewport={viewport} />
+      </View>
+    );
+  }
   return (
     <>
       <View style={styles.leftColumn}>

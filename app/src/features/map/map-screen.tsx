@@ -6,6 +6,7 @@ import { type ReactElement, useCallback, useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MapCanvas } from '../../map/map-canvas';
+import { FixedArea } from '../../ui/large-text';
 import { createStyleHook, sizes, spacing, useTheme } from '../../ui/theme';
 import { CategoryChips } from './category-chips';
 import { HerePanel } from './here-panel';
@@ -67,9 +68,13 @@ export function MapScreen(slots: MapSlots): ReactElement {
           <View style={[styles.statusBarBackdrop, { height: statusBarHeight }]} />
           <View style={styles.topRow}>
             {slots.searchEntry !== undefined && <View style={styles.fill}>{slots.searchEntry}</View>}
-            <PeriodToggle period={period} onChange={setPeriod} />
+            <FixedArea>
+              <PeriodToggle period={period} onChange={setPeriod} />
+            </FixedArea>
           </View>
-          <CategoryChips selectedCategories={categories} onChange={setCategories} />
+          <FixedArea>
+            <CategoryChips selectedCategories={categories} onChange={setCategories} />
+          </FixedArea>
         </View>
         <MapControls
           viewport={camera.viewport}

@@ -5,6 +5,7 @@ import { ScrollView, View } from 'react-native';
 import { commonMessages } from '../../i18n/common';
 import { useMessages } from '../../i18n/language-context';
 import { IconButton } from '../../ui/icon-button';
+import { FixedArea } from '../../ui/large-text';
 import { Text } from '../../ui/text';
 import { createStyleHook, sizes, spacing } from '../../ui/theme';
 import { useAnnouncement } from '../../ui/use-announcement';
@@ -38,21 +39,25 @@ export function MapSheet({ title, subtitle, icon, footer, onClose, children }: M
       <ScrollView key={title} tabIndex={0} contentContainerStyle={styles.content}>
         <View style={styles.header}>
           {icon}
-          <View style={styles.titles}>
-            <Text role="heading" variant={title.length > 28 ? 'heading' : 'title'}>
-              {title}
-            </Text>
-            {subtitle !== undefined && (
-              <Text variant="detail" color="textMuted">
-                {subtitle}
+          <FixedArea>
+            <View style={styles.titles}>
+              <Text role="heading" variant={title.length > 28 ? 'heading' : 'title'}>
+                {title}
               </Text>
-            )}
-          </View>
+              {subtitle !== undefined && (
+                <Text variant="detail" color="textMuted">
+                  {subtitle}
+                </Text>
+              )}
+            </View>
+          </FixedArea>
           <IconButton icon={X} label={t.close} color="textMuted" onPress={onClose} style={styles.close} />
         </View>
         {children}
       </ScrollView>
-      <View style={styles.footer}>{footer}</View>
+      <View style={styles.footer}>
+        <FixedArea>{footer}</FixedArea>
+      </View>
     </View>
   );
 }

@@ -3,6 +3,7 @@ import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../map/map-view-props';
 import { useAtlas } from '../../state/atlas-store';
+import { useIsLargeText } from '../../ui/large-text';
 import { createStyleHook, FLOATING_SHADOW, radii } from '../../ui/theme';
 import { LegendSheet } from './legend-sheet';
 import type { MapSelection } from './map-selection';
@@ -26,6 +27,7 @@ export function SelectionSheet({
   onTopChange,
 }: SelectionSheetProps): ReactElement | null {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const atlas = useAtlas();
   // The first tap of a double tap can open the sheet under her finger; the second must still reach the map.
   const [isTouchable, setIsTouchable] = useState(false);
@@ -39,7 +41,7 @@ export function SelectionSheet({
   return (
     <View
       onLayout={(event) => onTopChange(event.nativeEvent.layout.y)}
-      style={[styles.sheet, !isTouchable && styles.untouchable]}
+      style={[styles.sheet, isLargeText && styles.tallSheet, !isTouchable && styles.untouchable]}
     >
       {selection.kind === 'legend' && <LegendSheet manifest={atlas.mapPack.manifest} onClose={close} />}
       {selection.kind === 'point' && (
@@ -71,10 +73,13 @@ const useStyles = createStyleHook(({ colors }) => ({
     right: 0,
     bottom: 0,
     maxHeight: '66%',
+    borderTopWidth: 1,
+    borderColor: colors.rule,
     borderTopLeftRadius: radii.lg,
     borderTopRightRadius: radii.lg,
     backgroundColor: colors.surface,
     boxShadow: FLOATING_SHADOW,
   },
+  tallSheet: { maxHeight: '88%' },
   untouchable: { pointerEvents: 'none' },
 }));

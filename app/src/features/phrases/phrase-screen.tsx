@@ -22,7 +22,7 @@ export function PhraseScreen({ phraseId }: { phraseId: string }): ReactElement {
     <Screen title={t.categories[phrase.category]} isScrollable={false}>
       <LargeGeorgianCard text={phrase.ka}>
         <Text variant="heading" color="primary">
-          {transliterateForPronunciation(phrase.ka, 'latin')}
+          {transliterateForPronunciation(phrase.ka, lang === 'ru' ? 'cyrillic' : 'latin')}
         </Text>
         <Text>{ownTranslation}</Text>
         <Text variant="detail" color="textMuted">

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native';
 import { LanguageProvider } from '../../i18n/language-context';
 import { useAppStore } from '../../state/app-context';
 import { createSettingsStore } from '../../state/settings-store';
+import { LargeTextProvider } from '../../ui/large-text';
 import { AppThemeProvider, useSystemTheme } from '../../ui/theme';
 import { ToastHost } from '../../ui/toast';
 
@@ -15,13 +16,15 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
     <LanguageProvider value={lang}>
       <AppThemeProvider value={theme}>
         <StatusBar style="light" />
-        <KeyboardAvoidingView
-          behavior="padding"
-          style={{ flex: 1, backgroundColor: theme.colors.background }}
-        >
-          {children}
-        </KeyboardAvoidingView>
-        <ToastHost />
+        <LargeTextProvider>
+          <KeyboardAvoidingView
+            behavior="padding"
+            style={{ flex: 1, backgroundColor: theme.colors.background }}
+          >
+            {children}
+          </KeyboardAvoidingView>
+          <ToastHost />
+        </LargeTextProvider>
       </AppThemeProvider>
     </LanguageProvider>
   );

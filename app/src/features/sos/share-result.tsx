@@ -3,14 +3,16 @@ import { listFixCaveats } from '@travel-safety/domain/sos/location-message';
 import Copy from 'lucide-react-native/icons/copy';
 import Share from 'lucide-react-native/icons/share-2';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useLang, useMessages } from '../../i18n/language-context';
 import { sosMessages } from '../../i18n/sos';
 import { useAppContext } from '../../state/app-context';
 import type { ComposedShare } from '../../state/sos-store';
 import { Button } from '../../ui/button';
+import { IconButton } from '../../ui/icon-button';
 import { Notice } from '../../ui/notice';
 import { Text } from '../../ui/text';
+import { spacing } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
 
 export function ShareResult({ share: { fix, message, outcome } }: { share: ComposedShare }): ReactElement {
@@ -45,13 +47,22 @@ export function ShareResult({ share: { fix, message, outcome } }: { share: Compo
         <Notice tone="warning" body={t.noPosition} />
       )}
       {/* Shown for every outcome: a phone without a SIM opens the composer and reports no error. */}
-      <Button
-        variant="secondary"
-        icon={Share}
-        label={t.shareOtherApp}
-        onPress={() => system.shareText(message)}
-      />
-      <Button variant="secondary" icon={Copy} label={t.copy} onPress={copyMessage} />
+      <View style={styles.row}>
+        <View style={styles.fill}>
+          <Button
+            variant="secondary"
+            icon={Share}
+            label={t.shareOtherApp}
+            onPress={() => system.shareText(message)}
+          />
+        </View>
+        <IconButton icon={Copy} color="primary" label={t.copy} onPress={copyMessage} />
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.sm },
+  fill: { flex: 1 },
+});

@@ -20,8 +20,10 @@ export function SosButton(): ReactElement {
   const tabBarHeight = useAppStore(createLayoutStore, (layout) => layout.tabBarHeight);
   const bottomInset = useBottomInset();
   const isTabScreen = useSegments()[0] === '(tabs)';
-  // A fake call covers the tab bar, and its Answer button is where the raised SOS button would be.
-  const bottom = (isTabScreen && !isDiscreet ? tabBarHeight : bottomInset) + spacing.md;
+  const hasOpenSheet = useAppStore(createLayoutStore, (layout) => layout.openSheetCount > 0);
+  // A sheet or a fake call covers the tab bar, and has controls where the raised SOS button would be.
+  const isTabBarVisible = isTabScreen && !isDiscreet && !hasOpenSheet;
+  const bottom = (isTabBarVisible ? tabBarHeight : bottomInset) + spacing.md;
 
   function handlePress(): void {
     Keyboard.dismiss();

@@ -9,6 +9,7 @@ import { useAppStore } from '../../state/app-context';
 import { createSosStore } from '../../state/sos-store';
 import { useDial } from '../../state/use-dial';
 import { ActionTile } from '../../ui/action-tile';
+import { FixedArea, useIsLargeText } from '../../ui/large-text';
 import { Sheet } from '../../ui/sheet';
 import { LiveShareNotice } from './live-share-status';
 import { ShareActions } from './share-actions';
@@ -19,6 +20,9 @@ export function SosSheet(): ReactElement {
   const common = useMessages(commonMessages);
   const { share, closeSheet } = useAppStore(createSosStore, (sos) => sos);
   const dial = useDial();
+  const isLargeText = useIsLargeText();
+  // Otherwise the links would push Share location out of view.
+  const areLinksLast = share.phase === 'composed' || isLargeText;
 
   // The footer is nearest to the thumb that pressed SOS, and never scrolls away.
   const callTile = (
@@ -32,10 +36,13 @@ export function SosSheet(): ReactElement {
   );
   return (
     <Sheet title={t.title} onClose={closeSheet} footer={callTile} hasSosClearance={false}>
-      {share.phase === 'composed' ? <ShareResult share={share} /> : <WayfindingLinks />}
+      {!areLinksLast && <WayfindingLinks />}
+      {share.phase === 'composed' && <ShareResult share={share} />}
       <LiveShareNotice />
-      <ShareActions />
-      {share.phase === 'composed' && <WayfindingLinks />}
+      <FixedArea>
+        <ShareActions />
+      </FixedArea>
+      {areLinksLast && <WayfindingLinks />}
     </Sheet>
   );
 }

@@ -1,7 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useIsLargeText } from '../../ui/large-text';
 import { Text } from '../../ui/text';
 import { spacing } from '../../ui/theme';
+import { TitleRow } from '../../ui/title-row';
 import { Touchable } from '../../ui/touchable';
 
 interface LocationRowProps {
@@ -25,10 +27,19 @@ export function LocationRow({
   onPress,
   children,
 }: LocationRowProps): ReactElement {
+  const isLargeText = useIsLargeText();
+  const symbolView = <View style={styles.symbol}>{symbol}</View>;
   return (
-    <Touchable testID={testID} onPress={() => onPress()} style={styles.row}>
-      <View style={styles.symbol}>{symbol}</View>
-      <View style={styles.texts}>
+    <Touchable testID={testID} onPress={() => onPress()} style={isLargeText ? styles.column : styles.row}>
+      {isLargeText ? (
+        <TitleRow>
+          {symbolView}
+          {trailing}
+        </TitleRow>
+      ) : (
+        symbolView
+      )}
+      <View style={[styles.texts, !isLargeText && styles.fill]}>
         <Text variant="bodyStrong">{title}</Text>
         {detail !== '' && (
           <Text variant="detail" color="textMuted">
@@ -37,7 +48,7 @@ export function LocationRow({
         )}
         {children}
       </View>
-      {trailing}
+      {!isLargeText && trailing}
     </Touchable>
   );
 }
@@ -45,5 +56,7 @@ export function LocationRow({
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
   symbol: { minWidth: spacing.xxl, alignItems: 'center' },
-  texts: { flex: 1, alignItems: 'flex-start', gap: 2 },
+  column: { gap: spacing.xs, padding: spacing.md },
+  fill: { flex: 1 },
+  texts: { alignItems: 'flex-start', gap: 2 },
 });

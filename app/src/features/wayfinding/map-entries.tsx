@@ -9,6 +9,7 @@ import { searchMessages } from '../../i18n/search';
 import { walkMessages } from '../../i18n/walk';
 import { wayBackMessages } from '../../i18n/way-back';
 import { Icon } from '../../ui/icon';
+import { useIsLargeText } from '../../ui/large-text';
 import { Text } from '../../ui/text';
 import { createStyleHook, FLOATING_SHADOW, radii, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
@@ -17,12 +18,19 @@ import { SlateLink } from './slate-link';
 export function SearchEntry(): ReactElement {
   const { title } = searchMessages[useLang()];
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
-    <Touchable aria-label={title} onPress={() => router.push('/search')} style={styles.search}>
+    <Touchable
+      aria-label={title}
+      onPress={() => router.push('/search')}
+      style={[styles.search, isLargeText && styles.iconOnly]}
+    >
       <Icon glyph={Search} size={20} color="primary" />
-      <Text color="textMuted" numberOfLines={1} style={styles.label}>
-        {title}
-      </Text>
+      {!isLargeText && (
+        <Text color="textMuted" numberOfLines={1} style={styles.label}>
+          {title}
+        </Text>
+      )}
     </Touchable>
   );
 }
@@ -61,6 +69,7 @@ const useStyles = createStyleHook(({ colors }) => ({
     backgroundColor: colors.surface,
     boxShadow: FLOATING_SHADOW,
   },
+  iconOnly: { justifyContent: 'center' },
   actions: { flexDirection: 'row', gap: spacing.sm },
   action: { flexGrow: 1 },
   label: { flexShrink: 1 },

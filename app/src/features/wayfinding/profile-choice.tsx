@@ -1,16 +1,14 @@
 import { formatDistance } from '@travel-safety/domain/text/format';
 import type { WalkingRoute } from '@travel-safety/domain/wayfinding/walk';
 import type { WalkingProfile } from '@travel-safety/domain/wayfinding/walking-costs';
-import Circle from 'lucide-react-native/icons/circle';
-import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Moon from 'lucide-react-native/icons/moon';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useLang, useMessages } from '../../i18n/language-context';
 import { walkMessages } from '../../i18n/walk';
 import { ListCard } from '../../ui/card';
-import { ListRow } from '../../ui/list-row';
 import { Notice } from '../../ui/notice';
+import { ToggleRow } from '../../ui/toggle-row';
 import { formatMinutes } from './guidance-text';
 
 // A smaller difference or stretch is a crossing or a corner, and not worth her attention.
@@ -61,16 +59,14 @@ export function ProfileChoice({ routeByProfile, profile, onChange }: ProfileChoi
     <View role="radiogroup" aria-label={t.routeChoice}>
       <ListCard>
         {(['night', 'direct'] as const).map((option) => (
-          <ListRow
+          <ToggleRow
             key={option}
             role="radio"
-            aria-checked={option === profile}
-            icon={option === profile ? CircleCheck : Circle}
-            iconColor={option === profile ? 'primary' : 'outline'}
+            isChecked={option === profile}
             title={texts[option].title}
             detail={texts[option].details.join(' ') || undefined}
-            trailing={false}
-            onPress={() => onChange(option)}
+
+            onChange={() => onChange(option)}
           />
         ))}
       </ListCard>

@@ -13,19 +13,10 @@ import { walkMessages } from '../../i18n/walk';
 import { ListCard } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
-import { Text } from '../../ui/text';
 
 export const TURN_ICONS = { start: Compass, straight: ArrowUp, left: CornerUpLeft, right: CornerUpRight };
 // A shorter way to the first street is within the error of a fix.
 const MIN_LISTED_APPROACH_M = 30;
-
-function StepLength({ lengthM }: { lengthM: number }): ReactElement {
-  return (
-    <Text variant="label" color="textMuted">
-      {formatDistance(lengthM, useLang())}
-    </Text>
-  );
-}
 
 export function StepList({
   route,
@@ -44,7 +35,7 @@ export function StepList({
             icon={Footprints}
             title={t.approach}
             detail={t.approachDetail}
-            trailing={<StepLength lengthM={route.approachM} />}
+            value={formatDistance(route.approachM, lang)}
           />
         )}
         {route.steps.map(({ name, surface, turn, headingDegrees, lengthM }, index) => {
@@ -55,7 +46,7 @@ export function StepList({
               icon={TURN_ICONS[turn]}
               title={name?.[lang] ?? t.surfaces[surface]}
               detail={name && surface === 'steps' ? `${instruction} · ${t.surfaces.steps}` : instruction}
-              trailing={<StepLength lengthM={lengthM} />}
+              value={formatDistance(lengthM, lang)}
             />
           );
         })}

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { View } from 'react-native';
 import { ContourLines } from '../../ui/contour-lines';
+import { FixedArea } from '../../ui/large-text';
 import { Text } from '../../ui/text';
 import { createStyleHook, radii, spacing } from '../../ui/theme';
 
@@ -33,34 +34,36 @@ export function StreetSign({ overline, lines, footnotes = [] }: StreetSignProps)
   return (
     <View testID="street-sign" accessible accessibilityLanguage="ka" style={styles.plate}>
       <ContourLines />
-      <View style={styles.frame}>
-        <View
-          onLayout={({ nativeEvent }) => setTextWidth(nativeEvent.layout.width || INITIAL_TEXT_WIDTH)}
-          style={styles.texts}
-        >
-          {overline !== undefined && (
-            <Text variant="heading" color="onHeaderMuted">
-              {overline}
-            </Text>
-          )}
-          {lines.map((line, index) => (
-            <Text
-              key={index}
-              variant="display"
-              color="onHeader"
-              allowFontScaling={false}
-              style={getLineStyle(line, index)}
-            >
-              {line}
+      <FixedArea>
+        <View style={styles.frame}>
+          <View
+            onLayout={({ nativeEvent }) => setTextWidth(nativeEvent.layout.width || INITIAL_TEXT_WIDTH)}
+            style={styles.texts}
+          >
+            {overline !== undefined && (
+              <Text variant="heading" color="onHeaderMuted">
+                {overline}
+              </Text>
+            )}
+            {lines.map((line, index) => (
+              <Text
+                key={index}
+                variant="display"
+                color="onHeader"
+                allowFontScaling={false}
+                style={getLineStyle(line, index)}
+              >
+                {line}
+              </Text>
+            ))}
+          </View>
+          {footnotes.map((footnote) => (
+            <Text key={footnote} variant="heading" color="onHeader" style={styles.footnote}>
+              {footnote}
             </Text>
           ))}
         </View>
-        {footnotes.map((footnote) => (
-          <Text key={footnote} variant="heading" color="onHeader" style={styles.footnote}>
-            {footnote}
-          </Text>
-        ))}
-      </View>
+      </FixedArea>
     </View>
   );
 }

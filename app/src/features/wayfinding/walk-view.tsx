@@ -5,6 +5,7 @@ import { type ReactElement, type ReactNode, useMemo } from 'react';
 import { useMessages } from '../../i18n/language-context';
 import { walkMessages } from '../../i18n/walk';
 import { useFreshFix } from '../../state/use-recent-fix';
+import { FixedArea } from '../../ui/large-text';
 import { Notice } from '../../ui/notice';
 import { DataAgeNote } from './data-age-note';
 import { MapPanel } from './map-panel';
@@ -49,7 +50,7 @@ export function WalkView({
   );
 
   const header = guidance && (
-    <>
+    <FixedArea>
       <WalkSummary
         guidance={guidance}
         isFixReliable={isFixReliable}
@@ -57,7 +58,7 @@ export function WalkView({
         icon={icon}
       />
       {route && isFixReliable && <NextTurn steps={route.steps} />}
-    </>
+    </FixedArea>
   );
 
   return (
