@@ -24,12 +24,12 @@ module.exports = {
     ),
     forbidImport(
       'routes-are-not-imported',
-      { path: '^app/src/(features|map|state|api|ui|i18n|device)/' },
+      { path: '^app/src/(features|widgets|map|state|api|ui|i18n|device)/' },
       { path: '^app/src/app/' },
     ),
     forbidImport(
       'lower-layers-exclude-features',
-      { path: '^app/src/(map|state|api|ui|i18n)/' },
+      { path: '^app/src/(widgets|map|state|api|ui|i18n)/' },
       { path: '^app/src/features/' },
     ),
     forbidImport(

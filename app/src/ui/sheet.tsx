@@ -1,11 +1,9 @@
 import X from 'lucide-react-native/icons/x';
-import { type ReactElement, type ReactNode, useLayoutEffect } from 'react';
+import { createContext, type ReactElement, type ReactNode, useContext, useLayoutEffect } from 'react';
 import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonMessages } from '../i18n/common';
 import { useMessages } from '../i18n/language-context';
-import { useAppStore } from '../state/app-context';
-import { createLayoutStore } from '../state/layout-store';
 import { IconButton } from './icon-button';
 import { FixedArea } from './large-text';
 import { Text } from './text';
@@ -13,6 +11,9 @@ import { createStyleHook, radii, sizes, spacing } from './theme';
 import { useAnnouncement } from './use-announcement';
 import { useBottomInset } from './use-bottom-inset';
 import { useHardwareBack } from './use-hardware-back';
+
+/** Each sheet calls this function when it opens, and the returned function when it closes. */
+export const RegisterSheetContext = createContext<(() => () => void) | null>(null);
 
 interface SheetProps {
   title: string;
@@ -36,8 +37,8 @@ export function Sheet({
   const styles = useStyles();
   const { top: topInset } = useSafeAreaInsets();
   const bottomInset = useBottomInset();
-  const registerSheet = useAppStore(createLayoutStore, (layout) => layout.registerSheet);
-  useLayoutEffect(() => registerSheet(), [registerSheet]);
+  const registerSheet = useContext(RegisterSheetContext);
+  useLayoutEffect(() => registerSheet?.(), [registerSheet]);
   useAnnouncement(title);
   useHardwareBack(onClose);
 

@@ -8,10 +8,10 @@ import { useAppContext } from '../../state/app-context';
 import { createContactsStore } from '../../state/contacts-store';
 import { createSosStore } from '../../state/sos-store';
 import { Button } from '../../ui/button';
-import { EmergencyCallButton } from '../../ui/emergency-call-button';
 import { FixedArea } from '../../ui/large-text';
 import { Text } from '../../ui/text';
 import { createStyleHook, radii, spacing } from '../../ui/theme';
+import { EmergencyCallButton } from '../../widgets/emergency-call-button';
 import { PositionSummary } from './position-summary';
 import { ReplyText } from './reply-text';
 

@@ -6,12 +6,12 @@ import { guideMessages } from '../../i18n/guides';
 import { useLang, useMessages } from '../../i18n/language-context';
 import { Button } from '../../ui/button';
 import { Card } from '../../ui/card';
-import { EmergencyCallButton } from '../../ui/emergency-call-button';
 import { GuidanceNote } from '../../ui/guidance-note';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { SourceNote } from '../../ui/source-note';
 import { Text } from '../../ui/text';
+import { EmergencyCallButton } from '../../widgets/emergency-call-button';
 import { ArticleTitle, PhraseSection, PointList } from './article-parts';
 import { SCAM_ICONS } from './guide-icons';
 

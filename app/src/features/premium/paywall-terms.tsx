@@ -5,8 +5,8 @@ import { premiumMessages } from '../../i18n/premium';
 import { useAppStore } from '../../state/app-context';
 import { createPurchaseStore } from '../../state/purchase-store';
 import { Button } from '../../ui/button';
-import { LegalLinks } from '../../ui/legal-links';
 import { Text } from '../../ui/text';
+import { LegalLinks } from '../../widgets/legal-links';
 import { usePurchaseActions } from './use-purchase-actions';
 
 /** Restore, the renewal terms and the legal links, which both stores require on a paywall. */

@@ -10,11 +10,11 @@ import { useMessages } from '../../i18n/language-context';
 import { MapCredits } from '../../map/map-credits';
 import { useAtlas } from '../../state/atlas-store';
 import { Card, ListCard } from '../../ui/card';
-import { LegalLinks } from '../../ui/legal-links';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
+import { LegalLinks } from '../../widgets/legal-links';
 
 const LIMITS = [
   { name: 'dispatch', icon: Siren },

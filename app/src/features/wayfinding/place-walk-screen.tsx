@@ -14,12 +14,12 @@ import { useAtlas } from '../../state/atlas-store';
 import { useClockValue } from '../../state/use-clock-value';
 import { useDial } from '../../state/use-dial';
 import { Button } from '../../ui/button';
-import { EmergencyCallButton } from '../../ui/emergency-call-button';
 import { Notice } from '../../ui/notice';
 import { Screen } from '../../ui/screen';
 import { SourceNote } from '../../ui/source-note';
 import { Spinner } from '../../ui/spinner';
 import { Text } from '../../ui/text';
+import { EmergencyCallButton } from '../../widgets/emergency-call-button';
 import { useWalk } from './use-walk';
 import { WalkView } from './walk-view';
 

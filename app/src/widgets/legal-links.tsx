@@ -3,10 +3,10 @@ import { StyleSheet, View } from 'react-native';
 import { useLang, useMessages } from '../i18n/language-context';
 import { paywallMessages } from '../i18n/paywall';
 import { useAppContext } from '../state/app-context';
-import { Text } from './text';
-import { spacing } from './theme';
-import { showToast } from './toast';
-import { Touchable } from './touchable';
+import { Text } from '../ui/text';
+import { spacing } from '../ui/theme';
+import { showToast } from '../ui/toast';
+import { Touchable } from '../ui/touchable';
 
 const LEGAL_PAGES = ['terms', 'privacy'] as const;
 

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { commonMessages } from '../i18n/common';
 import { useMessages } from '../i18n/language-context';
 import { useDial } from '../state/use-dial';
-import { Button } from './button';
+import { Button } from '../ui/button';
 
 export function EmergencyCallButton(): ReactElement {
   const t = useMessages(commonMessages);
