@@ -19,6 +19,7 @@ import { TextField } from '../../ui/text-field';
 import { spacing, typography } from '../../ui/theme';
 import { useNextRoute } from '../../ui/use-next-route';
 import { WrapRow } from '../../ui/wrap-row';
+import { LegalLinks } from '../../widgets/legal-links';
 import { type SignInForm, useSignInForm } from './use-sign-in-form';
 
 function AddressStep({ form }: { form: SignInForm }): ReactElement {
@@ -54,6 +55,7 @@ function AddressStep({ form }: { form: SignInForm }): ReactElement {
       <Text variant="detail" color="textMuted">
         {t.privacyNote}
       </Text>
+      <LegalLinks />
     </>
   );
 }

@@ -11,6 +11,7 @@ import { Button } from '../../../ui/button';
 import { Notice } from '../../../ui/notice';
 import { Screen } from '../../../ui/screen';
 import { TextField } from '../../../ui/text-field';
+import { LegalLinks } from '../../../widgets/legal-links';
 import { RatingInput } from '../rating';
 import { FormField } from './form-field';
 import { PhotosInput } from './photos-input';
@@ -55,6 +56,7 @@ export function FormScreen({ title, form, children }: FormScreenProps): ReactEle
         icon={draft.kind === 'place' ? EyeOff : UsersRound}
         body={`${visibility[draft.kind]} ${t.photoPrivacy}`}
       />
+      {draft.kind === 'review' && <LegalLinks />}
       {form.hasStoredDraft && (
         <Button variant="plain" label={t.discardDraft} onPress={form.discardAndClose} />
       )}
