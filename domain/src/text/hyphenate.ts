@@ -1,6 +1,8 @@
 const SOFT_HYPHEN = '\u00AD';
 const MIN_FRAGMENT_LENGTH = 3;
 const LONG_WORD_PATTERN = /[ა-ჰа-яё]{9,}/gi;
+// In English, street names such as Tsinamdzghvrishvili can be wider than a line.
+const LONG_LATIN_SURNAME_PATTERN = /([a-z]{7})(shvili)/g;
 
 const VOWEL = '[აეიოუаеёиоуыэюя]';
 const CONSONANT = '[^აეიოუаеёиоуыэюяйьъ]';
@@ -18,7 +20,9 @@ function hyphenateWord(word: string): string {
   });
 }
 
-/** Inserts soft hyphens between the syllables of long Georgian and Russian words. */
+/** Inserts soft hyphens between the syllables of long Georgian and Russian words, and of long surnames. */
 export function hyphenateText(text: string): string {
-  return text.replace(LONG_WORD_PATTERN, hyphenateWord);
+  return text
+    .replace(LONG_WORD_PATTERN, hyphenateWord)
+    .replace(LONG_LATIN_SURNAME_PATTERN, `$1${SOFT_HYPHEN}$2`);
 }
