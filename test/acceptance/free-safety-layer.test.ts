@@ -1,7 +1,6 @@
-import { readdirSync } from 'node:fs';
 import { expect, test } from 'vitest';
 import { expectUi, openApp } from '../support/open-app';
-import { REPOSITORY_ROOT } from '../support/run-expo';
+import { listRoutes } from '../support/routes';
 import { NINO } from '../support/sample-contacts';
 
 const NON_SAFETY_ROUTE_PATTERN = /^\/(guardian|my-places|onboarding|paywall|profile|reviews|sign-in|about)/;
@@ -9,10 +8,7 @@ const PAYMENT_OR_SIGN_IN_PATTERN = /Premium|Upgrade|Subscri|Sign in/;
 
 /** Every route without parameters counts as a safety route unless it is excluded above, so new ones are covered. */
 function listSafetyRoutes() {
-  return readdirSync(`${REPOSITORY_ROOT}app/src/app`, { recursive: true })
-    .filter((path) => path.endsWith('.tsx') && !/[_+[]/.test(path))
-    .map((path) => `/${path.replace('(tabs)/', '').replace(/(\/?index)?\.tsx$/, '')}`)
-    .filter((route) => !NON_SAFETY_ROUTE_PATTERN.test(route));
+  return listRoutes().filter((route) => !route.includes('[') && !NON_SAFETY_ROUTE_PATTERN.test(route));
 }
 
 test('no safety screen asks a lapsed, signed-out traveller to pay or sign in', async () => {
