@@ -9,61 +9,78 @@ const HERMES_MAGIC_NUMBER = 'c61fbc03c103191f';
 // The Hermes compiler has no binary for Linux on Arm.
 const CAN_COMPILE_BYTECODE = !(process.platform === 'linux' && process.arch.startsWith('arm'));
 
-/** Returns the bundle and the paths in its source map, which start at the repository root. */
-async function exportBundle(projectDirectory: string, platform: string) {
+/** Exports with `extraArgs`, and returns the contents of the file at the bundle's path plus `suffix`. */
+async function readExportedFile(
+  projectDirectory: string,
+  platform: string,
+  extraArgs: string[],
+  suffix: string,
+) {
   const outputDirectory = await mkdtemp(join(tmpdir(), 'phone-bundle-'));
   try {
-    const args = ['export', '--platform', platform, '--source-maps', '--output-dir', outputDirectory];
+    const args = ['export', '--platform', platform, '--output-dir', outputDirectory, ...extraArgs];
     await runExpo(projectDirectory, CAN_COMPILE_BYTECODE ? args : [...args, '--no-bytecode']);
     const metadata = JSON.parse(await readFile(join(outputDirectory, 'metadata.json'), 'utf8'));
-    const bundlePath = join(outputDirectory, metadata.fileMetadata[platform].bundle);
-    const sourceMap = JSON.parse(await readFile(`${bundlePath}.map`, 'utf8'));
-    return { bytes: await readFile(bundlePath), sourcePaths: sourceMap.sources };
+    return await readFile(join(outputDirectory, metadata.fileMetadata[platform].bundle + suffix));
   } finally {
     await rm(outputDirectory, { recursive: true, force: true });
   }
+}
+
+/** Returns the paths in the bundle's source map, which start at the repository root. */
+async function listSourcePaths(projectDirectory: string, platform: string) {
+  const sourceMap = await readExportedFile(projectDirectory, platform, ['--source-maps'], '.map');
+  return JSON.parse(sourceMap.toString()).sources;
 }
 
 function listForbiddenPaths(sourcePaths: string[]) {
   return sourcePaths.filter((path) => /^\/(dev|test|bench)\/|\.test\.tsx?$/.test(path));
 }
 
-describe.each(['ios', 'android'])('the %s production bundle', (platform) => {
+// Without a source map the bytecode keeps its debug information, so this export is the larger one.
+describe.runIf(CAN_COMPILE_BYTECODE).each(['ios', 'android'])('the plain %s export', (platform) => {
   let bundle;
   beforeAll(async () => {
-    bundle = await exportBundle('app', platform);
-    console.info(`${platform} bundle size: ${bundle.bytes.length} bytes`);
+    bundle = await readExportedFile('app', platform, [], '');
+    console.info(`${platform} bundle size: ${bundle.length} bytes`);
   });
 
-  test.runIf(CAN_COMPILE_BYTECODE)('is Hermes bytecode', () => {
-    expect(bundle.bytes.toString('hex', 0, 8)).toBe(HERMES_MAGIC_NUMBER);
+  test('is Hermes bytecode', () => {
+    expect(bundle.toString('hex', 0, 8)).toBe(HERMES_MAGIC_NUMBER);
+  });
+
+  test('is under 12 MB', () => {
+    expect(bundle.length).toBeLessThan(MAX_BUNDLE_BYTES);
+  });
+});
+
+describe.each(['ios', 'android'])('the %s production bundle', (platform) => {
+  let sourcePaths;
+  beforeAll(async () => {
+    sourcePaths = await listSourcePaths('app', platform);
   });
 
   test('holds the production entry point and the routes', () => {
-    expect(bundle.sourcePaths).toContain('/app/src/main.tsx');
-    expect(bundle.sourcePaths).toContain('/app/src/app/_layout.tsx');
+    expect(sourcePaths).toContain('/app/src/main.tsx');
+    expect(sourcePaths).toContain('/app/src/app/_layout.tsx');
   });
 
   test('holds nothing from dev/, test/ or bench/', () => {
-    expect(listForbiddenPaths(bundle.sourcePaths)).toEqual([]);
-  });
-
-  test.runIf(CAN_COMPILE_BYTECODE)('is under 12 MB', () => {
-    expect(bundle.bytes.length).toBeLessThan(MAX_BUNDLE_BYTES);
+    expect(listForbiddenPaths(sourcePaths)).toEqual([]);
   });
 });
 
 describe('the development bundle', () => {
-  let bundle;
+  let sourcePaths;
   beforeAll(async () => {
-    bundle = await exportBundle('dev/phone', 'android');
+    sourcePaths = await listSourcePaths('dev/phone', 'android');
   });
 
   test('holds the real device adapters', () => {
-    expect(bundle.sourcePaths).toContain('/app/src/device/create-device-services.ts');
+    expect(sourcePaths).toContain('/app/src/device/create-device-services.ts');
   });
 
   test('is caught by the check that the production bundles must pass', () => {
-    expect(listForbiddenPaths(bundle.sourcePaths)).toContain('/dev/phone/main.tsx');
+    expect(listForbiddenPaths(sourcePaths)).toContain('/dev/phone/main.tsx');
   });
 });

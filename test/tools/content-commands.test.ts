@@ -1,5 +1,6 @@
 import { mapPack } from '@travel-safety/content/map-pack';
 import { pack } from '@travel-safety/content/pack';
+import { decodePlaces } from '@travel-safety/domain/map/pack/place-codec';
 import type { FeatureCollection } from 'geojson';
 import { spawnSync } from 'node:child_process';
 import { cpSync, mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
@@ -43,7 +44,9 @@ describe('content:export', () => {
   });
 
   test("prints every zone, the editor's places and the map data's places", () => {
-    expect(collection.features).toHaveLength(pack.zones.length + pack.places.length + mapPack.places.length);
+    expect(collection.features).toHaveLength(
+      pack.zones.length + pack.places.length + decodePlaces(mapPack.places).length,
+    );
   });
 
   test('prints a zone as a closed [lng, lat] ring with its record as properties', () => {

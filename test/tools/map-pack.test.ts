@@ -62,7 +62,7 @@ describe('the build', () => {
     const { runBuild, loadPack } = setUpBuild();
     await runBuild();
     await runBuild({ excludedPlaces: [{ category: 'pharmacy', nameParts: ['ავერსი'] }] });
-    expect(loadPack()).toMatchObject({ places: [], enNames: ['Beridze Street'] });
+    expect(loadPack()).toMatchObject({ places: { rows: '' }, enNames: ['Beridze Street'] });
   });
 
   test('replaces a coarse occupied outline by the detailed one', async () => {

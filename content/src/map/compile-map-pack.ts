@@ -1,8 +1,10 @@
 import type { ContentPack } from '@travel-safety/domain/content/pack';
 import { applyDetailedOutlines } from '@travel-safety/domain/map/atlas';
 import type { MapPack } from '@travel-safety/domain/map/pack/map-pack';
+import { encodePlaces } from '@travel-safety/domain/map/pack/place-codec';
+import { encodeRows } from '@travel-safety/domain/map/pack/row-codec';
 import { listMapPlaces } from '@travel-safety/domain/map/places';
-import { LOCATION_KINDS } from '@travel-safety/domain/wayfinding/pack/wayfinding-pack';
+import { LOCATION_KINDS, type PackedSettlement } from '@travel-safety/domain/wayfinding/pack/wayfinding-pack';
 import { compileNetwork } from '../wayfinding/compile-network';
 import { compileSearchIndex } from '../wayfinding/compile-search-index';
 import { compileBasemap } from './compile-basemap';
@@ -37,16 +39,19 @@ export function compileMapPack(
   const places = listMapPlaces(content.places, mergedPlaces);
   return {
     ...basemap,
-    ...mergedPlaces,
+    places: encodePlaces(mergedPlaces.places),
+    placeNames: mergedPlaces.placeNames,
     occupiedOutlines,
     streetGraph,
     roadGraph,
-    settlements: settlements.map(({ x, y, kind, nameIndex }) => [
-      x,
-      y,
-      LOCATION_KINDS.indexOf(kind),
-      nameIndex,
-    ]),
+    settlements: encodeRows(
+      settlements.map(({ x, y, kind, nameIndex }): PackedSettlement => [
+        x,
+        y,
+        LOCATION_KINDS.indexOf(kind),
+        nameIndex,
+      ]),
+    ),
     searchIndex: compileSearchIndex({
       zones: content.zones,
       occupiedAreas,

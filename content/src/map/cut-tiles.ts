@@ -1,5 +1,6 @@
 import { encodeTile, type Shape, type Tile } from '@travel-safety/domain/map/pack/tile-codec';
-import { getTileExtent, getTileKey, type TileSet } from '@travel-safety/domain/map/pack/tile-sets';
+import { getTileExtent, type TileSet } from '@travel-safety/domain/map/pack/tile-sets';
+import { createTileTable, type TileTable } from '@travel-safety/domain/map/pack/tile-table';
 import { getMetresPerPixel } from '@travel-safety/domain/map/projection';
 import GeoJSONVT, { type LegacyFeature } from 'geojson-vt';
 import type { LayerFeature, LayerProperties } from './layer-features';
@@ -46,7 +47,7 @@ function toTile(features: LegacyFeature[]): Tile {
 }
 
 /** Simplifies, clips and encodes the features that belong in `tileSet`. Empty tiles are left out. */
-export function cutTiles(tileSet: TileSet, allFeatures: LayerFeature[]): Record<string, string> {
+export function cutTiles(tileSet: TileSet, allFeatures: LayerFeature[]): TileTable {
   const metresPerUnit = getMetresPerPixel(MIDDLE_LATITUDE, tileSet.unitZoom);
   const features = allFeatures.filter(
     ({ properties: { layerId, prominenceM = Infinity } }) =>
@@ -64,10 +65,12 @@ export function cutTiles(tileSet: TileSet, allFeatures: LayerFeature[]): Record<
       buffer: 1,
     },
   );
-  const tiles: Record<string, string> = {};
-  for (const { z, x, y } of index.tileCoords.filter(({ z }) => z === tileSet.tileZoom)) {
-    const text = encodeTile(toTile(index.getTile(z, x, y)?.features ?? []));
-    if (text) tiles[getTileKey(x, y)] = text;
-  }
-  return tiles;
+  const tiles = index.tileCoords
+    .filter(({ z }) => z === tileSet.tileZoom)
+    .map(({ z, x, y }) => ({
+      column: x,
+      row: y,
+      text: encodeTile(toTile(index.getTile(z, x, y)?.features ?? [])),
+    }));
+  return createTileTable(tiles.filter(({ text }) => text !== ''));
 }

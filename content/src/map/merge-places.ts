@@ -2,8 +2,9 @@ import type { Place } from '@travel-safety/domain/content/place';
 import { PLACE_CATEGORIES, type PlaceCategory } from '@travel-safety/domain/content/place-category';
 import { parsePhone } from '@travel-safety/domain/input/phone';
 import { LANGUAGES, type LocalizedText } from '@travel-safety/domain/language';
-import { getMapPlaceId, type MapPack, type PackedPlace } from '@travel-safety/domain/map/pack/map-pack';
-import { CATEGORY_NAMES } from '@travel-safety/domain/map/places';
+import { getMapPlaceId } from '@travel-safety/domain/map/pack/map-pack';
+import { type PackedPlace, roundPlaceDegrees } from '@travel-safety/domain/map/pack/place-codec';
+import { CATEGORY_NAMES, type MapDataPlaces } from '@travel-safety/domain/map/places';
 import { foldText } from '@travel-safety/domain/text/normalize';
 import { distance } from '@turf/distance';
 import type { ExcludedPlaces } from './excluded-places';
@@ -70,11 +71,10 @@ function isExcluded({ kind, name = '' }: MapProperties, exclusions: ExcludedPlac
   );
 }
 
-function getContact({ phone = '', opening_hours: hours }: MapProperties): PackedPlace[5] {
+function getContact({ phone = '', opening_hours: hours }: MapProperties): Pick<Place, 'phone' | 'hours'> {
   // OpenStreetMap separates several numbers with semicolons.
   const parsedPhone = parsePhone(phone.split(';')[0] ?? '');
-  if (parsedPhone.ok) return { phone: parsedPhone.value, hours };
-  return hours ? { hours } : undefined;
+  return { phone: parsedPhone.ok ? parsedPhone.value : undefined, hours };
 }
 
 /** Packs the map data's places, less the excluded ones and those that duplicate another or an editor's place. */
@@ -82,13 +82,13 @@ export function mergePlaces(
   { places: features, manifest }: Pick<MapData, 'places' | 'manifest'>,
   editorPlaces: Place[],
   exclusions: ExcludedPlaces[],
-): Pick<MapPack, 'places' | 'placeNames'> {
+): MapDataPlaces {
   const nameTable = new NameTable(features);
   const placeById = new Map<string, PackedPlace>();
   const candidates = features.flatMap((feature) => {
     const category = PLACE_CATEGORIES.find((candidate) => candidate === feature.properties.kind);
     if (!category || isExcluded(feature.properties, exclusions)) return [];
-    const [lng, lat] = feature.geometry.coordinates as [number, number];
+    const [lng, lat] = feature.geometry.coordinates.map(roundPlaceDegrees) as [number, number];
     const nameIndex = nameTable.getNameIndex(feature);
     return { category, lat, lng, name: nameTable.names[nameIndex], nameIndex, feature };
   });
@@ -112,16 +112,8 @@ export function mergePlaces(
       );
     if (isDuplicate) continue;
 
-    const place: PackedPlace = [
-      category,
-      lat,
-      lng,
-      nameIndex,
-      feature.properties.as_of ?? manifest?.asOf ?? 'undated',
-    ];
-    const contact = getContact(feature.properties);
-    if (contact) place.push(contact);
-    placeById.set(id, place);
+    const asOf = feature.properties.as_of ?? manifest?.asOf ?? 'undated';
+    placeById.set(id, [lat, lng, nameIndex, { category, asOf, ...getContact(feature.properties) }]);
     accepted.push(candidate);
   }
   const placeNames = nameTable.names.map(({ en, ka, ru }) => ({

@@ -1,6 +1,7 @@
 import type { OccupiedArea } from '@travel-safety/domain/content/occupied-area';
 import { NO_NAME } from '@travel-safety/domain/map/pack/tile-codec';
 import { getTileKey } from '@travel-safety/domain/map/pack/tile-sets';
+import { createTileTable } from '@travel-safety/domain/map/pack/tile-table';
 import { getPointDistance, type Point } from '@travel-safety/domain/map/planar';
 import type { Outline } from '@travel-safety/domain/map/scene/outline';
 import {
@@ -59,20 +60,21 @@ export function compileGraph(lines: Line<Way>[], options: GraphOptions): PackedG
   );
   const componentIds = labelComponents(edges);
 
-  const tileByKey = new Map<string, { origin: Point; edges: PackedEdge[] }>();
+  const tileByKey = new Map<string, { column: number; row: number; edges: PackedEdge[] }>();
   edges.forEach(({ way, points }, edgeIndex) => {
     const componentId = componentIds[edgeIndex] as number;
     if (componentId === NO_COMPONENT && way.nameIndex === NO_NAME) return;
     for (const piece of splitAtTileBorders(points, tileSize, way.isGradeSeparated)) {
       const key = getTileKey(piece.column, piece.row);
-      const tile = tileByKey.get(key) ?? {
-        origin: { x: piece.column * tileSize, y: piece.row * tileSize },
-        edges: [],
-      };
+      const tile = tileByKey.get(key) ?? { column: piece.column, row: piece.row, edges: [] };
       tile.edges.push(packEdge(way, piece.points, componentId, options));
       tileByKey.set(key, tile);
     }
   });
-  const tiles = [...tileByKey].map(([key, tile]) => [key, encodeGraphTile(tile.edges, tile.origin)] as const);
-  return { tileSize, tiles: Object.fromEntries(tiles) };
+  const tiles = [...tileByKey.values()].map(({ column, row, edges: tileEdges }) => ({
+    column,
+    row,
+    text: encodeGraphTile(tileEdges, { x: column * tileSize, y: row * tileSize }),
+  }));
+  return { tileSize, tiles: createTileTable(tiles) };
 }

@@ -1,4 +1,4 @@
-import { encodeIntegers } from '@travel-safety/domain/map/pack/varint';
+import { encodeIntegers, TEXT_SEPARATOR } from '@travel-safety/domain/map/pack/varint';
 import { listSearchKeys } from '@travel-safety/domain/wayfinding/pack/search-keys';
 import { encodeSearchEntries, NO_TOWN } from '@travel-safety/domain/wayfinding/pack/search-entry-codec';
 import type { PackedSearchIndex } from '@travel-safety/domain/wayfinding/pack/wayfinding-pack';
@@ -36,9 +36,11 @@ export function compileSearchIndex(sources: SearchSources): PackedSearchIndex {
       })),
     ),
     keys,
-    postings: keys.map((key) => {
-      const entryIndexes = entryIndexesByKey.get(key) as number[];
-      return encodeIntegers(entryIndexes.map((value, index) => value - (entryIndexes[index - 1] ?? 0)));
-    }),
+    postings: keys
+      .map((key) => {
+        const entryIndexes = entryIndexesByKey.get(key) as number[];
+        return encodeIntegers(entryIndexes.map((value, index) => value - (entryIndexes[index - 1] ?? 0)));
+      })
+      .join(TEXT_SEPARATOR),
   };
 }

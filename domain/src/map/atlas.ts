@@ -3,8 +3,11 @@ import type { ContentPack } from '../content/pack';
 import type { Zone } from '../content/zone';
 import { TiledGraph } from '../wayfinding/graph/tiled-graph';
 import { decodeSearchEntries, type PackedSearchEntry } from '../wayfinding/pack/search-entry-codec';
+import type { PackedSettlement } from '../wayfinding/pack/wayfinding-pack';
 import type { MapPack } from './pack/map-pack';
-import { listMapPlaces, type MapPlace } from './places';
+import { decodeRows } from './pack/row-codec';
+import { TEXT_SEPARATOR } from './pack/varint';
+import { listMapPlaces, type MapPlace, readMapDataPlaces } from './places';
 import { type AreaReader, createAreaReader } from './reading';
 import { type Outline, projectOutline } from './scene/outline';
 import { groupPlaces, type PlaceGroup } from './scene/place-groups';
@@ -21,8 +24,10 @@ export interface Atlas {
   tiles: TileSource;
   streetGraph: TiledGraph;
   roadGraph: TiledGraph;
-  /** Decodes them on the first call. */
+  // Each of these decodes its part of the map pack on the first call.
   getSearchEntries(): PackedSearchEntry[];
+  getSearchPostings(): string[];
+  getSettlements(): PackedSettlement[];
 }
 
 /** Replaces each coarse outline by the map data's, where it has one. */
@@ -37,9 +42,11 @@ export function createAtlas(
   content: Pick<ContentPack, 'zones' | 'places' | 'occupiedAreas'>,
   mapPack: MapPack,
 ): Atlas {
-  const places = listMapPlaces(content.places, mapPack);
+  const places = listMapPlaces(content.places, readMapDataPlaces(mapPack));
   const occupiedAreas = applyDetailedOutlines(content.occupiedAreas, mapPack);
   let searchEntries: PackedSearchEntry[] | undefined;
+  let searchPostings: string[] | undefined;
+  let settlements: PackedSettlement[] | undefined;
   return {
     mapPack,
     places,
@@ -51,5 +58,7 @@ export function createAtlas(
     streetGraph: new TiledGraph(() => mapPack.streetGraph),
     roadGraph: new TiledGraph(() => mapPack.roadGraph),
     getSearchEntries: () => (searchEntries ??= decodeSearchEntries(mapPack.searchIndex.entries)),
+    getSearchPostings: () => (searchPostings ??= mapPack.searchIndex.postings.split(TEXT_SEPARATOR)),
+    getSettlements: () => (settlements ??= decodeRows<PackedSettlement>(mapPack.settlements, 4)),
   };
 }

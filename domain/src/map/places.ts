@@ -4,6 +4,7 @@ import type { PlaceCategory } from '../content/place-category';
 import type { LatLng } from '../geo/coordinates';
 import type { LocalizedText } from '../language';
 import { getMapPlaceId, type MapPack } from './pack/map-pack';
+import { decodePlaces, type PackedPlace } from './pack/place-codec';
 
 export const CATEGORY_NAMES: Record<PlaceCategory, LocalizedText> = {
   police: { en: 'Police', ka: 'პოლიცია', ru: 'Полиция' },
@@ -21,19 +22,25 @@ export interface MapPlace extends Place {
   mapDataAsOf?: string;
 }
 
+export interface MapDataPlaces {
+  places: PackedPlace[];
+  placeNames: LocalizedText[];
+}
+
+export function readMapDataPlaces({ places, placeNames }: MapPack): MapDataPlaces {
+  return { places: decodePlaces(places), placeNames };
+}
+
 /** Lists the editor's places, then the map data's. A place without a name is named after its category. */
-export function listMapPlaces(
-  editorPlaces: Place[],
-  { places, placeNames }: Pick<MapPack, 'places' | 'placeNames'>,
-): MapPlace[] {
-  const mapDataPlaces = places.map(([category, lat, lng, nameIndex, asOf, contact]): MapPlace => ({
+export function listMapPlaces(editorPlaces: Place[], { places, placeNames }: MapDataPlaces): MapPlace[] {
+  const mapDataPlaces = places.map(([lat, lng, nameIndex, { category, asOf, phone, hours }]): MapPlace => ({
     id: getMapPlaceId(category, { lat, lng }),
     category,
     name: placeNames[nameIndex] ?? CATEGORY_NAMES[category],
     lat,
     lng,
-    phone: contact?.phone,
-    hours: contact?.hours,
+    phone,
+    hours,
     sourceIds: [],
     mapDataAsOf: asOf,
   }));

@@ -74,11 +74,7 @@ export function findLocalLandmark(atlas: Atlas, position: LatLng): Landmark | un
 
 /** Returns the nearest village, town or city of the map data. */
 export function findNearestSettlement(atlas: Atlas, position: LatLng): Landmark | undefined {
-  const settlements = listNearbySettlements(
-    atlas.mapPack.settlements,
-    toGridPoint(position),
-    VILLAGE_RADIUS_M,
-  );
+  const settlements = listNearbySettlements(atlas.getSettlements(), toGridPoint(position), VILLAGE_RADIUS_M);
   const candidates = settlements.map((settlement) => ({
     place: { ...toLatLng(settlement), name: getMapName(atlas.mapPack, settlement.nameIndex) },
     distanceM: settlement.distanceM,

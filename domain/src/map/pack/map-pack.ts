@@ -3,7 +3,9 @@ import type { PlaceCategory } from '../../content/place-category';
 import type { LatLng } from '../../geo/coordinates';
 import type { Lang, LocalizedText } from '../../language';
 import type { WayfindingPack } from '../../wayfinding/pack/wayfinding-pack';
+import type { EncodedPlaces } from './place-codec';
 import type { TileSetName } from './tile-sets';
+import type { TileTable } from './tile-table';
 
 export interface MapManifest {
   attribution: string;
@@ -11,25 +13,15 @@ export interface MapManifest {
   asOf: string;
 }
 
-/** `nameIndex` is an index into `placeNames`, or NO_NAME. */
-export type PackedPlace = [
-  category: PlaceCategory,
-  lat: number,
-  lng: number,
-  nameIndex: number,
-  asOf: string,
-  contact?: { phone?: string; hours?: string },
-];
-
 /**
- * The third-party map data as bundled. Each property is parsed on first access. A tile set maps a tile key to an
- * encoded tile. Read the names of its shapes with `decodeName`.
+ * The third-party map data as bundled. Each property is parsed on first access.
+ * Read the names of a tile's shapes with `decodeName`.
  */
 export interface MapPack
-  extends WayfindingPack, Record<TileSetName, Record<string, string>>, Record<`${Lang}Names`, string[]> {
+  extends WayfindingPack, Record<TileSetName, TileTable>, Record<`${Lang}Names`, string[]> {
   /** `null` when the pack was built without map data. All other parts are then empty. */
   manifest: MapManifest | null;
-  places: PackedPlace[];
+  places: EncodedPlaces;
   placeNames: LocalizedText[];
   /** Detailed outlines, by the id of the content's occupied area. */
   occupiedOutlines: Record<string, Polygon>;

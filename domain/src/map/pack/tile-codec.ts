@@ -1,5 +1,5 @@
 import { LAYER_IDS, type LayerId } from './tile-sets';
-import { decodeIntegers, encodeIntegers } from './varint';
+import { decodeIntegers, encodeIntegers, MIN_ONE_DIGIT_VALUE } from './varint';
 
 export const NO_NAME = -1;
 
@@ -16,8 +16,8 @@ export interface Shape {
 export type Tile = Partial<Record<LayerId, Shape[]>>;
 
 /**
- * For each layer: its code and shape count. For each shape: name, length if named, point count and deltas. The first point
- * of a shape is relative to the first point of the previous shape in its layer.
+ * For each layer: its code and shape count. For each shape: its point count, with a low bit that marks a name; the
+ * name and the length, if named; and deltas. Its name and first point are relative to the previous ones in its layer.
  */
 export function encodeTile(tile: Tile): string {
   const values: number[] = [];
@@ -26,10 +26,15 @@ export function encodeTile(tile: Tile): string {
     if (!shapes) continue;
     values.push(layerCode, shapes.length);
     let previousCoordinates = [0, 0];
+    let previousNameIndex = 0;
     for (const { nameIndex, length, coordinates } of shapes) {
-      values.push(nameIndex);
-      if (nameIndex !== NO_NAME) values.push(length);
-      values.push(coordinates.length / 2);
+      const isNamed = nameIndex !== NO_NAME;
+      const pointCount = coordinates.length / 2;
+      values.push(MIN_ONE_DIGIT_VALUE + ((pointCount << 1) | Number(isNamed)));
+      if (isNamed) {
+        values.push(nameIndex - previousNameIndex, length);
+        previousNameIndex = nameIndex;
+      }
       coordinates.forEach((value, index) =>
         values.push(value - (coordinates[index - 2] ?? (previousCoordinates[index] as number))),
       );
@@ -50,10 +55,14 @@ export function decodeTile(text: string, originX: number, originY: number): Tile
     const shapeCount = values[offset++] as number;
     let startX = originX;
     let startY = originY;
+    let previousNameIndex = 0;
     while (shapes.length < shapeCount) {
-      const nameIndex = values[offset++] as number;
-      const length = nameIndex === NO_NAME ? 0 : (values[offset++] as number);
-      const coordinateCount = 2 * (values[offset++] as number);
+      const header = (values[offset++] as number) - MIN_ONE_DIGIT_VALUE;
+      const isNamed = (header & 1) === 1;
+      const nameIndex = isNamed ? previousNameIndex + (values[offset++] as number) : NO_NAME;
+      const length = isNamed ? (values[offset++] as number) : 0;
+      if (isNamed) previousNameIndex = nameIndex;
+      const coordinateCount = 2 * (header >> 1);
       const coordinates = values.slice(offset, offset + coordinateCount);
       offset += coordinateCount;
       for (let index = 0, x = startX, y = startY; index < coordinateCount; index += 2) {

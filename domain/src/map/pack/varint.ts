@@ -8,6 +8,11 @@ const DIGITS_PER_CHARACTER = 3;
 const FIRST_CHAR_CODE = 0x100;
 /** A continuation digit, so the number that the padding starts never ends and is not decoded. */
 const PADDING_DIGIT = TERMINAL_COUNT;
+/** Add this to a small non-negative value, so that the negative one-digit codes are used too. */
+export const MIN_ONE_DIGIT_VALUE = -Math.floor(TERMINAL_COUNT / 2);
+
+/** Never part of an encoded text, and not ASCII, so texts joined by it stay one literal in the bundle. */
+export const TEXT_SEPARATOR = String.fromCharCode(FIRST_CHAR_CODE - 1);
 
 export function encodeIntegers(values: readonly number[]): string {
   const digits: number[] = [];

@@ -2,6 +2,7 @@ import { getViewportBox, type Viewport } from '../camera';
 import type { MapPack } from '../pack/map-pack';
 import { decodeTile, type Shape, type Tile } from '../pack/tile-codec';
 import { getTileExtent, getTileKey, type LayerId, TILE_SETS, type TileSet } from '../pack/tile-sets';
+import { getTileText } from '../pack/tile-table';
 
 const MAX_CACHED_TILE_COUNT = 600;
 
@@ -47,17 +48,19 @@ export class TileSource {
   }
 
   private getTile(tileSet: TileSet, column: number, row: number): Tile | undefined {
-    const tileKey = getTileKey(column, row);
-    const text = this.mapPack[tileSet.name][tileKey];
-    if (text === undefined) return undefined;
-
-    const cacheKey = `${tileSet.name}/${tileKey}`;
-    const extent = getTileExtent(tileSet);
-    const tile = this.cache.get(cacheKey) ?? decodeTile(text, column * extent, row * extent);
+    const cacheKey = `${tileSet.name}/${getTileKey(column, row)}`;
+    const tile = this.cache.get(cacheKey) ?? this.readTile(tileSet, column, row);
+    if (!tile) return undefined;
     // A Map iterates in insertion order, so after this the first key is the least recently used.
     this.cache.delete(cacheKey);
     this.cache.set(cacheKey, tile);
     if (this.cache.size > MAX_CACHED_TILE_COUNT) this.cache.delete(this.cache.keys().next().value as string);
     return tile;
+  }
+
+  private readTile(tileSet: TileSet, column: number, row: number): Tile | undefined {
+    const text = getTileText(this.mapPack[tileSet.name], column, row);
+    const extent = getTileExtent(tileSet);
+    return text === '' ? undefined : decodeTile(text, column * extent, row * extent);
   }
 }

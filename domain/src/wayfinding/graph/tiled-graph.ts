@@ -1,4 +1,5 @@
 import { getTileKey } from '../../map/pack/tile-sets';
+import { getTileText } from '../../map/pack/tile-table';
 import type { Point } from '../../map/planar';
 import { decodeGraphTile, type PackedEdge, type PackedGraph } from '../pack/graph-codec';
 import { getMetresPerUnit, getPointKey } from '../pack/grid';
@@ -59,12 +60,10 @@ export class TiledGraph {
 
   private loadTile({ tiles, tileSize }: PackedGraph, column: number, row: number): GraphEdge[] {
     const tileKey = getTileKey(column, row);
-    const text = tiles[tileKey];
-    if (text === undefined) return [];
     const edges =
       this.edgesByTileKey.get(tileKey) ??
-      decodeGraphTile(text, { x: column * tileSize, y: row * tileSize }).map((way) =>
-        this.addEdge(way, tileSize),
+      decodeGraphTile(getTileText(tiles, column, row), { x: column * tileSize, y: row * tileSize }).map(
+        (way) => this.addEdge(way, tileSize),
       );
     this.edgesByTileKey.set(tileKey, edges);
     return edges;

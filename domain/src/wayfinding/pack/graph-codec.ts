@@ -1,6 +1,8 @@
 import type { Score } from '../../content/zone';
-import { decodeIntegers, encodeIntegers } from '../../map/pack/varint';
-import type { Point } from '../../map/planar';
+import type { TileTable } from '../../map/pack/tile-table';
+import { decodeIntegers, encodeIntegers, MIN_ONE_DIGIT_VALUE } from '../../map/pack/varint';
+import { type Point, toPoints } from '../../map/planar';
+import { getMetresPerUnit, getPointKey } from './grid';
 
 /** The index of a kind in this list is its code in a tile. */
 export const WAY_KINDS = [
@@ -38,58 +40,135 @@ export interface PackedEdge {
 export interface PackedGraph {
   /** In grid units. */
   tileSize: number;
-  tiles: Record<string, string>;
+  tiles: TileTable;
 }
 
 const KIND_MASK = 0b1111;
 const SECLUDED_BIT = 0b1_0000;
 const SCORE_SHIFT = 5;
 
+// An edge's header: these bits, then its number of interior vertices.
+const NEW_START_BIT = 0b001;
+const NEW_ATTRIBUTES_BIT = 0b010;
+const KNOWN_END_BIT = 0b100;
+const INTERIOR_COUNT_SHIFT = 3;
+/** In place of a node reference: a position delta follows. */
+const NEW_NODE = MIN_ONE_DIGIT_VALUE;
+
+/** Metres per unit. Rounded, because the encoder's and the decoder's engines may differ in a cosine's last bit. */
+function getRoundedScale(origin: Point): number {
+  return Math.round(getMetresPerUnit(origin) * 1000) / 1000;
+}
+
+function estimateLengthM(coordinates: number[], metresPerUnit: number): number {
+  let length = 0;
+  for (let index = 2; index < coordinates.length; index += 2) {
+    const deltaX = (coordinates[index] as number) - (coordinates[index - 2] as number);
+    const deltaY = (coordinates[index + 1] as number) - (coordinates[index - 1] as number);
+    length += Math.sqrt(deltaX * deltaX + deltaY * deltaY);
+  }
+  return Math.round(length * metresPerUnit);
+}
+
 /**
- * For each edge: its vertex count after the start, its length, a header, then the deltas of those vertices. The
- * header is the change of flags, name, component and position since the previous edge. Most edges continue the
- * previous one; they omit the header, and mark that by a negative vertex count.
+ * For each edge: a header; the deltas of its flags, name and component, unless they are the previous edge's; its
+ * start, unless that is the previous edge's end; the deltas of its other vertices; and its length as a difference
+ * from the length of those vertices. An end point that the tile already has is a reference to that node, counted
+ * back from the latest.
  */
 export function encodeGraphTile(edges: PackedEdge[], origin: Point): string {
+  const metresPerUnit = getRoundedScale(origin);
   const values: number[] = [];
-  let previousHeader = [0, 0, 0, origin.x, origin.y];
+  const nodeKeys: number[] = [];
+  let previousAttributes = [0, 0, 0];
+  let previousEnd: Point | undefined;
+
+  function referenceOrAddNode(point: Point): number {
+    const nodeIndex = nodeKeys.indexOf(getPointKey(point));
+    if (nodeIndex !== -1) return NEW_NODE + nodeKeys.length - nodeIndex;
+    nodeKeys.push(getPointKey(point));
+    return NEW_NODE;
+  }
+
   for (const { kind, isSecluded, nightScore, nameIndex, componentId, lengthM, coordinates } of edges) {
     const flags = WAY_KINDS.indexOf(kind) | (isSecluded ? SECLUDED_BIT : 0) | (nightScore << SCORE_SHIFT);
-    const headerDeltas = [flags, nameIndex, componentId, ...coordinates.slice(0, 2)].map(
-      (value, index) => value - (previousHeader[index] as number),
+    const attributes = [flags, nameIndex, componentId];
+    const attributeDeltas = attributes.map((value, index) => value - (previousAttributes[index] as number));
+    const points = toPoints(coordinates);
+    const start = points[0] as Point;
+    const end = points.at(-1) as Point;
+    const vertexDeltas = coordinates.slice(2).map((value, index) => value - (coordinates[index] as number));
+
+    let header = (points.length - 2) << INTERIOR_COUNT_SHIFT;
+    const fields: number[] = [];
+    if (attributeDeltas.some((delta) => delta !== 0)) {
+      header |= NEW_ATTRIBUTES_BIT;
+      fields.push(...attributeDeltas);
+    }
+    if (start.x !== previousEnd?.x || start.y !== previousEnd.y) {
+      header |= NEW_START_BIT;
+      const startReference = referenceOrAddNode(start);
+      const { x, y } = previousEnd ?? origin;
+      fields.push(startReference);
+      if (startReference === NEW_NODE) fields.push(start.x - x, start.y - y);
+    }
+    const endReference = referenceOrAddNode(end);
+    if (endReference === NEW_NODE) {
+      fields.push(...vertexDeltas);
+    } else {
+      header |= KNOWN_END_BIT;
+      fields.push(...vertexDeltas.slice(0, -2), endReference);
+    }
+    values.push(
+      MIN_ONE_DIGIT_VALUE + header,
+      ...fields,
+      lengthM - estimateLengthM(coordinates, metresPerUnit),
     );
-    const vertexCount = coordinates.length / 2 - 1;
-    if (headerDeltas.every((delta) => delta === 0)) values.push(-vertexCount, lengthM);
-    else values.push(vertexCount, lengthM, ...headerDeltas);
-    values.push(...coordinates.slice(2).map((value, index) => value - (coordinates[index] as number)));
-    previousHeader = [flags, nameIndex, componentId, ...coordinates.slice(-2)];
+    previousAttributes = attributes;
+    previousEnd = end;
   }
   return encodeIntegers(values);
 }
 
 export function decodeGraphTile(text: string, origin: Point): PackedEdge[] {
+  const metresPerUnit = getRoundedScale(origin);
   const values = decodeIntegers(text);
   const edges: PackedEdge[] = [];
+  const nodes: Point[] = [];
   let { x, y } = origin;
   let flags = 0;
   let nameIndex = 0;
   let componentId = 0;
   let offset = 0;
   while (offset < values.length) {
-    const signedVertexCount = values[offset++] as number;
-    const lengthM = values[offset++] as number;
-    if (signedVertexCount > 0) {
+    const header = (values[offset++] as number) - MIN_ONE_DIGIT_VALUE;
+    if (header & NEW_ATTRIBUTES_BIT) {
       flags += values[offset++] as number;
       nameIndex += values[offset++] as number;
       componentId += values[offset++] as number;
-      x += values[offset++] as number;
-      y += values[offset++] as number;
+    }
+    if (header & NEW_START_BIT) {
+      const reference = values[offset++] as number;
+      if (reference === NEW_NODE) {
+        x += values[offset++] as number;
+        y += values[offset++] as number;
+        nodes.push({ x, y });
+      } else {
+        ({ x, y } = nodes.at(NEW_NODE - reference) as Point);
+      }
     }
     const coordinates = [x, y];
-    for (let remainingCount = Math.abs(signedVertexCount); remainingCount > 0; remainingCount--) {
+    const deltaCount = (header >> INTERIOR_COUNT_SHIFT) + (header & KNOWN_END_BIT ? 0 : 1);
+    for (let deltaIndex = 0; deltaIndex < deltaCount; deltaIndex++) {
       x += values[offset++] as number;
       y += values[offset++] as number;
       coordinates.push(x, y);
+    }
+    if (header & KNOWN_END_BIT) {
+      ({ x, y } = nodes.at(NEW_NODE - (values[offset++] as number)) as Point);
+      coordinates.push(x, y);
+    } else {
+      nodes.push({ x, y });
     }
     edges.push({
       kind: WAY_KINDS[flags & KIND_MASK] as WayKind,
@@ -97,7 +176,7 @@ export function decodeGraphTile(text: string, origin: Point): PackedEdge[] {
       nightScore: (flags >> SCORE_SHIFT) as Score,
       nameIndex,
       componentId,
-      lengthM,
+      lengthM: estimateLengthM(coordinates, metresPerUnit) + (values[offset++] as number),
       coordinates,
     });
   }

@@ -1,4 +1,4 @@
-import { decodeIntegers, encodeIntegers } from '../../map/pack/varint';
+import { decodeRows, encodeRows } from '../../map/pack/row-codec';
 import type { Point } from '../../map/planar';
 import { LOCATION_KINDS, type LocationKind } from './wayfinding-pack';
 
@@ -13,36 +13,36 @@ export interface PackedSearchEntry extends Point {
   wordCount: number;
 }
 
-const FIELD_COUNT = 6;
+type EntryRow = [
+  x: number,
+  y: number,
+  kindCode: number,
+  recordIndex: number,
+  townEntryIndex: number,
+  wordCount: number,
+];
 
-/** Each field is a delta from the same field of the previous entry. */
 export function encodeSearchEntries(entries: PackedSearchEntry[]): string {
-  const values = entries.flatMap(({ x, y, kind, recordIndex, townEntryIndex, wordCount }) => [
-    x,
-    y,
-    LOCATION_KINDS.indexOf(kind),
-    recordIndex,
-    townEntryIndex,
-    wordCount,
-  ]);
-  return encodeIntegers(values.map((value, index) => value - (values[index - FIELD_COUNT] ?? 0)));
+  return encodeRows(
+    entries.map(({ x, y, kind, recordIndex, townEntryIndex, wordCount }): EntryRow => [
+      x,
+      y,
+      LOCATION_KINDS.indexOf(kind),
+      recordIndex,
+      townEntryIndex,
+      wordCount,
+    ]),
+  );
 }
 
 export function decodeSearchEntries(text: string): PackedSearchEntry[] {
-  const values = decodeIntegers(text);
-  for (let index = FIELD_COUNT; index < values.length; index++) {
-    values[index] = (values[index] as number) + (values[index - FIELD_COUNT] as number);
-  }
-  const entries: PackedSearchEntry[] = [];
-  for (let offset = 0; offset < values.length; offset += FIELD_COUNT) {
-    entries.push({
-      x: values[offset] as number,
-      y: values[offset + 1] as number,
-      kind: LOCATION_KINDS[values[offset + 2] as number] as LocationKind,
-      recordIndex: values[offset + 3] as number,
-      townEntryIndex: values[offset + 4] as number,
-      wordCount: values[offset + 5] as number,
-    });
-  }
-  return entries;
+  // Indexed, because array destructuring runs the iterator protocol, which is slow without a JIT.
+  return decodeRows<EntryRow>(text, 6).map((row) => ({
+    x: row[0],
+    y: row[1],
+    kind: LOCATION_KINDS[row[2]] as LocationKind,
+    recordIndex: row[3],
+    townEntryIndex: row[4],
+    wordCount: row[5],
+  }));
 }

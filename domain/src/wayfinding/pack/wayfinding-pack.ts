@@ -24,8 +24,8 @@ export interface PackedSearchIndex {
   entries: string;
   /** The search key of every word, sorted. */
   keys: string[];
-  /** For each key, the indexes of its entries as encoded deltas. */
-  postings: string[];
+  /** For each key, the indexes of its entries as encoded deltas. Joined by TEXT_SEPARATOR. */
+  postings: string;
 }
 
 export interface WayfindingPack {
@@ -33,7 +33,7 @@ export interface WayfindingPack {
   streetGraph: PackedGraph;
   /** The national roads, with true lengths and coarse geometry. */
   roadGraph: PackedGraph;
-  /** Sorted by x. */
-  settlements: PackedSettlement[];
+  /** PackedSettlement rows, sorted by x. See `encodeRows`. */
+  settlements: string;
   searchIndex: PackedSearchIndex;
 }

@@ -1,6 +1,5 @@
 import { decodeIntegers } from '../../map/pack/varint';
 import { findFirstIndex } from '../binary-search';
-import type { PackedSearchIndex } from '../pack/wayfinding-pack';
 
 const MIN_LENGTH_FOR_ONE_EDIT = 4;
 const MIN_LENGTH_FOR_TWO_EDITS = 8;
@@ -78,7 +77,7 @@ function matchKeys(keys: string[], queryKey: string): Map<number, number> {
 }
 
 /** Returns the quality of the best match of `queryKey` in each entry that has one, by entry index. */
-export function matchEntries({ keys, postings }: PackedSearchIndex, queryKey: string): Map<number, number> {
+export function matchEntries(keys: string[], postings: string[], queryKey: string): Map<number, number> {
   const qualityByEntryIndex = new Map<number, number>();
   matchKeys(keys, queryKey).forEach((quality, keyIndex) => {
     let entryIndex = 0;

@@ -45,7 +45,7 @@ interface Term {
   qualityByEntryIndex: Map<number, number>;
 }
 
-function listTerms({ mapPack }: Atlas, query: string): Term[] {
+function listTerms({ mapPack, getSearchPostings }: Atlas, query: string): Term[] {
   const queryKeys = listSearchKeys(query.slice(0, MAX_SEARCH_LENGTH)).slice(0, MAX_TERM_COUNT);
   const optionalKeys = listSearchKeys(OPTIONAL_WORDS);
   // A house number, an initial, or the start of an optional word.
@@ -54,7 +54,7 @@ function listTerms({ mapPack }: Atlas, query: string): Term[] {
   const hasRequiredKey = !queryKeys.every(isOptional);
   return queryKeys.map((key) => ({
     isOptional: hasRequiredKey && isOptional(key),
-    qualityByEntryIndex: matchEntries(mapPack.searchIndex, key),
+    qualityByEntryIndex: matchEntries(mapPack.searchIndex.keys, getSearchPostings(), key),
   }));
 }
 
