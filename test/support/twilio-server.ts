@@ -8,7 +8,7 @@ const ACCOUNT_SID = 'ACtest';
 const AUTH_TOKEN = 'test-auth-token';
 const MESSAGES_PATH = `/2010-04-01/Accounts/${ACCOUNT_SID}/Messages.json`;
 
-export interface TwilioRequest {
+interface TwilioRequest {
   form: Record<string, string>;
   receivedAtMs: number;
   isAccepted: boolean;

@@ -13,7 +13,7 @@ import { createStyleHook, spacing } from './theme';
 // Keeps the overline and the subtitle smaller than the title, which grows less than body text.
 const SECONDARY_MAX_FONT_SCALE = 1.5;
 
-export interface HeaderProps {
+interface HeaderProps {
   title: string;
   /** A control on the right, in the `onHeader` colour. */
   headerAction?: ReactNode;

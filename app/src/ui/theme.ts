@@ -56,7 +56,7 @@ const darkColors: Record<ColorRole, string> = {
   scrim: '#000000B3',
 };
 
-export interface Theme {
+interface Theme {
   isDark: boolean;
   colors: Record<ColorRole, string>;
 }

@@ -11,7 +11,7 @@ export const nativeReviewsSchema = z.record(z.string(), z.array(z.string()));
 
 export type NativeReviews = z.infer<typeof nativeReviewsSchema>;
 
-export interface Advisory {
+interface Advisory {
   title: string;
   records: LocatedRecord<unknown>[];
 }

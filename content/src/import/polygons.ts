@@ -5,7 +5,7 @@ import { isSamePosition, MIN_RING_LENGTH, sortLargestFirst } from './geometry';
 import type { Tags, WayMember } from './pbf-block';
 import type { Extract, OsmRelation } from './read-extract';
 
-export interface RingSet {
+interface RingSet {
   outer: Position[];
   holes: Position[][];
 }

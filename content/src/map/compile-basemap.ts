@@ -10,7 +10,7 @@ import { NameTable } from './name-table';
 const MIN_DETAILED_ZOOM = 12;
 
 /** The parts of the map pack that do not depend on the editor's content. */
-export type Basemap = Omit<MapPack, 'places' | 'placeNames' | 'occupiedOutlines' | keyof WayfindingPack>;
+type Basemap = Omit<MapPack, 'places' | 'placeNames' | 'occupiedOutlines' | keyof WayfindingPack>;
 
 export function createNameTable({ rivers, roads, streets, settlements }: MapData): NameTable {
   return new NameTable([...rivers, ...roads, ...streets, ...settlements]);

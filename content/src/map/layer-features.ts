@@ -119,7 +119,7 @@ function listRiverFeatures(rivers: MapFeature<LineString>[], names: NameTable): 
   );
 }
 
-export interface LayerFeatures {
+interface LayerFeatures {
   /** For zooms that show no street names: national roads only, joined across changes of name. */
   overview: LayerFeature[];
   detailed: LayerFeature[];

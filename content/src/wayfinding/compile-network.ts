@@ -18,7 +18,7 @@ const STREET_RESOLUTION: GraphResolution = { tileSize: 768, snapDistance: 3.4, s
 const ROAD_RESOLUTION: GraphResolution = { tileSize: 16_384, snapDistance: 25, simplificationTolerance: 120 };
 
 /** The part of the editor's content on which the graphs depend. */
-export interface NetworkAreas {
+interface NetworkAreas {
   zones: ScoredOutline[];
   occupiedAreas: OccupiedArea[];
 }

@@ -19,7 +19,7 @@ interface Scenario {
   owner: Install;
 }
 
-export interface RouteCase {
+interface RouteCase {
   route: string;
   /** One for each of CALLER_NAMES. */
   statuses: number[];

@@ -4,7 +4,7 @@ import { createQuotaStore } from '../../state/guardian/quota-store';
 import { useIsPremiumVerified } from '../../state/use-premium';
 
 /** `unconfirmed`: she has paid and has no free questions left, but the server has not confirmed Premium now. */
-export type GuardianAccess = 'unlimited' | 'free' | 'exhausted' | 'unconfirmed';
+type GuardianAccess = 'unlimited' | 'free' | 'exhausted' | 'unconfirmed';
 
 export function useGuardianAccess(): GuardianAccess {
   const isVerified = useIsPremiumVerified();

@@ -1,7 +1,7 @@
 import { createScreenTransform, type Viewport } from '@travel-safety/domain/map/camera';
 
 /** Lines or rings, each as `[x0, y0, x1, y1, …]`. */
-export type Batch = readonly { coordinates: number[] }[];
+type Batch = readonly { coordinates: number[] }[];
 
 export type Matrix = [number, number, number, number, number, number];
 

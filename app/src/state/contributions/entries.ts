@@ -10,7 +10,7 @@ export const syncFailureSchema = z.enum([
   'invalid_request',
 ]);
 
-export type SyncFailure = z.infer<typeof syncFailureSchema>;
+type SyncFailure = z.infer<typeof syncFailureSchema>;
 
 /** A contribution on this phone. The pending entries, in list order, are the upload queue. */
 export const entrySchema = contributionSchema.extend({
