@@ -1,6 +1,6 @@
 // Lets this file import other TypeScript files.
 import 'tsx/cjs';
 import { createExpoConfig } from './config/create-expo-config';
-import { withoutLocalNetworkAccess } from './config/without-local-network-access';
+import { removeLocalNetworkAccess } from './config/remove-local-network-access';
 
-export default withoutLocalNetworkAccess(createExpoConfig({ assetDirectory: './assets' }));
+export default removeLocalNetworkAccess(createExpoConfig({ assetDirectory: './assets' }));

@@ -44,7 +44,7 @@ export interface LocationProvider {
 
 export interface Dialler {
   /** Opens the dialler with `number`. Rejects when the device has none. */
-  dial(number: string): Promise<void>;
+  dialNumber(number: string): Promise<void>;
 }
 
 /** Android always reports `unknown`. */
@@ -52,7 +52,7 @@ export type ComposerResult = 'sent' | 'cancelled' | 'unknown';
 
 export interface SmsComposer {
   /** Rejects when the device cannot send SMS. */
-  compose(recipients: string[], body: string): Promise<ComposerResult>;
+  composeSms(recipients: string[], body: string): Promise<ComposerResult>;
 }
 
 export interface SystemActions {
@@ -92,10 +92,10 @@ export interface Notifications {
   isTimingExact(): boolean;
   /** Opens the system setting that allows exact timing. Only for when `isTimingExact` is false. */
   openTimingSettings(): Promise<void>;
-  schedule(notification: LocalNotification): Promise<void>;
+  scheduleNotification(notification: LocalNotification): Promise<void>;
   /** Removes the notification, whether it is pending or delivered. */
-  cancel(id: string): Promise<void>;
-  cancelAll(): Promise<void>;
+  cancelNotification(id: string): Promise<void>;
+  cancelAllNotifications(): Promise<void>;
   /** Also reports the tap that launched the app. */
   subscribeToTaps(listener: (route: string) => void): Unsubscribe;
 }
@@ -107,17 +107,17 @@ export interface Battery {
 
 export interface KeepAwake {
   /** Keeps the display on until the returned function is called. */
-  acquire(): Unsubscribe;
+  acquireWakeLock(): Unsubscribe;
 }
 
 export interface Ringer {
   /** Loops the ringtone and the vibration until the returned function is called. */
-  start(): Unsubscribe;
+  startRinging(): Unsubscribe;
 }
 
 /** Unaffected by the phone's date. It may pause during sleep, and restarts with the phone or the app. */
 export interface MonotonicClock {
-  nowMs(): number;
+  getElapsedMs(): number;
 }
 
 export interface MapViews {

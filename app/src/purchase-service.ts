@@ -26,11 +26,11 @@ export type PurchaseResult = { kind: 'paid'; purchase: StorePurchase } | { kind:
 export interface PurchaseService {
   store: StoreName;
   getOffers(): Promise<Offer[]>;
-  purchase(productId: ProductId): Promise<PurchaseResult>;
+  purchaseProduct(productId: ProductId): Promise<PurchaseResult>;
   /** Lists the store account's purchases without any prompt. */
   listPurchases(): Promise<StorePurchase[]>;
   /** Synchronises with the store, which may ask for her password, and then lists the purchases. */
-  restore(): Promise<StorePurchase[]>;
+  restorePurchases(): Promise<StorePurchase[]>;
   /** Calls `listener` when a purchase changes, as when a pending payment completes. Returns the unsubscriber. */
   subscribe(listener: () => void): () => void;
   openSubscriptionSettings(): Promise<void>;

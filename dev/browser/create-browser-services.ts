@@ -15,7 +15,7 @@ import { dialler, smsComposer, system } from './stand-ins/system';
 export function createBrowserServices(): Services {
   return {
     clock,
-    monotonicClock: { nowMs: () => performance.now() },
+    monotonicClock: { getElapsedMs: () => performance.now() },
     storage,
     secrets,
     http,

@@ -48,7 +48,7 @@ export function createSandboxPurchaseService(
   return {
     store: 'app-store',
     getOffers: async () => OFFERS,
-    async purchase(productId) {
+    async purchaseProduct(productId) {
       const { paymentResult } = getSettings();
       if (paymentResult === 'error') throw new Error('The sandbox store declined the payment.');
       if (paymentResult === 'cancelled') return { kind: 'cancelled' };
@@ -59,7 +59,7 @@ export function createSandboxPurchaseService(
         : { kind: 'paid', purchase: toStorePurchase(purchase) };
     },
     listPurchases,
-    restore: listPurchases,
+    restorePurchases: listPurchases,
     // The sandbox pushes no events. The app finds an approved payment when it next resumes or reconnects.
     subscribe: () => () => undefined,
     openSubscriptionSettings: () => system.openUrl(getAccountUrl()),

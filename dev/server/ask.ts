@@ -37,7 +37,7 @@ const inputSchema = questionSchema.safeExtend({
 const atlas = createAtlas(pack, mapPack);
 const buildBriefing = createBriefingBuilder(pack, atlas);
 
-function answerLine(line: string): OutputLine {
+function processInputLine(line: string): OutputLine {
   let json: unknown;
   try {
     json = JSON.parse(line.trim());
@@ -66,5 +66,5 @@ function answerLine(line: string): OutputLine {
 }
 
 for await (const line of createInterface({ input: process.stdin, crlfDelay: Infinity })) {
-  console.log(JSON.stringify(answerLine(line)));
+  console.log(JSON.stringify(processInputLine(line)));
 }

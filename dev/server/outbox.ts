@@ -9,7 +9,7 @@ export interface OutboxMessage {
 
 export function createLoggingSmsSender(outbox: OutboxMessage[]): SmsSender {
   return {
-    async send({ to, body }) {
+    async sendSms({ to, body }) {
       outbox.push({ channel: 'sms', to, body });
       return { ok: true, providerMessageId: randomUUID() };
     },
@@ -18,7 +18,7 @@ export function createLoggingSmsSender(outbox: OutboxMessage[]): SmsSender {
 
 export function createLoggingMailSender(outbox: OutboxMessage[]): MailSender {
   return {
-    async send({ to, text }) {
+    async sendMail({ to, text }) {
       outbox.push({ channel: 'email', to, body: text });
       return { ok: true };
     },

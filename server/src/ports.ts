@@ -31,7 +31,7 @@ export type SmsStatusReport = { status: 'in-transit' | 'delivered' } | ({ status
 
 export interface SmsSender {
   /** Resolves when the provider accepts or rejects `message`, or when `signal` aborts. Never rejects. */
-  send(message: SmsMessage, signal: AbortSignal): Promise<SmsResult>;
+  sendSms(message: SmsMessage, signal: AbortSignal): Promise<SmsResult>;
   /** Returns `undefined` unless the provider signed `callback`. Omitted by a sender without status reports. */
   parseStatusCallback?(callback: SmsStatusCallback): SmsStatusReport | undefined;
 }
@@ -44,7 +44,7 @@ export interface MailMessage {
 
 export interface MailSender {
   /** Never rejects. */
-  send(message: MailMessage): Promise<{ ok: true } | { ok: false; errorCode: string }>;
+  sendMail(message: MailMessage): Promise<{ ok: true } | { ok: false; errorCode: string }>;
 }
 
 export interface ServerDeps {

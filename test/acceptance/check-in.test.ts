@@ -77,7 +77,7 @@ test('after the device store is emptied, the running check-in shows on the tabs'
 
 test('each contact shows their own delivery status', async () => {
   const smsSender = {
-    send: async ({ to }) =>
+    sendSms: async ({ to }) =>
       to === MUM.phoneE164
         ? { ok: false, fault: 'recipient', errorCode: '21211' }
         : { ok: true, providerMessageId: 'SM1' },

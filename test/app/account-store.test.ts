@@ -81,7 +81,7 @@ test('deletion clears the phone except for the question counter', async () => {
   await phone.getAccounts().deleteAccount();
   expect([...phone.storage.values.keys()]).toEqual([COUNTER_KEY]);
   expect(phone.photoLibrary.imageById.size).toBe(0);
-  expect(phone.notifications.cancelAll).toHaveBeenCalled();
+  expect(phone.notifications.cancelAllNotifications).toHaveBeenCalled();
 });
 
 test('a store from before the deletion cannot write its data back', async () => {

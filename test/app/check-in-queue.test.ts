@@ -8,7 +8,7 @@ async function queueOffline(kind: 'confirm' | 'extend', pins: (string | undefine
   for (const pin of pins) await phone.getCheckInState().submitAction(kind, pin);
   return {
     ...phone,
-    async reconnect() {
+    async restoreConnection() {
       phone.setDevice({ isOnline: true });
       await phone.getCheckInState().syncCheckIn();
     },
@@ -39,7 +39,7 @@ describe('"I\'m safe" with no signal', () => {
   test('is sent after a restart', async () => {
     const phone = await queueOffline('confirm');
     phone.restartApp();
-    await phone.reconnect();
+    await phone.restoreConnection();
     await phone.server.advanceAndSend(16);
     expect(phone.server.listMessages()).toEqual([]);
   });
@@ -57,7 +57,7 @@ describe('"I\'m safe" with no signal', () => {
   test('becomes an all-clear when it arrives after the alert', async () => {
     const phone = await queueOffline('confirm');
     await phone.server.advanceAndSend(16);
-    await phone.reconnect();
+    await phone.restoreConnection();
     await waitUntil(() => expect(phone.server.listMessages()[1]).toContain('The alert is over'));
   });
 });
@@ -80,14 +80,14 @@ describe('Extend with no signal', () => {
   test('is not reported when a queued confirmation has ended the check-in', async () => {
     const phone = await queueOffline('confirm');
     await phone.getCheckInState().submitAction('extend');
-    await phone.reconnect();
+    await phone.restoreConnection();
     expect(phone.getCheckInState().rejection).toBeNull();
   });
 
   test('is reported as too late after the alert', async () => {
     const phone = await queueOffline('extend');
     await phone.server.advanceAndSend(16);
-    await phone.reconnect();
+    await phone.restoreConnection();
     expect(phone.getCheckInState().rejection).toEqual({ kind: 'extend', reason: 'too-late' });
   });
 });
@@ -103,33 +103,33 @@ describe('a queued PIN', () => {
 
   test('is erased once it is sent', async () => {
     const phone = await queueOffline('confirm', [PIN]);
-    await phone.reconnect();
+    await phone.restoreConnection();
     expect(await phone.secrets.get('check-in-queue')).toBeNull();
   });
 
   test('raises a notification when it is wrong', async () => {
     const phone = await queueOffline('confirm', [WRONG_PIN]);
-    await phone.reconnect();
+    await phone.restoreConnection();
     expect(phone.notifications.get('check-in-rejection')?.title).toBe('Your check-in was not stopped');
   });
 
   test('is still reported as wrong after a restart', async () => {
     const phone = await queueOffline('confirm', [WRONG_PIN]);
-    await phone.reconnect();
+    await phone.restoreConnection();
     phone.restartApp();
     expect(phone.getCheckInState().rejection).toEqual({ kind: 'confirm', reason: 'pin' });
   });
 
   test('can be corrected while offline', async () => {
     const phone = await queueOffline('confirm', [WRONG_PIN, PIN]);
-    await phone.reconnect();
+    await phone.restoreConnection();
     expect(phone.getView().state).toBe('confirmed');
     expect(phone.getCheckInState().rejection).toBeNull();
   });
 
   test('raises the duress alert although the real PIN was entered after it', async () => {
     const phone = await queueOffline('confirm', [DURESS_PIN, PIN]);
-    await phone.reconnect();
+    await phone.restoreConnection();
     await waitUntil(() => expect(phone.server.listMessages()[0]).toContain('silent alarm'));
   });
 });

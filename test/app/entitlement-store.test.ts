@@ -19,7 +19,7 @@ function setUpPhone() {
     storage: createMemoryStorage(),
     secrets: { get: async () => 'install-token' },
     clock: { now: () => new Date(time.wallHours * HOUR_MS) },
-    monotonicClock: { nowMs: () => time.monotonicHours * HOUR_MS },
+    monotonicClock: { getElapsedMs: () => time.monotonicHours * HOUR_MS },
     network: { subscribe: vi.fn() },
     http: { baseUrl: '', fetch: vi.fn().mockRejectedValue(new TypeError('Network request failed')) },
   };

@@ -3,7 +3,10 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { createMemoryStorage, createTestContext } from '../support/memory-services';
 
 function launchApp(storage = createMemoryStorage()) {
-  const notifications = { schedule: vi.fn(async () => undefined), cancel: vi.fn(async () => undefined) };
+  const notifications = {
+    scheduleNotification: vi.fn(async () => undefined),
+    cancelNotification: vi.fn(async () => undefined),
+  };
   const store = createTestContext({ notifications, storage }).getStore(createFakeCallStore);
   return { notifications, storage, store, getPhase: () => store.getState().call.phase };
 }
@@ -30,7 +33,7 @@ test.each([10, 30, 60])('a call rings after %d s and no sooner', (delayS) => {
 });
 
 test('a 60 s delay schedules a ringing notification for a locked screen', () => {
-  expect(scheduleCall(60).notifications.schedule).toHaveBeenCalledExactlyOnceWith(
+  expect(scheduleCall(60).notifications.scheduleNotification).toHaveBeenCalledExactlyOnceWith(
     expect.objectContaining({ at: new Date(Date.now() + 60_000), title: 'Mum', sound: 'ringing' }),
   );
 });
@@ -57,7 +60,7 @@ test('a cancelled call rings neither in the app nor as a notification', () => {
   store.getState().endCall();
   vi.advanceTimersByTime(10_000);
   expect(getPhase()).toBe('idle');
-  expect(notifications.cancel).toHaveBeenCalledWith('fake-call');
+  expect(notifications.cancelNotification).toHaveBeenCalledWith('fake-call');
 });
 
 test('an answered call outlasts the ring timeout', () => {

@@ -13,7 +13,7 @@ const createFix = (ageMinutes: number) => ({
 });
 
 function setUpStores(locationOverrides = {}) {
-  const compose = vi.fn(async () => 'unknown');
+  const composeSms = vi.fn(async () => 'unknown');
   const location = {
     getPermission: async () => 'granted',
     getCurrentFix: createPendingPromise,
@@ -22,61 +22,65 @@ function setUpStores(locationOverrides = {}) {
   };
   const { getStore } = createTestContext({
     location,
-    smsComposer: { compose },
+    smsComposer: { composeSms },
     battery: { getPercent: async () => 80 },
     http: { baseUrl: 'https://server.test', fetch: createPendingPromise },
   });
-  return { compose, sos: getStore(createSosStore).getState(), locationStore: getStore(createLocationStore) };
+  return {
+    composeSms,
+    sos: getStore(createSosStore).getState(),
+    locationStore: getStore(createLocationStore),
+  };
 }
 
 beforeEach(() => void vi.useFakeTimers());
 afterEach(() => void vi.useRealTimers());
 
 test('the composer opens within 10 s when no location call settles', async () => {
-  const { sos, compose } = setUpStores();
+  const { sos, composeSms } = setUpStores();
   void sos.shareLocation(NINO);
   await vi.advanceTimersByTimeAsync(10_000);
-  expect(compose).toHaveBeenCalledExactlyOnceWith(
+  expect(composeSms).toHaveBeenCalledExactlyOnceWith(
     [NINO.phoneE164],
     expect.stringContaining('cannot find my location'),
   );
 });
 
 test('after the timeout the message has the last known position and its age', async () => {
-  const { sos, compose } = setUpStores({ getLastKnownFix: async () => createFix(25) });
+  const { sos, composeSms } = setUpStores({ getLastKnownFix: async () => createFix(25) });
   void sos.shareLocation(NINO);
   await vi.advanceTimersByTimeAsync(10_000);
-  expect(compose.mock.calls[0][1]).toContain('25 min old');
+  expect(composeSms.mock.calls[0][1]).toContain('25 min old');
 });
 
 test('a fresh fix opens the composer without waiting', async () => {
-  const { sos, compose, locationStore } = setUpStores();
+  const { sos, composeSms, locationStore } = setUpStores();
   locationStore.getState().recordFix(createFix(0));
   void sos.shareLocation(NINO);
   await vi.advanceTimersByTimeAsync(0);
-  expect(compose).toHaveBeenCalledOnce();
+  expect(composeSms).toHaveBeenCalledOnce();
 });
 
 test('a fix stored before the clock was set back is not taken for the current position', async () => {
-  const { sos, compose, locationStore } = setUpStores({
+  const { sos, composeSms, locationStore } = setUpStores({
     getCurrentFix: async () => ({ ...createFix(0), lat: 41.7 }),
   });
   locationStore.getState().recordFix(createFix(-60));
   await sos.shareLocation(NINO);
-  expect(compose.mock.calls[0][1]).toContain('41.7%2C');
+  expect(composeSms.mock.calls[0][1]).toContain('41.7%2C');
 });
 
 test('a second tap during the wait opens one composer', async () => {
-  const { sos, compose } = setUpStores();
+  const { sos, composeSms } = setUpStores();
   void sos.shareLocation(NINO);
   void sos.shareLocation(NINO);
   await vi.advanceTimersByTimeAsync(10_000);
-  expect(compose).toHaveBeenCalledOnce();
+  expect(composeSms).toHaveBeenCalledOnce();
 });
 
 test('the message has its live link although the server never responds', async () => {
-  const { sos, compose, locationStore } = setUpStores();
+  const { sos, composeSms, locationStore } = setUpStores();
   locationStore.getState().recordFix(createFix(0));
   await sos.shareLocation(NINO);
-  expect(compose.mock.calls[0][1]).toMatch(/\nhttps:\/\/server\.test\/l\/[0-9a-f]{32}$/);
+  expect(composeSms.mock.calls[0][1]).toMatch(/\nhttps:\/\/server\.test\/l\/[0-9a-f]{32}$/);
 });

@@ -1,7 +1,7 @@
 import { setTimeout as sleep } from 'node:timers/promises';
 import { expect, test } from 'vitest';
 import { waitUntil } from '../support/check-ins';
-import { holdResponses } from '../support/twilio-server';
+import { delayResponses } from '../support/twilio-server';
 import {
   createTestCluster,
   listPhones,
@@ -14,7 +14,7 @@ test('after kill -9 in mid-send, the other node repeats only the interrupted sen
   const cluster = await createTestCluster();
   const { twilio } = cluster;
   const [nodeA] = await startTwoNodes(cluster, { SMS_CONCURRENCY: '10' });
-  const releaseResponses = holdResponses(twilio);
+  const releaseResponses = delayResponses(twilio);
   const checkIns = await cluster.seedCheckIns(50);
   await waitUntil(() => expect(twilio.requests).toHaveLength(20));
 

@@ -4,7 +4,7 @@ import { startCheckIn, waitUntil } from '../support/check-ins';
 import { SERVER_BUNDLE_PATH } from '../support/cluster';
 import { createInstallClient } from '../support/http-client';
 import { NINO } from '../support/sample-contacts';
-import { holdResponses } from '../support/twilio-server';
+import { delayResponses } from '../support/twilio-server';
 import { createTestCluster, waitForEmptyQueue } from './fault-support';
 
 test('without settings the server exits and names every missing one in one line', () => {
@@ -43,7 +43,7 @@ test('the production server has no /dev routes', async () => {
 test('on SIGTERM a node finishes and records its send before it exits', async () => {
   const cluster = await createTestCluster();
   const node = await cluster.startNode();
-  const releaseResponses = holdResponses(cluster.twilio);
+  const releaseResponses = delayResponses(cluster.twilio);
   await cluster.seedCheckIns(1);
   await waitUntil(() => expect(cluster.twilio.requests).toHaveLength(1));
 

@@ -4,17 +4,17 @@ import { createServer } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { describe, expect, onTestFinished, test } from 'vitest';
 import { waitUntil } from '../support/check-ins';
-import { holdResponses } from '../support/twilio-server';
+import { delayResponses } from '../support/twilio-server';
 import { createTestCluster } from './fault-support';
 
-async function occupyPort() {
+async function bindPort() {
   const server = createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');
   return { port: String(server.address().port), release: () => once(server.close(), 'close') };
 }
 
 async function findFreePort() {
-  const { port, release } = await occupyPort();
+  const { port, release } = await bindPort();
   await release();
   return port;
 }
@@ -59,7 +59,7 @@ describe.each(['start', 'dev:server', 'dev'])('npm run %s', (script) => {
   });
 
   test('reports a busy port in one line', async () => {
-    const { port, release } = await occupyPort();
+    const { port, release } = await bindPort();
     onTestFinished(release);
     const run = await spawnScript(script, { PORT: port });
     expect(await run.stderr).toMatch(new RegExp(`^Port ${port} is already in use.*\\n$`));
@@ -85,7 +85,7 @@ test('on Ctrl-C, npm start finishes and records its send before it exits', async
   const run = await spawnScript('start');
   const { twilio, client, seedCheckIns } = run.cluster;
   await run.waitUntilListening();
-  const releaseResponses = holdResponses(twilio);
+  const releaseResponses = delayResponses(twilio);
   await seedCheckIns(1);
   await waitUntil(() => expect(twilio.requests).toHaveLength(1));
 

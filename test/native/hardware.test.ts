@@ -31,8 +31,8 @@ test('releasing one keep-awake lock leaves the other in force', () => {
   jest.mocked(activateKeepAwakeAsync).mockImplementation(async (tag) => void activeTags.add(tag));
   jest.mocked(deactivateKeepAwake).mockImplementation(async (tag) => void activeTags.delete(tag));
   const keepAwake = createKeepAwake();
-  const releaseFirst = keepAwake.acquire();
-  keepAwake.acquire();
+  const releaseFirst = keepAwake.acquireWakeLock();
+  keepAwake.acquireWakeLock();
   releaseFirst();
   expect(activeTags.size).toBe(1);
 });

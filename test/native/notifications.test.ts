@@ -16,7 +16,7 @@ const REMINDER = {
 const TAP_RESPONSE = { notification: { request: { content: { data: { route: '/check-in' } } } } };
 
 async function scheduleAndGetRequest(overrides = {}) {
-  await createNotifications('en').schedule({ ...REMINDER, ...overrides });
+  await createNotifications('en').scheduleNotification({ ...REMINDER, ...overrides });
   return library.scheduleNotificationAsync.mock.lastCall[0];
 }
 
@@ -60,14 +60,17 @@ test.each([
 });
 
 test('cancel removes both the pending and the delivered notification', async () => {
-  await createNotifications('en').cancel('reminder-10');
+  await createNotifications('en').cancelNotification('reminder-10');
   expect(library.cancelScheduledNotificationAsync).toHaveBeenCalledWith('reminder-10');
   expect(library.dismissNotificationAsync).toHaveBeenCalledWith('reminder-10');
 });
 
 test('cancel does not overtake an earlier schedule', async () => {
   const notifications = createNotifications('en');
-  await Promise.all([notifications.schedule(REMINDER), notifications.cancel(REMINDER.id)]);
+  await Promise.all([
+    notifications.scheduleNotification(REMINDER),
+    notifications.cancelNotification(REMINDER.id),
+  ]);
   expect(library.scheduleNotificationAsync.mock.invocationCallOrder[0]).toBeLessThan(
     library.cancelScheduledNotificationAsync.mock.invocationCallOrder[0],
   );

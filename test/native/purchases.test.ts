@@ -45,7 +45,7 @@ const createProduct = (id: string, fields = {}) => ({
   ...fields,
 });
 
-function answerPurchaseWith(eventName: string, payload: object) {
+function mockPurchaseEvent(eventName: string, payload: object) {
   native.requestPurchase.mockImplementation(async () => void native.emit(eventName, payload));
 }
 
@@ -58,8 +58,8 @@ test('offers carry the store prices, in product order, without products that the
 });
 
 test('a paid purchase is returned unfinished', async () => {
-  answerPurchaseWith('purchase-updated', createPurchase());
-  expect(await purchases.purchase('5d')).toMatchObject({
+  mockPurchaseEvent('purchase-updated', createPurchase());
+  expect(await purchases.purchaseProduct('5d')).toMatchObject({
     kind: 'paid',
     purchase: { token: 'token-1', state: 'unfinished' },
   });
@@ -68,16 +68,16 @@ test('a paid purchase is returned unfinished', async () => {
 });
 
 test('finishing a pass does not consume it', async () => {
-  answerPurchaseWith('purchase-updated', createPurchase());
-  const { purchase } = await purchases.purchase('5d');
+  mockPurchaseEvent('purchase-updated', createPurchase());
+  const { purchase } = await purchases.purchaseProduct('5d');
   await purchase.finish();
   expect(isIos ? native.finishTransaction : native.acknowledgePurchaseAndroid).toHaveBeenCalledTimes(1);
   expect(native.consumePurchaseAndroid).not.toHaveBeenCalled();
 });
 
 test('only a Google Play pass can be consumed', async () => {
-  answerPurchaseWith('purchase-updated', createPurchase());
-  const { purchase } = await purchases.purchase('5d');
+  mockPurchaseEvent('purchase-updated', createPurchase());
+  const { purchase } = await purchases.purchaseProduct('5d');
   await purchase.consume?.();
   expect(native.consumePurchaseAndroid.mock.calls).toEqual(isIos ? [] : [['token-1']]);
 });
@@ -88,8 +88,8 @@ test('the subscription is requested at its base plan', async () => {
     { offerTokenAndroid: 'base', pricingPhasesAndroid: { pricingPhaseList: [{}] } },
   ];
   native.fetchProducts.mockResolvedValue([createProduct('monthly', { subscriptionOffers })]);
-  answerPurchaseWith('purchase-updated', createPurchase({ productId: 'monthly' }));
-  await purchases.purchase('monthly');
+  mockPurchaseEvent('purchase-updated', createPurchase({ productId: 'monthly' }));
+  await purchases.purchaseProduct('monthly');
   const expected = isIos
     ? { request: { apple: { sku: 'monthly' } } }
     : { subscriptionOffers: [{ sku: 'monthly', offerToken: 'base' }] };
@@ -101,18 +101,18 @@ test.each([
   ['purchase-error', { code: 'deferred-payment' }, 'pending'],
   ['purchase-updated', { productId: '5d', purchaseState: 'pending' }, 'pending'],
 ])('the event %s with %j gives %s', async (eventName, payload, expectedKind) => {
-  answerPurchaseWith(eventName, payload);
-  expect(await purchases.purchase('5d')).toEqual({ kind: expectedKind });
+  mockPurchaseEvent(eventName, payload);
+  expect(await purchases.purchaseProduct('5d')).toEqual({ kind: expectedKind });
 });
 
 test('a request that rejects with a cancellation gives cancelled', async () => {
   native.requestPurchase.mockRejectedValue(Object.assign(new Error('Cancelled'), { code: 'user-cancelled' }));
-  expect(await purchases.purchase('5d')).toEqual({ kind: 'cancelled' });
+  expect(await purchases.purchaseProduct('5d')).toEqual({ kind: 'cancelled' });
 });
 
 test('any other store error rejects and leaves no listener', async () => {
-  answerPurchaseWith('purchase-error', { code: 'network-error' });
-  await expect(purchases.purchase('5d')).rejects.toMatchObject({ code: 'network-error' });
+  mockPurchaseEvent('purchase-error', { code: 'network-error' });
+  await expect(purchases.purchaseProduct('5d')).rejects.toMatchObject({ code: 'network-error' });
   expect(native.listenerCount('purchase-updated') + native.listenerCount('purchase-error')).toBe(0);
 });
 
@@ -136,6 +136,6 @@ test('only restore synchronises with the App Store, which can prompt for a passw
   native.getPendingTransactionsIOS.mockResolvedValue([]);
   await purchases.listPurchases();
   expect(native.syncIOS).not.toHaveBeenCalled();
-  await purchases.restore();
+  await purchases.restorePurchases();
   expect(native.syncIOS).toHaveBeenCalledTimes(isIos ? 1 : 0);
 });

@@ -6,7 +6,7 @@ import { Vibration } from 'react-native';
 jest.mock('expo-audio', () => require('./support/library-mocks').createAudioMock());
 
 async function startRinger() {
-  const stop = ringer.start();
+  const stop = ringer.startRinging();
   await flushPromises();
   return { stop, player: jest.mocked(createAudioPlayer).mock.results[0]?.value };
 }
@@ -37,7 +37,7 @@ test('stopping twice cancels the vibration and releases the player once', async 
 });
 
 test('nothing plays if it is stopped before the audio session is ready', async () => {
-  const stop = ringer.start();
+  const stop = ringer.startRinging();
   stop();
   await flushPromises();
   expect(createAudioPlayer).not.toHaveBeenCalled();

@@ -12,20 +12,20 @@ test.each([
   ['116 006', 'tel:116006'],
   ['+995 (32) 227-70-00', 'tel:+995322277000'],
 ])('dialling %s opens %s', async (number, expectedUrl) => {
-  await dialler.dial(number);
+  await dialler.dialNumber(number);
   expect(Linking.openURL).toHaveBeenCalledWith(expectedUrl);
 });
 
 test('dialling rejects on a device with no dialler', async () => {
   jest.mocked(Linking.openURL).mockRejectedValueOnce(new Error('Unable to open URL'));
-  await expect(dialler.dial('112')).rejects.toThrow('Unable to open URL');
+  await expect(dialler.dialNumber('112')).rejects.toThrow('Unable to open URL');
 });
 
 test.each(['sent', 'cancelled', 'unknown'])(
   'the composer result %s is passed on unchanged',
   async (result) => {
     jest.mocked(sendSMSAsync).mockResolvedValue({ result });
-    expect(await smsComposer.compose(['+995555123456'], 'Help')).toBe(result);
+    expect(await smsComposer.composeSms(['+995555123456'], 'Help')).toBe(result);
   },
 );
 

@@ -3,7 +3,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { startCheckIn, startCheckInServer, waitUntil } from '../support/check-ins';
 import { MUM, NINO } from '../support/sample-contacts';
 import { startTestServer } from '../support/test-server';
-import { holdResponses, postStatusCallback, startTwilioServer } from '../support/twilio-server';
+import { delayResponses, postStatusCallback, startTwilioServer } from '../support/twilio-server';
 
 const UNREACHABLE = { MessageStatus: 'undelivered', ErrorCode: '30003' };
 
@@ -68,7 +68,7 @@ test('a number that cannot receive SMS is not retried', async () => {
 
 test('a confirmation in mid-send cancels untried alerts and queues the all-clear behind the send', async () => {
   const { twilio, server, checkIn } = await startWithTwilio([NINO, MUM], { SMS_CONCURRENCY: '1' });
-  const releaseResponses = holdResponses(twilio);
+  const releaseResponses = delayResponses(twilio);
   server.clock.advanceMinutes(15);
   await waitUntil(() => expect(twilio.requests).toHaveLength(1));
   await checkIn.confirm();
@@ -87,7 +87,7 @@ test.each([
   const { twilio, server, checkIn } = await startWithTwilio([NINO], { SMS_CONCURRENCY: '1' });
   const otherNode = await startTestServer({ settings: { DATABASE_URL: server.databaseUrl } });
   await startCheckIn(server.install, { minutes: 60, contacts: [MUM] });
-  holdResponses(twilio);
+  delayResponses(twilio);
   server.clock.advanceMinutes(15);
   await waitUntil(() => expect(twilio.requests).toHaveLength(1));
   if (isConfirmed) await checkIn.confirm();

@@ -159,11 +159,11 @@ test('deleting the last contact cancels the check-in', async () => {
 test("an install can neither read nor change another install's check-in", async () => {
   const server = await startCheckInServer();
   const checkIn = await startCheckIn(server.install);
-  const stranger = await server.createInstall();
-  const attempt = await startCheckIn(stranger, { contacts: [MUM] }, checkIn.id);
+  const otherInstall = await server.createInstall();
+  const attempt = await startCheckIn(otherInstall, { contacts: [MUM] }, checkIn.id);
   const responses = [
     attempt,
-    await stranger.get(checkIn.path),
+    await otherInstall.get(checkIn.path),
     await attempt.confirm(),
     await attempt.extend(),
     await attempt.refresh({ location: { lat: 0, lng: 0 } }),

@@ -55,8 +55,8 @@ test('an update that arrives after the stop does not start the share', async () 
 
 test('knowing the link does not allow another install to move or stop the share', async () => {
   const server = await startShare();
-  const stranger = await server.createInstall();
-  await stranger.put(SHARE_PATH, { ...REPORT, location: { lat: 0, lng: 0 } });
-  await stranger.delete(SHARE_PATH);
+  const otherInstall = await server.createInstall();
+  await otherInstall.put(SHARE_PATH, { ...REPORT, location: { lat: 0, lng: 0 } });
+  await otherInstall.delete(SHARE_PATH);
   expect((await server.anonymous.get(PAGE_PATH)).body).toContain('41.69340, 44.80150');
 });

@@ -6,7 +6,7 @@ async function sendMessage({ settings = {}, purpose = 'alert', response = undefi
   const twilio = await startTwilioServer();
   onTestFinished(twilio.close);
   twilio.respond = () => response;
-  const result = await createTwilioSmsSender({ ...twilio.settings, ...settings }).send(
+  const result = await createTwilioSmsSender({ ...twilio.settings, ...settings }).sendSms(
     { to: '+995555123456', body: 'ანა & Анна', purpose, statusCallbackUrl: 'https://safety.test/status' },
     new AbortController().signal,
   );

@@ -35,7 +35,7 @@ export async function importExtract(fillExtract: (extract: ExtractBuilder) => un
   fillExtract(extract);
   const workingDirectory = createScratchDirectory();
   const outputDirectory = path.join(workingDirectory, 'map-data');
-  writeFileSync(path.join(workingDirectory, 'test.osm.pbf'), extract.encode());
+  writeFileSync(path.join(workingDirectory, 'test.osm.pbf'), extract.encodePbf());
   const logLines: string[] = [];
   await importMapData({
     source: 'test.osm.pbf',

@@ -30,7 +30,7 @@ export async function startSignedInPhone(server: TestServer) {
     storage: createMemoryStorage(),
     secrets: createMemorySecrets(),
     photoLibrary: createMemoryPhotoLibrary(),
-    notifications: { cancelAll: vi.fn() },
+    notifications: { cancelAllNotifications: vi.fn() },
     network: { subscribe: vi.fn() },
     http: { baseUrl: server.url, fetch: vi.fn(fetch) },
   };

@@ -27,7 +27,7 @@ export function createMemorySecrets() {
 export function createTestContext(services: Partial<Services> = {}) {
   const defaultServices = {
     clock: { now: () => new Date() },
-    monotonicClock: { nowMs: () => performance.now() },
+    monotonicClock: { getElapsedMs: () => performance.now() },
     storage: createMemoryStorage(),
     secrets: createMemorySecrets(),
     network: { subscribe: () => () => undefined },

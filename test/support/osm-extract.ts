@@ -88,7 +88,7 @@ export class ExtractBuilder {
     this.relations.push({ id, members, tags });
   }
 
-  encode() {
+  encodePbf() {
     const header = encodeMessage((writer) => {
       for (const feature of this.requiredFeatures) writer.writeStringField(4, feature);
       if (this.headerDate) writer.writeVarintField(32, Date.parse(this.headerDate) / 1000);

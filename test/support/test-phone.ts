@@ -63,11 +63,11 @@ function createSimulatedHardware(server: TestServer) {
     },
     battery: { getPercent: async () => device.batteryPercent },
     haptics: { playImpact: () => undefined },
-    smsComposer: { compose: async (_recipients: string[], text: string) => void composedTexts.push(text) },
+    smsComposer: { composeSms: async (_recipients: string[], text: string) => void composedTexts.push(text) },
     notifications: {
-      schedule: async (notification: LocalNotification) =>
+      scheduleNotification: async (notification: LocalNotification) =>
         void notifications.set(notification.id, notification),
-      cancel: async (id: string) => void notifications.delete(id),
+      cancelNotification: async (id: string) => void notifications.delete(id),
     },
   };
   return { services, notifications, composedTexts, setDevice };

@@ -78,7 +78,7 @@ export async function startTwilioServer() {
 }
 
 /** Delays every response until the returned function is called. */
-export function holdResponses(twilio: Awaited<ReturnType<typeof startTwilioServer>>) {
+export function delayResponses(twilio: Awaited<ReturnType<typeof startTwilioServer>>) {
   let release: (response: undefined) => void;
   const released = new Promise<undefined>((resolve) => (release = resolve));
   twilio.respond = () => released;

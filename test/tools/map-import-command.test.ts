@@ -23,7 +23,7 @@ function encodeExtract(position = getTbilisiPosition(), requiredFeatures: string
   const extract = new ExtractBuilder();
   extract.requiredFeatures.push(...requiredFeatures);
   extract.addNode(position, { amenity: 'police' });
-  return extract.encode();
+  return extract.encodePbf();
 }
 
 function createDirectoryWith(files: Record<string, string | Buffer>) {
@@ -168,7 +168,7 @@ describe('a failed import names the cause and leaves the old files', () => {
     const extract = new ExtractBuilder();
     for (const lat of [40.2, 40.4, 40.6, 40.8, 41, 41.12])
       extract.addNode([44.3, lat], { amenity: 'police' });
-    await expectFailure(writeSource(extract.encode()), 'lies mostly outside the country of Georgia');
+    await expectFailure(writeSource(extract.encodePbf()), 'lies mostly outside the country of Georgia');
   });
 
   test('the download ends early', async () => {

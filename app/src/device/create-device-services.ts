@@ -23,7 +23,7 @@ export function createDeviceServices(apiUrl: string | undefined): Services {
   const deviceLanguageTags = getLocales().map((locale) => locale.languageTag);
   return {
     clock: { now: () => new Date() },
-    monotonicClock: { nowMs: () => performance.now() },
+    monotonicClock: { getElapsedMs: () => performance.now() },
     storage: createStorage(),
     secrets,
     http: createHttpTransport(apiUrl),

@@ -4,7 +4,7 @@ import type { KeepAwake } from '../ports';
 export function createKeepAwake(): KeepAwake {
   let lockCount = 0;
   return {
-    acquire() {
+    acquireWakeLock() {
       // One tag per lock, so that releasing one leaves the others in force.
       const tag = `lock-${++lockCount}`;
       // Both calls reject on Android once the activity is destroyed, when there is no window to keep on.

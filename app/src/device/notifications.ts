@@ -81,13 +81,13 @@ export function createNotifications(systemLang: Lang): Notifications {
     isTimingExact: () => Platform.OS !== 'android' || Platform.Version < ANDROID_12_API_LEVEL,
     openTimingSettings: () => Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM'),
 
-    async schedule(notification) {
+    async scheduleNotification(notification) {
       await channelCreation;
       await ExpoNotifications.scheduleNotificationAsync(buildRequest(notification));
     },
 
-    async cancel(id) {
-      // Waits as `schedule` does, so that it cannot overtake an earlier `schedule` of `id`.
+    async cancelNotification(id) {
+      // Waits as `scheduleNotification` does, so that it cannot overtake an earlier `scheduleNotification` of `id`.
       await channelCreation;
       await Promise.all([
         ExpoNotifications.cancelScheduledNotificationAsync(id),
@@ -95,7 +95,7 @@ export function createNotifications(systemLang: Lang): Notifications {
       ]);
     },
 
-    async cancelAll() {
+    async cancelAllNotifications() {
       await Promise.all([
         ExpoNotifications.cancelAllScheduledNotificationsAsync(),
         ExpoNotifications.dismissAllNotificationsAsync(),

@@ -24,7 +24,7 @@ function getPhotoFile(photoId: string): File {
   return new File(getPhotoDirectory(), `${photoId}.jpg`);
 }
 
-function keepCopy(pickedUri: string): string {
+function storePhotoCopy(pickedUri: string): string {
   const photoId = randomUUID();
   getPhotoDirectory().create({ idempotent: true });
   // Synchronous, so that `deleteCopiesExcept` cannot run before the caller has the ids.
@@ -40,7 +40,7 @@ export const photoLibrary: PhotoLibrary = {
     });
     if (errorCode) throw new Error(`launchImageLibrary failed with errorCode ${errorCode}.`);
     // Android's older picker ignores `selectionLimit`.
-    return assets.slice(0, maxCount).flatMap(({ uri }) => (uri ? [keepCopy(uri)] : []));
+    return assets.slice(0, maxCount).flatMap(({ uri }) => (uri ? [storePhotoCopy(uri)] : []));
   },
 
   findUri(photoId) {

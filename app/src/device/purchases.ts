@@ -107,9 +107,9 @@ async function purchaseProduct(productId: ProductId): Promise<PurchaseResult> {
 export const purchases: PurchaseService = {
   store: Platform.OS === 'ios' ? 'app-store' : 'play-store',
   getOffers,
-  purchase: purchaseProduct,
+  purchaseProduct,
   listPurchases,
-  async restore() {
+  async restorePurchases() {
     await initConnection();
     await restorePurchases();
     return listPurchases();

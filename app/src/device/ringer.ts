@@ -7,7 +7,7 @@ import type { Ringer } from '../ports';
 const VIBRATION_PATTERN_MS = Platform.OS === 'android' ? [0, 1000, 1000] : [0, 500, 1500];
 
 export const ringer: Ringer = {
-  start() {
+  startRinging() {
     let player: AudioPlayer | undefined;
     let isStopped = false;
 

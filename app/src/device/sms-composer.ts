@@ -3,5 +3,5 @@ import type { SmsComposer } from '../ports';
 
 export const smsComposer: SmsComposer = {
   // No isAvailableAsync check: on both platforms, sendSMSAsync itself rejects when there is no composer.
-  compose: async (recipients, body) => (await sendSMSAsync(recipients, body)).result,
+  composeSms: async (recipients, body) => (await sendSMSAsync(recipients, body)).result,
 };

@@ -55,7 +55,7 @@ export function createEntitlementStore(context: AppContext): StoreApi<Entitlemen
   let lastAppliedSequence = 0;
 
   function readClocks(): ClockReading {
-    return { wallMs: clock.now().getTime(), monotonicMs: monotonicClock.nowMs() };
+    return { wallMs: clock.now().getTime(), monotonicMs: monotonicClock.getElapsedMs() };
   }
 
   function updateCacheAge(): void {

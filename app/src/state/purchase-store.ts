@@ -50,7 +50,7 @@ export function createPurchaseStore(context: AppContext): StoreApi<PurchaseState
   const { api, purchases } = context;
   let queueTail: Promise<unknown> = Promise.resolve();
 
-  /** Runs store operations one at a time, so recovery cannot finish a purchase that `buy` is delivering. */
+  /** Runs store operations one at a time, so recovery cannot finish a purchase that `buyAndDeliverProduct` is delivering. */
   function enqueueOperation(run: () => Promise<PurchaseOutcome>): Promise<PurchaseOutcome> {
     const pendingOutcome = queueTail.then(async () => {
       const outcome = await run().catch((): PurchaseOutcome => 'store-failed');
@@ -80,7 +80,7 @@ export function createPurchaseStore(context: AppContext): StoreApi<PurchaseState
     return outcome;
   }
 
-  async function buy(productId: ProductId): Promise<PurchaseOutcome> {
+  async function buyAndDeliverProduct(productId: ProductId): Promise<PurchaseOutcome> {
     for (const owned of await purchases.listPurchases()) {
       const isUnfinished = owned.state === 'unfinished';
       const isBlocking = owned.productId === productId && blocksRepeatPurchase(owned);
@@ -93,7 +93,7 @@ export function createPurchaseStore(context: AppContext): StoreApi<PurchaseState
       await owned.consume?.();
     }
 
-    const result = await purchases.purchase(productId);
+    const result = await purchases.purchaseProduct(productId);
     if (result.kind !== 'paid') return result.kind;
     const delivery = await deliverPurchase(context, result.purchase);
     if (delivery === 'active') return 'unlocked';
@@ -116,8 +116,9 @@ export function createPurchaseStore(context: AppContext): StoreApi<PurchaseState
       if (get().offers?.length === 0) set({ offers: null });
       set({ offers: await purchases.getOffers().catch(() => []) });
     },
-    buyProduct: (productId) => runUserOperation('buy', () => buy(productId)),
-    restorePurchases: () => runUserOperation('restore', async () => deliverAll(await purchases.restore())),
+    buyProduct: (productId) => runUserOperation('buy', () => buyAndDeliverProduct(productId)),
+    restorePurchases: () =>
+      runUserOperation('restore', async () => deliverAll(await purchases.restorePurchases())),
     async recoverPurchases() {
       await enqueueOperation(async () => {
         const owned = await purchases.listPurchases();

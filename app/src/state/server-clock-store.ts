@@ -30,7 +30,7 @@ export function createServerClockStore({
   return createStore<ServerClockState>()((set, get) => {
     /** Returns a value that is constant unless the phone sleeps or its clock is changed. */
     function readClockOriginMs(): number {
-      return clock.now().getTime() - monotonicClock.nowMs();
+      return clock.now().getTime() - monotonicClock.getElapsedMs();
     }
 
     let clockOriginMs = readClockOriginMs();

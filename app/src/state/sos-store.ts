@@ -69,7 +69,7 @@ export function createSosStore(context: AppContext): StoreApi<SosState> {
       const share: ComposedShare = { phase: 'composed', fix, message, outcome: 'unknown' };
       set({ share });
       try {
-        const outcome = await smsComposer.compose(contact ? [contact.phoneE164] : [], message);
+        const outcome = await smsComposer.composeSms(contact ? [contact.phoneE164] : [], message);
         set({ share: { ...share, outcome } });
       } catch {
         // Reopens the sheet in case she closed it during the wait: she must learn that no SMS was composed.

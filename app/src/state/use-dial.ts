@@ -8,6 +8,6 @@ export function useDial(): (number: string) => void {
   const { dialler } = useAppContext();
   const t = useMessages(commonMessages);
   return (number) => {
-    dialler.dial(number).catch(() => showToast(t.diallerFailed(number), 'error'));
+    dialler.dialNumber(number).catch(() => showToast(t.diallerFailed(number), 'error'));
   };
 }

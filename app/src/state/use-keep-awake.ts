@@ -4,5 +4,5 @@ import { useAppContext } from './app-context';
 /** Keeps the display on while the calling component is mounted. */
 export function useKeepAwake(): void {
   const { keepAwake } = useAppContext();
-  useEffect(() => keepAwake.acquire(), [keepAwake]);
+  useEffect(() => keepAwake.acquireWakeLock(), [keepAwake]);
 }

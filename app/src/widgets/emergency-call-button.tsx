@@ -8,6 +8,8 @@ import { Button } from '../ui/button';
 
 export function EmergencyCallButton(): ReactElement {
   const t = useMessages(commonMessages);
-  const dial = useDial();
-  return <Button variant="danger" icon={Phone} label={t.call112} onPress={() => dial(EMERGENCY_NUMBER)} />;
+  const dialNumber = useDial();
+  return (
+    <Button variant="danger" icon={Phone} label={t.call112} onPress={() => dialNumber(EMERGENCY_NUMBER)} />
+  );
 }

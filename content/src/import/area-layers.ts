@@ -8,7 +8,7 @@ import { listAreas } from './polygons';
 import { getName } from './properties';
 import type { Extract } from './read-extract';
 import { getParkKind, isWater } from './tags';
-import { takeWithinBudget, VERTEX_BUDGETS } from './vertex-budget';
+import { takeItemsWithinBudget, VERTEX_BUDGETS } from './vertex-budget';
 
 type Polygons = MapFeature<Polygon>[];
 
@@ -34,7 +34,11 @@ function buildPolygons(extract: Extract, { isInGeorgia }: Boundaries, layer: Are
   const largestFirst = measuredFeatures
     .sort((first, second) => second.areaM2 - first.areaM2)
     .map(({ feature }) => feature);
-  return takeWithinBudget(largestFirst, layer.budget, ({ geometry }) => geometry.coordinates.flat().length);
+  return takeItemsWithinBudget(
+    largestFirst,
+    layer.budget,
+    ({ geometry }) => geometry.coordinates.flat().length,
+  );
 }
 
 export function buildWater(extract: Extract, boundaries: Boundaries): Polygons {

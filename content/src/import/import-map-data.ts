@@ -7,7 +7,7 @@ import { checkOutputDirectory, writeMapData } from './output-directory';
 import { buildPlaces, buildSettlements } from './point-layers';
 import type { ImportContext } from './progress';
 import { readExtract, type Extract } from './read-extract';
-import { withSourceFile } from './source-file';
+import { readSourceFile } from './source-file';
 import { selectStreets } from './streets';
 import { createRemotenessMeter } from './town-areas';
 
@@ -49,7 +49,7 @@ function buildMapData(extract: Extract, content: Content): { data: MapData; warn
 export async function importMapData(options: ImportOptions): Promise<void> {
   const { source, outputDirectory, log } = options;
   checkOutputDirectory(outputDirectory);
-  const extract = await withSourceFile(options, (filePath) => readExtract(filePath, options));
+  const extract = await readSourceFile(options, (filePath) => readExtract(filePath, options));
 
   log('Building layers');
   const { data, warnings } = buildMapData(extract, options.content);

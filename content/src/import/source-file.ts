@@ -39,7 +39,7 @@ function rethrowAs(summary: string): (error: Error) => never {
 }
 
 /** Calls `readFile` with a local path of `source`. A download is deleted afterwards. */
-export async function withSourceFile<Result>(
+export async function readSourceFile<Result>(
   options: SourceOptions,
   readFile: (filePath: string) => Promise<Result>,
 ): Promise<Result> {

@@ -7,7 +7,7 @@ import { getNames, getStructureFlags } from './properties';
 import type { Extract, OsmWay } from './read-extract';
 import { getHighwayKind, isPublicRoad, isWalkable } from './tags';
 import type { RemotenessMeter } from './town-areas';
-import { takeWithinBudget, VERTEX_BUDGETS } from './vertex-budget';
+import { takeItemsWithinBudget, VERTEX_BUDGETS } from './vertex-budget';
 
 const STREET_TOLERANCE_M = 2.5;
 
@@ -58,7 +58,7 @@ export function selectStreets(
     .filter(({ street }) => street.geometry.coordinates.length >= 2)
     .sort((first, second) => first.rank - second.rank);
 
-  const selected = takeWithinBudget(
+  const selected = takeItemsWithinBudget(
     rankedStreets,
     VERTEX_BUDGETS.streets,
     ({ street }) => street.geometry.coordinates.length,

@@ -11,7 +11,7 @@ export const VERTEX_BUDGETS = {
 const TOLERANCE_STEPS_M = [5, 10, 20, 40, 80];
 
 /** Returns the longest prefix of `items` that has at most `budget` vertices. */
-export function takeWithinBudget<Item>(
+export function takeItemsWithinBudget<Item>(
   items: Item[],
   budget: number,
   countVertices: (item: Item) => number,

@@ -9,7 +9,7 @@ import { foldText } from '@travel-safety/domain/text/normalize';
 import { distance } from '@turf/distance';
 import type { ExcludedPlaces } from './excluded-places';
 import type { MapData, MapProperties } from './map-data';
-import { capitalize, NameTable } from './name-table';
+import { capitalizeFirstLetter, NameTable } from './name-table';
 
 interface Candidate extends Pick<Place, 'category' | 'lat' | 'lng'> {
   name?: LocalizedText;
@@ -117,9 +117,9 @@ export function mergePlaces(
     accepted.push(candidate);
   }
   const placeNames = nameTable.names.map(({ en, ka, ru }) => ({
-    en: capitalize(en),
+    en: capitalizeFirstLetter(en),
     ka,
-    ru: capitalize(ru),
+    ru: capitalizeFirstLetter(ru),
   }));
   return { places: [...placeById.values()], placeNames };
 }

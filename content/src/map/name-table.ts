@@ -22,7 +22,7 @@ const RUSSIAN_IN_LATIN = 'a,b,v,g,d,e,yo,zh,z,i,y,k,l,m,n,o,p,r,s,t,u,f,kh,ts,ch
 function romanizeRussian(text: string): string {
   return text.replace(/[а-яё]/giu, (letter) => {
     const latin = RUSSIAN_IN_LATIN[RUSSIAN_ALPHABET.indexOf(letter.toLowerCase())] ?? '';
-    return letter === letter.toLowerCase() ? latin : capitalize(latin);
+    return letter === letter.toLowerCase() ? latin : capitalizeFirstLetter(latin);
   });
 }
 
@@ -36,7 +36,7 @@ function foldToAscii(text: string): string {
     .trim();
 }
 
-export function capitalize(text: string): string {
+export function capitalizeFirstLetter(text: string): string {
   return text.replace(/^[a-zа-я]/u, (letter) => letter.toUpperCase());
 }
 

@@ -1,4 +1,4 @@
-import { type Script, transliterate } from '@travel-safety/domain/text/transliterate';
+import { type Script, transliterateText } from '@travel-safety/domain/text/transliterate';
 import { GENERIC_TERMS } from './generic-terms';
 
 // "Of the street" and "named after", which the other languages leave out.
@@ -31,12 +31,14 @@ function toNominative(words: string): string {
   return ending ? words.replace(...ending) : words;
 }
 
-function spellProperName(georgian: string, script: Script): string {
+function transliterateProperName(georgian: string, script: Script): string {
   const text = SPELLING_EXCEPTIONS.reduce(
     (result, exception) => result.replace(exception.pattern, exception[script]),
     georgian,
   );
-  return transliterate(text, script).replace(/(?<![\p{L}\p{N}'])\p{Ll}/gu, (letter) => letter.toUpperCase());
+  return transliterateText(text, script).replace(/(?<![\p{L}\p{N}'])\p{Ll}/gu, (letter) =>
+    letter.toUpperCase(),
+  );
 }
 
 function joinWords(...parts: string[]): string {
@@ -56,13 +58,16 @@ export function translateName(georgianName: string): { en: string; ru: string } 
 
   const term = GENERIC_TERMS.find(([ka]) => paddedText.includes(` ${ka} `));
   if (!term)
-    return { en: spellProperName(georgianName, 'latin'), ru: spellProperName(georgianName, 'cyrillic') };
+    return {
+      en: transliterateProperName(georgianName, 'latin'),
+      ru: transliterateProperName(georgianName, 'cyrillic'),
+    };
 
   const [ka, en, ru] = term;
   const [before = '', ...after] = paddedText.split(` ${ka} `).map((part) => part.trim());
   const properName = joinWords(toNominative(before), ...after);
   return {
-    en: joinWords(spellProperName(properName, 'latin'), en, ...ordinals),
-    ru: joinWords(ru, spellProperName(properName, 'cyrillic'), ...ordinals),
+    en: joinWords(transliterateProperName(properName, 'latin'), en, ...ordinals),
+    ru: joinWords(ru, transliterateProperName(properName, 'cyrillic'), ...ordinals),
   };
 }

@@ -6,14 +6,14 @@ export const battery: Battery = {
 };
 
 export const keepAwake: KeepAwake = {
-  acquire() {
+  acquireWakeLock() {
     recordEvent({ kind: 'keep-awake', target: 'on' });
     return () => recordEvent({ kind: 'keep-awake', target: 'off' });
   },
 };
 
 export const ringer: Ringer = {
-  start() {
+  startRinging() {
     recordEvent({ kind: 'ringer', target: 'on' });
     return () => recordEvent({ kind: 'ringer', target: 'off' });
   },

@@ -42,13 +42,13 @@ export const notifications: Notifications = {
   requestPermission: async () => requestPermission('notificationPermission'),
   isTimingExact: () => simulatedDevice.getState().isNotificationTimingExact,
   openTimingSettings: async () => recordEvent({ kind: 'settings', target: 'exact alarms' }),
-  async schedule({ at, ...content }) {
+  async scheduleNotification({ at, ...content }) {
     simulatedDevice.setState({
       pendingNotifications: [...getPendingExcept(content.id), { ...content, atMs: at.getTime() }],
     });
   },
-  cancel: async (id) => simulatedDevice.setState({ pendingNotifications: getPendingExcept(id) }),
-  cancelAll: async () => simulatedDevice.setState({ pendingNotifications: [] }),
+  cancelNotification: async (id) => simulatedDevice.setState({ pendingNotifications: getPendingExcept(id) }),
+  cancelAllNotifications: async () => simulatedDevice.setState({ pendingNotifications: [] }),
   subscribeToTaps(listener) {
     tapListeners.add(listener);
     return () => tapListeners.delete(listener);

@@ -2,11 +2,11 @@ import type { Dialler, SmsComposer, SystemActions } from '@travel-safety/app/src
 import { recordEvent, simulatedDevice } from '../simulated-device';
 
 export const dialler: Dialler = {
-  dial: async (number) => recordEvent({ kind: 'dialler', target: number }),
+  dialNumber: async (number) => recordEvent({ kind: 'dialler', target: number }),
 };
 
 export const smsComposer: SmsComposer = {
-  async compose(recipients, body) {
+  async composeSms(recipients, body) {
     const { composerResult } = simulatedDevice.getState();
     if (composerResult === 'error') throw new Error('SMS is not available on this device.');
     recordEvent({ kind: 'sms-composer', target: recipients.join(', '), text: body });

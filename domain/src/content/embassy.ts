@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { LocalizedText } from '../language';
+import { NORTH_WEST_LIMIT, SOUTH_EAST_LIMIT } from '../map/camera';
 import { localizedTextSchema, recordIdSchema, sourceIdsSchema } from './common';
 import { countryCodeSchema } from './country';
 import { validPhoneSchema } from './phone-number';
@@ -21,8 +22,8 @@ const missionRecordSchema = z.strictObject({
   website: z.url({ protocol: /^https?$/ }).optional(),
   position: z
     .strictObject({
-      lat: z.number().min(41).max(43.6),
-      lng: z.number().min(40).max(46.8),
+      lat: z.number().min(SOUTH_EAST_LIMIT.lat).max(NORTH_WEST_LIMIT.lat),
+      lng: z.number().min(NORTH_WEST_LIMIT.lng).max(SOUTH_EAST_LIMIT.lng),
       sourceIds: sourceIdsSchema,
     })
     .optional(),

@@ -2,7 +2,7 @@ import type { LatLng } from '../geo/coordinates';
 import type { Atlas } from './atlas';
 import { isWithinMapLimits } from './camera';
 import { getSegmentDistance, isInRing, listRingSegments, toPoints } from './planar';
-import { getMetresPerPixel, project } from './projection';
+import { getMetresPerPixel, projectPoint } from './projection';
 
 const LAND_ZOOM = 9;
 // A beach, a pier or a border post can lie this far outside the simplified outline of the land.
@@ -18,7 +18,7 @@ export function isAbroad(atlas: Atlas | null, position: LatLng): boolean {
   const { land } = atlas.tiles.getLayers(viewport, getToleranceAt(LAND_ZOOM));
   if (!land) return true;
 
-  const point = project(position, land.unitZoom);
+  const point = projectPoint(position, land.unitZoom);
   const rings = land.batches.flat().map(({ coordinates }) => listRingSegments(toPoints(coordinates)));
   if (rings.some((ring) => isInRing(point, ring))) return false;
   const tolerance = getToleranceAt(land.unitZoom);

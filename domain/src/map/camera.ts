@@ -1,6 +1,6 @@
 import type { LatLng } from '../geo/coordinates';
 import { type Box, getBoundingBox, type Point } from './planar';
-import { project, unproject } from './projection';
+import { projectPoint, unprojectPoint } from './projection';
 
 export interface Camera extends LatLng {
   zoom: number;
@@ -44,13 +44,13 @@ export function isWithinMapLimits({ lat, lng }: LatLng): boolean {
 
 /** Returns the world pixel at the top left corner of `viewport`. Screen points are relative to it. */
 export function getViewportOrigin(viewport: Viewport): Point {
-  const centre = project(viewport, viewport.zoom);
+  const centre = projectPoint(viewport, viewport.zoom);
   return { x: centre.x - viewport.width / 2, y: centre.y - viewport.height / 2 };
 }
 
 /** Returns `viewport` plus `margin` screen pixels on each side, in world pixels at `unitZoom`. */
 export function getViewportBox(viewport: Viewport, margin: number, unitZoom: number): Box {
-  const { x, y } = project(viewport, unitZoom);
+  const { x, y } = projectPoint(viewport, unitZoom);
   const unitsPerPixel = 2 ** (unitZoom - viewport.zoom);
   const halfWidth = (viewport.width / 2 + margin) * unitsPerPixel;
   const halfHeight = (viewport.height / 2 + margin) * unitsPerPixel;
@@ -65,19 +65,19 @@ export function createScreenTransform(viewport: Viewport, unitZoom: number): (po
 }
 
 export function toScreenPoint(viewport: Viewport, position: LatLng): Point {
-  return createScreenTransform(viewport, 0)(project(position, 0));
+  return createScreenTransform(viewport, 0)(projectPoint(position, 0));
 }
 
 export function toPosition(viewport: Viewport, screenPoint: Point): LatLng {
   const origin = getViewportOrigin(viewport);
-  return unproject({ x: origin.x + screenPoint.x, y: origin.y + screenPoint.y }, viewport.zoom);
+  return unprojectPoint({ x: origin.x + screenPoint.x, y: origin.y + screenPoint.y }, viewport.zoom);
 }
 
 /** Returns the camera at `zoom` that shows `position` at `screenPoint`. */
 function alignCamera(position: LatLng, screenPoint: Point, zoom: number, size: Size): Camera {
-  const { x, y } = project(position, zoom);
+  const { x, y } = projectPoint(position, zoom);
   const centre = { x: x + size.width / 2 - screenPoint.x, y: y + size.height / 2 - screenPoint.y };
-  return clampCamera({ ...unproject(centre, zoom), zoom });
+  return clampCamera({ ...unprojectPoint(centre, zoom), zoom });
 }
 
 /** Changes the zoom by `zoomDelta` and keeps the position under `screenPoint` in place. */
@@ -103,12 +103,12 @@ export function fitCamera(
   insets: Insets,
   maxZoom = DEFAULT_MAX_FIT_ZOOM,
 ): Camera {
-  const box = getBoundingBox(positions.map((position) => project(position, 0)));
+  const box = getBoundingBox(positions.map((position) => projectPoint(position, 0)));
   const freeWidth = size.width - 2 * FIT_PADDING;
   const freeHeight = Math.max(size.height / 4, size.height - insets.top - insets.bottom - 2 * FIT_PADDING);
   const scale = Math.min(freeWidth / (box.maxX - box.minX), freeHeight / (box.maxY - box.minY));
   const zoom = Math.max(MIN_ZOOM, Math.min(maxZoom, Math.log2(scale)));
-  const centre = unproject({ x: (box.minX + box.maxX) / 2, y: (box.minY + box.maxY) / 2 }, 0);
+  const centre = unprojectPoint({ x: (box.minX + box.maxX) / 2, y: (box.minY + box.maxY) / 2 }, 0);
   return centreCamera(centre, zoom, size, insets);
 }
 

@@ -3,7 +3,7 @@ import { getDistanceFromLine } from 'geolib';
 import type { Polygon } from '../content/geography';
 import type { LatLng } from '../geo/coordinates';
 import { getSegmentDistance, isInRing, listRingSegments, type Segment } from './planar';
-import { getMetresPerPixel, project, unproject } from './projection';
+import { getMetresPerPixel, projectPoint, unprojectPoint } from './projection';
 
 // Over a few kilometres, planar and spherical distances differ by far less than this ratio.
 const PLANAR_ERROR_RATIO = 1.01;
@@ -25,7 +25,7 @@ export class OutlineIndex<Area extends { polygon: Polygon }> {
 
   constructor(private readonly areas: Area[]) {
     this.segments = areas.flatMap(({ polygon }, areaIndex) =>
-      listRingSegments(polygon.map(([lat, lng]) => project({ lat, lng }, 0))).map(({ start, end }) => ({
+      listRingSegments(polygon.map(([lat, lng]) => projectPoint({ lat, lng }, 0))).map(({ start, end }) => ({
         start,
         end,
         areaIndex,
@@ -45,7 +45,7 @@ export class OutlineIndex<Area extends { polygon: Polygon }> {
 
   /** Visits only the segments that one ray crosses, so it suits outlines with thousands of vertices. */
   findContaining(position: LatLng): Area | undefined {
-    const point = project(position, 0);
+    const point = projectPoint(position, 0);
     const segments = this.searchSegments(point.x, point.y, Infinity, point.y);
     return this.areas.find((_, index) =>
       isInRing(
@@ -57,7 +57,7 @@ export class OutlineIndex<Area extends { polygon: Polygon }> {
 
   /** Returns the area with the nearest outline within `maxDistanceM`. The earlier area wins a tie. */
   findNearest(position: LatLng, maxDistanceM: number): OutlineMatch<Area> | undefined {
-    const point = project(position, 0);
+    const point = projectPoint(position, 0);
     const metresPerUnit = getMetresPerPixel(position.lat, 0);
     const radius = (maxDistanceM * PLANAR_ERROR_RATIO) / metresPerUnit;
     const segments = this.searchSegments(
@@ -74,7 +74,7 @@ export class OutlineIndex<Area extends { polygon: Polygon }> {
       .filter((_, index) => (planarDistancesM[index] as number) <= planarLimitM)
       .map(({ start, end, areaIndex }) => ({
         areaIndex,
-        distanceM: getDistanceFromLine(position, unproject(start, 0), unproject(end, 0)),
+        distanceM: getDistanceFromLine(position, unprojectPoint(start, 0), unprojectPoint(end, 0)),
       }))
       .sort((first, second) => first.distanceM - second.distanceM || first.areaIndex - second.areaIndex);
     if (!nearest || nearest.distanceM > maxDistanceM) return undefined;

@@ -6,13 +6,13 @@ const WORLD_SIZE = 256;
 const EQUATOR_LENGTH_M = 40_075_017;
 
 /** Returns the pixel of `position` in the world at `zoom`. */
-export function project({ lat, lng }: LatLng, zoom: number): Point {
+export function projectPoint({ lat, lng }: LatLng, zoom: number): Point {
   const worldSize = WORLD_SIZE * 2 ** zoom;
   const mercatorY = Math.asinh(Math.tan((lat * Math.PI) / 180));
   return { x: (lng / 360 + 0.5) * worldSize, y: (0.5 - mercatorY / (2 * Math.PI)) * worldSize };
 }
 
-export function unproject({ x, y }: Point, zoom: number): LatLng {
+export function unprojectPoint({ x, y }: Point, zoom: number): LatLng {
   const worldSize = WORLD_SIZE * 2 ** zoom;
   const mercatorY = (0.5 - y / worldSize) * 2 * Math.PI;
   return { lat: (Math.atan(Math.sinh(mercatorY)) * 180) / Math.PI, lng: (x / worldSize - 0.5) * 360 };

@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { transliterate, transliterateForPronunciation } from './transliterate';
+import { transliterateText, transliterateForPronunciation } from './transliterate';
 
 test.each([
   ['მცხეთა', 'mtskheta', 'мцхета'],
@@ -8,12 +8,12 @@ test.each([
   ['ერეკლე II', 'erekle II', 'эрекле II'],
   ['ბორჯომი', 'borjomi', 'борджоми'],
 ])('spells %s as road signs do', (georgian, latin, cyrillic) => {
-  expect(transliterate(georgian, 'latin')).toBe(latin);
-  expect(transliterate(georgian, 'cyrillic')).toBe(cyrillic);
+  expect(transliterateText(georgian, 'latin')).toBe(latin);
+  expect(transliterateText(georgian, 'cyrillic')).toBe(cyrillic);
 });
 
 test('treats Mtavruli as ordinary letters', () => {
-  expect(transliterate('თბილისი'.toUpperCase(), 'latin')).toBe('tbilisi');
+  expect(transliterateText('თბილისი'.toUpperCase(), 'latin')).toBe('tbilisi');
 });
 
 test('marks ejectives for pronunciation', () => {

@@ -20,14 +20,14 @@ function transliterateLetters(word: string, script: Script): string {
 }
 
 /** Spells the Georgian words of `text` as road signs do, in lower case. Other characters are unchanged. */
-export function transliterate(text: string, script: Script): string {
+export function transliterateText(text: string, script: Script): string {
   // Signs write the letter ყ as "k": Kazbegi, Kvareli.
   return text.replace(GEORGIAN_WORD, (word) =>
     transliterateLetters(word.toLowerCase().replaceAll('ყ', 'კ'), script),
   );
 }
 
-/** Like `transliterate`, but marks each ejective consonant with an apostrophe, as a pronunciation guide needs. */
+/** Like `transliterateText`, but marks each ejective consonant with an apostrophe, as a pronunciation guide needs. */
 export function transliterateForPronunciation(text: string, script: Script): string {
   return text.replace(GEORGIAN_WORD, (word) =>
     transliterateLetters(word.toLowerCase().replace(EJECTIVE, '$&’'), script),

@@ -9,7 +9,7 @@ import {
   type Segment,
   toPoints,
 } from '../map/planar';
-import { getMetresPerPixel, project, unproject } from '../map/projection';
+import { getMetresPerPixel, projectPoint, unprojectPoint } from '../map/projection';
 import type { SceneLayer, TileSource } from '../map/scene/tile-source';
 import { listLineSegments } from './pack/grid';
 
@@ -38,13 +38,13 @@ function getMaxInsideFraction(line: Segment, ring: Segment[]): number {
 /** True when the straight line crosses the state border, the coast or a lake. Always false without map data. */
 export function isAcrossBarrier(tiles: TileSource, origin: LatLng, destination: LatLng): boolean {
   const projectLine = (zoom: number): Segment => ({
-    start: project(origin, zoom),
-    end: project(destination, zoom),
+    start: projectPoint(origin, zoom),
+    end: projectPoint(destination, zoom),
   });
   const { start, end } = projectLine(BARRIER_ZOOM);
   const lengthM = getPointDistance(start, end) * getMetresPerPixel(origin.lat, BARRIER_ZOOM);
   const viewport = {
-    ...unproject(interpolatePoint(start, end, 0.5), BARRIER_ZOOM),
+    ...unprojectPoint(interpolatePoint(start, end, 0.5), BARRIER_ZOOM),
     zoom: BARRIER_ZOOM,
     width: Math.abs(end.x - start.x),
     height: Math.abs(end.y - start.y),

@@ -4,7 +4,7 @@ import type { LocalizedText } from '../language';
 import type { Atlas } from '../map/atlas';
 import { CATEGORY_NAMES, type MapPlace } from '../map/places';
 import { getPointDistance } from '../map/planar';
-import { getMetresPerPixel, project } from '../map/projection';
+import { getMetresPerPixel, projectPoint } from '../map/projection';
 import { type Bearing, getSafeBearing } from './bearing';
 import { getMapName } from './map-name';
 import { getMetresPerUnit, getSegmentBox, toGridPoint, toLatLng } from './pack/grid';
@@ -41,7 +41,7 @@ export function listNearbyPlaces(
   categories: PlaceCategory[],
   radiusM: number,
 ): Candidate<MapPlace>[] {
-  const centre = project(position, 0);
+  const centre = projectPoint(position, 0);
   const metresPerPixel = getMetresPerPixel(position.lat, 0);
   const box = getSegmentBox({ start: centre, end: centre }, radiusM / metresPerPixel);
   return atlas.placeGroups

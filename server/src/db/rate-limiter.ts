@@ -15,14 +15,14 @@ export type RateLimitResult =
 
 export interface RateLimiter {
   /** Counts `cost` against `limit` for `subject`. Pass a transaction as `db` to undo the count on rollback. */
-  consume(db: Database, limit: RateLimit, subject: string, cost?: number): Promise<RateLimitResult>;
+  consumeQuota(db: Database, limit: RateLimit, subject: string, cost?: number): Promise<RateLimitResult>;
   deleteExpired(db: Database): Promise<void>;
 }
 
 /** Fixed windows shared by all nodes. Not rate-limiter-flexible: it reads the system clock and joins no transaction. */
 export function createRateLimiter(clock: Clock, secretKey: string): RateLimiter {
   return {
-    async consume(db, limit, subject, cost = 1) {
+    async consumeQuota(db, limit, subject, cost = 1) {
       const now = clock.now();
       const window = await db
         .insertInto('rate_limits')

@@ -37,7 +37,7 @@ export function createSmtpMailSender(environment: Environment): MailSender | und
   });
 
   return {
-    async send(message) {
+    async sendMail(message) {
       try {
         await transport.sendMail({ ...message, from: settings.SMTP_FROM });
         return { ok: true };

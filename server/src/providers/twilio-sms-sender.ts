@@ -58,7 +58,7 @@ export function createTwilioSmsSender(settings: TwilioSettings): SmsSender {
   const authorization = `Basic ${Buffer.from(`${TWILIO_ACCOUNT_SID}:${TWILIO_AUTH_TOKEN}`).toString('base64')}`;
 
   return {
-    async send(message, signal): Promise<SmsResult> {
+    async sendSms(message, signal): Promise<SmsResult> {
       try {
         const response = await fetch(messagesUrl, {
           method: 'POST',

@@ -113,7 +113,7 @@ test('without a mail sender, e-mail answers unavailable', async () => {
 });
 
 test('a number that the provider refuses is reported as unreachable', async () => {
-  const smsSender = { send: async () => ({ ok: false, fault: 'recipient', errorCode: '21614' }) };
+  const smsSender = { sendSms: async () => ({ ok: false, fault: 'recipient', errorCode: '21614' }) };
   const { install } = await startCheckInServer({ smsSender });
   expect((await requestCode(install, PHONE)).body.code).toBe('address_unreachable');
 });

@@ -6,7 +6,7 @@ const MESSAGE = { to: 'anna@example.com', subject: 'შესვლის კო
 
 test('Georgian and Russian text arrives intact', async () => {
   const { mails, settings } = await startSmtpServer();
-  expect(await createSmtpMailSender(settings)!.send(MESSAGE)).toEqual({ ok: true });
+  expect(await createSmtpMailSender(settings)!.sendMail(MESSAGE)).toEqual({ ok: true });
   expect(mails).toMatchObject([
     { recipients: [MESSAGE.to], subject: MESSAGE.subject, text: expect.stringContaining(MESSAGE.text) },
   ]);
@@ -15,12 +15,12 @@ test('Georgian and Russian text arrives intact', async () => {
 test('a wrong password resolves to its error code', async () => {
   const { settings } = await startSmtpServer();
   const sender = createSmtpMailSender({ ...settings, SMTP_PASSWORD: 'wrong' })!;
-  expect(await sender.send(MESSAGE)).toEqual({ ok: false, errorCode: 'EAUTH' });
+  expect(await sender.sendMail(MESSAGE)).toEqual({ ok: false, errorCode: 'EAUTH' });
 });
 
 test('by default nothing is sent to a server without TLS', async () => {
   const { mails, settings } = await startSmtpServer();
-  const result = await createSmtpMailSender({ ...settings, SMTP_TLS: undefined })!.send(MESSAGE);
+  const result = await createSmtpMailSender({ ...settings, SMTP_TLS: undefined })!.sendMail(MESSAGE);
   expect(result).toEqual({ ok: false, errorCode: 'ETLS' });
   expect(mails).toEqual([]);
 });

@@ -9,7 +9,7 @@ import {
   listRingSegments,
   toPoints,
 } from '@travel-safety/domain/map/planar';
-import { unproject } from '@travel-safety/domain/map/projection';
+import { unprojectPoint } from '@travel-safety/domain/map/projection';
 import type { Scene } from '@travel-safety/domain/map/scene/scene';
 import type { LatLng as Coordinate } from 'react-native-maps';
 import type { AreaLayerId, LineLayerId } from '../../map/map-style';
@@ -90,7 +90,7 @@ function selectOverlays(scene: Scene, layerId: AreaLayerId | LineLayerId, maxCou
   const isArea = AREA_LAYER_IDS.some((areaLayerId) => areaLayerId === layerId);
   const viewBox = getViewportBox(scene.viewport, scene.margin, layer.unitZoom);
   const toCoordinates = ({ coordinates }: Shape): Coordinate[] =>
-    toPoints(coordinates).map((point) => toCoordinate(unproject(point, layer.unitZoom)));
+    toPoints(coordinates).map((point) => toCoordinate(unprojectPoint(point, layer.unitZoom)));
   return layer.batches
     .flatMap((batch) => listCandidates(batch, isArea).filter(({ box }) => doBoxesOverlap(box, viewBox)))
     .sort((first, second) => getDiagonal(second.box) - getDiagonal(first.box))

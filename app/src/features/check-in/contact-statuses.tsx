@@ -38,7 +38,7 @@ export function ContactStatuses({ checkIn, phase }: { checkIn: CheckIn; phase: C
   const t = useMessages(checkInStatusMessages);
   const savedContacts = useAppStore(createContactsStore, (state) => state.contacts);
   const { isSyncing, syncContacts } = useContactSync();
-  const dial = useDial();
+  const dialNumber = useDial();
 
   return (
     <Section title={t.contactsTitle}>
@@ -58,7 +58,7 @@ export function ContactStatuses({ checkIn, phase }: { checkIn: CheckIn; phase: C
                     icon={Phone}
                     color="primary"
                     label={t.callContact(name)}
-                    onPress={() => dial(phoneE164)}
+                    onPress={() => dialNumber(phoneE164)}
                   />
                 )
               }

@@ -26,7 +26,7 @@ export function EndedScreen({
   const t = useMessages(checkInStatusMessages);
   const setup = useMessages(checkInSetupMessages);
   const contacts = useAppStore(createContactsStore, (state) => state.contacts);
-  const dial = useDial();
+  const dialNumber = useDial();
 
   return (
     <Screen title={setup.title} footer={<Button label={t.done} onPress={navigateBack} />}>
@@ -43,7 +43,7 @@ export function EndedScreen({
               variant="secondary"
               icon={Phone}
               label={t.callContact(name)}
-              onPress={() => dial(phoneE164)}
+              onPress={() => dialNumber(phoneE164)}
             />
           ))}
         </Notice>

@@ -43,7 +43,7 @@ export function SetupScreen(defaults: SetupDefaults): ReactElement {
   }
 
   const footer = isOnline ? (
-    <Button label={t.start} isBusy={form.isStarting} onPress={form.submit} />
+    <Button label={t.start} isBusy={form.isStarting} onPress={form.submitForm} />
   ) : (
     <LocalReminderButton variant="primary" minutes={form.minutes} />
   );

@@ -9,7 +9,7 @@ export function useComposeSms(): (phoneE164: string, text: string) => Promise<vo
   const { smsComposer, system } = useAppContext();
   return async (phoneE164, text) => {
     try {
-      await smsComposer.compose([phoneE164], text);
+      await smsComposer.composeSms([phoneE164], text);
     } catch {
       showToast(t.outcomes.failed.title, 'error');
       await system.shareText(text);

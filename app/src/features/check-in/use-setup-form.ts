@@ -28,7 +28,7 @@ interface SetupForm {
   setMinutes(minutes: number): void;
   setNote(note: string): void;
   setName(name: string): void;
-  submit(): Promise<void>;
+  submitForm(): Promise<void>;
 }
 
 export function useSetupForm({ initialMinutes, initialNote = '' }: SetupDefaults): SetupForm {
@@ -56,7 +56,7 @@ export function useSetupForm({ initialMinutes, initialNote = '' }: SetupDefaults
     return { title: t.notStarted, body: t.errors[hasOwnText ? errorCode : 'other'] };
   }
 
-  async function submit(): Promise<void> {
+  async function submitForm(): Promise<void> {
     setSubmitted(true);
     if (!parsedName.ok) return showToast(nameErrors[parsedName.reason]);
     Keyboard.dismiss();
@@ -88,6 +88,6 @@ export function useSetupForm({ initialMinutes, initialNote = '' }: SetupDefaults
     setMinutes,
     setNote,
     setName,
-    submit,
+    submitForm,
   };
 }

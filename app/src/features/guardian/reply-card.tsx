@@ -49,12 +49,12 @@ export function ReplyCard({ exchange, reply }: { exchange: Exchange; reply: Repl
   const t = useMessages(guardianMessages);
   const lang = useLang();
   const styles = useStyles();
-  const dial = useDial();
+  const dialNumber = useDial();
   const confirm = useConfirm();
   const reportReply = useAppStore(createChatStore, (chat) => chat.reportReply);
 
   function runAction({ kind, target }: ReplyAction): void {
-    if (kind === 'dial') dial(target);
+    if (kind === 'dial') dialNumber(target);
     else router.navigate(ROUTE_PREFIXES[kind] + encodeURIComponent(target));
   }
 

@@ -1,3 +1,4 @@
+import { getFirstSentence } from '@travel-safety/domain/text/first-sentence';
 import { pack } from '@travel-safety/content/pack';
 import { SCAM_CATEGORIES } from '@travel-safety/domain/content/guide-category';
 import { router } from 'expo-router';
@@ -8,10 +9,6 @@ import { ListCard } from '../../ui/card';
 import { ChoiceGroup } from '../../ui/choice-group';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';
-
-function getFirstSentence(text: string): string {
-  return text.replace(/\. .*/u, '.');
-}
 
 export function ScamsScreen({ initialCategory }: { initialCategory?: string }): ReactElement {
   const t = useMessages(guideMessages);

@@ -17,7 +17,7 @@ import { PositionNotice } from './position-notice';
 
 export function ClinicsScreen(): ReactElement {
   const t = useMessages(helpMessages);
-  const dial = useDial();
+  const dialNumber = useDial();
   const fix = useRecentFix();
   const clinics = listClinics(pack.places, fix);
   // The nearest 24/7 clinic can be hours away, so a closer hospital is listed before it.
@@ -32,7 +32,12 @@ export function ClinicsScreen(): ReactElement {
     <Screen
       title={t.clinics}
       footer={
-        <Button variant="danger" icon={Phone} label={t.ambulance} onPress={() => dial(EMERGENCY_NUMBER)} />
+        <Button
+          variant="danger"
+          icon={Phone}
+          label={t.ambulance}
+          onPress={() => dialNumber(EMERGENCY_NUMBER)}
+        />
       }
     >
       {!fix && <PositionNotice />}

@@ -15,12 +15,12 @@ export function EmergencyCallTile(): ReactElement {
   const t = useMessages(helpMessages);
   const common = useMessages(commonMessages);
   const styles = useStyles();
-  const dial = useDial();
+  const dialNumber = useDial();
   return (
     <Touchable
       aria-label={common.call112}
       accessibilityHint={t.emergencyServices}
-      onPress={() => dial(EMERGENCY_NUMBER)}
+      onPress={() => dialNumber(EMERGENCY_NUMBER)}
       style={styles.tile}
     >
       <TitleRow>

@@ -35,7 +35,7 @@ import { useNationality } from './use-nationality';
 export function HelpScreen(): ReactElement {
   const t = useMessages(helpMessages);
   const lang = useLang();
-  const dial = useDial();
+  const dialNumber = useDial();
   const country = useNationality();
   const violenceLine = pack.emergencyNumbers.find(({ id }) => id === 'violence');
 
@@ -90,7 +90,7 @@ export function HelpScreen(): ReactElement {
               title={t.call(formatPhone(violenceLine.number))}
               detail={violenceLine.label[lang]}
               trailing={<Icon glyph={Phone} size={20} color="primary" />}
-              onPress={() => dial(violenceLine.number)}
+              onPress={() => dialNumber(violenceLine.number)}
             />
           )}
           <ListRow

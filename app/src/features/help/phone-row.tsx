@@ -24,11 +24,15 @@ interface PhoneRowProps {
 export function PhoneRow({ phone, label, detail, sourceIds }: PhoneRowProps): ReactElement {
   const t = useMessages(helpMessages);
   const styles = useStyles();
-  const dial = useDial();
+  const dialNumber = useDial();
   const isEmergency = phone === EMERGENCY_NUMBER;
   const formattedPhone = formatPhone(phone);
   return (
-    <Touchable accessibilityHint={t.call(formattedPhone)} onPress={() => dial(phone)} style={styles.row}>
+    <Touchable
+      accessibilityHint={t.call(formattedPhone)}
+      onPress={() => dialNumber(phone)}
+      style={styles.row}
+    >
       <View style={styles.heading}>
         <View style={styles.texts}>
           <FixedArea>

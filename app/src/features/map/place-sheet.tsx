@@ -45,12 +45,12 @@ function PlaceFacts({ place, reading, period, onChange }: PlaceSheetProps): Reac
   const t = useMessages(readingMessages);
   const { periods } = useMessages(scoreMessages);
   const lang = useLang();
-  const dial = useDial();
+  const dialNumber = useDial();
   const { phone, hours } = place;
   return (
     <ListCard>
       {phone !== undefined && (
-        <ListRow icon={Phone} title={formatPhone(phone)} detail={t.call} onPress={() => dial(phone)} />
+        <ListRow icon={Phone} title={formatPhone(phone)} detail={t.call} onPress={() => dialNumber(phone)} />
       )}
       <ListRow
         icon={Footprints}

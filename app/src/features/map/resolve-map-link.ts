@@ -1,7 +1,7 @@
 import type { LatLng } from '@travel-safety/domain/geo/coordinates';
 import type { Atlas } from '@travel-safety/domain/map/atlas';
 import { isWithinMapLimits } from '@travel-safety/domain/map/camera';
-import { unproject } from '@travel-safety/domain/map/projection';
+import { unprojectPoint } from '@travel-safety/domain/map/projection';
 import { OUTLINE_UNIT_ZOOM } from '@travel-safety/domain/map/scene/outline';
 import type { MapSelection } from './map-selection';
 
@@ -24,7 +24,7 @@ export function resolveMapLink(
   const outline = atlas.zoneOutlines.find(({ area }) => area.id === zoneId);
   if (outline) {
     return {
-      selection: { kind: 'point', position: unproject(outline.anchor, OUTLINE_UNIT_ZOOM) },
+      selection: { kind: 'point', position: unprojectPoint(outline.anchor, OUTLINE_UNIT_ZOOM) },
       positions: outline.area.polygon.map((vertex) => ({ lat: vertex[0], lng: vertex[1] })),
     };
   }

@@ -37,19 +37,21 @@ export function SelectionSheet({
   }, []);
   if (!atlas) return null;
 
-  const close = (): void => onChange(null);
+  const clearSelection = (): void => onChange(null);
   return (
     <View
       onLayout={(event) => onTopChange(event.nativeEvent.layout.y)}
       style={[styles.sheet, isLargeText && styles.tallSheet, !isTouchable && styles.untouchable]}
     >
-      {selection.kind === 'legend' && <LegendSheet manifest={atlas.mapPack.manifest} onClose={close} />}
+      {selection.kind === 'legend' && (
+        <LegendSheet manifest={atlas.mapPack.manifest} onClose={clearSelection} />
+      )}
       {selection.kind === 'point' && (
         <ReadingSheet
           position={selection.position}
           reading={atlas.readArea(selection.position, period)}
           period={period}
-          onClose={close}
+          onClose={clearSelection}
         />
       )}
       {selection.kind === 'place' && (

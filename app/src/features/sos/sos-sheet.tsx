@@ -19,7 +19,7 @@ export function SosSheet(): ReactElement {
   const t = useMessages(sosMessages);
   const common = useMessages(commonMessages);
   const { share, closeSheet } = useAppStore(createSosStore, (sos) => sos);
-  const dial = useDial();
+  const dialNumber = useDial();
   const isLargeText = useIsLargeText();
   // Otherwise the links would push Share location out of view.
   const areLinksLast = share.phase === 'composed' || isLargeText;
@@ -31,7 +31,7 @@ export function SosSheet(): ReactElement {
       icon={Phone}
       title={common.call112}
       detail={t.callDetail}
-      onPress={() => dial(EMERGENCY_NUMBER)}
+      onPress={() => dialNumber(EMERGENCY_NUMBER)}
     />
   );
   return (

@@ -26,7 +26,7 @@ import { WalkView } from './walk-view';
 function PlaceWalk({ place }: { place: MapPlace }): ReactElement {
   const t = useMessages(readingMessages);
   const lang = useLang();
-  const dial = useDial();
+  const dialNumber = useDial();
   const state = useWalk(place);
   const distanceM = state.walk && state.walk.kind !== 'refused' ? state.walk.distanceM : 0;
   const isClosed = useClockValue((now) => isClosedOnArrival(place, distanceM, now));
@@ -53,7 +53,7 @@ function PlaceWalk({ place }: { place: MapPlace }): ReactElement {
           variant="secondary"
           icon={Phone}
           label={helpMessages[lang].call(formatPhone(phone))}
-          onPress={() => dial(phone)}
+          onPress={() => dialNumber(phone)}
         />
       )}
       <Text variant="detail" color="textMuted">

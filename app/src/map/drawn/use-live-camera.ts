@@ -6,7 +6,7 @@ import {
   SOUTH_EAST_LIMIT,
 } from '@travel-safety/domain/map/camera';
 import { interpolatePoint } from '@travel-safety/domain/map/planar';
-import { project, unproject } from '@travel-safety/domain/map/projection';
+import { projectPoint, unprojectPoint } from '@travel-safety/domain/map/projection';
 import type { Scene } from '@travel-safety/domain/map/scene/scene';
 import { useMemo } from 'react';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
@@ -32,15 +32,15 @@ const REDRAW_ZOOM_DELTA = 0.7;
 export type LiveCamera = Record<'x' | 'y' | 'zoom', number>;
 
 export function toLiveCamera(camera: Camera): LiveCamera {
-  return { ...project(camera, 0), zoom: camera.zoom };
+  return { ...projectPoint(camera, 0), zoom: camera.zoom };
 }
 
 export function toCamera(live: LiveCamera): Camera {
-  return { ...unproject(live, 0), zoom: live.zoom };
+  return { ...unprojectPoint(live, 0), zoom: live.zoom };
 }
 
-const MIN_CENTRE = project(NORTH_WEST_LIMIT, 0);
-const MAX_CENTRE = project(SOUTH_EAST_LIMIT, 0);
+const MIN_CENTRE = projectPoint(NORTH_WEST_LIMIT, 0);
+const MAX_CENTRE = projectPoint(SOUTH_EAST_LIMIT, 0);
 
 /** Moves the map's content by `deltaX` and `deltaY` screen pixels. */
 function panCamera({ x, y, zoom }: LiveCamera, deltaX: number, deltaY: number): LiveCamera {

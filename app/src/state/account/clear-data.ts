@@ -19,5 +19,5 @@ export async function clearPhone(context: AppContext): Promise<void> {
   clearAccountData(context);
   context.deviceStore.eraseAndClose([SETTING_KEYS.lang, USED_COUNT_KEY]);
   context.resetStores();
-  await context.notifications.cancelAll();
+  await context.notifications.cancelAllNotifications();
 }

@@ -24,14 +24,14 @@ interface ActionQueueOptions {
   secrets: SecretStorage;
   sendAction(action: QueuedAction): Promise<ActionResult>;
   onChange(kinds: ActionKind[]): void;
-  /** Called for a refusal that no caller of `submit` is waiting for. */
+  /** Called for a refusal that no caller of `submitAction` is waiting for. */
   onRejected(action: QueuedAction, code: string): void;
 }
 
 interface ActionQueue {
-  /** Persists `action`, then sends the queue. The failure `queued` means that `flush` will retry it. */
-  submit(action: QueuedAction): Promise<ActionResult>;
-  flush(): Promise<void>;
+  /** Persists `action`, then sends the queue. The failure `queued` means that `flushActions` will retry it. */
+  submitAction(action: QueuedAction): Promise<ActionResult>;
+  flushActions(): Promise<void>;
 }
 
 /** A persistent FIFO queue. No action replaces an earlier one, which may hold the duress PIN. */
@@ -74,13 +74,13 @@ export function createActionQueue({
     pendingFlush = undefined;
   }
 
-  function flush(): Promise<void> {
+  function flushActions(): Promise<void> {
     return (pendingFlush ??= sendActions());
   }
 
   return {
-    flush,
-    async submit(submitted) {
+    flushActions,
+    async submitAction(submitted) {
       await loading;
       const sameKind = actions.filter(
         ({ kind, checkInId }) => kind === submitted.kind && checkInId === submitted.checkInId,
@@ -91,7 +91,7 @@ export function createActionQueue({
 
       awaitedResults.set(action, undefined);
       if (!duplicate) await storeActions([...actions, action]);
-      await flush();
+      await flushActions();
       const result = awaitedResults.get(action);
       awaitedResults.delete(action);
       return result ?? { ok: false, code: 'queued' };

@@ -27,8 +27,8 @@ export function startCheckInNotifications(context: AppContext): Unsubscribe {
   function replaceNotification(id: string, content: NotificationContent | null): void {
     lastWrite = lastWrite
       .then(async () => {
-        await notifications.cancel(id);
-        if (content) await notifications.schedule({ id, ...content, ...REMINDER_OPTIONS });
+        await notifications.cancelNotification(id);
+        if (content) await notifications.scheduleNotification({ id, ...content, ...REMINDER_OPTIONS });
       })
       // iOS can reject without the permission. The screen warns of that, and a grant schedules again.
       .catch(() => undefined);

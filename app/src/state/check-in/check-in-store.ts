@@ -119,7 +119,7 @@ export function createCheckInStore(context: AppContext): StoreApi<CheckInState> 
         if (!checkIn) return { ok: false, code: 'not_found' };
         set({ submittingKind: kind });
         const idempotencyKey = context.random.createUuid();
-        const result = await queue.submit({ kind, checkInId: checkIn.id, idempotencyKey, pin });
+        const result = await queue.submitAction({ kind, checkInId: checkIn.id, idempotencyKey, pin });
         set({ submittingKind: null });
         if (result.ok) return result;
         if (result.code !== 'queued') void get().syncCheckIn();
@@ -135,7 +135,7 @@ export function createCheckInStore(context: AppContext): StoreApi<CheckInState> 
       },
 
       async syncCheckIn() {
-        await queue.flush();
+        await queue.flushActions();
         const sentAtMs = clock.now().getTime();
         const result = await trackRead(fetchCheckIn(context, getRunningCheckIn(context)?.id));
         const { unconfirmedStartAtMs } = get();

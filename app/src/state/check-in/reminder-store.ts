@@ -40,7 +40,7 @@ export function createReminderStore({
       if (get().permission !== 'granted') return false;
       const t = reminderMessages[getStore(createSettingsStore).getState().lang];
       const at = new Date(clock.now().getTime() + minutes * MINUTE_MS);
-      await notifications.schedule({
+      await notifications.scheduleNotification({
         id: LOCAL_REMINDER_ID,
         at,
         title: t.dueTitle,
@@ -53,7 +53,7 @@ export function createReminderStore({
     },
 
     async cancelLocalReminder() {
-      await notifications.cancel(LOCAL_REMINDER_ID);
+      await notifications.cancelNotification(LOCAL_REMINDER_ID);
       deviceStore.remove(LOCAL_REMINDER_KEY);
       set({ localReminderAtMs: null });
     },

@@ -1,4 +1,5 @@
 import type { ScamArticle } from '../../content/article';
+import { getFirstSentence } from '../../text/first-sentence';
 import { SCAM_CATEGORIES } from '../../content/guide-category';
 import { createArticleAction, createScreenAction } from './actions';
 import { createFindings, type Findings, formatList, type Inquiry } from './inquiry';
@@ -7,10 +8,6 @@ import { createKeywordScorer, findBestMatch } from './relevance';
 
 const MAX_LISTED_SCAMS = 4;
 const MAX_STEP_COUNT = 3;
-
-function getFirstSentence(text: string): string {
-  return text.replace(/\. .*/, '.');
-}
 
 function listCandidates({ content, subjects }: Inquiry): ScamArticle[] {
   const inCategory = content.scams.filter(({ category }) => subjects.has(category));

@@ -1,4 +1,4 @@
-import { transliterate } from '../../text/transliterate';
+import { transliterateText } from '../../text/transliterate';
 import type { Token } from '../matching/tokenize';
 
 const CYRILLIC_ALPHABET = 'абвгдежзийклмнопрстуфхцчшщъыьэюя';
@@ -16,7 +16,7 @@ const MIN_STEM_LENGTH = 4;
 
 /** Returns a Latin spelling that is the same for a name in any script and in most romanisations. */
 export function getSoundKey(word: string): string {
-  return transliterate(word.replaceAll('y', 'i'), 'latin')
+  return transliterateText(word.replaceAll('y', 'i'), 'latin')
     .replace(/[а-я]/g, (letter) => CYRILLIC_IN_LATIN[CYRILLIC_ALPHABET.indexOf(letter)] ?? letter)
     .replace(/dzh|dj|tch|[cszkgp]h|t[sz]|[xfq]/g, (letters) => SIMILAR_SOUNDS[letters] ?? letters)
     .replace(/(.)\1/g, '$1');

@@ -7,7 +7,7 @@ import {
   type Point,
   type Segment,
 } from '../planar';
-import { project } from '../projection';
+import { projectPoint } from '../projection';
 
 export const OUTLINE_UNIT_ZOOM = 17;
 
@@ -24,7 +24,7 @@ export interface Outline<Area> {
 
 export function projectOutline<Area extends { polygon: Polygon }>(area: Area): Outline<Area> {
   const ring = area.polygon.map(([lat, lng]) => {
-    const { x, y } = project({ lat, lng }, OUTLINE_UNIT_ZOOM);
+    const { x, y } = projectPoint({ lat, lng }, OUTLINE_UNIT_ZOOM);
     return { x: Math.round(x), y: Math.round(y) };
   });
   const segments = listRingSegments(ring);

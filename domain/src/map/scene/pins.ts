@@ -3,7 +3,7 @@ import type { LatLng } from '../../geo/coordinates';
 import { createScreenTransform, getViewportBox, type Viewport } from '../camera';
 import type { MapPlace } from '../places';
 import { getPointDistance, isInBox, type Point } from '../planar';
-import { project } from '../projection';
+import { projectPoint } from '../projection';
 import type { PlaceGroup, PlacePoint } from './place-groups';
 
 export const PIN_RADIUS = 13;
@@ -91,9 +91,9 @@ export function buildPins(
   );
   return [
     ...extraPins
-      .filter((pin) => isInBox(project(pin, 0), box))
+      .filter((pin) => isInBox(projectPoint(pin, 0), box))
       .map((pin) => ({
-        ...toScreen(project(pin, 0)),
+        ...toScreen(projectPoint(pin, 0)),
         id: pin.id,
         symbol: pin.symbol,
         position: pin,

@@ -2,7 +2,7 @@ import KDBush from 'kdbush';
 import type { PlaceCategory } from '../../content/place-category';
 import type { MapPlace } from '../places';
 import type { Box, Point } from '../planar';
-import { project } from '../projection';
+import { projectPoint } from '../projection';
 
 /** In world pixels at zoom 0. */
 export interface PlacePoint extends Point {
@@ -44,7 +44,7 @@ function indexPlaces(places: MapPlace[]): PlaceGroup['searchPlaces'] {
   const points = places
     .sort((first, second) => (first.sight?.rank ?? DEFAULT_RANK) - (second.sight?.rank ?? DEFAULT_RANK))
     .map((place): PlacePoint => {
-      const { x, y } = project(place, 0);
+      const { x, y } = projectPoint(place, 0);
       return { x, y, place };
     });
   const index = new KDBush(points.length);

@@ -1,6 +1,6 @@
 import type { LatLng } from '../../geo/coordinates';
 import { type Box, getPointDistance, type Point, type Segment } from '../../map/planar';
-import { getMetresPerPixel, project, unproject } from '../../map/projection';
+import { getMetresPerPixel, projectPoint, unprojectPoint } from '../../map/projection';
 import { OUTLINE_UNIT_ZOOM } from '../../map/scene/outline';
 
 /** Wayfinding uses the coordinates of the atlas's outlines: whole world pixels, each about 0.9 m in Georgia. */
@@ -12,11 +12,11 @@ export function roundPoint({ x, y }: Point): Point {
 }
 
 export function toGridPoint(position: LatLng): Point {
-  return roundPoint(project(position, GRID_ZOOM));
+  return roundPoint(projectPoint(position, GRID_ZOOM));
 }
 
 export function toLatLng(point: Point): LatLng {
-  return unproject(point, GRID_ZOOM);
+  return unprojectPoint(point, GRID_ZOOM);
 }
 
 export function getPointKey({ x, y }: Point): number {

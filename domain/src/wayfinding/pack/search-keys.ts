@@ -1,5 +1,5 @@
 import { foldText } from '../../text/normalize';
-import { transliterate } from '../../text/transliterate';
+import { transliterateText } from '../../text/transliterate';
 
 const RUSSIAN_ALPHABET = 'абвгдежзийклмнопрстуфхцчшщыэюя';
 const RUSSIAN_KEYS = 'a b v g d e j z i i k l m n o p r s t u p k ts ch s s i e iu ia'.split(' ');
@@ -14,7 +14,7 @@ const LATIN_KEYS: Record<string, string> = {
 /** Returns one ASCII key for each word of `text`. Kazbegi, Qazbegi, ყაზბეგი and Казбеги have the same key. */
 export function listSearchKeys(text: string): string[] {
   return (
-    transliterate(foldText(text), 'latin')
+    transliterateText(foldText(text), 'latin')
       .replace(/['’ʼ`ъь]/g, '')
       .replace(/[а-я]/g, (letter) => RUSSIAN_KEYS[RUSSIAN_ALPHABET.indexOf(letter)] as string)
       .replace(/dzh|tch|[zcsgtpk]h|d[jsz]|tz|[cfhxqwy]/g, (letters) => LATIN_KEYS[letters] as string)

@@ -9,5 +9,5 @@ export function consumeIdentityChange(
   { db, rateLimiter }: ServerContext,
   installId: string,
 ): Promise<RateLimitResult> {
-  return rateLimiter.consume(db, IDENTITY_CHANGES_PER_INSTALL, installId);
+  return rateLimiter.consumeQuota(db, IDENTITY_CHANGES_PER_INSTALL, installId);
 }

@@ -22,7 +22,7 @@ export async function getAccount(db: Database, installId: string): Promise<Accou
 }
 
 /** Answers a sign-in from an install that has a session, such as a retry after a lost response. */
-async function answerIfSignedIn(
+async function getExistingSignInResult(
   db: Database,
   installId: string,
   address: string,
@@ -37,14 +37,14 @@ export async function signIn(
   { db, codes, transferUserData }: AccountContext,
   { caller: { installId }, body: { address, code } }: EndpointRequest<typeof signInEndpoint>,
 ): Promise<SignInResult> {
-  const earlierResult = await answerIfSignedIn(db, installId, address);
+  const earlierResult = await getExistingSignInResult(db, installId, address);
   if (earlierResult) return earlierResult;
   const redemption = await codes.redeemCode({ purpose: 'sign-in', address, requesterId: installId }, code);
   if (!redemption.ok) return redemption;
 
   return runIdentityChange(db, async (transaction) => {
     // Without this second check, two concurrent sign-ins could merge one account into another.
-    const concurrentResult = await answerIfSignedIn(transaction, installId, address);
+    const concurrentResult = await getExistingSignInResult(transaction, installId, address);
     if (concurrentResult) return concurrentResult;
 
     const anonymousUserId = await getInstallUserId(transaction, installId);

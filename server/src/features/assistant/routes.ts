@@ -28,7 +28,7 @@ export function registerAssistant(app: FastifyInstance, context: AssistantContex
   }));
 
   registerEndpoint(app, reportReplyEndpoint, async ({ caller, body }) => {
-    const limit = await rateLimiter.consume(db, REPORTS_PER_INSTALL, caller.installId);
+    const limit = await rateLimiter.consumeQuota(db, REPORTS_PER_INSTALL, caller.installId);
     if (!limit.ok) return limit;
     const id = randomUUID();
     await insertReport(db, { id, user_id: caller.userId, created_at: clock.now(), ...body });

@@ -36,7 +36,7 @@ async function admitCheckIn(
     maxCount: config.MAX_CHECK_INS_PER_INSTALL_PER_DAY,
     windowMs: DAY_MS,
   };
-  const startCount = await rateLimiter.consume(db, startLimit, installId);
+  const startCount = await rateLimiter.consumeQuota(db, startLimit, installId);
   if (!startCount.ok) return startCount;
 
   const requester = { installId, clientAddress };

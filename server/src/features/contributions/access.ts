@@ -28,7 +28,7 @@ export async function requirePremium(
 }
 
 export function consumeWrite({ db, rateLimiter }: ServerContext, caller: Caller): Promise<RateLimitResult> {
-  return rateLimiter.consume(db, WRITES_PER_USER, caller.userId);
+  return rateLimiter.consumeQuota(db, WRITES_PER_USER, caller.userId);
 }
 
 /** Guards every request that adds or changes content. */

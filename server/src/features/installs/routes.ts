@@ -26,7 +26,7 @@ export function registerInstallRoutes(
   app.decorate('findCaller', (token: string) => callerLoader.load(token));
 
   registerEndpoint(app, createInstallEndpoint, async ({ clientAddress }) => {
-    const limit = await rateLimiter.consume(db, installLimit, clientAddress);
+    const limit = await rateLimiter.consumeQuota(db, installLimit, clientAddress);
     if (!limit.ok) return limit;
     const token = generateToken();
     await insertInstall(db, token, clock.now());

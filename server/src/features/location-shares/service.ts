@@ -32,7 +32,7 @@ function changeShare<Result>(
   return db.transaction().execute(async (transaction) => {
     let share = await lockShare(transaction, token);
     if (!share) {
-      const limit = await rateLimiter.consume(transaction, SHARES_PER_INSTALL, installId);
+      const limit = await rateLimiter.consumeQuota(transaction, SHARES_PER_INSTALL, installId);
       if (!limit.ok) return limit;
       const endsAt = new Date(clock.now().getTime() + LOCATION_SHARE_MINUTES * MINUTE_MS);
       share = await lockOrInsertShare(transaction, token, installId, endsAt);

@@ -42,9 +42,9 @@ export function registerPremiumRoutes(
     const { store } = receipt;
     const verifier = verifiers[store];
     if (!verifier) return reportUnavailable(store, 'not_configured');
-    const installLimit = await rateLimiter.consume(db, RECEIPTS_PER_INSTALL, caller.installId);
+    const installLimit = await rateLimiter.consumeQuota(db, RECEIPTS_PER_INSTALL, caller.installId);
     if (!installLimit.ok) return installLimit;
-    const addressLimit = await rateLimiter.consume(db, RECEIPTS_PER_ADDRESS, clientAddress);
+    const addressLimit = await rateLimiter.consumeQuota(db, RECEIPTS_PER_ADDRESS, clientAddress);
     if (!addressLimit.ok) return addressLimit;
 
     const verification = await verifier.verifyReceipt(receipt);

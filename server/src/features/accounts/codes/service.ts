@@ -74,11 +74,11 @@ export function createCodeService(
     if (getCodeChannel(address) === 'email') {
       if (!mailSender) return reportUnavailable(address, 'not_configured');
       const text = `${headline}\n\n${messages.emailNote}`;
-      const result = await mailSender.send({ to: address, subject: headline, text });
+      const result = await mailSender.sendMail({ to: address, subject: headline, text });
       return result.ok ? result : reportUnavailable(address, result.errorCode);
     }
 
-    const result = await smsSender.send(
+    const result = await smsSender.sendSms(
       { to: address, body: headline, purpose: 'sign-in' },
       AbortSignal.timeout(SMS_TIMEOUT_MS),
     );

@@ -16,7 +16,7 @@ interface Dispatcher {
   /** Renews this node's leases, and retries saving the outcomes that a database failure left unsaved. */
   maintainLeases(): Promise<void>;
   /** Stops claiming and waits until the sends in progress are finished and saved. */
-  drain(): Promise<void>;
+  drainDeliveries(): Promise<void>;
 }
 
 export function createDispatcher(context: ServerContext, smsSender: SmsSender): Dispatcher {
@@ -85,7 +85,7 @@ export function createDispatcher(context: ServerContext, smsSender: SmsSender): 
   return {
     dispatchDue: () => void requestClaim(),
     maintainLeases,
-    async drain() {
+    async drainDeliveries() {
       isDraining = true;
       // Waits for a claim that is already in progress.
       await requestClaim();

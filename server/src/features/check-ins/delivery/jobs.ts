@@ -59,7 +59,7 @@ export function scheduleDeliveryJobs(
     run: dispatcher.maintainLeases,
   });
   app.addHook('onClose', async () => {
-    await dispatcher.drain();
+    await dispatcher.drainDeliveries();
     await db.destroy();
   });
 }

@@ -54,7 +54,7 @@ export async function sendDelivery(
   const { id: deliveryId, attempt } = delivery;
   if (delivery.isOptedOut) return { kind: 'opted-out', attempt };
   try {
-    const result = await smsSender.send(buildSms(context, delivery), AbortSignal.timeout(SEND_TIMEOUT_MS));
+    const result = await smsSender.sendSms(buildSms(context, delivery), AbortSignal.timeout(SEND_TIMEOUT_MS));
     if (result.ok) {
       context.log.info({ deliveryId, providerMessageId: result.providerMessageId }, 'SMS accepted');
       return { kind: 'accepted', attempt };

@@ -58,7 +58,7 @@ export async function verifyPin(
   if (runningIds.length === 0) return { ok: true };
   if (pin === undefined) return createFailure('pin_required', 'pin is required while a check-in is running.');
 
-  const hashLimit = await rateLimiter.consume(db, PIN_HASHES_PER_INSTALL, installId);
+  const hashLimit = await rateLimiter.consumeQuota(db, PIN_HASHES_PER_INSTALL, installId);
   if (!hashLimit.ok) return { ...hashLimit, code: 'pin_locked' };
   const isAttemptAllowed = await consumePinAttempt(db, installId, clock.now());
   const hash = await hashPin(config.SECRET_KEY, pin, stored.salt);
@@ -87,7 +87,7 @@ export async function setPin(
     return { ok: true, value: { hasPin: false } };
   }
 
-  const hashLimit = await rateLimiter.consume(db, PIN_HASHES_PER_INSTALL, installId);
+  const hashLimit = await rateLimiter.consumeQuota(db, PIN_HASHES_PER_INSTALL, installId);
   if (!hashLimit.ok) return hashLimit;
   // Both PINs share the salt, so that verifying either takes exactly one hash.
   const salt = randomBytes(SALT_BYTES);
