@@ -10,8 +10,6 @@ export const syncFailureSchema = z.enum([
   'invalid_request',
 ]);
 
-type SyncFailure = z.infer<typeof syncFailureSchema>;
-
 /** A contribution on this phone. The pending entries, in list order, are the upload queue. */
 export const entrySchema = contributionSchema.extend({
   syncState: z.enum(['pending', 'synced', 'failed']),
