@@ -11,6 +11,9 @@ import { createStyleHook, sizes, spacing } from '../../ui/theme';
 import { useAnnouncement } from '../../ui/use-announcement';
 import { useHardwareBack } from '../../ui/use-hardware-back';
 
+// Not a FixedArea: between the icon and Close, a long word still needs hyphenation.
+const TITLE_MAX_FONT_SCALE = 1.3;
+
 interface MapSheetProps {
   title: string;
   subtitle?: string;
@@ -39,18 +42,20 @@ export function MapSheet({ title, subtitle, icon, footer, onClose, children }: M
       <ScrollView key={title} tabIndex={0} contentContainerStyle={styles.content}>
         <View style={styles.header}>
           {icon}
-          <FixedArea>
-            <View style={styles.titles}>
-              <Text role="heading" variant={title.length > 28 ? 'heading' : 'title'}>
-                {title}
+          <View style={styles.titles}>
+            <Text
+              role="heading"
+              variant={title.length > 28 ? 'heading' : 'title'}
+              maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}
+            >
+              {title}
+            </Text>
+            {subtitle !== undefined && (
+              <Text variant="detail" color="textMuted" maxFontSizeMultiplier={TITLE_MAX_FONT_SCALE}>
+                {subtitle}
               </Text>
-              {subtitle !== undefined && (
-                <Text variant="detail" color="textMuted">
-                  {subtitle}
-                </Text>
-              )}
-            </View>
-          </FixedArea>
+            )}
+          </View>
           <IconButton icon={X} label={t.close} color="textMuted" onPress={onClose} style={styles.close} />
         </View>
         {children}
