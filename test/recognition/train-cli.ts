@@ -1,7 +1,7 @@
 import { writeFileSync } from 'node:fs';
 import { readRegressionMessages } from './score-messages';
-import { trainWording, WEIGHTS_PATH } from './train-wording';
+import { trainClassifier, WEIGHTS_PATH } from './train-classifier';
 
 const messages = readRegressionMessages();
-writeFileSync(WEIGHTS_PATH, `${JSON.stringify(trainWording(messages), null, 2)}\n`);
+writeFileSync(WEIGHTS_PATH, `${JSON.stringify(trainClassifier(messages), null, 2)}\n`);
 console.log(`Wrote ${WEIGHTS_PATH} from ${messages.length} messages.`);

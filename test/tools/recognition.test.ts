@@ -1,12 +1,12 @@
 import { spawnSync } from 'node:child_process';
-import { readFileSync } from 'node:fs';
+import { readFileSync, statSync } from 'node:fs';
 import { describe, expect, test } from 'vitest';
 import { DATA_DIRECTORY, readRegressionMessages, scoreMessages } from '../recognition/score-messages';
-import { trainWording, WEIGHTS_PATH } from '../recognition/train-wording';
+import { trainClassifier, WEIGHTS_PATH } from '../recognition/train-classifier';
 
 const TRAINING_TIMEOUT_MS = 60_000;
 
-// These messages are model-labelled, and the vocabulary and the wording weights are tuned on them.
+// These messages are model-labelled, and the vocabulary and the classifier weights are tuned on them.
 // They detect regressions. They do not estimate accuracy on unseen messages.
 const messages = readRegressionMessages();
 
@@ -26,8 +26,12 @@ describe('the regression messages', () => {
   });
 });
 
-test('the wording weights equal the output of train:recognition', { timeout: TRAINING_TIMEOUT_MS }, () => {
-  expect(JSON.parse(readFileSync(WEIGHTS_PATH, 'utf8'))).toEqual(trainWording(messages));
+test('the classifier weights equal the output of train:recognition', { timeout: TRAINING_TIMEOUT_MS }, () => {
+  expect(JSON.parse(readFileSync(WEIGHTS_PATH, 'utf8'))).toEqual(trainClassifier(messages));
+});
+
+test('the classifier weights are under 300 KB', () => {
+  expect(statSync(WEIGHTS_PATH).size).toBeLessThan(300_000);
 });
 
 function runScoreScript(filePath) {

@@ -26,12 +26,14 @@ export interface MessageAnalysis {
   topicSigns: Match<{ topic: KnownTopic; strength: Strength }>[];
   categories: Match<PlaceCategory>[];
   cues: Match<Cue>[];
+  wordClasses: Match<string>[];
 }
 
 type ConceptId =
   | { kind: EmergencyKind; strength: Strength }
   | { topic: KnownTopic; strength: Strength }
   | { category: PlaceCategory }
+  | { wordClass: string }
   | { cue: Cue };
 
 let matcher: Matcher<ConceptId> | undefined;
@@ -61,6 +63,10 @@ function getMatcher(): Matcher<ConceptId> {
       ),
       ...listConcepts(PLACE_CATEGORY_WORDS, (category) => ({ category })),
       ...listConcepts({ ...CONTEXT_CUES, ...SCOPE_CUES, idiom: IDIOMS }, (cue) => ({ cue })),
+      ...Object.keys(WORD_CLASSES).map((wordClass) => ({
+        id: { wordClass },
+        phrases: { en: wordClass, ka: wordClass, ru: wordClass },
+      })),
     ],
     wordClasses: WORD_CLASSES,
     knownWords: KNOWN_WORDS,
@@ -90,13 +96,21 @@ export function hasCue({ cues }: MessageAnalysis, cue: Cue): boolean {
 /** Finds the vocabulary's concepts in `text`, except those whose words belong to a harmless expression. */
 export function analyzeMessage(text: string): MessageAnalysis {
   const tokens = tokenizeText(text);
-  const analysis: MessageAnalysis = { tokens, dangerSigns: [], topicSigns: [], categories: [], cues: [] };
+  const analysis: MessageAnalysis = {
+    tokens,
+    dangerSigns: [],
+    topicSigns: [],
+    categories: [],
+    cues: [],
+    wordClasses: [],
+  };
   for (const match of getMatcher()(tokens)) {
     const id = match.isCorrected ? weakenConcept(match.id) : match.id;
     if (!id) continue;
     if ('kind' in id) analysis.dangerSigns.push({ ...match, id });
     else if ('topic' in id) analysis.topicSigns.push({ ...match, id });
     else if ('category' in id) analysis.categories.push({ ...match, id: id.category });
+    else if ('wordClass' in id) analysis.wordClasses.push({ ...match, id: id.wordClass });
     else analysis.cues.push({ ...match, id: id.cue });
   }
   return {

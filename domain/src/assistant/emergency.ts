@@ -4,26 +4,21 @@ import type { EmergencyKind } from './emergency-kind';
 import { countEvidence, type Evidence } from './evidence';
 import { selectKind } from './select-kind';
 
-const EMERGENCY_SCORE = 10;
-// A strong sign reaches EMERGENCY_SCORE even in a travel question, a medium sign only in a plain statement.
+// Scores are log-odds, chosen by cross-validation on sets that the vocabulary was not tuned on.
+const EMERGENCY_SCORE = 1;
 const EVIDENCE_SCORES: Record<Evidence, number> = {
-  strongSign: 24,
-  mediumSign: 13,
-  weakSign: 5,
-  alarmingWording: 4,
-  harmlessWording: -3,
-  setting: 1,
-  firstPerson: 1,
-  actor: 2,
-  urgency: 4,
-  unexplainedStatement: 2,
-  everydayWord: -6,
-  travelTopic: -5,
-  question: -6,
-  mildness: -8,
-  lighthearted: -14,
-  recentPast: -18,
-  reassurance: -24,
+  classifierLogOdds: 1,
+  strongSign: 3,
+  mediumSign: 1.75,
+  weakSign: 1,
+  setting: 0.5,
+  actor: 0.5,
+  urgency: 1,
+  question: -1.5,
+  mildness: -1,
+  lighthearted: -2,
+  recentPast: -3,
+  reassurance: -4,
 };
 
 /** Returns the kind of emergency that `text` states, or null if it states none. */

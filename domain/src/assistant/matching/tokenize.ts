@@ -21,6 +21,8 @@ export interface TokenRange {
 const LEXEME = /[46]?\p{L}[\p{L}\d]*|\d+(?:[.:]\d+)?|[🆘😂🤣😅😍😄😀😊😋₾$€]|[.!?\n,;:()—–"«»“”„]| - /gu;
 const INNER_APOSTROPHE = /(\p{L})['’‘`ʼ](?=\p{L})/gu;
 const SINGLE_QUOTATION = /(^|\s)['‘]([^'‘’]{1,120})['’]/g;
+/** As typed on Latin and Georgian keyboards. Russian speakers type the brackets alone. */
+const SMILING_EMOTICON = /(?:[:;]-?(?:\)+|d+|დ+)|\){2,})(?=\s|$)/g;
 const STRETCHED_LETTER = /(\p{L})\1{2,}/gu;
 /** The first of two words that are often typed without the space between them. */
 const FUSED_WORDS = [
@@ -50,6 +52,7 @@ function detectScript(word: string): Script {
 /** Splits `text` into words, numbers, question marks, currency signs and a few emoji. */
 export function tokenizeText(text: string): Token[] {
   const lexemes = foldText(text)
+    .replace(SMILING_EMOTICON, ' 😊')
     .replace(INNER_APOSTROPHE, '$1')
     .replace(SINGLE_QUOTATION, '$1"$2"')
     .replace(STRETCHED_LETTER, '$1$1')

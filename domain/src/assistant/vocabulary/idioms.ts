@@ -60,7 +60,44 @@ export const IDIOMS: LocalizedText = {
     FOOD|cream .. fell, nose|shoulders + peeling + sun|tanned|sunburn*, is murder $,
     baby|kid|toddler|son|daughter|i .. fell asleep $, gone to sleep|bed,
     phone|battery is about|going to die, phone|battery about|going to die,
-    men|people .. stare|staring .. is that|it normal`,
+    men|people .. stare|staring .. is that|it normal,
+    stolen|steals|stealing|captured my heart, by accident + called|said|ordered|booked|bought|sent|
+    pressed|clicked|deleted, dying|died|dead of|from .. cringe|shame|cuteness|envy|jealousy|thirst,
+    cat|kitten|puppy|dog|seagull|pigeon .. stole|stolen|robbed|mugged,
+    drowning|buried in .. readings|homework|essays|deadlines|assignments|laundry|paperwork|debt|photos|
+    messages, killing|murdering|killed|murdered|destroying|bleeding|robbing|hurting my budget|wallet|diet|
+    vibe|mood|battery|savings, killer view|views|photos|sunset|hangover|workout|playlist, shoot .. photos|
+    pics|pictures|video|portraits|film, whats the damage, get|getting .. wrecked|hammered|smashed + gonna|
+    tonight|party,
+    bleeding|haemorrhaging|burning money|cash|lari, kill|killing|murder|torture|torturing|drown|drowning
+    .. with FOOD|kindness|wine|hospitality, dressed to kill, full .. might|could|gonna die|explode|burst,
+    nappy|diaper|wardrobe|hair|snack|caffeine emergency|disaster|explosion|accident|crisis, CHILD ..
+    screaming|screams|crying|howling .. because|over|for .. .. FOOD|toy|cartoon*|banana|cream|nap|tablet,
+    screaming blue|bloody murder + CHILD,
+    attacked|ambushed|mobbed|mauled|chased by .. puppy|puppies|kitten*|kisses|pigeons|butterflies,
+    im|were|totally|absolutely shattered|knackered|wiped, cut .. FOOD|sandwich|apple|banana + wrong,
+    heels|sandals|backpack|bra|jeans|cobbles|cobblestones|humidity|homework|deadline|alarm|commute|queue
+    .. murder|murdering|kill|killing|killed me, dead on my feet, like a
+    zombie|corpse, fall victim,
+    laughing|laughed .. .. CANT breathe,
+    presentation|meeting|interview|exam|lesson .. car crash, inbox|email .. on fire,
+    pigeons|seagulls .. mugged|robbed, hurt my pride|ego, best day|night|scrub|massage
+    ever + kidnapped|beat|attacked, help too many|much,
+    price|prices|bill + heart attack + saw|gave,
+    PERSON + playing .. guitar|music|football|cards|backgammon|chess|accordion, mosquito* + blood, so
+    handsome|cute|pretty|beautiful|happy + faint|die, cows|sheep|goats .. blocking|blocked,
+    having|for|have a smoke,
+    CANT stop yawning|laughing|eating|smiling|buying, WONT stop talking|chatting|raining|singing, streets|
+    nightlife be|are|is|get dead, gonna|going|ready .. crash early, crash .. sofa|couch, boss|editor|
+    professor|teacher .. kill|murder me + deadline|meeting|essay|report|miss, PERSON .. .. snores + loud|
+    loudly, beat|beats|beating|thrashed|destroyed me|us at backgammon|chess|cards|pool|tennis|darts|
+    football, reached the top|summit, bags|luggage on the roof, client|boss|editor .. chasing me + inbox|
+    report|invoice|deadline, pinging|texting me + manager|work, pulled|dragged me .. .. to dance, cat|
+    puppy + lap + CANT move, in a|no hurry, CANT decide|choose, splashed by a car, purple|blue from ..
+    wine|berries|blackberries, remote|charger hostage, sending me memes, my tights ripped $, driver ..
+    having a smoke,
+    fire|fired oven|ovens, throwing stones|pebbles in|into the river|sea|lake|water, place|room|dorm to
+    myself, dog followed me + named|cute|friendly, suitcase exploded all over`,
   ka: `დამეხმარ*|მომეხმარ*|მიშველე* + დაგეგმ*|დავგეგმ*|გეგმ*|არჩევ*|ავირჩი*|შერჩევ*|თარგმ*|მარშრუტ*|შედგენ*|
     დაჯავშნ*|პოვნა*|ვიპოვო|გარკვევ*|მოძებნ*, მადლობ* + დახმარებ*|დამეხმარ*|მიშველე|გადამარჩინე,
     სასწრაფო*|საგანგებო|გადაუდებელ*|სახანძრო*|პოლიციის .. ნომერ*|ნომრ*, შიმშილით|სიცილით|მოწყენილობ*|სიცხით|
@@ -83,7 +120,27 @@ export const IDIOMS: LocalizedText = {
     CANT ვჭამ|ვიძინებ|დავიძინე|ვწყვეტ|ვარჩევ|ვხვდები|ვიტან|ვასწრებ|ვიხდი, FOOD + გავსკდები|ვკვდები,
     ცეცხლის ფას*, ღვინო|ჭაჭა|სასმელი + მომეკიდა, სახანძრო კიბ*, სუვენირ*|საჩუქ* + WEAPON,
     ცნობა|ცნობას|მისამართი|ნომერი + მჭირდება, FOOD + ცეცხლია|ცეცხლივით*, ფრჩხილი|ქუსლი + მომტყდა,
-    ფეხები + მომწყდა|მომძვრა, მზეზე + დამეწვა|დავიწვი, დამეხმარ* + დავთვალ*|გამოვთვალ*, FOOD + დამივარდა`,
+    ფეხები + მომწყდა|მომძვრა, მზეზე + დამეწვა|დავიწვი, დამეხმარ* + დავთვალ*|გამოვთვალ*, FOOD + დამივარდა,
+    FOOD|ხედი|კონცერტი|წვეულება + ბომბაა|ბომბია, ლეკვ*|კნუტ* + დამესხ*|შემომიტ*, ლეკვ*|კნუტ*|კატამ|თოლიამ
+    + მომპარ*|წამართ*|გამძარცვ*, წასვლაზე|ნახვაზე|ჭამაზე|ცეკვაზე|ზღვაზე|ყავაზე ვკვდები, მიშველე + მაპოვნინე|
+    მასწავლე|მითარგმნე|ამირჩიე, ფასებმა|მაღაზიებმა|შოპინგმა|სეკონდებმა + გამძარცვ*|გამაკოტრ*, სირცხვილით|
+    შურით|ბედნიერებით + ვკვდები|მოვკვდი|დავიწვი|ვიწვი, დავალებებში|საქმეებში|დედლაინებში|მეილებში + ვიხრჩობი|
+    ვიძირები|ჩავიხრჩე,
+    პირში ცეცხლი|ხანძარი, პირში ცეცხლი წამიკიდა|მიკიდია, ბავშვი|შვილი + კივის|ტირის|ღრიალებს + FOOD|
+    სათამაშო*|მულტფილმ*, საჭმლით|ჭმევით|სადღეგრძელოებით + *გვკლა*|მომკლა*|მკლავ*|*ხოცავ*, პამპერს* + ავარია*|
+    კატასტროფ*|აფეთქ*, კატა|ლეკვი|კნუტი + ამეკიდა,
+    ქუსლებ*|ჩექმებ*|კიბეებ*|ზურგჩანთა|დედლაინ*|გამოცდ*|ნაბახუსევ*|პახმელ* + მომკლავს|მკლავს|მომკლა|
+    მკლავენ, ჭამით|საჭმლით|სიცილით|ჭმევით|სმით|სიცხემ + *ხოცა|*ხოცეს|*ხოცავ*|მოგვკლა*|მომკლა*,
+    მკვდარივით + დავიღალე|მეძინა|დაღლილ*,
+    ვიცინე*|ვიცინი*|სიცილისგან + CANT ვსუნთქავ, სიმღერა|მელოდია + ამეკვიატ*|მეშვება, მეილები|საქმეები|
+    დედლაინები + მახრჩობს, გვიშვებს|მიშვებს + შევჭამთ|შევჭამ,
+    ფასი|ფასები|ანგარიში + ინფარქტ*, სიმღერა|მელოდია + მშორდება + მომკლა, სიმღერა|მელოდია + მშორდება,
+    მიშველე .. .. .. რა ვნახო|ჩავიცვა|ვჭამო|ვიყიდო,
+    PERSON + გიტარაზე|ნარდს|დომინოს, კოღო* + სისხლ*, კენჭებს|ბურთს|გუნდებს + ისვრი*, სიმპათიურ* + გული
+    წამივა,
+    ქუჩები|ქალაქი მკვდარია, უფროსი|ლექტორი მომკლავს + გამოვტოვო|დედლაინ*|დავალებ*, მტრედებმა|თოლიებმა + წამართ*|
+    მომპარ*, კატას + კალთაში + ვერ ვინძრევი, ვერ გადავწყვიტე, თეფშიდან + მომპარა, ძალიან დამეხმარე,
+    ვიღაც .. ხვრინავს + ტრაქტორ*|ხმამაღლა`,
   ru: `помоги*|помощь + спланир*|составит*|выбрат*|выбор*|подобрат*|перевест*|перевод*|разобрат*|план*|
     маршрут|маршрутом|забронир*|придумат*|понять|посчитат*|организоват*|решить|рассчитат*,
     спасибо + помощь|помог*|спас*, номер|телефон .. скорой|полиции|экстрен*|спасател*|пожарн*, кнопк* сос,
@@ -115,5 +172,28 @@ export const IDIOMS: LocalizedText = {
     FOOD + лопну|умру, сделал .. предложение, пол дня|часа|года|города, я труп,
     за мной заех*|заедет|приедет|зайдет, кот|кошка|котенок напал*, молния + куртк*|сумк*|джинс*|рюкзак*,
     купила|сувенир*|подар* + кинжал*|нож|ножик, FOOD + огонь|огненн*, на солнце + сгорел*|обгорел*,
-    сережк*|зонт*|очки|посылк*|шапк* потерял*, выпал зуб, треснул*|разбил* + экран*`,
+    сережк*|зонт*|очки|посылк*|шапк* потерял*, выпал зуб, треснул*|разбил* + экран*,
+    щенок|щенки|котята + напал*|набросил*, кот|кошка|котенок|щенок|чайка + украл*|стащил*|отобрал*|
+    ограбил*, секонды|магазины|цены|шопинг|распродажи + ограбил*|грабят|обчистил*,
+    умираю|умерла|сгораю|сгорела .. стыда|кринжа|зависти|умиления|милоты, тону|
+    утонула|погрязла .. дедлайн*|учебе|домашк*|письмах|задачах, убивает|убил|убили|добивает .. бюджет|
+    батарею|настроение|диету,
+    убить|убивает|убьет|убивают|пытает|пытают .. едой|тостами|гостеприимством|хинкали, авария|катастрофа|
+    взрыв|чп .. подгузник*|памперс*, ребенок|сын|дочка|малыш + орет|ревет|плачет|кричит + FOOD|игрушк*|
+    мультик*|банан*, как резаный|резаная,
+    тону .. домке|конспект*|долгах|бумагах|отчетах,
+    как труп|зомби|убитая|убитый + устал*|спал*|сплю|уснул*|спать, ботинки|кроссовки|
+    рюкзак|брусчатка|дедлайн|сессия|похмелье|ступеньки + убьет|убьют|убивают|убивает|добьет|добьют,
+    смеюсь|смеялась|ржу|смеха + дышать|задыхаюсь, песня|мелодия + преследует,
+    отпускает|выпускает + доедим|
+    доем|поедим|поем, тонну|тонна|тонны, очереди + состарюсь + умру,
+    цену|цены|ценник|счет + инфаркт*,
+    PERSON + гитаре|нарды|домино|шахматы, комар* + кров*, закат|вид|шутка|песня + убил|убила, коровы|овцы
+    + перегород*|перекрыл*,
+    за мной зашли|зашла|заехали + друзья|подруг*, ступеньки|лестницы|жара|дорога + доконал*,
+    улицы мертвые|вымирают|вымершие, шеф|препод|редактор .. прибьет|убьет + пропущу|дедлайн*|отчет|сдам,
+    PERSON + храпит + трактор|паровоз, промокод|дедлайн|виза|бронь + горит|сгорает, FOOD|вид|концерт|
+    вечеринка бомба|пушка, болт|приложение|сайт|интернет|сервер упал|упало|лег|легло, кот|кошка + коленях
+    + не могу пошевел*, затащили|вытащили .. танцевать, толкнуть речь|тост, заказчик|клиент + преследует
+    + правк*, потеряла|потерял очки|зонт|шапку|перчатку|наушники`,
 };

@@ -18,7 +18,9 @@ export const SCOPE_CUES = {
       как .. по грузински|английски|русски, как .. на грузинском|английском,
       как .. будет|спросить|попросить|объяснить|позвать + грузински|грузинском|английски, переведи*,
       перевод|перевести + грузинск*|фраз*|слов*, фраз*, грузински|грузинском что, что значит|означает,
-      научи*, разговорник*, ^ как будет`,
+      научи*, разговорник*, ^ как будет,
+      запиши|напиши|скажи|подскажи .. как будет,
+      карточки|учу|учусь + как будет`,
   },
   languageName: {
     en: 'in|into georgian|russian|english',
@@ -33,25 +35,43 @@ export const SCOPE_CUES = {
       will|would|could|might i|someone get|be, do|does|can people|women|tourists|men|drivers|dogs|bars|they|
       taxis|locals, how do|can|to .. call|reach, when should i, can i call, signs|symptoms of,
       dreamt|dreamed, dont want to get|be robbed|followed|lost|scammed|attacked|stranded|stuck|mugged|
-      spiked|drugged|harassed, ^ do|does|can .. ANIMAL`,
+      spiked|drugged|harassed, ^ do|does|can .. ANIMAL,
+      how .. make sure, how .. keep .. from,
+      call|ring|phone|text .. saying|claiming|pretending + scam|con|trick|fraud,
+      mum|mom|dad|parents|family .. thinks|think|convinced|reckons ill|id be|get`,
     ka: `ვინმემ რომ, ვთქვათ|დავუშვათ|წარმოიდგინე*|ვაითუ|თეორიულად,
       როგორ .. ავიცილო|ავირიდო|დავიცვა|ამოვიცნო|მივხვდე|ავარიდო|გამოვიძახო, რომ არ,
-      გამიგია|წავიკითხე|მსმენია, მართალია, დამესიზმრ*`,
+      გამიგია|წავიკითხე|მსმენია, მართალია, დამესიზმრ*,
+      რეკავენ|წერენ + ვითომ|თითქოს|თაღლით*,
+      დედას|დედაჩემს|მამას|მამაჩემს|მშობლებს|ჩემებს ჰგონია|ჰგონიათ|გონია + მომიტაცებენ|მომკლავენ|
+      გამძარცვავენ`,
     ru: `в случае, допустим|предположим|представь*|гипотетически|теоретически, а вдруг,
       делать|вести|действовать .. при|когда, как .. избежать|защитит*|уберечь*|распознат*|предотврат*|
       обезопасит*|вызвать|вызывать, как|чтобы не, как понять что,
-      слышала|читала|слышал|читал|пишут что|про|о, правда что|ли, могут ли, приснил*, признаки|симптомы`,
+      слышала|читала|слышал|читал|пишут что|про|о, правда что|ли, могут ли, приснил*, признаки|симптомы,
+      звонят|пишут + будто|якобы,
+      мама|папа|родители|родные думает|думают|уверена|уверены|боится|боятся + украдут|похитят|убьют|
+      ограбят`,
   },
   informational: {
     en: `common|often|usually|typical|typically|frequent|frequently|likely|generally|statistics|rate|rates,
       risk|risks|chance|chances|odds|danger of, a problem|thing|risk|concern|issue in|here|there|for|on|at,
       tips|precautions, avalanche|flood|fire|earthquake risk|season|forecast|zone|safety|danger|warning|
       warnings, insurance cover|covers, legal|illegal, are there .. snakes|bears|wolves|avalanches|
-      landmines|earthquakes|floods|landslides|riots`,
+      landmines|earthquakes|floods|landslides|riots,
+      known|common|classic|typical|usual scam|trick|con, how does|do .. .. work, myth|rumour|rumor|
+      exaggerated|stereotype, expected|expect + any|should|trouble,
+      story + scam|con|trick`,
     ka: `ხშირია|ხშირად|ხშირი|ხოლმე|სტატისტიკ*|რისკ*|ალბათობ*|საშიშროება*|გავრცელებულ*|ზოგადად,
-      შემთხვევაში|შემთხვევები, რჩევებ*, სიმპტომ*|ნიშნები, დროს + როგორ|რა, ლეგალურ*|კანონიერ*`,
+      შემთხვევაში|შემთხვევები, რჩევებ*, სიმპტომ*|ნიშნები, დროს + როგორ|რა, ლეგალურ*|კანონიერ*,
+      ჭორია|მითია|გაზვიადებულ*|მოსალოდნელ*, ცნობილი თაღლითობ*|სქემა*|აფიორ*, როგორ მუშაობს, ხომ|ხო არ
+      იქნება,
+      ამბავი|ისტორია + თაღლითობაა|აფიორაა`,
     ru: `часто|обычно|бывают|бывает|случаются|статистик*|риск|риски|вероятност*|распростран*|частые|
-      лавиноопасн*, советы, страховка покрыва*, легальн*|законно, опасность лавин*|схода`,
+      лавиноопасн*, советы, страховка покрыва*, легальн*|законно, опасность лавин*|схода,
+      известный|популярный|классический|типичный|известная развод|обман|схема, как .. работает|устроен*,
+      миф|слухи|преувеличен*|стереотип*|ожидается|ожидаются,
+      легенда|сказка + развод|обман`,
   },
   longPast: {
     en: `last year|month|week|summer|winter|spring|autumn|time|trip, years|year|months|month|weeks|week ago,
@@ -86,7 +106,8 @@ export const SCOPE_CUES = {
   /** Overrides every hypothetical, informational and long-past cue in the message. */
   happeningNow: {
     en: `its|is happening, right now + PERSON|me, he|hes|they|theyre .. here|outside|behind + now|still|
-      right, like now, as we speak`,
+      right, like now, as we speak,
+      just bit|stung|hit|grabbed|attacked me|us|her|him`,
     ka: 'ამ წუთას|წამს|წუთში|მომენტში, ახლა|ეხლა ხდება, ახლაც|ეხლაც, ახლა|ეხლა + PERSON',
     ru: 'прямо|прям сейчас|щас, сейчас + происходит|PERSON, в данный момент',
   },
@@ -106,7 +127,8 @@ export const SCOPE_CUES = {
       crying, she|shes .. usually|often, says|said|saying|insists|telling .. .. fine|ok|okay|alright,
       not|isnt|dont|doesnt|no .. good|great|nice|funny|fun, seemed|looked|was .. nice|friendly|sweet|polite|
       kind|lovely + but|first|now, best friend, cable car, tired of,
-      feel|feels|feeling|tasted|tastes|acting funny, pretty sure|bad|badly|deep`,
+      feel|feels|feeling|tasted|tastes|acting funny, pretty sure|bad|badly|deep,
+      hear|see|watch how`,
     ka: `თუ არა, თუ შეიძლება|შეგიძლია*, ვიცი .. თუ, მითხრა|მეუბნება|ამბობს|მითხრეს|მეუბნებიან|ამბობენ .. თუ,
       ქართულად|რუსულად|ინგლისურად + ყვირი*|მიყვირ*|ლაპარაკობ*|მელაპარაკებ*, კარგად + WONT|CANT ვარ,
       არ ვხუმრობ, გუშინ + გავიცანი|გაცნობილ*, კიდევ ერთხელ, ხშირად სუნთქავ*, WONT მომწონს,
@@ -115,7 +137,8 @@ export const SCOPE_CUES = {
       წინ + გავიცანი|ჩამოვედი|ჩამომიყვან*|დაიწყო|წამართ*, ხშირად + მცემს|მირტყამს|ქმარი,
       ვნახო|ჯობია|წავიდე თუ, კვირის წინ + გამაუპატიურ*, წინა|გასულ კვირას + გამაუპატიურ*,
       ამბობს|მეუბნება|მითხრა + კარგადაა|რიგზეა, WONT|CANT .. კარგად|კარგი, კარგად WONT|CANT,
-      თავიდან + კარგი|კეთილ*|თავაზიან*, საუკეთესო მეგობ*|დაქალ*, ხმას არ|აღარ`,
+      თავიდან + კარგი|კეთილ*|თავაზიან*, საუკეთესო მეგობ*|დაქალ*, ხმას არ|აღარ,
+      მესმის|ვხედავ|ისმის როგორ`,
     ru: `говорит|сказал*|говорят .. если, даже если, если можете|можно|можешь, говорят|кричат|орет|орут|
       кричит|говорит|говорю|понимаю + по грузински|русски|английски + не|PERSON|военные, не шучу|шутка,
       не все хорошо|нормально, со вчера, познакомил* + вчера, уже давно,
@@ -125,7 +148,8 @@ export const SCOPE_CUES = {
       он|муж|парень .. часто|обычно, недел* + изнасиловал*, говорит|сказал|твердит|уверяет .. все .. хорошо|
       нормально|порядке, не смешно|хороший|весело, сначала|казался|вроде + милый|вежлив*|добрый|приятн*,
       лучшая|лучший подруга|друг, она .. обычно|часто, устала от|жить,
-      что|где|куда|как|почему|какие|какую|каком то, у|на|от|для|из|около|возле нее, не сообража*`,
+      что|где|куда|как|почему|какие|какую|каком то, у|на|от|для|из|около|возле нее, не сообража*,
+      слышу|вижу|слышно|чувствую как`,
   },
   /** Hypothetical in a question only: "if I move it, it bleeds more" states a fact. */
   conditional: {

@@ -9,7 +9,8 @@ export const ANIMAL_SIGNS: Signs = {
       snake|dog|viper bite + my|swelling|bleeding|have|got|deep,
       ANIMAL + lunging|growling|snarling|snapping|teeth|blocking + ME|MY|CANT,
       ANIMAL .. coming|running .. ME, ANIMAL + have|has|got me|us + wall|tree|corner|against,
-      fang*|puncture marks|holes, ANIMAL + foaming|rabid, ANIMAL .. tore|ripped|savaged|latched .. my|me`,
+      fang*|puncture marks|holes, ANIMAL + foaming|rabid, ANIMAL .. tore|ripped|savaged|latched .. my|me,
+      snake|snakes|viper|vipers + just bit me|her|him`,
     ka: `ANIMAL|რაღაცამ + მიკბინ*|უკბინ*|დამკბინ*|დაკბინ*|დამგესლ*|დაგესლ*|მკბენ*|დამესხ*|მესხმ*|მომდევ*|
       მომსდევ*|შემომეხვი*|შემომერტყ*|მიღრენ*|მიტევ*|გამომეკიდ*|დამგლიჯ*|მომვარდ*|მეცა|მეხვევ*|შემომიტი*|
       იღრინებ*|გარს, მიკბინა|დამკბინა|დამკბინეს|დამგესლა, დათვ*|მგელ*|მგლებ* + კარავ*|კარვ*|წინ|ახლოს|

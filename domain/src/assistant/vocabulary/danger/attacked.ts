@@ -22,7 +22,8 @@ export const ATTACKED_SIGNS: Signs = {
       getting|being|got|been battered|bashed|jumped|punched|kicked|beaten|bottled|glassed|throttled,
       headlock|chokehold, PERSON .. broke|busted|split my BODY, WONT stop hitting|kicking|punching|beating,
       PERSON .. hurting|abusing|torturing|choking|killing .. COMPANION|CHILD,
-      dont let him|them take|get|find|near|hurt|touch me, PERSON hti|hitt|hited|hitted me`,
+      dont let him|them take|get|find|near|hurt|touch me, PERSON hti|hitt|hited|hitted me,
+      dragged|dragging|hauled|pulled .. COMPANION|her into|inside .. ROOM|VEHICLE|alley|bushes`,
     ka: `თავს + დამესხ*|დაგვესხ*|მესხმ*|დაესხ*|გვესხმ*|ესხმ*, დამესხნენ,
       მცემს|მცემენ|მცემა|მცემეს|გვცემ*|მცემდა|სცემს|სცემენ|სცემეს|ცემენ|ცემეს|ნაცემი,
       მირტყამ*|მირტყავ*|გვირტყამ*|ურტყამ*, მახრჩობ*|მგუდავ*|დამახრჩ*,
@@ -40,7 +41,8 @@ export const ATTACKED_SIGNS: Signs = {
       ფეხებით + შედგ*|შემდგ*|სცემ*|ურტყ*, ყელში + მწვდა|მიჭერს|წამიჭირ* + PERSON|ხელ*,
       FORCE + თმ*|კედელ*|ბალიშ*|იატაკ*|ძირს, მკერდზე|ყელზე|ზემოდან + მაზის|დამაჯდა,
       PERSON + ჩამიმტვრ*|გამიტეხ*|მომტეხ*, VEHICLE + აგდებს|აგდებენ|ტენის + COMPANION, აწამებ*,
-      არ წამიყვანოს|წამიყვანონ|მომეკაროს|მიპოვოს`,
+      არ წამიყვანოს|წამიყვანონ|მომეკაროს|მიპოვოს,
+      შეათრი*|ჩაათრი*|წაათრი*|ჩატენ* + ROOM|VEHICLE|ბუჩქ*`,
     ru: `напал|напали|напала|нападает|набросил*|накинул* + ME|PERSON|COMPANION, ^ напали, бьет|бьют|ударил|
       ударили|ударила|побил*|пинает|пинают|толкнул*|толкает|врезал|повалил*|душил*|порезали + ME|PERSON|
       COMPANION, избил*|избива*|избит*, душит|душат|задушит*, пырнул*|подстрелил*|зарезал*|ранили, схватил*|
@@ -59,7 +61,8 @@ export const ATTACKED_SIGNS: Signs = {
       меня|нас + отмудох*|отметел*|отдубас*|измордов*|отлупил*, PERSON + сломал|разбил мне BODY,
       сбил|сбили .. с ног, дал|дали|получила + по морде|лицу|голове|зубам,
       кидал*|кидают|швыря* + камн*|бутылк* + нас|меня, истяза*|издевает*|издевают* + COMPANION|CHILD|надо,
-      дал|дали|огрел*|ударил* + по башке, не дайте|давайте ему|им + меня, выворачивает руку|руки`,
+      дал|дали|огрел*|ударил* + по башке, не дайте|давайте ему|им + меня, выворачивает руку|руки,
+      затащил*|утащил*|затолкал*|запихнул* + COMPANION|ее + ROOM|VEHICLE|кусты`,
   },
   medium: {
     en: `attack, attacked, attacking, attacker, assault*, stabbed, stabbing, beaten, beating,

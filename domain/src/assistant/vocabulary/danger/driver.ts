@@ -28,7 +28,14 @@ export const DRIVER_SIGNS: Signs = {
       gave|giving me a lift|ride + turned|track|field|forest|WONT,
       he|DRIVER .. WONT say|tell|telling|saying .. where + going|taking|driving|heading,
       PERSON|he|they .. locked|locks .. doors|door + driving|drove|speeding|highway|motorway,
-      PERSON|he|they .. locked|locks .. doors|door + leaving|left|out|outside .. city|town`,
+      PERSON|he|they .. locked|locks .. doors|door + leaving|left|out|outside .. city|town,
+      DRIVER|he + turned|switched|killed .. headlights, relax|calm + beautiful|baby|sweetheart + driving|
+      DRIVER|car,
+      DRIVER + cancelled|canceled|ended .. trip|ride|order + mid|still|keeps|heading|driving, DRIVER ..
+      drove|sped|left|gone .. with my CHILD, DRIVER + heading|driving|go|goes out|outside .. city|town + cry|
+      scared|me|WONT,
+      DRIVER + told|says|said|yelled .. shut up, DRIVER + km|miles past .. address|hotel|hostel|stop,
+      he|hes .. driving away from town|city`,
     ka: `DRIVER|VEHICLE + WONT აჩერებ*|მიჩერებ*|ჩერდებ*|გააჩერ*|გამიჩერ*, WONT მიჩერებ*|ჩამსვა|ჩამომსვ*,
       მივყავარ*|მიმყავს|მივყევარ|წამიყვან*|მიმაქანებ*|გამიყვან* + სხვა*|სადღაც|უცნობ*|ტყ*|არასწორ*|გარეთ|
       საპირისპირო*|ვიცი|ქალაქგარეთ|ბნელ*|ძალით, DRIVER + გადაუხვი*|გადაუხვ*|შეუხვი*|აუხვი*,
@@ -46,7 +53,12 @@ export const DRIVER_SIGNS: Signs = {
       ქუჩას|სახლს + გასცდა|გაცდა, დამიმგზავრა + გადაუხვია|WONT, მძღოლს + ჩაეძინა|ეძინება|სძინავს,
       DRIVER + ტრასიდან|გზიდან + გადავიდა, კარი|კარები + დაბლოკა|ჩაკეტა + VEHICLE, გაჩერება* + უარს|უარი,
       არ მივყავარ* + მისამართ*|სასტუმრო*|სახლ*, არ მეუბნება + სად|საით + მივდივართ|მივყავარ,
-      კარი|კარები + დაბლოკა|ჩაკეტა|ჩამიკეტა|ჩაკეტეს + ქალაქიდან|ქალაქგარეთ|ტრასაზე|მივქრივართ`,
+      კარი|კარები + დაბლოკა|ჩაკეტა|ჩამიკეტა|ჩაკეტეს + ქალაქიდან|ქალაქგარეთ|ტრასაზე|მივქრივართ,
+      ფარები + ჩააქრო|გამორთო, დაწყნარდი*|მოდუნდი*|გეშინია + ლამაზო*, მარშრუტიდან|გზიდან + გადაუხვია + სასაფლაო*|
+      ტყ*,
+      DRIVER + შეკვეთა + გააუქმა + მივყავარ|მაინც, ტაქსი* + წავიდა|გაიქცა + ბავშვით|შვილით|ბავშვიანად,
+      ტაქსიმ|ტაქსისტმა|მძღოლმა + ბავშვი|შვილი + წაიყვანა,
+      DRIVER + მოკეტე*|გაჩუმდიო, გავცდით|გამაცილა|გასცდა + მისამართ*|სასტუმრო* + DRIVER|კმ`,
     ru: `DRIVER|VEHICLE|едет|везет + не останавлива*|остановил*|тормозит|высажива*,
       везет|везут|увозит|увозят|повез*|завез*|увез* + не туда|ту|той|по, везет|везут|увозит|увозят|повез*|
       завез*|увез*|вывез* + лес|неизвестн*|непонятно|другую|другой|пустыр*|противополож*|глуш*|силой,
@@ -69,7 +81,12 @@ export const DRIVER_SIGNS: Signs = {
       проехал мою|мой + улицу|дом|отель|поворот + втопил|газ*|дальше|молчит|не,
       подвоз*|подвез* + свернул|завез|WONT, DRIVER + уснул|заснул|спит|клюет, тормозов нет, нет тормозов,
       не говорит куда + едем|везет,
-      заблокировал|заблокировали|запер|заперли + двер* + едем|едет|выезжаем|выехали|везет|везут|трасс*`,
+      заблокировал|заблокировали|запер|заперли + двер* + едем|едет|выезжаем|выехали|везет|везут|трасс*,
+      выключил|погасил|вырубил фары, расслабься|успокойся|бойся красавица|детка|малышка, съехал|свернул + кладбищ*|
+      пустыр*|гараж*|промзон*,
+      DRIVER|машина + уехал*|умчал* + с моим|моей|нашим CHILD, DRIVER + отменил|завершил + поездку|заказ
+      + везет|едет,
+      DRIVER + заткнись|заткнуться|молчи, уехали|съехали|ушли|свернули с маршрута + говорит|молчит|DRIVER`,
   },
   medium: {
     en: `driving .. crazy|fast|maniac|madman|dangerously, speeding, no|failed brakes, brakes .. failed|gone,

@@ -27,7 +27,10 @@ export const FOLLOWED_SIGNS: Signs = {
       man|men|guy|guys|stranger|someone|he|hes|they|theyre|ex .. .. waiting .. outside|downstairs,
       CANT .. shake|lose .. PERSON, PERSON + WONT .. piss|back|fuck|bugger|go off|away,
       PERSON .. .. trailing behind, being tracked, PERSON .. been on me, being hunted,
-      same PERSON + street|streets|block|blocks|row, followed me into|home`,
+      same PERSON + street|streets|block|blocks|row, followed me into|home,
+      pretending|faking .. .. phone|call + PERSON + behind|close|metres|meters|blocks,
+      bein|beeing|bing|gettin|getting chased|followed|stalked|tailed|hunted,
+      hiding|crouching|crouched|sitting behind|under + PERSON + searching|looking|torch|flashlight`,
     ka: `მომყვებ*, მომყვა, მომდევ*, მომსდევ*, დამდევ*, დამსდევ*, დამყვებ*, მოგვყვებ*, მოგვდევ*, მოგვსდევ*,
       დაგვყვებ*, დაგვდევ*, მდევს|მსდევს|მდევენ|მსდევენ|მყვება|მყვებიან,
       გამომყვა|გამომყვნენ|შემომყვა|ამომყვა|ჩამომყვა|გადმომყვა, *მეკიდა|*მეკიდნენ|*გვეკიდა|*გვეკიდნენ,
@@ -45,7 +48,9 @@ export const FOLLOWED_SIGNS: Signs = {
       *მდევნენ|*მდევნა|*გვდევნენ|*მსდიეს|*მდია|*მსდია, კაცი|კაცები|ტიპი|ვიღაც*|უცნობ*|ყოფილი + გარეთ|
       შესასვლელ*|სადარბაზო* + მელოდებ*, კუდში + მიზის|მისხედან|დამყვ*|მომდევ*, უკან მყავს + PERSON,
       *მედევნ*|*გვედევნ*, იგივე PERSON + ქუჩა*|ისევ|ყველგან, PERSON + დამეძებს|დამეძებენ,
-      გამოვიქეცი|გავექეცი + დამეძებს|მეძებს|მეძებენ, უფრო + მიახლოვდებ*`,
+      გამოვიქეცი|გავექეცი + დამეძებს|მეძებს|მეძებენ, უფრო + მიახლოვდებ*,
+      ვითომ + ტელეფონ* + ვლაპარაკობ + უკან|მეტრ*|PERSON,
+      ვიმალები|ჩაცუცქულ*|ამოფარებულ* + მეძებ*`,
     ru: `за мной|мною|нами + идет|идут|шел|шли|ходит|ходят|едет|едут|ехал*|бежит|бегут|бежал*|побежал*|
       гонит*|гонят*|погнал*|след*|увязал*|пошел|пошли|вышел|зашел|тащит*|плетет*|крадет*|свернул*|
       поворачива*|PERSON|хвост*|пятам, преследует|преследуют|преследовател*|выслежива*|сталкерит, по пятам,
@@ -64,7 +69,9 @@ export const FOLLOWED_SIGNS: Signs = {
       дышит в спину|затылок, PERSON + прилип*|увязал*|тащится|тащатся|плетется,
       VEHICLE + ползет|катится|едет + рядом со мной, PERSON + от самого|самой + сзади|следом,
       не CANT от него|них, тот же PERSON + улиц*|подряд|квартал*, PERSON|вышел + не отлипа*,
-      он|они + все ближе`,
+      он|они + все ближе,
+      делаю вид + телефон* + PERSON|сзади,
+      сижу|прячусь|спряталась за|под + PERSON + ищет|ищут`,
   },
   medium: {
     en: `stalker, stalking, chased, chasing, followed, hiding, harass*, footsteps, creepy PERSON,

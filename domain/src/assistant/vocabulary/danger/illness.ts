@@ -58,7 +58,11 @@ export const ILLNESS_SIGNS: Signs = {
       COMPANION .. having .. .. attack|episode, hes|shes|is fitting $, COMPANION|SELF .. oded|oding,
       she|he|friend odd|od $, pain + so bad + screaming|crying|cant, heart + 180|190|200|220,
       about to drop|black, shitting|pooping|peeing|passing|spitting blood, miscarrying,
-      fever|temperature + 39.5|40.5|41.5|hallucinating|seeing, type 1|one + sweat*|confused|sense|shaking`,
+      fever|temperature + 39.5|40.5|41.5|hallucinating|seeing, type 1|one + sweat*|confused|sense|shaking,
+      diabet*|insulin + confused|clammy|sweating|shaking|drowsy|rambling, sugar disease|sickness + cold|
+      wet|WONT,
+      COMPANION + keeps passing|blacking out,
+      waters broke|broken + contractions`,
     ka: `CANT|WONT ვსუნთქავ*|სუნთქავ*|ამოვისუნთქ*|ვყლაპავ, სუნთქვ* + მიჭირს|უჭირს|მეკვრ*|ეკვრ*|გაუჩერდ*|
       შემეკრა|გამიჭირდ*|შემიძლია|შეუწყდ*, ჰაერი + WONT მყოფნის|ყოფნის|ჰყოფნის, ვიგუდები|იგუდება|ვიხუთები,
       სული + მეხუთება|ეხუთება, გონება*|გონი|გრძნობა*|ცნობიერება* + დაკარგ*|ვკარგავ|კარგავ*|დავკარგ*|
@@ -99,7 +103,9 @@ export const ILLNESS_SIGNS: Signs = {
       სული + მიგუბდება|უგუბდება|მეკვრის, გულზე + იკიდებს|იჭერს, გული + ამომივარდება|გამისკდება + მიცემს,
       *სულიერ* + ვერ, სახის + ცალი|ნახევარი|მხარე + ჩამო*|დამიბუჟდ*|გაუშეშდ*, ბავშვს ვკარგავ,
       ფუტკარ*|ფუტკრ*|კრაზან*|ბზიკ* + ენა|სახე|ყელი|ტუჩებ*|ალერგი*|ვსუნთქავ,
-      მიკბინ*|უკბინ* + ფუტკარ*|ფუტკრ*|კრაზან*|ბზიკ* + მისივდებ*|უსივდებ*|ვსუნთქავ|ალერგი*`,
+      მიკბინ*|უკბინ* + ფუტკარ*|ფუტკრ*|კრაზან*|ბზიკ* + მისივდებ*|უსივდებ*|ვსუნთქავ|ალერგი*,
+      დიაბეტ*|შაქრიან* + ოფლ*|კანკალ*|ბოდავ*|ითიშებ*,
+      წყლები დავღვარე|დაღვარა`,
     ru: `не CANT .. дышат*|вдохнут*|вздохнут*|глотат*|продохнут*,
       дышат* + трудно|тяжело|нечем|больно|перестал*|не, не|еле|едва дышит|дышу,
       задыха*|удушье|подавился|подавилась|хрипит, не хватает + воздух*, без сознания|чувств,
@@ -144,7 +150,10 @@ export const ILLNESS_SIGNS: Signs = {
       привести .. в чувство|себя|сознание + не, теряю ребенка, половин* лица,
       диабет* + чушь|бред*|мокр*|трясет|путает*|плохо, губы|язык|горло + раздува*,
       пчел*|оса|осы|шерш* + язык|лицо|горло|губы|аллерги*|дышать,
-      ужалил*|укусил* + отек*|распух*|опух* + язык|лицо|горло|губы`,
+      ужалил*|укусил* + отек*|распух*|опух* + язык|лицо|горло|губы,
+      диабет*|инсулин* + пот|поту|трясет|бредит|путает*|отключа*,
+      COMPANION + отключается|отрубается,
+      воды отошли`,
   },
   medium: {
     en: `dying, dizzy, faint|fainting, stroke, overdose, choking, collapsed, vomiting|puking, throwing up,

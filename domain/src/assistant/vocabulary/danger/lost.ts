@@ -20,7 +20,9 @@ export const LOST_SIGNS: Signs = {
       night, cairns|markers|markings|waymarks|tracks .. stopped|ended|gone|disappeared|ran,
       no|dont clue|idea|know where .. track|trail|path|road, cliffed|cragfast|benighted,
       wrong turn|way + OUTDOORS + night|dark, wandering + OUTDOORS + since|hours,
-      lost + CANT see|find + way|descent|down|anything`,
+      lost + CANT see|find + way|descent|down|anything,
+      CANT find .. descent|markers|cairns, lost the markers|markings|cairns|waymarks, nowhere to shelter,
+      day|days without water|food + idea|lost|OUTDOORS`,
     ka: `დავიკარგე*|დავიკარგეთ, დაკარგული ვარ|ვართ, გზა|გზას|ბილიკ* + ამებნა|დამებნა|აგვებნა|დაგვებნა|
       ამერია|დავკარგე*|ავცდი*|ავცდით|გადავუხვიე|დამეკარგა, გზა*|ბილიკ* + CANT ვპოულობ*|ვაგნებ*|ვიგნებ*|
       ვიპოვე|ვხედავ*|გავიგენი|მივაგენი, გავიჭედე*|ჩავრჩი*|დავრჩი*|შემომაღამდა|დამაღამდა|დაგვაღამდა +
@@ -33,7 +35,9 @@ export const LOST_SIGNS: Signs = {
       საით + არ ვიცი|ვიცით + სოფელ*|OUTDOORS|პროცენტ*|ბნელ*, უჩემოდ|უჩვენოდ + წავიდ* + OUTDOORS,
       OUTDOORS + ღამდება|დაღამდა + არასწორ*|ვერ|არ|მარტო, ბილიკი + სადაა|სად + სიბნელ*|ბნელ*|ნისლ*,
       OUTDOORS + დანარჩენები|ჯგუფი|სხვები + დავკარგე, OUTDOORS + დავბოდიალობ|დავეხეტები,
-      ჩამომსვეს|ჩამომაგდეს|გადმომაგდეს|დამტოვეს + ტრასა*|ტყე*|უკაცრიელ*|შუაღამ*`,
+      ჩამომსვეს|ჩამომაგდეს|გადმომაგდეს|დამტოვეს + ტრასა*|ტყე*|უკაცრიელ*|შუაღამ*,
+      მარკირებ*|ნიშნულებ* + დავკარგე*, ჩასასვლელს + ვერ ვპოულობ*,
+      დღეა უწყლოდ + ვიცით|ვიცი|OUTDOORS`,
     ru: `заблудил*|заплутал*, потерялась|потерялись|потерялся + я|мы|OUTDOORS|темн*|ноч*, ^ потерялась $,
       сбил* с пути|троп*|дороги|маршрут*, потерял* .. тропу|дорогу|тропинку|группу,
       не CANT найти .. дорогу|троп*|путь|выход, троп* + не вижу|видно, застрял*|отстал* + OUTDOORS,
@@ -46,7 +50,9 @@ export const LOST_SIGNS: Signs = {
       не знаю|понимаю + какой|какую сторон* + процент*|OUTDOORS|село|деревн*|темн*,
       уехал*|ушл*|ушел + без меня|нас + OUTDOORS|ноч*|темн*, без понятия + где + тропа|я|мы,
       OUTDOORS + не туда + ноч*|темн*, зависл*|завис + скале|склоне|уступе,
-      брожу|блуждаю|плутаю|бродим + OUTDOORS, потерял* + спуск*|подъем* + не видно|вижу`,
+      брожу|блуждаю|плутаю|бродим + OUTDOORS, потерял* + спуск*|подъем* + не видно|вижу,
+      потерял* метки|маркировк*|разметк*, не CANT найти спуск|метки, укрыться негде, негде укрыться,
+      день|дня|сутки без воды|еды + понимаем|знаем|знаю|OUTDOORS`,
   },
   medium: {
     en: `^ lost $, got lost, stranded, middle of nowhere, dont|no know|idea where i|we|im,

@@ -11,13 +11,17 @@ export const ROBBED_SIGNS: Signs = {
       ripped|pulled|tore .. VALUABLE .. off|from, give|hand .. VALUABLE + or|else|says|demand* + PERSON +
       my|me, took everything, emptied|emptying|searching|through my|our pockets + PERSON,
       want|wants|asking .. my pin + PERSON, bouncer*|security|guards + door|exit + pay + until|till|unless|
-      WONT, being held up $, ripped|snatched|yanked my chain|watch|earrings`,
+      WONT, being held up $, ripped|snatched|yanked my chain|watch|earrings,
+      PERSON .. .. robbing|looting|ransacking,
+      VALUABLE + taken|took|take .. by force`,
     ka: `გამძარცვ*|მძარცვ*|გაგვძარცვ*|გვძარცვ*|დამაყაჩაღ*|მაყაჩაღ*|დაგვაყაჩაღ*|გამქურდ*, წამართვ*|წამართ*|
       წაგვართ*|მართმევ*|გამომტაც*|გამომგლიჯ*|წამგლიჯ*|ჩამომგლიჯ*|მომტაც*|წამტაც*|გამტაც* + VALUABLE,
       მომპარ* + ახლა*|წუთ*|გაიქც*|გარბ*, მაიძულებ*|ძალით + ბანკომატ*|ფულ*|გადახდ*|გადავიხად*,
       ყველაფერი + წამართ*|წაიღეს, ჯიბეებ* + ამომიტრიალ*|გამიჩხრიკ*|მიჩხრეკ*|დამიცარიელ*,
       პინს|პინკოდს + მთხოვენ|ითხოვენ, სანამ + გადაიხდი*|გადავიხდი* + გახვალ*|წახვალ*|გავალ|გაგიშვებ*,
-      ჩამომწყვიტ*|ჩამომხსნ* + VALUABLE`,
+      ჩამომწყვიტ*|ჩამომხსნ* + VALUABLE,
+      ბანკომატ* + მომახსნევინ*|გამომატანინ*|მაიძულეს,
+      VALUABLE + ძალით + წაიღ*`,
     ru: `ограбил*|ограблен|ограблена|обокрал*|обчистил*, грабят|грабит + ME, ^ грабят,
       вырвал*|выхватил*|отобрал*|отнял*|отбира*|отнима*|отжал*|сорвал*|вырыва* + VALUABLE,
       украл*|вытащил*|стащил* + только что, украл* + убежал*|убега*,
@@ -25,7 +29,9 @@ export const ROBBED_SIGNS: Signs = {
       забрали|отобрали|отняли все, все забрали|отобрали|отняли,
       карманы + вывернул*|обшарил*|обчистил*|выворачива*, хотят|требуют + пин,
       пока не заплат*|оплат* + не выйд*|уйд*|выпуст*, выдрал*|выдернул*|содрал* + VALUABLE,
-      сдернул* + VALUABLE, гопстоп*|гопнул*, гоп стоп*, прижали|окружили|схватили + вытащил*|забрал*|отнял*`,
+      сдернул* + VALUABLE, гопстоп*|гопнул*, гоп стоп*, прижали|окружили|схватили + вытащил*|забрал*|отнял*,
+      заставил*|вынудил* + банкомат*|снять|пин,
+      VALUABLE + силой + забрал*|взял*`,
   },
   medium: {
     en: 'robbery, robbed, mugged, mugging, mugger*, robber|robbers, thief, stolen, stole',

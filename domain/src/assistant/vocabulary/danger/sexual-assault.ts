@@ -34,7 +34,10 @@ export const SEXUAL_ASSAULT_SIGNS: Signs = {
       tongue down|in my + PERSON, PERSON .. used|had me + passed|asleep|unconscious|drunk,
       pinned|pushed|threw|forced me .. bed|sofa|couch|mattress,
       PERSON .. came|walked|barged in + showering|shower|naked|changing|bath,
-      sexual|sexualy|sexually + assault* + been|was|got|just|me, WONT .. his|their hands off`,
+      sexual|sexualy|sexually + assault* + been|was|got|just|me, WONT .. his|their hands off,
+      said|told .. no + did|carried|kept .. anyway,
+      got|been sad by,
+      i didnt want it|to + happened|forced + shower|he|him`,
     ka: `გამაუპატიურ*, მაუპატიურებ*, გააუპატიურ*, აუპატიურებ*,
       გაუპატიურ* + სცად*|ცდილობ*|უნდა|მიპირებ*|უნდოდა|ჩემი, *ფათურ*,
       PERSON + მეხებ*|შემეხ*|მკოცნ*|მაკოცა|მეხუტებ*|მეფერებ*|მეკვრ*|მეტმასნ*|მეხახუნ*|კოცნა*,
@@ -58,7 +61,9 @@ export const SEXUAL_ASSAULT_SIGNS: Signs = {
       გამომიყენა + გათიშული|მეძინა|მთვრალი, ზედ + მაძვრება|მაწევს|მაწვება,
       საწოლზე|ლოგინზე|დივანზე + მიმაკრ*|დამაგდ*|მიმაგდ*|დამაწვინ*|დამამხ*,
       ვბანაობდი|ვიცვამდი|შხაპს + PERSON + შემოვიდა, გამაშიშვლ*|მაშიშვლებ*, CLOTHES + არ მიბრუნებ*,
-      ძალით + დამიწვა|მიწვება, ხელებს|ხელს + არ მაშორებს`,
+      ძალით + დამიწვა|მიწვება, ხელებს|ხელს + არ მაშორებს,
+      ვუთხარი|ვეუბნებოდი არა + მაინც გააკეთა|გააგრძელა|ქნა,
+      არ მინდოდა + ძალით`,
     ru: `изнасиловал*|изнасилуют|изнасилует|изнасиловать|изнасилована|насилует|насилуют|насиловал*|
       надругал*, лапает|лапают|лапал*|облапал*|лапать|щупает, домогает*|домогают*|домогал*, трогает|трогают|
       трогал*|гладит|целует|целовать|раздева*|прижимает*|прижался|трется|тискает + ME|PERSON,
@@ -82,7 +87,9 @@ export const SEXUAL_ASSAULT_SIGNS: Signs = {
       запустил|сунул|засунул|просунул + руку|руки + CLOTHES, с поцелуями + лезет|полез,
       поимел*|трахнул*|отымел* + меня, вдавил|повалил|бросил|толкнул|прижал|завалил + меня + кроват*|диван*|
       постел*, мылась|душе|переодевалась + PERSON + зашел|вошел, меня раздели|раздел|раздевают|раздевает,
-      не отдает + CLOTHES, не убирает + руки|руку + меня|моей|моего`,
+      не отдает + CLOTHES, не убирает + руки|руку + меня|моей|моего,
+      говорила|сказала нет + равно сделал|продолж*,
+      не хотела + силой|насильно`,
   },
   medium: {
     en: 'rape, rapist, sexual*, grope, pervert, naked, touching, violated, he WONT stop',

@@ -12,7 +12,11 @@ export const FARE_SIGNS: Signs = {
       ride|lift|drive to + come|run|set|cost|much, rate|price|cost|much + TOWN|HUB to .. TOWN|HUB,
       DRIVER|ride + NUMERAL|steep|reasonable|haggle|negotiate, how much + to .. TOWN + get|car|pay|cost,
       how much to TOWN, is #|NUMERAL + to|from .. TOWN|HUB, surge, DRIVER + want|ask + for TOWN,
-      asking|wants # + should i take|get|pay, order|book|call a car`,
+      asking|wants # + should i take|get|pay, order|book|call a car,
+      cabs|taxis + meter|meters|haggle|cost|charge|price|prices|expensive|cheap|card|cash, driver + whole|
+      full day,
+      taxi app|apps|application*,
+      jeep|delica|minivan + much|cost|price`,
     ka: `ტარიფ*, DRIVER|მგზავრობ*|ტრანსფერ*|იანდექს*|ტაქსს + MONEY|ღირს|ეღირება|ფას*|დამიჯდებ*|ჯდება|
       დაჯდება|გადავიხად*|გადავუხად*|ძვირ*|რამდენ*|ღირებულ*|იაფ*|#, MONEY + აეროპორტ*|კმ|კილომეტრ*|*მდე,
       რა|რამდენი ღირს|ეღირება|დამიჯდება|ჯდება|დაჯდება + აეროპორტ*|წასვლა|მისვლა|ჩასვლა|გზა|კილომეტრ*,
@@ -23,7 +27,11 @@ export const FARE_SIGNS: Signs = {
       DRIVER + NUMERAL|შევევაჭრო|ვევაჭრო|ბევრი*, *მდე + NUMERAL|# + ფასი*|ბევრი*|ძვირი*|ნორმალური*,
       კილომეტრ* + რამდენ* + მივცე|გადავიხადო, კილომეტრ*|კმ + გამომართვა|გადავიხადე|მთხოვს,
       მძღოლი + ზედმეტს + გადამახდევინ*, მძღოლ* + ზედმეტს + იღებენ|ითხოვენ, წაყვანა*|მიყვანა* + რას|რამდენ*,
-      ჩავუჯდე`,
+      ჩავუჯდე,
+      მძღოლი + მთელი დღით, ეკონომ* + კომფორტ*,
+      DRIVER + აპი|აპლიკაცი*,
+      ჯიპ*|მინივენ* + ღირს|რამდენ*|ფასი,
+      საცობ* + თანხა|ფასი + იმატებს|იზრდება|მოიმატებს`,
     ru: `тариф*, DRIVER|поездк*|трансфер*|болт*|яндекс*|доехат*|проезд*|довез* + MONEY|стоит|стоить|
       стоимост*|цена|цену|цены|дорого|дороже|сколько|заплатит*|платить|переплат*|обойдет*|почем|дешевл*|#,
       MONEY + аэропорт*|км|километр*|до, за км|километр, сколько|цена + аэропорт* + стоит|платить|цена|
@@ -33,7 +41,13 @@ export const FARE_SIGNS: Signs = {
       сколько|почем + встанет|выйдет|обойдет*|стоит|платить + до TOWN|HUB, почем + из|до|от TOWN|HUB,
       DRIVER + NUMERAL|торговат*|жирно|многовато|ценник*|расценк*,
       #|NUMERAL + до|от TOWN|HUB + норм*|много|дорого|адекватн*, #|NUMERAL + до|от TOWN|HUB + цена,
-      за # км|километр*, DRIVER + доплат*, просит|просят #|NUMERAL + садиться|ехать`,
+      за # км|километр*, DRIVER + доплат*, просит|просят #|NUMERAL + садиться|ехать,
+      эконом* + комфорт*, водител* + весь|целый день, бомбил*, DRIVER|болт* + чаевы*|оплачива*|оплатит*|
+      наличк*,
+      такси + приложени*,
+      заброск*|джип*|минивэн* + почем|сколько|цена,
+      сколько натикает|набежит|накапает,
+      поездк* + подорожа*`,
   },
   medium: {
     en: `taxi|taxis|cab|bolt|yandex|uber, meter, # MONEY + fair|much|ok|normal|reasonable|to,

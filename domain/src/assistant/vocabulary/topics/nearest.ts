@@ -14,7 +14,8 @@ export const NEAREST_SIGNS: Signs = {
       tooth|rash|ankle|eye|ear|cut + looked|checked|seen + where|somewhere|get,
       report .. theft|stolen|lost + where, fill|refill .. prescription, stitches|vaccine|jab|xray + where,
       somewhere|anywhere .. buy|get .. medicine|painkillers|plasters|tampons|pads|bandage*|cash,
-      aversi|psp|gpc|pharmadepot`,
+      aversi|psp|gpc|pharmadepot,
+      SERVICE + search|searching|seek`,
     ka: `უახლოეს*, ყველაზე ახლო*, SERVICE + ახლო*|სად|სადაა|სადმე|მჭირდება|ღია*|მუშაობს|ვეძებ|მიპოვე|
       მომიძებნე|აქვე|არის|მინდა|სადღეღამისო|მაჩვენე|სიახლოვეს, სად + წამალ*|წამლ*|ტკივილგამაყუჩ*|პლასტირ*,
       ფული|ფულის|ნაღდი|თანხა|თანხის + გამოვიტან*|გამოტან*|მოვხსნა|მოხსნა|გავანაღდ*, პოლიციის განყოფილებ*,

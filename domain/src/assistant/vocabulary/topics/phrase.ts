@@ -8,15 +8,24 @@ export const PHRASE_SIGNS: Signs = {
       what do|should|can i tell|answer|reply the|a|to, polite|politely|nicely|firmly + refuse|decline|ask|
       tell|say, way to say|ask|refuse|tell|greet, explain|tell|ask + waiter|pharmacist|driver|host|seller|
       vendor + how|need, how .. address|order|refuse|decline + politely|georgian|waiter|older,
-      local word|words|term, how do|to|can .. ask for|if|where|how, how do|to|can .. ask the|a|about`,
+      local word|words|term, how do|to|can .. ask for|if|where|how, how do|to|can .. ask the|a|about,
+      kartuli, georgian slang,
+      how do|to|can .. tell the|a|my|him|her|them, what do|should i call out,
+      ^ whats hello|thanks|goodbye|cheers|please|sorry`,
     ka: `ქართულად|ინგლისურად|რუსულად, გამოთქმ*, სასაუბრო*, სიტყვა|სიტყვებ*,
       როგორ .. მივესალმო|შევაქო|დავემშვიდობო, მადლობა როგორ, მის|მათ|ადგილობრივ ენაზე, რა ვუთხრა|ვუპასუხო,
-      როგორ მივმართო|ავუხსნა|ვკითხო|ვთხოვო|მოვუბოდიშო, თვლა|რიცხვები + მასწავლე`,
+      როგორ მივმართო|ავუხსნა|ვკითხო|ვთხოვო|მოვუბოდიშო, თვლა|რიცხვები + მასწავლე,
+      გამოვთქვა|წარმოვთქვა|გავეცნო, ქართული სლენგ*|ჟარგონ*,
+      როგორ .. სწორი|სწორად + თუ,
+      ლათინური|ქართული ასოებით`,
     ru: `по грузински, на грузинском|грузинский, разговорник*, произнош*, слова|слово|слов|выражени*,
       как .. поздороват*|поблагодарит*|извинит*, на ее|его|их|местном|родном языке, по местному|ихнему,
       как .. похвалит*|попрощат*, как .. отказат*|обратит*|объяснит*|попросит*|спросит*|ответит* + вежливо|
       официант*|водител*|продавц*|хозя*|аптек*|местн*, что .. сказать|ответить + чтобы|водител*|официант*|
-      таксист*, как попросить`,
+      таксист*, как попросить,
+      как спросить|представиться, грузинский сленг,
+      как правильно + говорить|назвать,
+      русскими|латинскими буквами`,
   },
   medium: {
     en: 'what .. say|shout, greet*, words',

@@ -62,9 +62,12 @@ export const PEOPLE_CLASSES: Record<string, LocalizedText> = {
     ru: 'мой моя мое мои мою моей моем моего моему моим моих наш*',
   },
   DRIVER: {
-    en: 'driver drivers taxi cab cabbie bolt yandex uber cabbies',
-    ka: 'მძღოლ* ტაქსი* ტაქსშ* ბოლტ* შოფერ* უბერ*',
-    ru: 'водител* водил* таксист* такси шофер* убер*',
+    en: `driver drivers taxi cab cabbie bolt yandex uber cabbies
+      chauffeur chofer taxist taximan`,
+    ka: `მძღოლ* ტაქსი* ტაქსშ* ბოლტ* შოფერ* უბერ*
+      დელიკა*`,
+    ru: `водител* водил* таксист* такси шофер* убер*
+      делика`,
   },
   ANIMAL: {
     en: `dog dogs sheepdog sheepdogs stray strays bear bears wolf wolves snake viper adder scorpion spider
