@@ -9,6 +9,8 @@ import type { Strength } from './vocabulary/strength';
 const SIGN_SCORES: Record<Strength, number> = { strong: 7, medium: 3, weak: 1 };
 /** The classifier takes most unfamiliar messages for `other`, and questions most of all. */
 const OTHER_TOPIC_SCORES = { statement: 0, question: -2 };
+/** Below this, the classifier's best topic is a guess, and "I do not know" is the better reply. */
+const MIN_LOG_ODDS_WITHOUT_SIGN = -0.5;
 
 function scoreOtherTopic(analysis: MessageAnalysis): number {
   // "What is the weather tomorrow" names a day and is still no request for a plan.
@@ -18,11 +20,17 @@ function scoreOtherTopic(analysis: MessageAnalysis): number {
 
 /** The strongest sign sets the score. Each further sign adds 1, so that wordiness does not outweigh it. */
 function scoreSigns(analysis: MessageAnalysis, topic: Topic): number {
-  if (topic === 'other') return scoreOtherTopic(analysis);
   const [strongest, ...others] = selectDistinctSigns(
     analysis.topicSigns.filter(({ id }) => id.topic === topic),
   );
   return strongest ? SIGN_SCORES[strongest.id.strength] + others.length : 0;
+}
+
+function scoreTopic(analysis: MessageAnalysis, features: string[], topic: Topic): number {
+  const logOdds = predictLogOdds(features, topic);
+  if (topic === 'other') return scoreOtherTopic(analysis) + logOdds;
+  const signScore = scoreSigns(analysis, topic);
+  return signScore > 0 || logOdds >= MIN_LOG_ODDS_WITHOUT_SIGN ? signScore + logOdds : -Infinity;
 }
 
 export function classifyTopic(text: string): Topic {
@@ -31,7 +39,7 @@ export function classifyTopic(text: string): Topic {
   if (hasCue(analysis, 'translation')) return 'phrase';
   const features = extractFeatures(analysis);
   const topics: Topic[] = [...KNOWN_TOPICS, 'other'];
-  const scores = topics.map((topic) => scoreSigns(analysis, topic) + predictLogOdds(features, topic));
+  const scores = topics.map((topic) => scoreTopic(analysis, features, topic));
   const bestTopic = topics[scores.indexOf(Math.max(...scores))] ?? 'other';
   // "Is it safe to walk in Vake at night?" asks about the area, on any night.
   const isAboutArea = hasCue(analysis, 'namedPlaceSafety') && !hasCue(analysis, 'specificOuting');
