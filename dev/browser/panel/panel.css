@@ -10,6 +10,10 @@
   flex-direction: column;
   overflow: hidden;
 }
+/* A phone detaches inactive tabs. The browser would paint them and let the Tab key reach them. */
+.phone [style*='z-index: -1'] {
+  visibility: hidden;
+}
 .desktop {
   align-items: center;
   justify-content: center;

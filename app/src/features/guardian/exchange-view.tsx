@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -27,6 +28,7 @@ function FailureNotice({ exchange }: { exchange: Exchange }): ReactElement {
   const isOnline = useAppStore(createNetworkStore, (network) => network.isOnline);
   const isRateLimited = useAppStore(createChatStore, (chat) => chat.isRateLimited);
   const isLatest = useAppStore(createChatStore, (chat) => chat.exchanges.at(-1) === exchange);
+  const isFocused = useIsFocused();
   const onlineCause = isRateLimited ? t.failures.rateLimited : t.failures.other;
   const cause = isOnline ? onlineCause : t.failures.offline;
   return (
@@ -34,7 +36,7 @@ function FailureNotice({ exchange }: { exchange: Exchange }): ReactElement {
       tone="warning"
       title={isLatest ? t.unavailable : t.unanswered}
       body={isLatest ? cause : undefined}
-      isAnnounced={isLatest}
+      isAnnounced={isLatest && isFocused}
     >
       <Button
         label={retry}

@@ -1,25 +1,22 @@
-import { isEmergency } from '@travel-safety/domain/assistant/emergency';
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, useRef, useState } from 'react';
 import { type LayoutChangeEvent, ScrollView, View } from 'react-native';
 import { guardianMessages } from '../../i18n/guardian';
 import { useMessages } from '../../i18n/language-context';
 import { useAppStore } from '../../state/app-context';
 import { createChatStore } from '../../state/guardian/chat-store';
-import { createQuotaStore } from '../../state/guardian/quota-store';
-import { createNetworkStore } from '../../state/network-store';
+import { AfterFirstFocus } from '../../ui/after-first-focus';
 import { Button } from '../../ui/button';
 import { FixedArea, useIsLargeText } from '../../ui/large-text';
 import { scrollContentStyles } from '../../ui/screen';
 import { createStyleHook, spacing } from '../../ui/theme';
-import { useAnnouncement } from '../../ui/use-announcement';
 import { AccessBanner } from './access-banner';
 import { ChatHeader } from './chat-header';
 import { Composer } from './composer';
 import { ExchangeView } from './exchange-view';
+import { GuardianTasks } from './guardian-tasks';
 import { useGuardianAccess } from './use-guardian-access';
 import { Welcome } from './welcome';
 
-const INDEX_DELAY_MS = 500;
 const EXCHANGES_PER_PAGE = 6;
 
 export function GuardianScreen(): ReactElement {
@@ -27,8 +24,6 @@ export function GuardianScreen(): ReactElement {
   const styles = useStyles();
   const access = useGuardianAccess();
   const exchanges = useAppStore(createChatStore, (chat) => chat.exchanges);
-  const refreshQuota = useAppStore(createQuotaStore, (quota) => quota.refreshQuota);
-  const isOnline = useAppStore(createNetworkStore, (network) => network.isOnline);
   const [visibleCount, setVisibleCount] = useState(EXCHANGES_PER_PAGE);
   const scrollRef = useRef<ScrollView>(null);
   const visibleExchanges = exchanges.slice(-visibleCount);
@@ -40,17 +35,6 @@ export function GuardianScreen(): ReactElement {
   const isLocked = access === 'exhausted' || access === 'unconfirmed';
   // In large text the button would cover the card that it has already opened.
   const hasDangerButton = isLocked && !(hasEmergency && isLargeText);
-  useAnnouncement(latestExchange?.reply?.text);
-
-  useEffect(() => {
-    if (isOnline) void refreshQuota();
-  }, [isOnline, refreshQuota]);
-
-  useEffect(() => {
-    // Builds the recognition index for her script after the tab is drawn and before she has typed.
-    const timer = setTimeout(() => isEmergency(t.inDanger), INDEX_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [t]);
 
   /** Shows the latest exchange from its start, because a reply can be taller than the screen. */
   function scrollToExchange({ nativeEvent }: LayoutChangeEvent): void {
@@ -59,6 +43,9 @@ export function GuardianScreen(): ReactElement {
 
   return (
     <View style={styles.screen}>
+      <AfterFirstFocus>
+        <GuardianTasks />
+      </AfterFirstFocus>
       <FixedArea>
         <ChatHeader isUnlimited={access === 'unlimited'} />
       </FixedArea>
@@ -76,14 +63,11 @@ export function GuardianScreen(): ReactElement {
             onPress={() => setVisibleCount(visibleCount + EXCHANGES_PER_PAGE)}
           />
         )}
-        {visibleExchanges.slice(0, -1).map((exchange) => (
-          <ExchangeView key={exchange.id} exchange={exchange} />
-        ))}
-        {latestExchange && (
-          <View key={latestExchange.id} onLayout={scrollToExchange}>
-            <ExchangeView exchange={latestExchange} />
+        {visibleExchanges.map((exchange) => (
+          <View key={exchange.id} onLayout={exchange === latestExchange ? scrollToExchange : undefined}>
+            <ExchangeView exchange={exchange} />
           </View>
-        )}
+        ))}
         {isBannerInline && <AccessBanner />}
       </ScrollView>
       {!isBannerInline && <AccessBanner />}
