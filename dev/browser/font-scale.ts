@@ -56,7 +56,7 @@ export function startFontScaling(): void {
     else observer.observe(document.body, { childList: true, subtree: true });
   }
 
-  applyFontScale();
+  if (simulatedDevice.getState().fontScale !== 1) applyFontScale();
   simulatedDevice.subscribe((device, previous) => {
     if (device.fontScale !== previous.fontScale) applyFontScale();
   });

@@ -9,6 +9,7 @@ import { useIsSignedIn } from '../../state/account/account-store';
 import { useAppStore } from '../../state/app-context';
 import { createContributionStore } from '../../state/contributions/contribution-store';
 import { createDraftStore } from '../../state/contributions/draft-store';
+import type { Entry } from '../../state/contributions/entries';
 import { Button } from '../../ui/button';
 import { ListCard } from '../../ui/card';
 import { EmptyState } from '../../ui/empty-state';
@@ -20,6 +21,16 @@ import { DraftRow, EntryRow } from './entry-rows';
 import { NEW_PLACE_ROUTE } from './form-routes';
 import { useEntries } from './use-entries';
 import { useFormAccess } from './use-form-access';
+
+const ROWS_PER_SCREEN = 8;
+
+function renderEntry({ item }: { item: Entry }): ReactElement {
+  return (
+    <ListCard>
+      <EntryRow entry={item} />
+    </ListCard>
+  );
+}
 
 function ListHeader(): ReactElement {
   const t = useMessages(contributionMessages);
@@ -76,12 +87,9 @@ export function MyPlacesScreen(): ReactElement {
     >
       <FlatList
         data={entries}
+        initialNumToRender={ROWS_PER_SCREEN}
         windowSize={5}
-        renderItem={({ item }) => (
-          <ListCard>
-            <EntryRow entry={item} />
-          </ListCard>
-        )}
+        renderItem={renderEntry}
         ListHeaderComponent={ListHeader}
         ListHeaderComponentStyle={styles.list}
         ListEmptyComponent={EmptyList}

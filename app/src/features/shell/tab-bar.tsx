@@ -4,7 +4,7 @@ import CircleUserRound from 'lucide-react-native/icons/circle-user-round';
 import LifeBuoy from 'lucide-react-native/icons/life-buoy';
 import MapIcon from 'lucide-react-native/icons/map';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { Platform, View, type ViewProps } from 'react-native';
 import { commonMessages } from '../../i18n/common';
 import { useMessages } from '../../i18n/language-context';
@@ -29,13 +29,38 @@ const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 const TAB_LIST_PROPS: ViewProps =
   Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
 
+interface TabButtonProps extends Pick<BottomTabBarProps, 'navigation'> {
+  tab: (typeof TABS)[number];
+  isSelected: boolean;
+}
+
+const TabButton = memo(function TabButton({ tab, isSelected, navigation }: TabButtonProps): ReactElement {
+  const label = useMessages(commonMessages).tabs[tab.labelKey];
+  const styles = useStyles();
+  const color = isSelected ? 'primary' : 'textMuted';
+  return (
+    <Touchable
+      role={TAB_ROLE}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
+      aria-selected={isSelected}
+      onPress={() => navigation.navigate(tab.routeName)}
+      style={[styles.tab, isSelected && styles.selectedTab]}
+    >
+      <Icon glyph={tab.icon} size={24} color={color} />
+      <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+});
+
 interface TabBarProps extends BottomTabBarProps {
   /** Status banners, shown above the tabs on every tab. */
   children?: ReactNode;
 }
 
 export function TabBar({ state, navigation, insets, children }: TabBarProps): ReactElement {
-  const t = useMessages(commonMessages);
   const styles = useStyles();
   const isKeyboardVisible = useIsKeyboardVisible();
   const setTabBarHeight = useAppStore(createLayoutStore, (layout) => layout.setTabBarHeight);
@@ -45,26 +70,14 @@ export function TabBar({ state, navigation, insets, children }: TabBarProps): Re
       {children}
       {!isKeyboardVisible && (
         <View {...TAB_LIST_PROPS} collapsable={false} style={[styles.bar, { paddingBottom: insets.bottom }]}>
-          {TABS.map(({ routeName, labelKey, icon }) => {
-            const isSelected = state.routes[state.index]?.name === routeName;
-            const color = isSelected ? 'primary' : 'textMuted';
-            return (
-              <Touchable
-                key={routeName}
-                role={TAB_ROLE}
-                accessibilityShowsLargeContentViewer
-                accessibilityLargeContentTitle={t.tabs[labelKey]}
-                aria-selected={isSelected}
-                onPress={() => navigation.navigate(routeName)}
-                style={[styles.tab, isSelected && styles.selectedTab]}
-              >
-                <Icon glyph={icon} size={24} color={color} />
-                <Text variant="caption" color={color} numberOfLines={1} maxFontSizeMultiplier={1}>
-                  {t.tabs[labelKey]}
-                </Text>
-              </Touchable>
-            );
-          })}
+          {TABS.map((tab) => (
+            <TabButton
+              key={tab.routeName}
+              tab={tab}
+              isSelected={state.routes[state.index]?.name === tab.routeName}
+              navigation={navigation}
+            />
+          ))}
         </View>
       )}
     </View>
