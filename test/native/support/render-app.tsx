@@ -3,6 +3,7 @@ import 'expo-router/testing-library';
 import { renderAsync, screen } from '@testing-library/react-native';
 import { createApp } from '@travel-safety/app/src/create-app';
 import { createDeviceServices } from '@travel-safety/app/src/device/create-device-services';
+import { commonMessages } from '@travel-safety/app/src/i18n/common';
 import * as Location from 'expo-location';
 import { NINO } from '../../support/sample-contacts';
 
@@ -43,5 +44,6 @@ export async function renderApp(stored: Record<string, unknown> = {}) {
   const App = createApp({ ...services, mapViews: { drawn: () => null } });
   await renderAsync(<App />);
   // The tabs mount one frame after the SOS button.
-  await screen.findByText('Guides', { includeHiddenElements: true });
+  const { tabs } = commonMessages[stored['settings.lang'] ?? 'en'];
+  await screen.findAllByText(tabs.guides, { includeHiddenElements: true });
 }
