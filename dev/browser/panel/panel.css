@@ -10,8 +10,11 @@
   flex-direction: column;
   overflow: hidden;
 }
-/* A phone detaches inactive tabs. The browser would paint them and let the Tab key reach them. */
-.phone [style*='z-index: -1'] {
+/*
+ * A phone detaches inactive tabs. The browser would paint them and let the Tab key reach them.
+ * The Map is exempt, because restyling its SVG delays the return to it.
+ */
+.phone [style*='z-index: -1']:not(:has([data-testid='drawn-map'])) {
   visibility: hidden;
 }
 .desktop {
