@@ -13,7 +13,7 @@ const DROPOUT_RATE = 0.3;
 /** Rarer features would let the classifier memorise single examples. */
 const MIN_FEATURE_COUNT = 2;
 /** Smaller weights are dropped and the rest are rounded, to keep the app's bundle small. */
-const MIN_WEIGHTS = { emergency: 0.66, topic: 1.5 };
+const MIN_WEIGHTS = { emergency: 0.72, topic: 1.6 };
 const WEIGHT_STEP = 0.5;
 
 type Example = { label: string; features: string[] };

@@ -108,3 +108,10 @@ test.each([
 ])('a hint selects %s in "%s", which has no specific sign', (kind, text) => {
   expect(detectEmergency(text)).toBe(kind);
 });
+
+test.each(['my friend is coming tomorrow', 'he is my guide', 'ის ჩემი გიდია', 'подруга приезжает завтра'])(
+  'a harmless statement about a person is not an emergency: %s',
+  (text) => {
+    expect(isEmergency(text)).toBe(false);
+  },
+);

@@ -5,12 +5,13 @@ import { countEvidence, type Evidence } from './evidence';
 import { selectKind } from './select-kind';
 
 // Scores are log-odds, chosen by cross-validation on sets that the vocabulary was not tuned on.
-const EMERGENCY_SCORE = 1;
+const EMERGENCY_SCORE = 0.75;
 const EVIDENCE_SCORES: Record<Evidence, number> = {
   classifierLogOdds: 1,
   strongSign: 3,
   mediumSign: 1.75,
   weakSign: 1,
+  noSign: -0.25,
   setting: 0.5,
   actor: 0.5,
   urgency: 1,

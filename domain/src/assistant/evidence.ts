@@ -6,6 +6,7 @@ import type { Strength } from './vocabulary/strength';
 
 export type Evidence =
   | `${Strength}Sign`
+  | 'noSign'
   | 'classifierLogOdds'
   | 'setting'
   | 'actor'
@@ -67,6 +68,7 @@ export function countEvidence(analysis: MessageAnalysis, signs: DangerSign[]): R
     strongSign: countSigns('strong'),
     mediumSign: countSigns('medium'),
     weakSign: countSigns('weak'),
+    noSign: Number(signs.length === 0),
     setting: Math.min(settingStarts.size, MAX_SETTING_COUNT),
     actor: Number(hasCue(analysis, 'actor')),
     urgency: Number(hasCue(analysis, 'urgency')),
