@@ -15,6 +15,7 @@ import { Screen } from '../../ui/screen';
 import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { useDiscardGuard } from '../../ui/use-discard-guard';
+import { TravellerNameField } from '../../ui/traveller-name-field';
 import { DurationPicker } from './duration-picker';
 import { LocalReminderButton, LocalReminderNotice } from './local-reminder';
 import { NoContactState } from './no-contact-state';
@@ -59,15 +60,7 @@ export function SetupScreen(defaults: SetupDefaults): ReactElement {
       <LocalReminderNotice />
       <OptOutNotices />
       {form.needsName && (
-        <TextField
-          label={contactTexts.travellerName}
-          hint={contactTexts.travellerNameHint}
-          value={form.name}
-          error={form.nameError}
-          autoCapitalize="words"
-          autoComplete="given-name"
-          onChangeText={form.setName}
-        />
+        <TravellerNameField value={form.name} error={form.nameError} onChangeText={form.setName} />
       )}
       <DurationPicker minutes={form.minutes} isReminderOnly={!isOnline} onChange={form.setMinutes} />
       {isOnline && <Text variant="detail">{t.needsInternet}</Text>}

@@ -9,6 +9,7 @@ import { Text } from '../../ui/text';
 import { TextField } from '../../ui/text-field';
 import { spacing } from '../../ui/theme';
 import { ToggleRow } from '../../ui/toggle-row';
+import { TravellerNameField } from '../../ui/traveller-name-field';
 import type { ContactForm } from './use-contact-form';
 
 export function ContactFields({ form }: { form: ContactForm }): ReactElement {
@@ -36,13 +37,9 @@ export function ContactFields({ form }: { form: ContactForm }): ReactElement {
         <Text variant="label">{t.language}</Text>
         <LanguageChoice label={t.language} value={draft.lang} onChange={(lang) => updateDraft({ lang })} />
       </View>
-      <TextField
-        label={t.travellerName}
-        hint={t.travellerNameHint}
+      <TravellerNameField
         value={draft.travellerName}
         error={errors.travellerName}
-        autoCapitalize="words"
-        autoComplete="given-name"
         onChangeText={(travellerName) => updateDraft({ travellerName })}
       />
       <View style={styles.field}>
