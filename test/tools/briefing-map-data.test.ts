@@ -7,6 +7,7 @@ import { formatDescription } from '@travel-safety/domain/wayfinding/description-
 import { describe, expect, test } from 'vitest';
 
 const TBILISI = { lat: 41.6934, lng: 44.8015 };
+const SHATILI = { lat: 42.6587, lng: 45.1574 };
 const atlas = createAtlas(pack, mapPack);
 const buildBriefing = createBriefingBuilder(pack, atlas);
 
@@ -44,6 +45,19 @@ describe.skipIf(!mapPack.manifest)('with map data', () => {
     ['Vladikavkaz', { lat: 43.03, lng: 44.67 }],
   ])('%s is abroad', (_name, position) => {
     expect(getFactText('Nearest police', position)).toContain('outside Georgia');
+  });
+
+  test.each([
+    ['Russia', 'Nearest hospital', SHATILI],
+    ['Lake Paravani', 'Nearest police', { lat: 41.4435, lng: 43.8105 }],
+  ])('the nearest place across %s is named with a warning and no direction', (_barrier, text, position) => {
+    const factText = getFactText(text, position);
+    expect(factText).toMatch(/• .+ — \d+ km\. The straight line crosses a state border or open water/);
+    expect(factText).not.toMatch(/north|south|east|west/);
+  });
+
+  test('a distance across the state border comes with a warning', () => {
+    expect(getFactText('How far is Stepantsminda?', SHATILI)).toContain('crosses a state border');
   });
 
   test('her position on a square names it once in Russian', () => {

@@ -55,6 +55,17 @@ function isSecludedLeg({ edge: { way } }: Leg): boolean {
   return way.isSecluded || way.kind === 'path' || way.kind === 'steps';
 }
 
+export type StraightWalk =
+  ({ kind: 'straight' } & Bearing) | { kind: 'refused'; reason: 'towardsOccupied' | 'acrossBarrier' };
+
+/** Returns the direction to `destination`, or why it would be unsafe to follow. */
+export function planStraightWalk(atlas: Atlas, origin: LatLng, destination: LatLng): StraightWalk {
+  const bearing = getSafeBearing(atlas, origin, destination);
+  if (!bearing) return { kind: 'refused', reason: 'towardsOccupied' };
+  if (isAcrossBarrier(atlas.tiles, origin, destination)) return { kind: 'refused', reason: 'acrossBarrier' };
+  return { kind: 'straight', ...bearing };
+}
+
 export type WalkPlanner = (destination: LatLng, profile: WalkingProfile) => Walk;
 
 /** Returns a function that plans a walk from `origin`: along streets where they connect, otherwise as a bearing. */
@@ -87,15 +98,8 @@ export function createWalkPlanner(atlas: Atlas, origin: LatLng): WalkPlanner {
     };
   }
 
-  return (destination, profile) => {
-    const route = findRoute(destination, profile);
-    if (route) return route;
-    const bearing = getSafeBearing(atlas, origin, destination);
-    if (!bearing) return { kind: 'refused', reason: 'towardsOccupied' };
-    if (isAcrossBarrier(atlas.tiles, origin, destination))
-      return { kind: 'refused', reason: 'acrossBarrier' };
-    return { kind: 'straight', ...bearing };
-  };
+  return (destination, profile) =>
+    findRoute(destination, profile) ?? planStraightWalk(atlas, origin, destination);
 }
 
 /** Allows for hills and a wrong turn, so that an ordinary delay does not alert her contacts. */

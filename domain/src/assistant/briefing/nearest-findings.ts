@@ -1,4 +1,4 @@
-import { getDistance, getRhumbLineBearing } from 'geolib';
+import { getDistance } from 'geolib';
 import type { PlaceCategory } from '../../content/place-category';
 import type { LatLng } from '../../geo/coordinates';
 import { formatOpeningHours } from '../../map/opening-hours';
@@ -6,6 +6,7 @@ import { CATEGORY_NAMES, type MapPlace } from '../../map/places';
 import { EMERGENCY_NUMBER } from '../../sos/emergency-number';
 import { formatDistance } from '../../text/format';
 import { formatHeading, getSafeBearing } from '../../wayfinding/bearing';
+import { planStraightWalk } from '../../wayfinding/walk';
 import { createDialAction, createMapAction } from './actions';
 import { explainMissingPosition, getOccupiedWarning, listSpecificLocations } from './area-findings';
 import { createFindings, type Findings, formatList, type Inquiry } from './inquiry';
@@ -60,10 +61,18 @@ function listNearest(inquiry: Inquiry, category: PlaceCategory, origin: LatLng):
     .filter((place) => getSafeBearing(atlas, origin, place) !== null);
 }
 
+function formatWay({ atlas, lang }: Inquiry, origin: LatLng, place: MapPlace): string {
+  const distance = formatDistance(getDistance(origin, place), lang);
+  const walk = planStraightWalk(atlas, origin, place);
+  return walk.kind === 'straight'
+    ? `${distance} ${formatHeading(walk.headingDegrees, lang)}`
+    : `${distance}. ${placeMessages[lang].refusals[walk.reason]}`;
+}
+
 function formatPlace(inquiry: Inquiry, place: MapPlace, origin: LatLng): string {
   const { lang } = inquiry;
   const details = [
-    `${formatDistance(getDistance(origin, place), lang)} ${formatHeading(getRhumbLineBearing(origin, place), lang)}`,
+    formatWay(inquiry, origin, place),
     place.address?.[lang],
     // A care note states the hours itself, and which services they apply to.
     place.careNote?.[lang] ?? (place.hours && formatOpeningHours(place.hours, lang)),
@@ -85,12 +94,13 @@ export function findDistanceFacts(inquiry: Inquiry): Findings | null {
   const start = locations.length > 1 ? locations[0] : undefined;
   const origin = start?.position ?? position;
   const name = destination.name[lang];
+  const walk = origin && planStraightWalk(inquiry.atlas, origin, destination.position);
   return createFindings(
     [
       origin
         ? t.distance(name, formatDistance(getDistance(origin, destination.position), lang), start?.name[lang])
         : t.onMap(name),
-      origin && !getSafeBearing(inquiry.atlas, origin, destination.position) && t.acrossOccupied,
+      walk?.kind === 'refused' && t.refusals[walk.reason],
       getOccupiedWarning(inquiry, destination.position),
     ],
     [

@@ -23,7 +23,11 @@ export const placeMessages = defineMessages({
       `${name} is ${distance} from ${origin ?? 'you'} in a straight line. The road is longer.`,
     onMap: (name: string) =>
       `${name} is on our map. I cannot give the distance without your position in Georgia.`,
-    acrossOccupied: 'The straight line crosses occupied territory. Keep to the main roads that go round it.',
+    refusals: {
+      towardsOccupied:
+        'The straight line crosses occupied territory. Keep to the main roads that go round it.',
+      acrossBarrier: 'The straight line crosses a state border or open water, so go only by road.',
+    },
     noMetro: 'Only Tbilisi has a metro.',
   },
   ka: {
@@ -49,8 +53,11 @@ export const placeMessages = defineMessages({
       `${origin ? `${origin} — ${name}:` : `${name}: თქვენგან`} სწორი ხაზით ${distance}. გზა უფრო გრძელია.`,
     onMap: (name) =>
       `${name} ჩვენს რუკაზეა. მანძილს ვერ გეტყვით, რადგან საქართველოში თქვენი მდებარეობა არ ვიცი.`,
-    acrossOccupied:
-      'სწორი ხაზი ოკუპირებულ ტერიტორიას კვეთს. იარეთ მხოლოდ მთავარი გზებით, რომლებიც მას გვერდს უვლის.',
+    refusals: {
+      towardsOccupied:
+        'სწორი ხაზი ოკუპირებულ ტერიტორიას კვეთს. იარეთ მხოლოდ მთავარი გზებით, რომლებიც მას გვერდს უვლის.',
+      acrossBarrier: 'სწორი ხაზი სახელმწიფო საზღვარს, ზღვას ან ტბას კვეთს, ამიტომ მხოლოდ გზით იარეთ.',
+    },
     noMetro: 'მეტრო მხოლოდ თბილისშია.',
   },
   ru: {
@@ -76,8 +83,12 @@ export const placeMessages = defineMessages({
       `${origin ? `${origin} — ${name}: ${distance}` : `${name}: ${distance} от вас`} по прямой. По дороге выйдет больше.`,
     onMap: (name) =>
       `${name} есть на нашей карте. Расстояние назвать не могу: не знаю вашего положения в Грузии.`,
-    acrossOccupied:
-      'Прямая пересекает оккупированную территорию. Езжайте только по главным дорогам в объезд.',
+    refusals: {
+      towardsOccupied:
+        'Прямая пересекает оккупированную территорию. Езжайте только по главным дорогам в объезд.',
+      acrossBarrier:
+        'Прямая пересекает государственную границу, море или озеро, поэтому добирайтесь только по дороге.',
+    },
     noMetro: 'Метро есть только в Тбилиси.',
   },
 });
