@@ -37,7 +37,25 @@ describe.skipIf(!mapPack.manifest)('with map data', () => {
   });
 
   test('a fare for an estimated distance is in whole lari', () => {
-    expect(getFactText('How much is a taxi to Manglisi?')).toMatch(/expect about \d+ ₾/);
+    expect(getFactText('How much is a taxi to Manglisi?')).toMatch(/about \d+ ₾/);
+  });
+
+  test.each([
+    'Taxi from Zugdidi to Mestia for 450 lari',
+    'Taxi from Telavi to Omalo for 300 lari',
+    'Taxi from Batumi to Akhaltsikhe for 400 lari',
+  ])('%j is above the city rate, with no limit', (text) => {
+    const factText = getFactText(text);
+    expect(factText).toContain('well above the city rate');
+    expect(factText).not.toMatch(/too high|no more than/);
+  });
+
+  test.each([
+    ['on the highway', 'Taxi from Tbilisi to Gori for 450 lari'],
+    ['within the area of a fare rule', 'Taxi from Kutaisi to Tskaltubo for 450 lari'],
+    ['with a stated distance', 'Taxi from Zugdidi to Mestia, 140 km for 450 lari'],
+  ])('a high quote for a trip %s is too high', (_trip, text) => {
+    expect(getFactText(text)).toContain('450 ₾ is too high');
   });
 
   test.each([

@@ -15,6 +15,11 @@ export const fareMessages = defineMessages({
     limit: (amount: string) => `Limit: ${amount}`,
     tooHigh: 'Too high',
     tooHighDetail: (expected: string) => `Expect about ${expected}. Refuse, or book in an app.`,
+    aboveCityRate: 'Above the city rate',
+    aboveCityRateDetail: 'It may be fair on this road. Ask another driver.',
+    cityRateFare: 'At the city rate',
+    countryTrip:
+      'This trip leaves the highway. A detour or a 4×4 can fairly cost much more, so we set no limit.',
     reasonable: 'Looks reasonable',
     reasonableDetail: (expected: string) => `The expected fare is ${expected}.`,
     nightEstimate: (multiplier: string) =>
@@ -51,6 +56,11 @@ export const fareMessages = defineMessages({
     limit: (amount) => `ზღვარი: ${amount}`,
     tooHigh: 'ძალიან ძვირია',
     tooHighDetail: (expected) => `უნდა ღირდეს დაახლოებით ${expected}.`,
+    aboveCityRate: 'ქალაქის ტარიფზე მეტია',
+    aboveCityRateDetail: 'ამ გზაზე შეიძლება ღირდეს. სხვა მძღოლსაც ჰკითხეთ.',
+    cityRateFare: 'ქალაქის ტარიფით',
+    countryTrip:
+      'ეს მარშრუტი მაგისტრალიდან უხვევს. შემოვლითი გზა ან ჯიპი შეიძლება ბევრად ძვირი ღირდეს, ამიტომ ზღვარს არ ვადგენთ.',
     reasonable: 'ფასი მისაღებია',
     reasonableDetail: (expected) => `მოსალოდნელი ფასია ${expected}.`,
     nightEstimate: (multiplier) =>
@@ -86,6 +96,11 @@ export const fareMessages = defineMessages({
     limit: (amount) => `Предел: ${amount}`,
     tooHigh: 'Слишком дорого',
     tooHighDetail: (expected) => `Должно быть около ${expected}. Лучше заказать в приложении.`,
+    aboveCityRate: 'Выше тарифа города',
+    aboveCityRateDetail: 'На такой дороге это возможно. Спросите другого водителя.',
+    cityRateFare: 'По тарифу города',
+    countryTrip:
+      'Маршрут уходит с трассы. Объезд или внедорожник может стоить намного дороже, поэтому предел мы не указываем.',
     reasonable: 'Цена разумная',
     reasonableDetail: (expected) => `Ожидаемая цена — ${expected}.`,
     nightEstimate: (multiplier) =>

@@ -2,8 +2,9 @@ import { getDistance } from 'geolib';
 import type { LatLng } from '../geo/coordinates';
 import { isAbroad } from '../map/abroad';
 import type { Atlas } from '../map/atlas';
+import { hasCountryRoad } from './country-road';
 import { findCheapestPath } from './graph/cheapest-path';
-import { sumLegLengthsM } from './graph/edge-point';
+import { type Leg, sumLegLengthsM } from './graph/edge-point';
 import { selectPathEnds, type SnapOptions, snapToGraph } from './graph/snap';
 import type { PackedEdge, WayKind } from './pack/graph-codec';
 import { toGridPoint } from './pack/grid';
@@ -40,9 +41,14 @@ const MAX_DETOUR = { ratio: 3, extraM: 3000 };
 const TOWN_ALLOWANCE = { baseM: 500, ratio: 0.2, maxM: 2000 };
 const OVERALL_ALLOWANCE_RATIO = 0.05;
 
+interface Drive {
+  legs: Leg[];
+  lengthM: number;
+}
+
 export type TripDistance =
-  /** Rounded up and with allowances, so that an honest fare is not flagged. */
-  | { kind: 'road'; km: number }
+  /** `km` is rounded up and has allowances, so that an honest fare is not flagged. */
+  | { kind: 'road'; km: number; hasCountryRoad: boolean }
   /** A fare must not be judged by it. */
   | { kind: 'straight'; distanceM: number }
   | { kind: 'occupied' };
@@ -51,12 +57,7 @@ function isDrivable({ kind }: PackedEdge): boolean {
   return DRIVING_FACTORS[kind] < CAR_FREE_FACTOR;
 }
 
-function measureDriveM(
-  atlas: Atlas,
-  origin: LatLng,
-  destination: LatLng,
-  options: SnapOptions,
-): number | null {
+function findDrive(atlas: Atlas, origin: LatLng, destination: LatLng, options: SnapOptions): Drive | null {
   const ends = selectPathEnds(snapToGraph(atlas, origin, options), snapToGraph(atlas, destination, options));
   if (!ends) return null;
   const legs = findCheapestPath(
@@ -67,7 +68,7 @@ function measureDriveM(
   );
   const roadM = sumLegLengthsM(legs);
   if (ends.accessM > Math.max(MAX_ACCESS.distanceM, roadM * MAX_ACCESS.ratio)) return null;
-  return roadM + ends.accessM * ACCESS_DETOUR_FACTOR;
+  return { legs, lengthM: roadM + ends.accessM * ACCESS_DETOUR_FACTOR };
 }
 
 function toFareKilometres(driveM: number): number {
@@ -84,10 +85,14 @@ export function estimateTripDistance(atlas: Atlas, origin: LatLng, destination: 
   if (ends.some((end) => isAbroad(atlas, end))) return { kind: 'straight', distanceM };
 
   const streetOptions = { graph: atlas.streetGraph, radiusM: STREET_SNAP_RADIUS_M, isAccepted: isDrivable };
-  const driveM =
-    (distanceM <= MAX_STREET_TRIP_M ? measureDriveM(atlas, origin, destination, streetOptions) : null) ??
-    measureDriveM(atlas, origin, destination, { graph: atlas.roadGraph, radiusM: ROAD_SNAP_RADIUS_M });
-  if (driveM === null || driveM > distanceM * MAX_DETOUR.ratio + MAX_DETOUR.extraM)
+  const drive =
+    (distanceM <= MAX_STREET_TRIP_M ? findDrive(atlas, origin, destination, streetOptions) : null) ??
+    findDrive(atlas, origin, destination, { graph: atlas.roadGraph, radiusM: ROAD_SNAP_RADIUS_M });
+  if (!drive || drive.lengthM > distanceM * MAX_DETOUR.ratio + MAX_DETOUR.extraM)
     return { kind: 'straight', distanceM };
-  return { kind: 'road', km: toFareKilometres(driveM) };
+  return {
+    kind: 'road',
+    km: toFareKilometres(drive.lengthM),
+    hasCountryRoad: hasCountryRoad(atlas, ends, drive.legs),
+  };
 }

@@ -12,18 +12,26 @@ import { TitleRow } from '../../ui/title-row';
 import { FareScale } from './fare-scale';
 import type { FareForm } from './use-fare-form';
 
-export function FareVerdict({ check }: { check: FareCheck }): ReactElement {
+export function FareVerdict({
+  check,
+  isCountryTrip,
+}: {
+  check: FareCheck;
+  isCountryTrip: boolean;
+}): ReactElement {
   const t = useMessages(fareMessages);
   const expected = formatTetri(check.expectedTetri, useLang());
-  return check.isTooHigh ? (
-    <Notice isAnnounced tone="warning" title={t.tooHigh} body={t.tooHighDetail(expected)} />
+  if (!check.isTooHigh)
+    return <Notice isAnnounced tone="success" title={t.reasonable} body={t.reasonableDetail(expected)} />;
+  return isCountryTrip ? (
+    <Notice isAnnounced tone="info" title={t.aboveCityRate} body={t.aboveCityRateDetail} />
   ) : (
-    <Notice isAnnounced tone="success" title={t.reasonable} body={t.reasonableDetail(expected)} />
+    <Notice isAnnounced tone="warning" title={t.tooHigh} body={t.tooHighDetail(expected)} />
   );
 }
 
 export function ExpectedFareCard({
-  form: { rule, period, estimate, check },
+  form: { rule, period, estimate, check, isCountryTrip },
 }: {
   form: FareForm;
 }): ReactElement | null {
@@ -36,11 +44,18 @@ export function ExpectedFareCard({
     <Card>
       <TitleRow>
         <Text variant="label" color="textMuted">
-          {t.expected}
+          {isCountryTrip ? t.cityRateFare : t.expected}
         </Text>
-        {(rule.isEstimate || isNightEstimate) && <Badge label={t.estimate} />}
+        {(rule.isEstimate || isNightEstimate || isCountryTrip) && <Badge label={t.estimate} />}
       </TitleRow>
-      <FareScale estimate={estimate} quoteTetri={check?.quoteTetri} />
+      {isCountryTrip ? (
+        <>
+          <Text variant="display">{formatTetri(estimate.expectedTetri, lang)}</Text>
+          <Text>{t.countryTrip}</Text>
+        </>
+      ) : (
+        <FareScale estimate={estimate} quoteTetri={check?.quoteTetri} />
+      )}
       <Text variant="detail">{rule.basis[lang]}</Text>
       {isNightEstimate && (
         <Text variant="detail">{t.nightEstimate(formatDecimal(rule.nightMultiplier, 2, lang))}</Text>

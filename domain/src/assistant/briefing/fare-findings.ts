@@ -26,7 +26,7 @@ function formatReportedPrice({ content, lang }: Inquiry, price: RoutePrice): str
 
 function checkRoadDistance(
   { lang, period, figures }: Inquiry,
-  { rule, airportName, typicalKm, mappedKm }: Trip,
+  { rule, airportName, typicalKm, mappedKm, isCountryTrip }: Trip,
   km: number,
 ): Findings {
   const t = fareMessages[lang];
@@ -35,15 +35,17 @@ function checkRoadDistance(
   // An estimated distance does not justify a price to the tetri.
   const formatPrice = (tetri: number): string =>
     mappedKm === null ? formatTetri(tetri, lang) : formatGel(Math.floor(tetri / 100), lang);
-  const expected = t.expected(
-    formatDistance(km * 1000, lang),
-    areaMessages[lang].periods[period],
-    formatPrice(expectedTetri),
-    formatPrice(limitTetri),
-  );
+  const distance = formatDistance(km * 1000, lang);
+  const periodName = areaMessages[lang].periods[period];
+  const expected = isCountryTrip
+    ? t.countryTrip(distance, periodName, formatPrice(expectedTetri))
+    : t.expected(distance, periodName, formatPrice(expectedTetri), formatPrice(limitTetri));
+  const formatHighQuote = isCountryTrip ? t.aboveCityRate : t.tooHigh;
   const verdict =
     quoteGel !== null &&
-    (checkFare(rule, { km, period, quoteGel }).isTooHigh ? t.tooHigh : t.fair)(formatGel(quoteGel, lang));
+    (checkFare(rule, { km, period, quoteGel }).isTooHigh ? formatHighQuote : t.fair)(
+      formatGel(quoteGel, lang),
+    );
   const caveats = [
     mappedKm !== null && t.mappedTrip,
     figures.km === null && typicalKm !== null && airportName && t.typicalTrip(airportName[lang]),

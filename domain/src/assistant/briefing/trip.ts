@@ -2,9 +2,9 @@ import { getDistance } from 'geolib';
 import type { Place } from '../../content/place';
 import type { FareRule, RoutePrice } from '../../content/transport';
 import type { LatLng } from '../../geo/coordinates';
-import { selectFareRule } from '../../guides/fare-rule';
+import { isCountryTrip, selectFareRule } from '../../guides/fare-rule';
 import type { LocalizedText } from '../../language';
-import { estimateTripDistance } from '../../wayfinding/road-distance';
+import { estimateTripDistance, type TripDistance } from '../../wayfinding/road-distance';
 import type { NamedLocation } from '../locations/named-locations';
 import { tokenizeText } from '../matching/tokenize';
 import { readFigures } from './figures';
@@ -19,6 +19,8 @@ export interface Trip {
   typicalKm: number | null;
   /** The road distance on the map data, where it has one. */
   mappedKm: number | null;
+  /** Whether `mappedKm` must not flag a quote. */
+  isCountryTrip: boolean;
   airportName: LocalizedText | undefined;
   reportedPrices: RoutePrice[];
 }
@@ -89,12 +91,11 @@ function listReportedPrices(inquiry: Inquiry, ends: LatLng[]): RoutePrice[] {
   });
 }
 
-function measureRoadKm({ atlas, locations }: Inquiry, [origin, destination]: LatLng[]): number | null {
+function measureTrip({ atlas, locations }: Inquiry, [origin, destination]: LatLng[]): TripDistance | null {
   if (!origin || !destination || locations.some(({ kind }) => kind === 'region')) return null;
   // On a short trip to an area, her address in it decides the distance.
   if (isSameEnd(origin, destination) && locations.some(({ kind }) => kind !== 'place')) return null;
-  const distance = estimateTripDistance(atlas, origin, destination);
-  return distance.kind === 'road' ? distance.km : null;
+  return estimateTripDistance(atlas, origin, destination);
 }
 
 export function resolveTrip(inquiry: Inquiry): Trip {
@@ -109,11 +110,13 @@ export function resolveTrip(inquiry: Inquiry): Trip {
   const reportedPrices = listReportedPrices(inquiry, ends);
   const reportedKm = readFigures(reportedPrices[0]?.name.en ?? '').km;
   const typicalKm = isTypical ? (rule.typicalKm ?? reportedKm) : null;
+  const distance = (inquiry.figures.km ?? typicalKm) ? null : measureTrip(inquiry, ends);
   return {
     rule,
     ends,
     typicalKm,
-    mappedKm: (inquiry.figures.km ?? typicalKm) ? null : measureRoadKm(inquiry, ends),
+    mappedKm: distance?.kind === 'road' ? distance.km : null,
+    isCountryTrip: isCountryTrip(fareRules, ends, distance),
     airportName: airport?.name,
     reportedPrices,
   };
