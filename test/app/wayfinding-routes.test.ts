@@ -93,6 +93,33 @@ describe('a walk', () => {
   });
 });
 
+describe('in map data without bridge marks', () => {
+  const embankment = createLine([0, 0, 1000, 0]);
+  const river = { rivers: [createLine([0, 100, 1000, 100])], water: [createArea([0, 20, 1000, 180])] };
+  const createCrossingLine = (properties = {}) => createLine([500, -50, 500, 350], properties);
+  const planCrossing = (layers) => planWalk(buildAtlas(layers), [0, 0], [500, 350]);
+
+  test('a line over a river does not join the embankment below it', () => {
+    expect(planCrossing({ streets: [embankment, createCrossingLine()], ...river }).kind).toBe('straight');
+  });
+
+  test('a line named as a bridge does not join the street below it', () => {
+    const streets = [embankment, createCrossingLine({ name: 'მშრალი ხიდი' })];
+    expect(planCrossing({ streets }).kind).toBe('straight');
+  });
+
+  test('a street over a culvert keeps its junctions', () => {
+    const streets = [embankment, createCrossingLine()];
+    expect(planCrossing({ streets, rivers: river.rivers }).kind).toBe('route');
+  });
+
+  test('a route takes the steps that end on a bridge', () => {
+    const steps = createLine([400, 0, 400, -30, 499, -30], { kind: 'steps' });
+    const route = planCrossing({ streets: [embankment, createCrossingLine(), steps], ...river });
+    expect(listSteps(route)).toContain('right steps');
+  });
+});
+
 describe('the night route', () => {
   const parallelStreets = [
     createLine([0, 0, 1000, 0], { name: 'Direct' }),

@@ -7,6 +7,7 @@ import type { PackedGraph } from '@travel-safety/domain/wayfinding/pack/graph-co
 import { createNameTable } from '../map/compile-basemap';
 import type { MapData, MapFeature } from '../map/map-data';
 import { compileGraph, type GraphResolution } from './compile-graph';
+import { inferBridges } from './infer-bridges';
 import { listNamedStreets, type NamedStreet } from './named-streets';
 import { listGapLines } from './road-gaps';
 import { createSurroundingsReader, type ScoredOutline } from './surroundings';
@@ -49,7 +50,9 @@ export function compileNetwork(
     occupiedOutlines: occupiedAreas.map(projectOutline),
     readSurroundings: createSurroundingsReader(zones, data.parks),
   };
-  const streetLines = listWayLines(data.streets, getNameIndex).filter(({ way }) => way.kind !== 'motorway');
+  const streetLines = listWayLines(inferBridges(data), getNameIndex).filter(
+    ({ way }) => way.kind !== 'motorway',
+  );
   const roadLines = listWayLines(data.roads, () => NO_NAME);
   const gapLines = listGapLines(roadLines, ROAD_RESOLUTION.snapDistance);
   const settlements = listSettlements(data.settlements, getNameIndex);

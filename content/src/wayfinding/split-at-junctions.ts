@@ -20,8 +20,11 @@ export interface Line<Way> {
   points: Point[];
 }
 
-/** `isGradeSeparated` marks a bridge or a tunnel, which meets other lines only at shared vertices and its own ends. */
-type LevelledWay = { isGradeSeparated: boolean };
+/**
+ * `isGradeSeparated` marks a bridge or a tunnel, which meets other lines only at shared vertices and its own ends.
+ * A dead end on a bridge also joins it: that is a ramp or a staircase whose shared vertex was simplified away.
+ */
+type LevelledWay = { isGradeSeparated: boolean; isTunnel: boolean };
 
 interface LineSegment extends Segment {
   line: Line<LevelledWay>;
@@ -34,6 +37,10 @@ export function removeRepeatedPoints(points: Point[]): Point[] {
 
 export function getLineEnds({ points }: Line<unknown>): [Point, Point] {
   return [points[0] as Point, points.at(-1) as Point];
+}
+
+function isOnGround({ line }: LineSegment): boolean {
+  return !line.way.isGradeSeparated;
 }
 
 function listSharedVertexKeys(lines: Line<unknown>[]): Set<number> {
@@ -53,8 +60,8 @@ export function splitAtJunctions<Way extends LevelledWay>(
   const segmentsByLine = lines.map((line) =>
     listLineSegments(line.points).map(({ start, end }): LineSegment => ({ start, end, line, cuts: [] })),
   );
-  const groundSegments = segmentsByLine.flat().filter(({ line }) => !line.way.isGradeSeparated);
-  const searchSegments = createBoxSearch(groundSegments, (segment) => getSegmentBox(segment, 0));
+  const segments = segmentsByLine.flat();
+  const searchSegments = createBoxSearch(segments, (segment) => getSegmentBox(segment, 0));
   const sharedVertexKeys = listSharedVertexKeys(lines);
   const junctionKeys = new Set(sharedVertexKeys);
   const junctions = new PointSets();
@@ -69,7 +76,7 @@ export function splitAtJunctions<Way extends LevelledWay>(
   function joinCrossings(segment: LineSegment): void {
     for (const other of searchSegments(getSegmentBox(segment, 0))) {
       // The comparison skips the mirror image of most pairs.
-      if (other.line === segment.line || other.start.x < segment.start.x) continue;
+      if (other.line === segment.line || other.start.x < segment.start.x || !isOnGround(other)) continue;
       const fraction = getCrossingFraction(segment, other);
       if (fraction === null) continue;
       const point = cutSegment(segment, fraction);
@@ -78,9 +85,11 @@ export function splitAtJunctions<Way extends LevelledWay>(
   }
 
   function snapEnd(line: Line<Way>, end: Point): void {
-    if (line.way.isGradeSeparated && sharedVertexKeys.has(getPointKey(end))) return;
+    const isDeadEnd = !sharedVertexKeys.has(getPointKey(end));
+    if (line.way.isGradeSeparated && !isDeadEnd) return;
     const joinedLines = new Set<Line<LevelledWay>>([line]);
     const nearbySegments = searchSegments(getSegmentBox({ start: end, end }, snapDistance))
+      .filter((segment) => isOnGround(segment) || (isDeadEnd && !segment.line.way.isTunnel))
       .filter((segment) => getSegmentDistance(end, segment) <= snapDistance)
       .sort((first, second) => getSegmentDistance(end, first) - getSegmentDistance(end, second));
     for (const segment of nearbySegments) {
@@ -106,7 +115,7 @@ export function splitAtJunctions<Way extends LevelledWay>(
       .filter((piece) => piece.points.length > 1);
   }
 
-  groundSegments.forEach(joinCrossings);
+  segments.filter(isOnGround).forEach(joinCrossings);
   for (const line of lines) for (const end of getLineEnds(line)) snapEnd(line, end);
   return lines.flatMap(splitLine);
 }

@@ -23,24 +23,24 @@ function createAreaFinder<Area extends { polygon: Polygon }>(
     )?.area;
 }
 
+/** Returns a test of whether a point is inside the outer ring of any of `features`. */
+export function createPolygonTest(features: MapData['parks' | 'water']): (point: Point) => boolean {
+  const findArea = createAreaFinder(
+    features.map(({ geometry }) => ({
+      polygon: (geometry.coordinates[0] ?? []).map(([lng, lat]) => [lat, lng]) as Polygon,
+    })),
+  );
+  return (point) => findArea(point) !== undefined;
+}
+
 export function createSurroundingsReader(
   zones: ScoredOutline[],
   parks: MapData['parks'],
 ): SurroundingsReader {
   const findZone = createAreaFinder(zones);
-  const findPark = createAreaFinder(
-    parks.map(
-      ({
-        geometry: {
-          coordinates: [outerRing = []],
-        },
-      }) => ({
-        polygon: outerRing.map(([lng, lat]) => [lat, lng]) as Polygon,
-      }),
-    ),
-  );
+  const isInPark = createPolygonTest(parks);
   return (point) => ({
     nightScore: findZone(point)?.nightScore ?? UNRATED_NIGHT_SCORE,
-    isInPark: findPark(point) !== undefined,
+    isInPark: isInPark(point),
   });
 }
