@@ -16,7 +16,7 @@ export const walkMessages = defineMessages({
     hospitalNote: 'Not every hospital takes emergencies.',
     metroClosed: 'The metro is shut from midnight to 06:00 Georgia time.',
     suggestionNote:
-      'The route is a suggestion. We cannot see lighting, hills, locked gates or road crossings.',
+      'The route is a suggestion. We cannot see lighting, hills, locked gates, flyovers or road crossings.',
     steps: 'Streets in order',
     turns: { straight: 'Go straight on', left: 'Turn left', right: 'Turn right' },
     nextTurns: {
@@ -71,7 +71,7 @@ export const walkMessages = defineMessages({
     hospitalNote: 'გადაუდებელ პაციენტებს ყველა საავადმყოფო არ იღებს.',
     metroClosed: 'მეტრო დაკეტილია 00:00-დან 06:00-მდე საქართველოს დროით.',
     suggestionNote:
-      'მარშრუტი მხოლოდ რჩევაა. განათებას, აღმართებს, დაკეტილ ჭიშკრებსა და გადასასვლელებს ვერ ვხედავთ.',
+      'მარშრუტი მხოლოდ რჩევაა. განათებას, აღმართებს, ესტაკადებს, დაკეტილ ჭიშკრებსა და გადასასვლელებს ვერ ვხედავთ.',
     steps: 'ქუჩები თანმიმდევრობით',
     turns: { straight: 'იარეთ პირდაპირ', left: 'შეუხვიეთ მარცხნივ', right: 'შეუხვიეთ მარჯვნივ' },
     nextTurns: {
@@ -126,7 +126,7 @@ export const walkMessages = defineMessages({
     hospitalNote: 'Не каждая больница принимает экстренных пациентов.',
     metroClosed: 'Метро закрыто с полуночи до 06:00 по времени Грузии.',
     suggestionNote:
-      'Маршрут — только подсказка. Мы не видим освещения, подъёмов, запертых ворот и переходов.',
+      'Маршрут — только подсказка. Мы не видим освещения, подъёмов, эстакад, запертых ворот и переходов.',
     steps: 'Улицы по порядку',
     turns: { straight: 'Идите прямо', left: 'Поверните налево', right: 'Поверните направо' },
     nextTurns: {
