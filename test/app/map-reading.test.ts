@@ -3,6 +3,7 @@ import { pack } from '@travel-safety/content/pack';
 import { isAbroad } from '@travel-safety/domain/map/abroad';
 import { createAtlas } from '@travel-safety/domain/map/atlas';
 import { EMPTY_MAP_PACK } from '@travel-safety/domain/map/empty-map-pack';
+import { isNearRussianBorder, RUSSIAN_BORDER_SOURCE_ID } from '@travel-safety/domain/map/russian-border';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { resolveMapLink } from '../../app/src/features/map/resolve-map-link';
@@ -59,6 +60,29 @@ test.each([
     ...compileBasemap({ ...SAMPLE_MAP_DATA, land }),
   });
   expect(isAbroad(sampleAtlas, { lat, lng: 44.5 })).toBe(expected);
+});
+
+describe('the warning of the Russian border', () => {
+  test('cites a source of the content', () => {
+    expect(pack.sources.map(({ id }) => id)).toContain(RUSSIAN_BORDER_SOURCE_ID);
+  });
+
+  test.skipIf(!mapPack.manifest).each([
+    ['Dariali', 42.7355, 44.6314, true],
+    ['Shatili', 42.6587, 45.1574, true],
+    ['Stepantsminda', 42.657, 44.643, false],
+    ['Lagodekhi, by Azerbaijan', 41.826, 46.276, false],
+    ['Poti, on the coast', 42.146, 41.672, false],
+  ])('at %s', (_name, lat, lng, expected) => {
+    expect(isNearRussianBorder(atlas, { lat, lng })).toBe(expected);
+  });
+
+  test.skipIf(!mapPack.manifest)("is on exactly those of the editor's places that cite it", () => {
+    const listIds = (isMatch) => pack.places.filter(isMatch).map(({ id }) => id);
+    expect(listIds((place) => isNearRussianBorder(atlas, place))).toEqual(
+      listIds(({ sourceIds }) => sourceIds.includes(RUSSIAN_BORDER_SOURCE_ID)),
+    );
+  });
 });
 
 test('a link to any zone selects a point inside that zone', () => {

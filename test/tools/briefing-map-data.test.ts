@@ -74,6 +74,10 @@ describe.skipIf(!mapPack.manifest)('with map data', () => {
     expect(factText).not.toMatch(/north|south|east|west/);
   });
 
+  test('an answer about her surroundings warns of the Russian border', () => {
+    expect(getFactText('Is it safe here?', SHATILI)).toContain('The border with Russia is within 5 km');
+  });
+
   test('a distance across the state border comes with a warning', () => {
     expect(getFactText('How far is Stepantsminda?', SHATILI)).toContain('crosses a state border');
   });

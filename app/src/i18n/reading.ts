@@ -20,6 +20,9 @@ export const readingMessages = defineMessages({
       near: (name: string) =>
         `${name} is close. The line is often unmarked, people are detained near it, and there may be mines. Keep away from it, except to pass on the E60 highway.`,
     },
+    russianBorderTitle: 'Russian border within 5 km',
+    russianBorderBody:
+      'Canada advises against all travel in this strip. Carry your passport, and never cross the border outside the official checkpoint.',
     distanceFromYou: (distance: string) => `${distance} from you`,
     unconfirmed: 'Unconfirmed',
     unconfirmedBody: 'From a volunteer map. It may have moved or closed.',
@@ -48,6 +51,9 @@ export const readingMessages = defineMessages({
       near: (name) =>
         `${name} ახლოსაა. ხაზი ხშირად მონიშნული არ არის, მის სიახლოვეს ადამიანებს აკავებენ და შესაძლოა ნაღმები იყოს. ნუ მიუახლოვდებით; გამონაკლისია E60 მაგისტრალით გავლა.`,
     },
+    russianBorderTitle: 'რუსეთის საზღვრამდე 5 კმ-ზე ნაკლებია',
+    russianBorderBody:
+      'კანადა ამ ზოლში მოგზაურობას არ გირჩევთ. თან იქონიეთ პასპორტი და საზღვარი მხოლოდ ოფიციალურ გამშვებ პუნქტზე გადაკვეთეთ.',
     distanceFromYou: (distance) => `თქვენგან ${distance}`,
     unconfirmed: 'დაუდასტურებელი',
     unconfirmedBody: 'მოხალისეების რუკიდან. შესაძლოა, გადავიდა ან დაიხურა.',
@@ -76,6 +82,9 @@ export const readingMessages = defineMessages({
       near: (name) =>
         `Рядом ${name}. Линия часто не обозначена, возле неё задерживают людей, возможны мины. Не приближайтесь к ней; исключение — проезд по трассе E60.`,
     },
+    russianBorderTitle: 'До границы с Россией меньше 5 км',
+    russianBorderBody:
+      'Канада советует отказаться от любых поездок в эту полосу. Носите с собой паспорт и не пересекайте границу вне официального пункта пропуска.',
     distanceFromYou: (distance) => `${distance} от вас`,
     unconfirmed: 'Не подтверждено',
     unconfirmedBody: 'По данным волонтёрской карты. Место могло переехать или закрыться.',

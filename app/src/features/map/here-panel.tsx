@@ -24,6 +24,7 @@ import { ScoreBadge } from '../../ui/score';
 import { Text } from '../../ui/text';
 import { createStyleHook, sizes, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
+import { useIsNearRussianBorder } from '../../widgets/russian-border-notice';
 
 const Ornament = memo(ContourLines);
 
@@ -70,6 +71,7 @@ function HereReading({ atlas, fix, onPress }: { atlas: Atlas; fix: Fix; onPress(
   const clockPeriod = useClockValue(periodAt);
   const period = darkness ? 'night' : clockPeriod;
   const reading = atlas.readArea(fix, period);
+  const isNearRussianBorder = useIsNearRussianBorder(fix);
   const isFresh = useFreshFix() !== null;
   const freshLabel = isImpreciseFix(fix) ? t.youAreWithin(formatDistance(fix.accuracyM, lang)) : t.youAreHere;
   const positionLabel = isFresh ? freshLabel : t.lastKnownPosition;
@@ -78,6 +80,11 @@ function HereReading({ atlas, fix, onPress }: { atlas: Atlas; fix: Fix; onPress(
       {reading.occupied && (
         <View style={styles.extraRow}>
           <Notice tone="danger" title={readingText.occupiedTitle[reading.occupied.kind]} isAnnounced />
+        </View>
+      )}
+      {isNearRussianBorder && !reading.occupied && (
+        <View style={styles.extraRow}>
+          <Notice tone="warning" title={readingText.russianBorderTitle} isAnnounced />
         </View>
       )}
       {reading.kind === 'unrated' ? (

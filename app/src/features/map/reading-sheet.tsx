@@ -13,6 +13,7 @@ import { Notice } from '../../ui/notice';
 import { EstimateDate, ScoreBasis, ZoneScore } from '../../ui/score';
 import { Text } from '../../ui/text';
 import { Touchable } from '../../ui/touchable';
+import { RussianBorderNotice } from '../../widgets/russian-border-notice';
 import { MapSheet } from './map-sheet';
 import { DarknessNotice } from './reading-notices';
 
@@ -37,6 +38,7 @@ export function ReadingSheet({ position, reading, period, onClose }: ReadingShee
     return (
       <MapSheet title={t.unrated} footer={coordinates} onClose={onClose}>
         {reading.occupied ? <OccupiedNotice reading={reading} /> : <Text>{t.unratedBody}</Text>}
+        <RussianBorderNotice position={position} />
       </MapSheet>
     );
   }
@@ -58,6 +60,7 @@ export function ReadingSheet({ position, reading, period, onClose }: ReadingShee
   return (
     <MapSheet title={zone.name[lang]} subtitle={surroundings[lang]} footer={footer} onClose={onClose}>
       <OccupiedNotice reading={reading} />
+      <RussianBorderNotice position={position} />
       {reading.kind === 'approximate' && (
         <Notice
           tone="info"

@@ -4,6 +4,7 @@ import type { Zone } from '../../content/zone';
 import { formatCoordinates, type LatLng } from '../../geo/coordinates';
 import type { Lang } from '../../language';
 import { getDaytimeDarkness } from '../../map/darkness';
+import { isNearRussianBorder } from '../../map/russian-border';
 import { getScoreWord, getZoneScore, hasLittleInformation } from '../../map/score';
 import { formatDistance, formatGeorgiaTime } from '../../text/format';
 import type { Period } from '../../time/period';
@@ -21,8 +22,9 @@ export function explainMissingPosition({ isAbroad, lang }: Inquiry): Findings {
   return createFindings([isAbroad ? areaMessages[lang].abroad : areaMessages[lang].noPosition]);
 }
 
-export function getOccupiedWarning({ atlas, period, lang }: Inquiry, position: LatLng): string | null {
-  return atlas.readArea(position, period).occupied && areaMessages[lang].nearOccupied;
+export function getBorderWarning({ atlas, period, lang }: Inquiry, position: LatLng): string | null {
+  if (atlas.readArea(position, period).occupied) return areaMessages[lang].nearOccupied;
+  return isNearRussianBorder(atlas, position) ? areaMessages[lang].nearRussia : null;
 }
 
 function formatZoneAndTown({ name, town }: Zone, lang: Lang): string {
@@ -52,7 +54,7 @@ function describeZone(inquiry: Inquiry, zone: Zone, position: LatLng, currentLoc
       darkness && t.darkness[darkness],
       (period === 'night' || darkness) && zone.nightScore <= MAX_LOW_SCORE && t.avoidWalking,
       hasLittleInformation(zone) && t.littleInformation,
-      getOccupiedWarning(inquiry, position),
+      getBorderWarning(inquiry, position),
       zone.notes[lang],
     ],
     [createMapAction('zone', zone, lang)],
@@ -62,7 +64,7 @@ function describeZone(inquiry: Inquiry, zone: Zone, position: LatLng, currentLoc
 function describePosition(inquiry: Inquiry, position: LatLng, unratedText: string): Findings {
   const { atlas, period, lang } = inquiry;
   const reading = atlas.readArea(position, period);
-  if (reading.kind === 'unrated') return createFindings([unratedText, getOccupiedWarning(inquiry, position)]);
+  if (reading.kind === 'unrated') return createFindings([unratedText, getBorderWarning(inquiry, position)]);
   const caveat =
     reading.kind === 'approximate' && areaMessages[lang].approximate(formatDistance(reading.distanceM, lang));
   return mergeFindings(createFindings([caveat]), describeZone(inquiry, reading.zone, position));

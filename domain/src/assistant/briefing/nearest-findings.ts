@@ -8,7 +8,7 @@ import { formatDistance } from '../../text/format';
 import { formatHeading, getSafeBearing } from '../../wayfinding/bearing';
 import { planStraightWalk } from '../../wayfinding/walk';
 import { createDialAction, createMapAction } from './actions';
-import { explainMissingPosition, getOccupiedWarning, listSpecificLocations } from './area-findings';
+import { explainMissingPosition, getBorderWarning, listSpecificLocations } from './area-findings';
 import { createFindings, type Findings, formatList, type Inquiry } from './inquiry';
 import { placeMessages } from './messages/places';
 
@@ -101,7 +101,7 @@ export function findDistanceFacts(inquiry: Inquiry): Findings | null {
         ? t.distance(name, formatDistance(getDistance(origin, destination.position), lang), start?.name[lang])
         : t.onMap(name),
       walk?.kind === 'refused' && t.refusals[walk.reason],
-      getOccupiedWarning(inquiry, destination.position),
+      getBorderWarning(inquiry, destination.position),
     ],
     [
       destination.kind === 'place' && createMapAction('place', destination.place, lang),
@@ -142,7 +142,7 @@ export function findNearestFacts(inquiry: Inquiry, askedCategory: PlaceCategory 
       places.every((place) => getDistance(origin, place) > MAX_CLOSE_DISTANCE_M) && t.noneClose,
       lines.length > 0 &&
         formatList(t.heading(category ? t.nearest[category] : t.helpPoints, location?.name[lang]), lines),
-      getOccupiedWarning(inquiry, origin),
+      getBorderWarning(inquiry, origin),
       isUrgent && t.emergency,
       category === 'pharmacy' && t.checkHours,
       !category && t.categories,

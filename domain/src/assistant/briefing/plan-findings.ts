@@ -7,7 +7,7 @@ import { getScoreWord } from '../../map/score';
 import { formatDistance } from '../../text/format';
 import type { NamedLocation } from '../locations/named-locations';
 import { createMapAction, createScreenAction } from './actions';
-import { explainMissingPosition, getOccupiedWarning, listSpecificLocations } from './area-findings';
+import { explainMissingPosition, getBorderWarning, listSpecificLocations } from './area-findings';
 import { createFindings, type Findings, formatList, type Inquiry, mergeFindings } from './inquiry';
 import { planMessages } from './messages/plan';
 import { sortByDistance } from './nearest-findings';
@@ -117,7 +117,7 @@ function planOneDay(inquiry: Inquiry): Findings {
     ? sights.filter(({ sight }) => sight.kind === 'museum' && !sight.isDaylightOnly)
     : [];
   const stops = orderStops((museums.length > 0 ? museums : sights).slice(0, MAX_STOP_COUNT), origin);
-  const warning = getOccupiedWarning(inquiry, origin);
+  const warning = getBorderWarning(inquiry, origin);
   if (stops.length === 0) return createFindings([isAfterDark ? t.noEveningSights : t.noSights, warning]);
   const lines = stops.map((stop, index) => {
     const previous = isDayTrip ? undefined : stops[index - 1];

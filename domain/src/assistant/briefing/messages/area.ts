@@ -38,6 +38,7 @@ export const areaMessages = defineMessages({
       'Your position appears to be in occupied territory, where we have no ratings and know of no help points. Contact your embassy, and do not try to cross the line on your own.',
     nearOccupied:
       'Occupied territory is within 5 km. The line is often unmarked, with a risk of detention and mines. Keep away from it, except on the E60 highway.',
+    nearRussia: 'The border with Russia is within 5 km. Canada advises against all travel in this strip.',
     tonight: 'After dark:',
     nightRules: [
       'Keep to lit, busy streets and avoid empty parks and hill paths.',
@@ -84,6 +85,7 @@ export const areaMessages = defineMessages({
       'როგორც ჩანს, ოკუპირებულ ტერიტორიაზე ხართ. იქ არც შეფასებები გვაქვს და არც დახმარების პუნქტები ვიცით. დაუკავშირდით საელჩოს და ხაზის დამოუკიდებლად გადაკვეთას ნუ ეცდებით.',
     nearOccupied:
       'ოკუპირებულ ტერიტორიამდე 5 კმ-ზე ნაკლებია. ხაზი ხშირად მონიშნული არ არის; არსებობს დაკავებისა და ნაღმების საფრთხე. ნუ მიუახლოვდებით; გამონაკლისია E60 მაგისტრალი.',
+    nearRussia: 'რუსეთის საზღვრამდე 5 კმ-ზე ნაკლებია. კანადა ამ ზოლში მოგზაურობას არ გირჩევთ.',
     tonight: 'დაბნელების შემდეგ:',
     nightRules: [
       'იარეთ განათებული, ხალხმრავალი ქუჩებით; მოერიდეთ ცარიელ პარკებსა და ბილიკებს.',
@@ -128,6 +130,7 @@ export const areaMessages = defineMessages({
       'Похоже, вы на оккупированной территории. Для неё у нас нет ни оценок, ни пунктов помощи. Свяжитесь с посольством и не пытайтесь пересечь линию самостоятельно.',
     nearOccupied:
       'До оккупированной территории меньше 5 км. Линия часто не обозначена, возможны задержания и мины. Не приближайтесь к ней; исключение — трасса E60.',
+    nearRussia: 'До границы с Россией меньше 5 км. Канада советует отказаться от любых поездок в эту полосу.',
     tonight: 'После наступления темноты:',
     nightRules: [
       'Держитесь освещённых людных улиц, избегайте пустых парков и троп.',
