@@ -23,6 +23,11 @@ module.exports = {
       { path: '^(app/src/device|server/src/providers)/' },
     ),
     forbidImport(
+      'sos-excludes-packs',
+      { path: '^app/src/features/sos/' },
+      { path: '^content/', reachable: true },
+    ),
+    forbidImport(
       'routes-are-not-imported',
       { path: '^app/src/(features|widgets|map|state|api|ui|i18n|device)/' },
       { path: '^app/src/app/' },

@@ -1,10 +1,13 @@
-import { ExpoRoot } from 'expo-router';
-import type { ComponentType, ReactElement } from 'react';
+import { type ComponentType, type ReactElement, Suspense } from 'react';
 import { createStore, useStore } from 'zustand';
+import { AppFrame } from './features/shell/app-frame';
+import { SosLayer } from './features/sos/sos-layer';
+import { LazyRouter } from './lazy-router';
 import type { Services } from './ports';
-import { routeContext } from './route-context';
 import { AppContextProvider, createAppContext } from './state/app-context';
+import { AfterFirstFrame } from './ui/after-first-frame';
 
+/** The first frame holds only SOS, so it can be pressed while the router, the screens and their stores load. */
 export function createApp(services: Services): ComponentType {
   const contextStore = createStore(() => createAppContext(services, resetStores));
 
@@ -16,7 +19,15 @@ export function createApp(services: Services): ComponentType {
     const context = useStore(contextStore);
     return (
       <AppContextProvider value={context}>
-        <ExpoRoot context={routeContext} />
+        <AppFrame>
+          <SosLayer>
+            <Suspense>
+              <AfterFirstFrame>
+                <LazyRouter />
+              </AfterFirstFrame>
+            </Suspense>
+          </SosLayer>
+        </AppFrame>
       </AppContextProvider>
     );
   };

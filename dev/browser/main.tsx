@@ -16,8 +16,8 @@ preloadChunks();
 startFontScaling();
 startClockSync();
 startNotificationDelivery();
-// Lets a test open a route without reloading the page.
-Object.assign(window, { router });
+// Lets a test open a route without reloading the page. A getter, so the router is not evaluated before SOS.
+Object.defineProperty(window, 'router', { get: () => router });
 const App = createApp(createBrowserServices());
 
 function BrowserRoot(): ReactElement {

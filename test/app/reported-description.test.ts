@@ -1,3 +1,4 @@
+import { loadAtlas } from '@travel-safety/app/src/state/atlas-loader';
 import { createAtlasStore } from '@travel-safety/app/src/state/atlas-store';
 import { createLocationStore } from '@travel-safety/app/src/state/location-store';
 import { createSosStore } from '@travel-safety/app/src/state/sos-store';
@@ -14,7 +15,7 @@ async function fetchEnglishPage(url: string) {
 
 async function startPhoneWithAtlas() {
   const phone = await startTestPhone();
-  const atlas = await phone.getState(createAtlasStore).loadAtlas();
+  const atlas = await loadAtlas(phone.getContext());
   await phone.getState(createLocationStore).acquireFix();
   return { ...phone, atlas };
 }

@@ -96,6 +96,7 @@ export async function startTestPhone({ hasPin = false } = {}) {
     server,
     storage: services.storage,
     secrets: services.secrets,
+    getContext: () => context,
     getState,
     getView,
     getCheckInState: () => getState(createCheckInStore),

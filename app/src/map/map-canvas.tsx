@@ -8,7 +8,7 @@ import { type ReactElement, Suspense, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLang, useMessages } from '../i18n/language-context';
 import { mapMessages } from '../i18n/map';
-import { useAtlas } from '../state/atlas-store';
+import { useAtlas } from '../state/atlas-loader';
 import { useRecentFix } from '../state/use-recent-fix';
 import { useMapPalette } from '../ui/map-theme';
 import { Spinner } from '../ui/spinner';

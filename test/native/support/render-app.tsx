@@ -7,9 +7,12 @@ import { commonMessages } from '@travel-safety/app/src/i18n/common';
 import * as Location from 'expo-location';
 import { NINO } from '../../support/sample-contacts';
 
-jest.mock('@travel-safety/app/src/route-context', () => ({
-  routeContext: require('expo-router/testing-library').getMockContext(`${__dirname}/../../../app/src/app`),
-}));
+jest.mock('@travel-safety/app/src/lazy-router', () => {
+  const { ExpoRoot } = require('expo-router');
+  const { getMockContext } = require('expo-router/testing-library');
+  const routeContext = getMockContext(`${__dirname}/../../../app/src/app`);
+  return { LazyRouter: () => <ExpoRoot context={routeContext} /> };
+});
 jest.mock('@react-native-community/netinfo', () =>
   require('@react-native-community/netinfo/jest/netinfo-mock'),
 );
@@ -22,6 +25,10 @@ jest.mock('expo-sms');
 jest.mock('react-native-haptic-feedback', () => ({ trigger: jest.fn() }));
 jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
 jest.mock('react-native-nitro-modules', () => ({}));
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
 
 function mockPositionInTbilisi() {
   const library = jest.mocked(Location);

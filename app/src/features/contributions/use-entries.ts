@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import { contributionMessages } from '../../i18n/contributions';
 import { useLang, useMessages } from '../../i18n/language-context';
 import { useAppStore } from '../../state/app-context';
-import { useAtlas } from '../../state/atlas-store';
+import { useAtlas } from '../../state/atlas-loader';
 import { createContributionStore } from '../../state/contributions/contribution-store';
 import type { Draft } from '../../state/contributions/draft-store';
 import type { Entry } from '../../state/contributions/entries';

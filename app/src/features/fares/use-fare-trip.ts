@@ -3,7 +3,7 @@ import { useEffect, useMemo } from 'react';
 import { fareTripMessages } from '../../i18n/fare-trip';
 import { useMessages } from '../../i18n/language-context';
 import { useAppStore } from '../../state/app-context';
-import { useAtlas } from '../../state/atlas-store';
+import { useAtlas } from '../../state/atlas-loader';
 import { createFareTripStore, type TripEnd } from '../../state/fare-trip-store';
 import { useRecentFix } from '../../state/use-recent-fix';
 

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useLang, useMessages } from '../../i18n/language-context';
 import { mapMessages } from '../../i18n/map';
 import { useAppContext } from '../../state/app-context';
-import { useAtlas } from '../../state/atlas-store';
+import { useAtlas } from '../../state/atlas-loader';
 import { describeFixIfLoaded } from '../../state/position-description';
 import { useFreshFix } from '../../state/use-recent-fix';
 import { Text } from '../../ui/text';

@@ -21,7 +21,7 @@ import { StyleSheet, View } from 'react-native';
 import { guardianMessages } from '../../i18n/guardian';
 import { useLang, useMessages } from '../../i18n/language-context';
 import { readingMessages } from '../../i18n/reading';
-import { useAtlas } from '../../state/atlas-store';
+import { useAtlas } from '../../state/atlas-loader';
 import { useClockValue } from '../../state/use-clock-value';
 import { useRecentFix } from '../../state/use-recent-fix';
 import { Card, ListCard } from '../../ui/card';

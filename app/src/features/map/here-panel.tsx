@@ -13,7 +13,7 @@ import { mapMessages } from '../../i18n/map';
 import { readingMessages } from '../../i18n/reading';
 import { scoreMessages } from '../../i18n/score';
 import { useAppStore } from '../../state/app-context';
-import { useAtlas } from '../../state/atlas-store';
+import { useAtlas } from '../../state/atlas-loader';
 import { createLocationStore } from '../../state/location-store';
 import { useClockValue } from '../../state/use-clock-value';
 import { useFreshFix, useRecentFix } from '../../state/use-recent-fix';

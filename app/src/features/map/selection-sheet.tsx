@@ -2,7 +2,7 @@ import type { Period } from '@travel-safety/domain/time/period';
 import { type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../map/map-view-props';
-import { useAtlas } from '../../state/atlas-store';
+import { useAtlas } from '../../state/atlas-loader';
 import { useIsLargeText } from '../../ui/large-text';
 import { createStyleHook, FLOATING_SHADOW, radii } from '../../ui/theme';
 import { LegendSheet } from './legend-sheet';

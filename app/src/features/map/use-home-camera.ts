@@ -8,7 +8,7 @@ import { useMessages } from '../../i18n/language-context';
 import { mapMessages } from '../../i18n/map';
 import { type MapCamera, useMapCamera } from '../../map/use-map-camera';
 import { useAppContext } from '../../state/app-context';
-import { useAtlas } from '../../state/atlas-store';
+import { useAtlas } from '../../state/atlas-loader';
 import { createLocationStore } from '../../state/location-store';
 import { useRecentFix } from '../../state/use-recent-fix';
 import { showToast } from '../../ui/toast';

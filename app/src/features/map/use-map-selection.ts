@@ -7,7 +7,7 @@ import { useMessages } from '../../i18n/language-context';
 import { mapMessages } from '../../i18n/map';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../map/map-view-props';
 import type { MapCamera } from '../../map/use-map-camera';
-import { useAtlas } from '../../state/atlas-store';
+import { useAtlas } from '../../state/atlas-loader';
 import { spacing } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
 import type { MapSelection } from './map-selection';

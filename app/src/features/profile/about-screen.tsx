@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { aboutMessages } from '../../i18n/about';
 import { useMessages } from '../../i18n/language-context';
 import { MapCredits } from '../../map/map-credits';
-import { useAtlas } from '../../state/atlas-store';
+import { useAtlas } from '../../state/atlas-loader';
 import { Card, ListCard } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';
 import { Screen } from '../../ui/screen';

@@ -1,6 +1,7 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView } from 'react-native';
+import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-context';
 import { LanguageProvider } from '../../i18n/language-context';
 import { useAppStore } from '../../state/app-context';
 import { createSettingsStore } from '../../state/settings-store';
@@ -13,19 +14,21 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   const theme = useSystemTheme();
   const lang = useAppStore(createSettingsStore, (settings) => settings.lang);
   return (
-    <LanguageProvider value={lang}>
-      <AppThemeProvider value={theme}>
-        <StatusBar style="light" />
-        <LargeTextProvider>
-          <KeyboardAvoidingView
-            behavior="padding"
-            style={{ flex: 1, backgroundColor: theme.colors.background }}
-          >
-            {children}
-          </KeyboardAvoidingView>
-          <ToastHost />
-        </LargeTextProvider>
-      </AppThemeProvider>
-    </LanguageProvider>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <LanguageProvider value={lang}>
+        <AppThemeProvider value={theme}>
+          <StatusBar style="light" />
+          <LargeTextProvider>
+            <KeyboardAvoidingView
+              behavior="padding"
+              style={{ flex: 1, backgroundColor: theme.colors.background }}
+            >
+              {children}
+            </KeyboardAvoidingView>
+            <ToastHost />
+          </LargeTextProvider>
+        </AppThemeProvider>
+      </LanguageProvider>
+    </SafeAreaProvider>
   );
 }

@@ -1,4 +1,3 @@
-import { useSegments } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import type { ReactElement } from 'react';
 import { Keyboard } from 'react-native';
@@ -13,13 +12,16 @@ import { createStyleHook, FLOATING_SHADOW, radii, sizes, spacing } from '../../u
 import { Touchable } from '../../ui/touchable';
 import { useBottomInset } from '../../ui/use-bottom-inset';
 
+const ESTIMATED_TAB_ROW_HEIGHT = 60;
+
 export function SosButton(): ReactElement {
   const t = useMessages(sosMessages);
   const styles = useStyles();
   const { isHighlighted, isDiscreet, openSheet } = useAppStore(createSosStore, (sos) => sos);
-  const tabBarHeight = useAppStore(createLayoutStore, (layout) => layout.tabBarHeight);
   const bottomInset = useBottomInset();
-  const isTabScreen = useSegments()[0] === '(tabs)';
+  const tabBarHeight =
+    useAppStore(createLayoutStore, (layout) => layout.tabBarHeight) ?? ESTIMATED_TAB_ROW_HEIGHT + bottomInset;
+  const isTabScreen = useAppStore(createLayoutStore, (layout) => layout.isTabScreen);
   const hasOpenSheet = useAppStore(createLayoutStore, (layout) => layout.openSheetCount > 0);
   // A sheet or a fake call covers the tab bar, and has controls where the raised SOS button would be.
   const isTabBarVisible = isTabScreen && !isDiscreet && !hasOpenSheet;

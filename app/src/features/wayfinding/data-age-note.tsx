@@ -2,7 +2,7 @@ import { formatDate } from '@travel-safety/domain/text/format';
 import type { ReactElement } from 'react';
 import { useLang, useMessages } from '../../i18n/language-context';
 import { mapMessages } from '../../i18n/map';
-import { useAtlas } from '../../state/atlas-store';
+import { useAtlas } from '../../state/atlas-loader';
 import { Text } from '../../ui/text';
 
 export function DataAgeNote(): ReactElement | null {

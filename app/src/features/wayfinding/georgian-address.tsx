@@ -14,7 +14,7 @@ import { StyleSheet, View } from 'react-native';
 import { useLang, useMessages } from '../../i18n/language-context';
 import { whereAmIMessages } from '../../i18n/where-am-i';
 import { useAppContext } from '../../state/app-context';
-import { useAtlas } from '../../state/atlas-store';
+import { useAtlas } from '../../state/atlas-loader';
 import { IconButton } from '../../ui/icon-button';
 import { Notice } from '../../ui/notice';
 import { Section } from '../../ui/section';

@@ -10,7 +10,7 @@ import { mapMessages } from '../../i18n/map';
 import { readingMessages } from '../../i18n/reading';
 import { walkMessages } from '../../i18n/walk';
 import { PinIcon } from '../../map/pin-icon';
-import { useAtlas } from '../../state/atlas-store';
+import { useAtlas } from '../../state/atlas-loader';
 import { useClockValue } from '../../state/use-clock-value';
 import { useDial } from '../../state/use-dial';
 import { Button } from '../../ui/button';

@@ -6,7 +6,7 @@ import { useLang, useMessages } from '../../i18n/language-context';
 import { walkMessages } from '../../i18n/walk';
 import { OccupiedNotice } from '../../map/occupied-notice';
 import { useAppStore } from '../../state/app-context';
-import { useAtlas } from '../../state/atlas-store';
+import { useAtlas } from '../../state/atlas-loader';
 import { createLocationStore } from '../../state/location-store';
 import { useClockValue } from '../../state/use-clock-value';
 import { Notice } from '../../ui/notice';

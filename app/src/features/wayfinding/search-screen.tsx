@@ -14,7 +14,7 @@ import { useLang, useMessages } from '../../i18n/language-context';
 import { searchMessages } from '../../i18n/search';
 import { wayBackMessages } from '../../i18n/way-back';
 import { useAppStore } from '../../state/app-context';
-import { useAtlas } from '../../state/atlas-store';
+import { useAtlas } from '../../state/atlas-loader';
 import { createFareTripStore, type TripEnd, type TripEndRole } from '../../state/fare-trip-store';
 import type { Stay } from '../../state/stay-store';
 import { EmptyState } from '../../ui/empty-state';

@@ -9,7 +9,7 @@ import { commonMessages } from '../../i18n/common';
 import { useMessages } from '../../i18n/language-context';
 import { wayBackMessages } from '../../i18n/way-back';
 import { useAppStore } from '../../state/app-context';
-import { useAtlas } from '../../state/atlas-store';
+import { useAtlas } from '../../state/atlas-loader';
 import { createStayStore, type Stay } from '../../state/stay-store';
 import { useRecentFix } from '../../state/use-recent-fix';
 import { Button } from '../../ui/button';

@@ -3,7 +3,7 @@ import { describePosition } from '@travel-safety/domain/wayfinding/describe-posi
 import { getDescriptionLines } from '@travel-safety/domain/wayfinding/description-text';
 import { useMemo } from 'react';
 import { useLang } from '../../i18n/language-context';
-import { useAtlas } from '../../state/atlas-store';
+import { useAtlas } from '../../state/atlas-loader';
 import type { Stay } from '../../state/stay-store';
 
 /** Returns the street and the town of `position` in her language, or its coordinates where it has neither. */

@@ -2,7 +2,7 @@ import type { LatLng } from '@travel-safety/domain/geo/coordinates';
 import { createWalkPlanner, type Walk, type WalkingRoute } from '@travel-safety/domain/wayfinding/walk';
 import { selectWalkingProfile, type WalkingProfile } from '@travel-safety/domain/wayfinding/walking-costs';
 import { useMemo, useState } from 'react';
-import { useAtlas } from '../../state/atlas-store';
+import { useAtlas } from '../../state/atlas-loader';
 import { useClockValue } from '../../state/use-clock-value';
 import { useRouteOrigin } from './use-route-origin';
 

@@ -8,7 +8,7 @@ import Compass from 'lucide-react-native/icons/compass';
 import { type ReactElement, useMemo } from 'react';
 import { useLang, useMessages } from '../../i18n/language-context';
 import { walkMessages } from '../../i18n/walk';
-import { useAtlas } from '../../state/atlas-store';
+import { useAtlas } from '../../state/atlas-loader';
 import { useClockValue } from '../../state/use-clock-value';
 import { ListCard } from '../../ui/card';
 import { ListRow } from '../../ui/list-row';

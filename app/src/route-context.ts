@@ -1,2 +1,0 @@
-/** The route files. Only Metro implements `require.context`, so Jest replaces this module. */
-export const routeContext = require.context('./app');
