@@ -4,7 +4,7 @@ import { DURESS_PIN, getPagePath, PIN, waitForDueAlerts } from '../support/check
 import { expectUi } from '../support/open-app';
 import { MUM, NINO } from '../support/sample-contacts';
 
-async function openGuardedCheckIn() {
+async function setUpPins() {
   const app = await openCheckInForm({ path: '/profile', stored: { contacts: [NINO, MUM] } });
   await app.pressButton('Check-in PIN');
   await app.page.getByRole('switch', { name: 'duress PIN' }).click();
@@ -14,6 +14,11 @@ async function openGuardedCheckIn() {
   await enterPin(app, DURESS_PIN, /^Duress PIN/);
   await enterPin(app, DURESS_PIN, 'Repeat the duress PIN');
   await app.expectText('PIN is on');
+  return app;
+}
+
+async function openGuardedCheckIn() {
+  const app = await setUpPins();
   await app.page.goto('/check-in?minutes=15');
   await pressStart(app);
   return app;
@@ -26,6 +31,27 @@ test('the duress PIN ends the check-in on screen and alerts at once', async () =
   await app.expectText('Check-in ended');
   await waitForDueAlerts(app.server);
   expect(app.server.outbox).toHaveLength(2);
+});
+
+test('the check-in form warns that the PIN was replaced without the old one', async () => {
+  const app = await setUpPins();
+  await app.pressButton('Change PIN');
+  await enterPin(app, '7777', /^New PIN/);
+  await enterPin(app, '7777', 'Repeat the new PIN');
+  await app.page.evaluate(() => window.router.push('/check-in'));
+  await app.expectText('PIN changed');
+});
+
+test('the warning of a removed PIN survives a restart and ends after 7 days', async () => {
+  const app = await setUpPins();
+  await app.pressButton('Remove PIN');
+  await app.expectText('No PIN yet');
+  await app.loadPath('/check-in');
+  await app.expectText('If that was not you');
+  await app.advanceMinutes(7 * 24 * 60);
+  await app.loadPath('/check-in');
+  await app.expectText('Start check-in');
+  await expectUi(app.page.getByText('If that was not you')).toHaveCount(0);
 });
 
 test('a wrong PIN keeps the pad open, with SOS above it', async () => {

@@ -37,6 +37,9 @@ export const pinMessages = defineMessages({
     sameAsPin: 'It must differ from your PIN.',
     saved: 'PIN saved',
     removed: 'PIN removed',
+    replacedTitle: 'PIN changed',
+    recentChangeBody: (time: string) =>
+      `${time}. If that was not you, set a new PIN and check your contacts before you start.`,
     unconfirmed: 'The server did not confirm the change. Check your connection and do it again.',
     forgot: 'Forgot your PIN?',
     resetBody:
@@ -75,6 +78,9 @@ export const pinMessages = defineMessages({
     sameAsPin: 'ის PIN-კოდისგან უნდა განსხვავდებოდეს.',
     saved: 'PIN-კოდი შენახულია',
     removed: 'PIN-კოდი წაშლილია',
+    replacedTitle: 'PIN-კოდი შეიცვალა',
+    recentChangeBody: (time) =>
+      `${time}. თუ ეს თქვენ არ ყოფილხართ, დაწყებამდე ახალი კოდი დააყენეთ და კონტაქტები შეამოწმეთ.`,
     unconfirmed: 'სერვერმა ცვლილება არ დაადასტურა. შეამოწმეთ კავშირი და გაიმეორეთ.',
     forgot: 'დაგავიწყდათ PIN-კოდი?',
     resetBody:
@@ -112,6 +118,9 @@ export const pinMessages = defineMessages({
     sameAsPin: 'Он должен отличаться от PIN-кода.',
     saved: 'PIN-код сохранён',
     removed: 'PIN-код удалён',
+    replacedTitle: 'PIN-код изменён',
+    recentChangeBody: (time) =>
+      `${time}. Если это были не вы, перед запуском задайте новый код и проверьте контакты.`,
     unconfirmed: 'Сервер не подтвердил изменение. Проверьте связь и повторите.',
     forgot: 'Забыли PIN-код?',
     resetBody:

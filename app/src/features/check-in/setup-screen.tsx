@@ -19,6 +19,7 @@ import { TravellerNameField } from '../../ui/traveller-name-field';
 import { DurationPicker } from './duration-picker';
 import { LocalReminderButton, LocalReminderNotice } from './local-reminder';
 import { NoContactState } from './no-contact-state';
+import { PinChangeNotice } from './pin-change-notice';
 import { OptOutNotices, RecipientsSection } from './recipients-section';
 import { ReminderWarning } from './reminder-warning';
 import { type SetupDefaults, useSetupForm } from './use-setup-form';
@@ -59,6 +60,7 @@ export function SetupScreen(defaults: SetupDefaults): ReactElement {
       )}
       <LocalReminderNotice />
       <OptOutNotices />
+      {isOnline && <PinChangeNotice />}
       {form.needsName && (
         <TravellerNameField value={form.name} error={form.nameError} onChangeText={form.setName} />
       )}

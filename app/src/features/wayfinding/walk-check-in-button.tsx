@@ -7,6 +7,7 @@ import { useLang, useMessages } from '../../i18n/language-context';
 import { wayBackMessages } from '../../i18n/way-back';
 import { useAppContext } from '../../state/app-context';
 import { createCheckInStore, UNCONFIRMED_START_CODES } from '../../state/check-in/check-in-store';
+import { createPinStore } from '../../state/check-in/pin-store';
 import { createReminderStore } from '../../state/check-in/reminder-store';
 import { createContactsStore } from '../../state/contacts-store';
 import { createSettingsStore } from '../../state/settings-store';
@@ -28,7 +29,8 @@ export function WalkCheckInButton({ walkMinutes }: { walkMinutes: number }): Rea
   async function startCheckIn(): Promise<void> {
     const { travellerName } = getStore(createSettingsStore).getState();
     const { contacts } = getStore(createContactsStore).getState();
-    if (travellerName === null || contacts.length === 0) return openCheckIn();
+    const isPinChanged = getStore(createPinStore).getState().getRecentChangeMs() !== null;
+    if (travellerName === null || contacts.length === 0 || isPinChanged) return openCheckIn();
 
     setStarting(true);
     const result = await getStore(createCheckInStore)
