@@ -32,3 +32,16 @@ test.each([
 ])('keeps the English name of "%s" in ASCII', (name, expected) => {
   expect(localizeFirstName({ name }).en).toBe(expected);
 });
+
+test('gives an English-only name the spellings of the Georgian name that reads the same', () => {
+  const georgian = { name: 'კრწანისის ქუჩა', name_en: 'Krtsanisi Street', name_ru: 'улица Крцаниси' };
+  expect(localizeFirstName({ name: 'krtsanisi str.' }, georgian)).toEqual({
+    ka: georgian.name,
+    en: georgian.name_en,
+    ru: georgian.name_ru,
+  });
+});
+
+test('keeps an English-only name that two Georgian names read as', () => {
+  expect(localizeFirstName({ name: 'Toba' }, { name: 'ტობა' }, { name: 'თობა' }).ka).toBe('Toba');
+});

@@ -50,6 +50,16 @@ function splitByLanguage({ name = '', name_en, name_ru }: MapProperties): Partia
   return names;
 }
 
+/** Equal for spellings such as "Krtsanisi Street" and "krtsanisi str.". */
+function foldEnglishName(name: string): string {
+  return name
+    .toLowerCase()
+    .replace(/[^a-z\d]+/g, ' ')
+    .trim()
+    .replace(/ str?$/, ' street')
+    .replace(/ ave$/, ' avenue');
+}
+
 /** Gives each distinct name an index and a spelling in all three languages. */
 export class NameTable {
   readonly names: LocalizedText[] = [];
@@ -72,6 +82,7 @@ export class NameTable {
         ru: properties.name_ru ?? known?.ru ?? names.ru,
       });
     }
+    this.borrowGeorgianNames();
   }
 
   /** Returns the index of the name of one of the constructor's features, adding it on first use. */
@@ -81,6 +92,25 @@ export class NameTable {
     const index = this.indexByKey.get(key) ?? this.names.push(this.completeName(key)) - 1;
     this.indexByKey.set(key, index);
     return index;
+  }
+
+  /**
+   * Gives a name without Georgian the spellings of the one Georgian name that reads the same in English. It cannot be
+   * transliterated, because the Latin t, k, p, ch and ts each stand for several Georgian letters.
+   */
+  private borrowGeorgianNames(): void {
+    const georgianNamesByEnglish = new Map<string, LocalizedText[]>();
+    for (const [key, known] of this.knownNamesByKey) {
+      if (!known.ka) continue;
+      const name = this.completeName(key);
+      const english = foldEnglishName(name.en);
+      georgianNamesByEnglish.set(english, [...(georgianNamesByEnglish.get(english) ?? []), name]);
+    }
+    for (const [key, known] of this.knownNamesByKey) {
+      if (known.ka || !known.en) continue;
+      const [match, ...otherMatches] = georgianNamesByEnglish.get(foldEnglishName(known.en)) ?? [];
+      if (match && otherMatches.length === 0) this.knownNamesByKey.set(key, match);
+    }
   }
 
   private completeName(key: string): LocalizedText {
