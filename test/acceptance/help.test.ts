@@ -1,3 +1,4 @@
+import { wayBackMessages } from '@travel-safety/app/src/i18n/way-back';
 import { expect, test } from 'vitest';
 import { expectUi, openApp } from '../support/open-app';
 
@@ -16,6 +17,12 @@ test('the nationality chosen in Profile gives her embassy and its emergency line
   await app.pressButton('Your embassy');
   await app.pressButton('Emergency line');
   expect((await app.waitForDeviceEvent('dialler')).target).toBe('+995322277000');
+});
+
+test("her embassy's address can be shown to a driver in Georgian", async () => {
+  const app = await openApp({ path: '/embassy', stored: { 'settings.nationality': 'GB' } });
+  await app.pressButton(wayBackMessages.en.taxiCard);
+  await expectUi(app.page.getByTestId('street-sign')).toContainText('კრწანისის ქუჩა 51');
 });
 
 test('an EU citizen with no record is told so and offered EU embassies', async () => {

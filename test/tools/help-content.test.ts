@@ -67,3 +67,13 @@ test.each([
 ])('the country search ranks %s as %s first', (query, expected) => {
   expect(createCountrySearch(pack.countries, 'en')(query)[0].code).toBe(expected);
 });
+
+test.each(['ka', 'ru'])('every embassy address in %s has the house number of the English one', (lang) => {
+  const getHouseNumber = (address: string) => /(?<![\d-])[\d/]+(?![\d-]|st|th)/.exec(address)?.[0];
+  const addresses = pack.embassies.flatMap(({ missions }) =>
+    missions.flatMap(({ address }) => address ?? []),
+  );
+  expect(addresses.map((address) => getHouseNumber(address[lang]))).toEqual(
+    addresses.map(({ en }) => getHouseNumber(en)),
+  );
+});

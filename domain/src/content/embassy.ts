@@ -17,7 +17,7 @@ const phoneLineSchema = z.strictObject({
 const missionRecordSchema = z.strictObject({
   kind: z.enum(['embassy', 'embassy-office', 'consulate', 'honorary-consulate', 'interests-section']),
   cityId: recordIdSchema,
-  address: z.string().trim().min(1).optional(),
+  address: localizedTextSchema.optional(),
   hours: z.strictObject({ text: localizedTextSchema, sourceIds: sourceIdsSchema }).optional(),
   website: z.url({ protocol: /^https?$/ }).optional(),
   position: z

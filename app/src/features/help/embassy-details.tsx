@@ -31,7 +31,7 @@ function EuEmbassyList({ embassies }: { embassies: Embassy[] }): ReactElement {
               <PhoneRow
                 key={line.phone}
                 label={embassy.countryName[lang]}
-                detail={mission.address}
+                detail={mission.address?.[lang]}
                 {...line}
               />
             )
@@ -68,7 +68,11 @@ export function EmbassyDetails({ countryCode }: { countryCode: string }): ReactE
       {hasMission && (
         <Section title={t.missions} footnote={emergencyLines.length === 0 ? t.noEmergencyLine : undefined}>
           {missions.map((mission) => (
-            <MissionCard key={`${mission.kind}-${mission.cityId}`} mission={mission} />
+            <MissionCard
+              key={`${mission.kind}-${mission.cityId}`}
+              countryCode={countryCode}
+              mission={mission}
+            />
           ))}
         </Section>
       )}

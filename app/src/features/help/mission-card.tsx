@@ -3,12 +3,14 @@ import type { Mission } from '@travel-safety/domain/content/embassy';
 import { formatLineName, formatMissionName } from '@travel-safety/domain/help/embassy';
 import { formatSource, listCitedSources } from '@travel-safety/domain/help/sources';
 import { router } from 'expo-router';
+import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import Globe from 'lucide-react-native/icons/globe';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import type { ReactElement } from 'react';
 import { embassyMessages } from '../../i18n/embassy';
 import { helpMessages } from '../../i18n/help';
 import { useLang, useMessages } from '../../i18n/language-context';
+import { wayBackMessages } from '../../i18n/way-back';
 import { useAppContext } from '../../state/app-context';
 import { Badge } from '../../ui/badge';
 import { Button } from '../../ui/button';
@@ -21,11 +23,18 @@ import { WrapRow } from '../../ui/wrap-row';
 import { CardBlock } from './card-block';
 import { PhoneRow } from './phone-row';
 
-export function MissionCard({ mission }: { mission: Mission }): ReactElement {
+export function MissionCard({
+  countryCode,
+  mission,
+}: {
+  countryCode: string;
+  mission: Mission;
+}): ReactElement {
   const t = useMessages(embassyMessages);
   const lang = useLang();
   const { system } = useAppContext();
-  const { address, hours, position, website, lines } = mission;
+  const { address, hours, position, website, lines, cityId } = mission;
+  const hasTaxiCard = mission.isInGeorgia && address !== undefined;
 
   const formatCitation = (sourceIds: string[]): string =>
     listCitedSources(pack.sources, sourceIds)
@@ -41,7 +50,7 @@ export function MissionCard({ mission }: { mission: Mission }): ReactElement {
           </Text>
           {!mission.isInGeorgia && <Badge tone="warning" label={t.abroad} />}
         </TitleRow>
-        {address && <Text selectable>{address}</Text>}
+        {address && <Text selectable>{address[lang]}</Text>}
         {hours && <Text variant="detail">{`${hours.text[lang]} (${formatCitation(hours.sourceIds)})`}</Text>}
         {lines.length === 0 && (
           <Text variant="detail" color="warningText">
@@ -53,9 +62,17 @@ export function MissionCard({ mission }: { mission: Mission }): ReactElement {
       {lines.map((line) => (
         <PhoneRow key={line.phone} label={formatLineName(line, lang)} {...line} />
       ))}
-      {(position ?? website) && (
+      {(position ?? website ?? hasTaxiCard) && (
         <CardBlock>
           <WrapRow>
+            {hasTaxiCard && (
+              <Button
+                variant="secondary"
+                icon={CarTaxiFront}
+                label={wayBackMessages[lang].taxiCard}
+                onPress={() => router.push({ pathname: '/taxi-card', params: { countryCode, cityId } })}
+              />
+            )}
             {position && (
               <Button
                 variant="secondary"

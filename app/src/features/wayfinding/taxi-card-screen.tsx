@@ -1,4 +1,4 @@
-import { type LocalizedText, mapLanguages } from '@travel-safety/domain/language';
+import type { Lang, LocalizedText } from '@travel-safety/domain/language';
 import { router } from 'expo-router';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import type { ReactElement } from 'react';
@@ -10,25 +10,17 @@ import { createStayStore, type Stay } from '../../state/stay-store';
 import { useKeepAwake } from '../../state/use-keep-awake';
 import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
+import { DestinationSign } from './destination-sign';
 import { GeorgianAddress } from './georgian-address';
-import { ReadingAids } from './reading-aids';
 import { NoStayScreen } from './stay-options';
-import { StreetSign } from './street-sign';
 
 /** Has no coordinates or landmark, which would send the driver to the middle of the street. */
 function SearchedAddress({ names, label }: { names: LocalizedText[]; label: string }): ReactElement {
-  const lines = mapLanguages((lang) => {
+  function getLines(lang: Lang): string[] {
     const [street = '', town = ''] = names.map((name) => name[lang]);
     return [street, label, town].filter(Boolean);
-  });
-  return (
-    <>
-      <StreetSign overline={`${wayBackMessages.ka.takeMeHere}:`} lines={lines.ka} />
-      <ReadingAids
-        text={mapLanguages((lang) => `${wayBackMessages[lang].takeMeHere}: ${lines[lang].join(', ')}`)}
-      />
-    </>
-  );
+  }
+  return <DestinationSign getLines={getLines} />;
 }
 
 export function TaxiCardScreen(): ReactElement {

@@ -43,7 +43,7 @@ export function findEmbassyFacts(inquiry: Inquiry): Findings {
   const lines = [...(mission?.lines ?? []), ...embassy.emergencyLines].slice(0, MAX_LINE_COUNT);
   const heading = [embassy.countryName[lang], mission && formatMissionName(mission, lang)].filter(Boolean);
   const details = [
-    mission?.address ?? mission?.website ?? [],
+    mission?.address?.[lang] ?? mission?.website ?? [],
     lines.map((line) => `${formatLineName(line, lang)}: ${formatPhone(line.phone)}`),
   ];
   return createFindings(
