@@ -13,9 +13,15 @@ export interface SandboxSettings {
   storeAccount: string;
   /** How the store's payment sheet ends. */
   paymentResult: 'paid' | 'pending' | 'cancelled' | 'error';
+  /** When false, the store lists no products. */
+  hasOffers: boolean;
 }
 
-export const DEFAULT_SANDBOX_SETTINGS: SandboxSettings = { storeAccount: 'first', paymentResult: 'paid' };
+export const DEFAULT_SANDBOX_SETTINGS: SandboxSettings = {
+  storeAccount: 'first',
+  paymentResult: 'paid',
+  hasOffers: true,
+};
 
 type SandboxPurchase = Pick<StorePurchase, 'productId' | 'token' | 'state'>;
 
@@ -47,7 +53,7 @@ export function createSandboxPurchaseService(
 
   return {
     store: 'app-store',
-    getOffers: async () => OFFERS,
+    getOffers: async () => (getSettings().hasOffers ? OFFERS : []),
     async purchaseProduct(productId) {
       const { paymentResult } = getSettings();
       if (paymentResult === 'error') throw new Error('The sandbox store declined the payment.');

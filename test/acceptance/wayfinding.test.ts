@@ -189,3 +189,14 @@ test('where only a straight line is known, the fare checker asks for the distanc
   await expectUi(page.getByLabel('Distance, km')).toHaveValue('');
   await expectUi(page.getByText('Too high')).toHaveCount(0);
 });
+
+test.skipIf(!hasStreets)(
+  'a high quote for a country trip is too high only once she types the distance',
+  async () => {
+    const { page, expectText } = await chooseFareDestination('Omalo');
+    await page.getByLabel('Price asked').fill('900');
+    await expectText('Above the city rate');
+    await page.getByLabel('Distance, km').fill('150');
+    await expectText('Too high');
+  },
+);

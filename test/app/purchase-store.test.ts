@@ -12,6 +12,7 @@ async function setUpPhone(serverOptions?: TestServerOptions) {
   const server = await startTestServer(serverOptions);
   const phone = {
     storeAccount: 'first',
+    hasOffers: true,
     paymentResult: 'paid',
     unreachablePath: undefined,
     listedFields: {},

@@ -22,3 +22,17 @@ export async function enterPin({ page }: TestApp, pin: string, title: string | R
   for (const digit of pin) await pad.getByRole('button', { name: digit, exact: true }).click();
   await pad.getByRole('button').last().click();
 }
+
+/** Makes the simulated phone throw from a call that the check-in form makes while it renders. */
+export function breakCheckInForm({ page }: TestApp) {
+  return page.evaluate(() => {
+    const { getState } = window.simulatedDevice;
+    window.simulatedDevice.getState = () =>
+      Object.defineProperty({ ...getState() }, 'isNotificationTimingExact', {
+        enumerable: false,
+        get() {
+          throw new Error('The simulated notification service failed.');
+        },
+      });
+  });
+}

@@ -9,7 +9,7 @@ import { mapMessages } from '@travel-safety/app/src/i18n/map';
 import { pinMessages } from '@travel-safety/app/src/i18n/pin';
 import { sosMessages } from '@travel-safety/app/src/i18n/sos';
 import type { Lang } from '@travel-safety/domain/language';
-import { enterPin } from '../check-in-app';
+import { breakCheckInForm, enterPin } from '../check-in-app';
 import { MUM, NINO } from '../sample-contacts';
 import { pressControl, type Scenario } from './screen-state';
 
@@ -52,6 +52,18 @@ export function buildCheckInScenario(lang: Lang): Scenario {
         tearDown: pressControl(common.close),
       },
       {
+        name: 'check-in-pin-removed',
+        async setUp(app) {
+          await app.pressButton(pin.set);
+          await enterPin(app, '1234', pin.newPin);
+          await enterPin(app, '1234', pin.repeatPin);
+          await app.pressButton(pin.remove);
+          await app.expectText(pin.offTitle);
+        },
+        path: '/check-in',
+        expectedText: pin.recentChangeBody(''),
+      },
+      {
         name: 'check-in-offline',
         device: { isOnline: false },
         path: '/check-in?minutes=45',
@@ -92,6 +104,12 @@ export function buildCheckInScenario(lang: Lang): Scenario {
         expectedText: status.waitingForInternet,
       },
       { name: 'check-in-ended', device: { isOnline: true }, expectedText: status.allClearTitle },
+      {
+        name: 'crash',
+        setUp: breakCheckInForm,
+        steps: [pressControl(status.startAnother)],
+        expectedText: common.crashTitle,
+      },
     ],
   };
 }

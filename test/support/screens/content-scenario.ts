@@ -2,6 +2,7 @@ import { aboutMessages } from '@travel-safety/app/src/i18n/about';
 import { commonMessages } from '@travel-safety/app/src/i18n/common';
 import { embassyMessages } from '@travel-safety/app/src/i18n/embassy';
 import { fakeCallMessages } from '@travel-safety/app/src/i18n/fake-call';
+import { fareTripMessages } from '@travel-safety/app/src/i18n/fare-trip';
 import { fareMessages } from '@travel-safety/app/src/i18n/fares';
 import { guideMessages } from '@travel-safety/app/src/i18n/guides';
 import { helpMessages } from '@travel-safety/app/src/i18n/help';
@@ -10,12 +11,14 @@ import { readingMessages } from '@travel-safety/app/src/i18n/reading';
 import { searchMessages } from '@travel-safety/app/src/i18n/search';
 import { walkMessages } from '@travel-safety/app/src/i18n/walk';
 import { wayBackMessages } from '@travel-safety/app/src/i18n/way-back';
+import { mapPack } from '@travel-safety/content/map-pack';
 import { pack } from '@travel-safety/content/pack';
 import type { Lang } from '@travel-safety/domain/language';
 import { fillField, pressControl, type Scenario } from './screen-state';
 
 const STAY = { lat: 41.7095, lng: 44.803, label: '12' };
 const ABOVE_MESTIA = { lat: 43.09, lng: 42.75 };
+const SHATILI = { lat: 42.6587, lng: 45.1574 };
 
 /** The screens that show bundled content: the map, wayfinding, help and guides. */
 export function buildContentScenario(lang: Lang): Scenario {
@@ -33,6 +36,31 @@ export function buildContentScenario(lang: Lang): Scenario {
   const [advice] = pack.advice;
   const [phrase] = pack.phrases;
   const closeSheet = pressControl(commonMessages[lang].close);
+  const mapDataStates = [
+    {
+      name: 'fare-country-trip',
+      path: '/fares',
+      steps: [
+        pressControl(fareTripMessages[lang].destination),
+        fillField(searchMessages[lang].field, 'Omalo'),
+        ({ page }) => page.getByTestId('search-result').first().click(),
+        fillField(fares.quote, '900'),
+      ],
+      expectedText: fares.aboveCityRate,
+    },
+    {
+      name: 'map-near-russian-border',
+      device: { position: SHATILI },
+      path: '/',
+      expectedText: reading.russianBorderTitle,
+    },
+    {
+      name: 'map-russian-border-reading',
+      steps: [({ page }) => page.getByTestId('here-reading').click()],
+      expectedText: reading.russianBorderBody,
+      tearDown: closeSheet,
+    },
+  ];
   return {
     options: {
       stored: { stay: STAY, 'settings.nationality': 'GB' },
@@ -75,6 +103,11 @@ export function buildContentScenario(lang: Lang): Scenario {
       },
       { name: 'clinics', path: '/clinics', expectedText: help.ambulance },
       { name: 'embassy', path: '/embassy', expectedText: embassyMessages[lang].missions },
+      {
+        name: 'embassy-card',
+        path: '/taxi-card?countryCode=US&cityId=tbilisi',
+        expectedText: 'მეგობრობის გამზირი',
+      },
       { name: 'phrases', path: '/phrases', expectedText: phrase.ka },
       { name: 'phrase', path: `/phrases/${phrase.id}`, expectedText: phrase.ka },
       { name: 'guides', path: '/guides', expectedText: guides.beforeYouGo },
@@ -89,6 +122,7 @@ export function buildContentScenario(lang: Lang): Scenario {
         expectedText: fares.tooHigh,
       },
       { name: 'about', path: '/about', expectedText: aboutMessages[lang].limitsTitle },
+      ...(mapPack.manifest ? mapDataStates : []),
       {
         name: 'walk-to-help-remote',
         device: { position: ABOVE_MESTIA },

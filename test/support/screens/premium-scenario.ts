@@ -83,7 +83,18 @@ export function buildPremiumScenario(lang: Lang): Scenario {
         steps: [pressControl(guardian.inDanger)],
         expectedText: sosMessages[lang].share,
       },
-      { name: 'paywall', path: '/paywall', expectedText: paywallMessages[lang].monthlySummary },
+      {
+        name: 'paywall-without-prices',
+        device: { hasOffers: false },
+        path: '/paywall',
+        expectedText: paywallMessages[lang].noPricesTitle,
+      },
+      {
+        name: 'paywall',
+        device: { hasOffers: true },
+        steps: [pressControl(common.retry)],
+        expectedText: paywallMessages[lang].monthlySummary,
+      },
       { name: 'sign-in', setUp: seedContributions, path: '/sign-in', expectedText: signIn.introTitle },
       {
         name: 'sign-in-code',
