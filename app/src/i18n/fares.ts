@@ -57,7 +57,7 @@ export const fareMessages = defineMessages({
     tooHigh: 'ძალიან ძვირია',
     tooHighDetail: (expected) => `უნდა ღირდეს დაახლოებით ${expected}.`,
     aboveCityRate: 'ქალაქის ტარიფზე მეტია',
-    aboveCityRateDetail: 'ამ გზაზე შეიძლება ღირდეს. სხვა მძღოლსაც ჰკითხეთ.',
+    aboveCityRateDetail: 'შეიძლება ღირდეს. სხვასაც ჰკითხეთ.',
     cityRateFare: 'ქალაქის ტარიფით',
     countryTrip:
       'ეს მარშრუტი მაგისტრალიდან უხვევს. შემოვლითი გზა ან ჯიპი შეიძლება ბევრად ძვირი ღირდეს, ამიტომ ზღვარს არ ვადგენთ.',

@@ -37,8 +37,9 @@ export function ReadingSheet({ position, reading, period, onClose }: ReadingShee
     );
     return (
       <MapSheet title={t.unrated} footer={coordinates} onClose={onClose}>
-        {reading.occupied ? <OccupiedNotice reading={reading} /> : <Text>{t.unratedBody}</Text>}
+        <OccupiedNotice reading={reading} />
         <RussianBorderNotice position={position} />
+        {!reading.occupied && <Text>{t.unratedBody}</Text>}
       </MapSheet>
     );
   }
