@@ -3,7 +3,7 @@ import { isNearRussianBorder, RUSSIAN_BORDER_SOURCE_ID } from '@travel-safety/do
 import { type ReactElement, useMemo } from 'react';
 import { useMessages } from '../i18n/language-context';
 import { readingMessages } from '../i18n/reading';
-import { useAtlas } from '../state/atlas-store';
+import { useAtlas } from '../state/atlas-loader';
 import { Notice } from '../ui/notice';
 import { SourceNote } from '../ui/source-note';
 
