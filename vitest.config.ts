@@ -9,6 +9,7 @@ export default defineConfig({
         test: {
           name: 'unit',
           include: ['{domain,content,app,server}/src/**/*.test.ts'],
+          isolate: false,
           testTimeout: 30_000,
         },
       },
@@ -16,6 +17,8 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['test/{server,app,tools}/**/*.test.ts'],
+          // Importing the server takes longer than most test files. No test here mocks a module.
+          isolate: false,
           testTimeout: 60_000,
           hookTimeout: 60_000,
         },
