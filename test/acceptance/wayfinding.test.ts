@@ -191,7 +191,7 @@ test('where only a straight line is known, the fare checker asks for the distanc
 });
 
 test.skipIf(!hasStreets)(
-  'a high quote for a country trip is too high only once she types the distance',
+  'a high quote for a mountain trip is too high only once she types the distance',
   async () => {
     const { page, expectText } = await chooseFareDestination('Omalo');
     await page.getByLabel('Price asked').fill('900');

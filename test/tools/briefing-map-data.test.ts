@@ -37,11 +37,12 @@ describe.skipIf(!mapPack.manifest)('with map data', () => {
   });
 
   test('a fare for an estimated distance is in whole lari', () => {
-    expect(getFactText('How much is a taxi to Manglisi?')).toMatch(/about \d+ ₾/);
+    expect(getFactText('How much is a taxi to Manglisi?')).toMatch(/expect about \d+ ₾/);
   });
 
   test.each([
     'Taxi from Zugdidi to Mestia for 450 lari',
+    'Taxi from Stepantsminda to Juta for 120 lari',
     'Taxi from Telavi to Omalo for 300 lari',
     'Taxi from Batumi to Akhaltsikhe for 400 lari',
   ])('%j is above the city rate, with no limit', (text) => {
@@ -52,6 +53,8 @@ describe.skipIf(!mapPack.manifest)('with map data', () => {
 
   test.each([
     ['on the highway', 'Taxi from Tbilisi to Gori for 450 lari'],
+    ['on a lowland road', 'Taxi from Tbilisi to Sighnaghi for 450 lari'],
+    ['from an airport to another city', 'Taxi from Kutaisi airport to Batumi for 450 lari'],
     ['within the area of a fare rule', 'Taxi from Kutaisi to Tskaltubo for 450 lari'],
     ['with a stated distance', 'Taxi from Zugdidi to Mestia, 140 km for 450 lari'],
   ])('a high quote for a trip %s is too high', (_trip, text) => {

@@ -18,8 +18,8 @@ export const fareMessages = defineMessages({
     aboveCityRate: 'Above the city rate',
     aboveCityRateDetail: 'It may be fair on this road. Ask another driver.',
     cityRateFare: 'At the city rate',
-    countryTrip:
-      'This trip leaves the highway. A detour or a 4×4 can fairly cost much more, so we set no limit.',
+    mountainTrip:
+      'This trip takes a mountain road. A detour or a 4×4 can fairly cost much more, so we set no limit.',
     reasonable: 'Looks reasonable',
     reasonableDetail: (expected: string) => `The expected fare is ${expected}.`,
     nightEstimate: (multiplier: string) =>
@@ -59,8 +59,8 @@ export const fareMessages = defineMessages({
     aboveCityRate: 'ქალაქის ტარიფზე მეტია',
     aboveCityRateDetail: 'შეიძლება ღირდეს. სხვასაც ჰკითხეთ.',
     cityRateFare: 'ქალაქის ტარიფით',
-    countryTrip:
-      'ეს მარშრუტი მაგისტრალიდან უხვევს. შემოვლითი გზა ან ჯიპი შეიძლება ბევრად ძვირი ღირდეს, ამიტომ ზღვარს არ ვადგენთ.',
+    mountainTrip:
+      'ეს მარშრუტი მთის გზაზე გადის. შემოვლითი გზა ან ჯიპი შეიძლება ბევრად ძვირი ღირდეს, ამიტომ ზღვარს არ ვადგენთ.',
     reasonable: 'ფასი მისაღებია',
     reasonableDetail: (expected) => `მოსალოდნელი ფასია ${expected}.`,
     nightEstimate: (multiplier) =>
@@ -99,8 +99,8 @@ export const fareMessages = defineMessages({
     aboveCityRate: 'Выше тарифа города',
     aboveCityRateDetail: 'На такой дороге это возможно. Спросите другого водителя.',
     cityRateFare: 'По тарифу города',
-    countryTrip:
-      'Маршрут уходит с трассы. Объезд или внедорожник может стоить намного дороже, поэтому предел мы не указываем.',
+    mountainTrip:
+      'Маршрут идёт по горной дороге. Объезд или внедорожник может стоить намного дороже, поэтому предел мы не указываем.',
     reasonable: 'Цена разумная',
     reasonableDetail: (expected) => `Ожидаемая цена — ${expected}.`,
     nightEstimate: (multiplier) =>

@@ -29,6 +29,8 @@ const sightSchema = z.strictObject({
   access: z.enum(['walk', 'ride', 'day-trip']),
   /** True when it is isolated or rough underfoot, so it must not be suggested for after dark. */
   isDaylightOnly: z.boolean(),
+  /** As on a zone. */
+  hasMountainRoad: z.literal(true).optional(),
 });
 
 export const placeSchema = z.strictObject({

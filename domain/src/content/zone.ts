@@ -14,6 +14,8 @@ export const zoneSchema = z.strictObject({
   nightScore: scoreSchema,
   /** What the scores rest on; see docs/safety-scores.md. */
   evidence: z.enum(['named-evidence', 'indicators', 'little-information']),
+  /** Reached by a road on which a fare can include a 4×4 or a long detour, so the city rate does not apply. */
+  hasMountainRoad: z.literal(true).optional(),
   notes: localizedTextSchema,
   basis: localizedTextSchema,
   assessedOn: z.iso.date(),

@@ -2,7 +2,7 @@ import { getDistance } from 'geolib';
 import type { LatLng } from '../geo/coordinates';
 import { isAbroad } from '../map/abroad';
 import type { Atlas } from '../map/atlas';
-import { hasCountryRoad } from './country-road';
+import { hasMountainRoad } from './mountain-road';
 import { findCheapestPath } from './graph/cheapest-path';
 import { type Leg, sumLegLengthsM } from './graph/edge-point';
 import { selectPathEnds, type SnapOptions, snapToGraph } from './graph/snap';
@@ -48,10 +48,15 @@ interface Drive {
 
 export type TripDistance =
   /** `km` is rounded up and has allowances, so that an honest fare is not flagged. */
-  | { kind: 'road'; km: number; hasCountryRoad: boolean }
+  | { kind: 'road'; km: number; hasMountainRoad: boolean }
   /** A fare must not be judged by it. */
   | { kind: 'straight'; distanceM: number }
   | { kind: 'occupied' };
+
+/** True when `distance` can accept a quote but must not flag one, because the fare rules are city tariffs. */
+export function isMountainTrip(distance: TripDistance | null): boolean {
+  return distance?.kind === 'road' && distance.hasMountainRoad;
+}
 
 function isDrivable({ kind }: PackedEdge): boolean {
   return DRIVING_FACTORS[kind] < CAR_FREE_FACTOR;
@@ -93,6 +98,6 @@ export function estimateTripDistance(atlas: Atlas, origin: LatLng, destination: 
   return {
     kind: 'road',
     km: toFareKilometres(drive.lengthM),
-    hasCountryRoad: hasCountryRoad(atlas, ends, drive.legs),
+    hasMountainRoad: hasMountainRoad(atlas, ends, drive.legs),
   };
 }

@@ -38,7 +38,7 @@ export function buildContentScenario(lang: Lang): Scenario {
   const closeSheet = pressControl(commonMessages[lang].close);
   const mapDataStates = [
     {
-      name: 'fare-country-trip',
+      name: 'fare-mountain-trip',
       path: '/fares',
       steps: [
         pressControl(fareTripMessages[lang].destination),

@@ -14,16 +14,16 @@ import type { FareForm } from './use-fare-form';
 
 export function FareVerdict({
   check,
-  isCountryTrip,
+  isMountainTrip,
 }: {
   check: FareCheck;
-  isCountryTrip: boolean;
+  isMountainTrip: boolean;
 }): ReactElement {
   const t = useMessages(fareMessages);
   const expected = formatTetri(check.expectedTetri, useLang());
   if (!check.isTooHigh)
     return <Notice isAnnounced tone="success" title={t.reasonable} body={t.reasonableDetail(expected)} />;
-  return isCountryTrip ? (
+  return isMountainTrip ? (
     <Notice isAnnounced tone="info" title={t.aboveCityRate} body={t.aboveCityRateDetail} />
   ) : (
     <Notice isAnnounced tone="warning" title={t.tooHigh} body={t.tooHighDetail(expected)} />
@@ -31,7 +31,7 @@ export function FareVerdict({
 }
 
 export function ExpectedFareCard({
-  form: { rule, period, estimate, check, isCountryTrip },
+  form: { rule, period, estimate, check, isMountainTrip },
 }: {
   form: FareForm;
 }): ReactElement | null {
@@ -44,14 +44,14 @@ export function ExpectedFareCard({
     <Card>
       <TitleRow>
         <Text variant="label" color="textMuted">
-          {isCountryTrip ? t.cityRateFare : t.expected}
+          {isMountainTrip ? t.cityRateFare : t.expected}
         </Text>
-        {(rule.isEstimate || isNightEstimate || isCountryTrip) && <Badge label={t.estimate} />}
+        {(rule.isEstimate || isNightEstimate || isMountainTrip) && <Badge label={t.estimate} />}
       </TitleRow>
-      {isCountryTrip ? (
+      {isMountainTrip ? (
         <>
           <Text variant="display">{formatTetri(estimate.expectedTetri, lang)}</Text>
-          <Text>{t.countryTrip}</Text>
+          <Text>{t.mountainTrip}</Text>
         </>
       ) : (
         <FareScale estimate={estimate} quoteTetri={check?.quoteTetri} />

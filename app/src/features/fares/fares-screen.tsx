@@ -17,7 +17,7 @@ export function FaresScreen(): ReactElement {
   const form = useFareForm(trip);
   // The verdict is in the footer, which stays visible above the keyboard.
   const footer = form.check ? (
-    <FareVerdict check={form.check} isCountryTrip={form.isCountryTrip} />
+    <FareVerdict check={form.check} isMountainTrip={form.isMountainTrip} />
   ) : (
     <Button label={t.check} onPress={form.submitForm} />
   );

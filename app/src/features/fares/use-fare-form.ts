@@ -7,10 +7,11 @@ import {
   type FareEstimate,
   parseKilometres,
 } from '@travel-safety/domain/guides/fare';
-import { isCountryTrip, selectFareRule } from '@travel-safety/domain/guides/fare-rule';
+import { selectFareRule } from '@travel-safety/domain/guides/fare-rule';
 import { type AmountError, parseAmount } from '@travel-safety/domain/input/amount';
 import type { Result } from '@travel-safety/domain/result';
 import { type Period, periodAt } from '@travel-safety/domain/time/period';
+import { isMountainTrip } from '@travel-safety/domain/wayfinding/road-distance';
 import { useState } from 'react';
 import { useClockValue } from '../../state/use-clock-value';
 import { useRecentFix } from '../../state/use-recent-fix';
@@ -31,7 +32,7 @@ export interface FareForm extends FareValues {
   /** Set when the distance and the quote are valid. */
   check?: FareCheck;
   /** Whether the distance is the app's own measurement of a trip that it must not flag. A typed one always can. */
-  isCountryTrip: boolean;
+  isMountainTrip: boolean;
   setValues(values: Partial<FareValues>): void;
   /** Reports empty fields. Every other result is computed as she types. */
   submitForm(): void;
@@ -64,7 +65,6 @@ export function useFareForm(trip: FareTrip): FareForm {
   } = editedValues;
   const km = parseKilometres(kmText);
   const quote = parseAmount(quoteText);
-  const ends = [trip.origin, trip.destination].filter((end) => end !== null);
 
   const getError = (result: Result<number, AmountError>): AmountError | undefined =>
     result.ok || (result.reason === 'empty' && !isSubmitted) ? undefined : result.reason;
@@ -78,7 +78,7 @@ export function useFareForm(trip: FareTrip): FareForm {
     quoteError: getError(quote),
     estimate: km.ok ? estimateFare(rule, { km: km.value, period }) : undefined,
     check: km.ok && quote.ok ? checkFare(rule, { km: km.value, period, quoteGel: quote.value }) : undefined,
-    isCountryTrip: editedValues.kmText === undefined && isCountryTrip(pack.fareRules, ends, trip.distance),
+    isMountainTrip: editedValues.kmText === undefined && isMountainTrip(trip.distance),
     setValues: (values) => setEditedValues((previous) => ({ ...previous, ...values })),
     submitForm: () => setSubmitted(true),
   };

@@ -26,7 +26,7 @@ function formatReportedPrice({ content, lang }: Inquiry, price: RoutePrice): str
 
 function checkRoadDistance(
   { lang, period, figures }: Inquiry,
-  { rule, airportName, typicalKm, mappedKm, isCountryTrip }: Trip,
+  { rule, airportName, typicalKm, mappedKm, isMountainTrip }: Trip,
   km: number,
 ): Findings {
   const t = fareMessages[lang];
@@ -37,10 +37,10 @@ function checkRoadDistance(
     mappedKm === null ? formatTetri(tetri, lang) : formatGel(Math.floor(tetri / 100), lang);
   const distance = formatDistance(km * 1000, lang);
   const periodName = areaMessages[lang].periods[period];
-  const expected = isCountryTrip
-    ? t.countryTrip(distance, periodName, formatPrice(expectedTetri))
+  const expected = isMountainTrip
+    ? t.mountainTrip(distance, periodName, formatPrice(expectedTetri))
     : t.expected(distance, periodName, formatPrice(expectedTetri), formatPrice(limitTetri));
-  const formatHighQuote = isCountryTrip ? t.aboveCityRate : t.tooHigh;
+  const formatHighQuote = isMountainTrip ? t.aboveCityRate : t.tooHigh;
   const verdict =
     quoteGel !== null &&
     (checkFare(rule, { km, period, quoteGel }).isTooHigh ? formatHighQuote : t.fair)(

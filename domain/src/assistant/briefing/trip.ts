@@ -2,9 +2,9 @@ import { getDistance } from 'geolib';
 import type { Place } from '../../content/place';
 import type { FareRule, RoutePrice } from '../../content/transport';
 import type { LatLng } from '../../geo/coordinates';
-import { isCountryTrip, selectFareRule } from '../../guides/fare-rule';
+import { selectFareRule } from '../../guides/fare-rule';
 import type { LocalizedText } from '../../language';
-import { estimateTripDistance, type TripDistance } from '../../wayfinding/road-distance';
+import { estimateTripDistance, isMountainTrip, type TripDistance } from '../../wayfinding/road-distance';
 import type { NamedLocation } from '../locations/named-locations';
 import { tokenizeText } from '../matching/tokenize';
 import { readFigures } from './figures';
@@ -20,7 +20,7 @@ export interface Trip {
   /** The road distance on the map data, where it has one. */
   mappedKm: number | null;
   /** Whether `mappedKm` must not flag a quote. */
-  isCountryTrip: boolean;
+  isMountainTrip: boolean;
   airportName: LocalizedText | undefined;
   reportedPrices: RoutePrice[];
 }
@@ -116,7 +116,7 @@ export function resolveTrip(inquiry: Inquiry): Trip {
     ends,
     typicalKm,
     mappedKm: distance?.kind === 'road' ? distance.km : null,
-    isCountryTrip: isCountryTrip(fareRules, ends, distance),
+    isMountainTrip: isMountainTrip(distance),
     airportName: airport?.name,
     reportedPrices,
   };

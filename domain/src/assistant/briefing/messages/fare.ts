@@ -8,8 +8,8 @@ export const fareMessages = defineMessages({
       `For ${distance} ${period}, expect about ${fare} and pay no more than ${limit}.`,
     aboveCityRate: (quote: string) =>
       `${quote} is well above the city rate, but I cannot tell whether it is unfair.`,
-    countryTrip: (distance: string, period: string, fare: string) =>
-      `At the city rate, ${distance} ${period} costs about ${fare}. This trip leaves the highway, where a detour or a 4×4 can fairly cost much more, so compare with another driver.`,
+    mountainTrip: (distance: string, period: string, fare: string) =>
+      `At the city rate, ${distance} ${period} costs about ${fare}. This trip takes a mountain road, where a detour or a 4×4 can fairly cost much more, so compare with another driver.`,
     typicalTrip: (name: string) => `That is for the trip between ${name} and the city centre.`,
     assumedRule: (name: string) => `I do not know which town you mean, so I used the rates for ${name}.`,
     mappedTrip: 'I estimated the distance by road on our map, so your route may differ.',
@@ -34,8 +34,8 @@ export const fareMessages = defineMessages({
       `${period} ${distance} დაახლოებით ${fare} ღირს; მისაღები მაქსიმუმია ${limit}.`,
     aboveCityRate: (quote) =>
       `${quote} ქალაქის ტარიფზე ბევრად მეტია, მაგრამ ვერ გეტყვით, გადაჭარბებულია თუ არა.`,
-    countryTrip: (distance, period, fare) =>
-      `ქალაქის ტარიფით ${period} ${distance} დაახლოებით ${fare} ღირს. ეს მარშრუტი მაგისტრალიდან უხვევს: შემოვლითი გზა ან ჯიპი შეიძლება ბევრად ძვირი ღირდეს, ამიტომ ფასი სხვა მძღოლსაც ჰკითხეთ.`,
+    mountainTrip: (distance, period, fare) =>
+      `ქალაქის ტარიფით ${period} ${distance} დაახლოებით ${fare} ღირს. ეს მარშრუტი მთის გზაზე გადის: შემოვლითი გზა ან ჯიპი შეიძლება ბევრად ძვირი ღირდეს, ამიტომ ფასი სხვა მძღოლსაც ჰკითხეთ.`,
     typicalTrip: (name) => `გათვლილია მარშრუტზე: ${name} — ქალაქის ცენტრი.`,
     assumedRule: (name) => `არ ვიცი, რომელ ქალაქს გულისხმობთ. გამოყენებული ტარიფი: ${name}.`,
     mappedTrip: 'გზის სიგრძე ჩვენი რუკით შევაფასე; თქვენი მარშრუტი შეიძლება სხვა იყოს.',
@@ -60,8 +60,8 @@ export const fareMessages = defineMessages({
       `Поездка на ${distance} ${period} стоит около ${fare}; больше ${limit} платить не стоит.`,
     aboveCityRate: (quote) =>
       `${quote} — намного выше городского тарифа, но завышена ли цена, сказать не могу.`,
-    countryTrip: (distance, period, fare) =>
-      `По городскому тарифу поездка на ${distance} ${period} стоит около ${fare}. Маршрут уходит с трассы: объезд или внедорожник может стоить намного дороже, поэтому спросите цену и у другого водителя.`,
+    mountainTrip: (distance, period, fare) =>
+      `По городскому тарифу поездка на ${distance} ${period} стоит около ${fare}. Маршрут идёт по горной дороге: объезд или внедорожник может стоить намного дороже, поэтому спросите цену и у другого водителя.`,
     typicalTrip: (name) => `Расчёт для маршрута: ${name} — центр города.`,
     assumedRule: (name) => `Не знаю, о каком городе речь, поэтому считаю по тарифу города ${name}.`,
     mappedTrip: 'Расстояние по дороге оценено по нашей карте, ваш маршрут может отличаться.',
