@@ -1,6 +1,7 @@
-import { type ComponentType, type ReactElement, Suspense } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { createStore, useStore } from 'zustand';
 import { AppFrame } from './features/shell/app-frame';
+import { StartUpScreen } from './features/shell/start-up-screen';
 import { SosLayer } from './features/sos/sos-layer';
 import { LazyRouter } from './lazy-router';
 import type { Services } from './ports';
@@ -21,11 +22,9 @@ export function createApp(services: Services): ComponentType {
       <AppContextProvider value={context}>
         <AppFrame>
           <SosLayer>
-            <Suspense>
-              <AfterFirstFrame>
-                <LazyRouter />
-              </AfterFirstFrame>
-            </Suspense>
+            <AfterFirstFrame fallback={<StartUpScreen />}>
+              <LazyRouter />
+            </AfterFirstFrame>
           </SosLayer>
         </AppFrame>
       </AppContextProvider>

@@ -15,6 +15,11 @@ async function restartWithoutRouter() {
   return { ...app, sosButton, releaseRouter };
 }
 
+test('a progress indicator is shown until the router has loaded', async () => {
+  const { page } = await restartWithoutRouter();
+  await expectUi(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+});
+
 test('112 can be called before the router has loaded', async () => {
   const { pressSos, pressButton, waitForDeviceEvent } = await restartWithoutRouter();
   await pressSos();

@@ -1,11 +1,14 @@
-import { type ReactNode, startTransition, useEffect, useState } from 'react';
+import { type ReactElement, startTransition, Suspense, type SuspenseProps, useEffect, useState } from 'react';
 
-/** Mounts `children` after its parent is drawn, in a transition, so that a touch interrupts their rendering. */
-export function AfterFirstFrame({ children }: { children: ReactNode }): ReactNode {
+/**
+ * Draws `fallback` first, then mounts `children` in a transition, so that a touch interrupts their rendering.
+ * `fallback` stays while they are suspended.
+ */
+export function AfterFirstFrame({ fallback, children }: SuspenseProps): ReactElement {
   const [isMounted, setMounted] = useState(false);
   useEffect(() => {
     const frameId = requestAnimationFrame(() => startTransition(() => setMounted(true)));
     return () => cancelAnimationFrame(frameId);
   }, []);
-  return isMounted ? children : null;
+  return <Suspense fallback={fallback}>{isMounted ? children : fallback}</Suspense>;
 }
