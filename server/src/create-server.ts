@@ -63,8 +63,8 @@ export async function createServer(deps: ServerDeps): Promise<FastifyInstance> {
   });
   registerContributions(app, {
     ...context,
-    isSignedIn: async ({ installId, userId }) => (await findInstallAccount(db, installId))?.userId === userId,
-    hasPremium: async ({ userId }) => (await premium.getEntitlement(userId)).active,
+    findAccount: ({ installId }) => findInstallAccount(db, installId),
+    hasPremium: async ({ installId }) => (await premium.getEntitlement(installId)).active,
   });
   registerLegalPages(app, config);
   registerMonitoringRoutes(app, context, () => getAlertBacklog(db, clock.now()));

@@ -1,6 +1,7 @@
 import { createDatabase } from '@travel-safety/server/db/database';
 import { eraseUserCheckIns } from '@travel-safety/server/features/check-ins/retention-queries';
 import { expect, test } from 'vitest';
+import { getUserId } from '../support/accounts';
 import {
   DURESS_PIN,
   PIN,
@@ -37,7 +38,7 @@ async function recordResponses(action, pin: string) {
 
 async function eraseUser(server) {
   const db = createDatabase({ connectionString: server.databaseUrl }, () => undefined);
-  await eraseUserCheckIns(db, (await server.app.findCaller(server.install.token)).userId);
+  await eraseUserCheckIns(db, await getUserId(server, server.install));
   await db.destroy();
 }
 

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { getUserId } from '../support/accounts';
 import { startTestServer } from '../support/test-server';
 
 async function exhaustInstallLimit(server) {
@@ -7,9 +8,22 @@ async function exhaustInstallLimit(server) {
 
 test('each install token identifies its own user', async () => {
   const server = await startTestServer();
-  const first = await server.app.findCaller((await server.createInstall()).token);
-  const second = await server.app.findCaller((await server.createInstall()).token);
-  expect(first.userId).not.toBe(second.userId);
+  const first = await getUserId(server, await server.createInstall());
+  const second = await getUserId(server, await server.createInstall());
+  expect(first).not.toBe(second);
+});
+
+test('concurrent tokens each resolve to their own install, with and without the cache', async () => {
+  const server = await startTestServer();
+  const tokens = ['unknown'];
+  for (let count = 0; count < 3; count++) {
+    server.clock.advanceMinutes(1);
+    tokens.push((await server.createInstall()).token);
+  }
+  const callers = await server.queryRows('SELECT id AS "installId" FROM installs ORDER BY created_at');
+  const findCallers = () => Promise.all(tokens.map((token) => server.app.findCaller(token)));
+  expect(await findCallers()).toEqual([undefined, ...callers]);
+  expect(await findCallers()).toEqual([undefined, ...callers]);
 });
 
 test('the install token is not stored', async () => {

@@ -34,6 +34,12 @@ export async function createSignedInInstall(server: TestServer, address?: string
   return install;
 }
 
+/** Returns the id of the install's user, who may be anonymous. */
+export async function getUserId(server: TestServer, { token }: Install) {
+  const [row] = await server.queryRows('SELECT user_id FROM installs WHERE token_hash = sha256($1)', [token]);
+  return row.user_id;
+}
+
 export async function getAccount(install: Install) {
   return (await install.get('/v1/account')).body.account;
 }

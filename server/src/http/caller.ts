@@ -1,7 +1,6 @@
-/** The install that a request's bearer token identifies. */
+/** The install that a request's bearer token identifies. Its user can change, so each query looks that up. */
 export interface Caller {
   installId: string;
-  userId: string;
 }
 
 declare module 'fastify' {

@@ -1,7 +1,13 @@
 import { DAY_MS } from '@travel-safety/domain/time/units';
 import { createDatabase } from '@travel-safety/server/db/database';
-import { transferPurchases, unlinkPurchases } from '@travel-safety/server/features/premium/queries';
+import {
+  lockLedger,
+  transferPurchases,
+  unlinkPurchases,
+} from '@travel-safety/server/features/premium/queries';
 import { expect, onTestFinished, test } from 'vitest';
+import { ANNA_EMAIL, getSentCode, getUserId, requestCode, signIn, submitCode } from '../../support/accounts';
+import { waitUntil } from '../../support/check-ins';
 import {
   createSandboxReceipt,
   getEntitlement,
@@ -19,13 +25,21 @@ async function setUpInstalls(options?: TestServerOptions) {
     db,
     first: await server.createInstall(),
     second: await server.createInstall(),
-    getUserId: async (install) => (await server.app.findCaller(install.token)).userId,
   };
 }
 
 async function getRemainingDays(install) {
   const { active, expiresAt, verifiedAt } = await getEntitlement(install);
   return active ? Math.round((Date.parse(expiresAt) - Date.parse(verifiedAt)) / DAY_MS) : 0;
+}
+
+function waitForLockWaiters(server, expectedCount: number) {
+  return waitUntil(async () => {
+    const waiters = await server.queryRows(
+      "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'",
+    );
+    expect(waiters).toHaveLength(expectedCount);
+  });
 }
 
 test('a new install has no entitlement', async () => {
@@ -65,24 +79,46 @@ test('a restored pass stacks with one bought after the reinstall', async () => {
 });
 
 test('transferPurchases merges the purchases of two users', async () => {
-  const { db, first, second, getUserId } = await setUpInstalls();
+  const { server, db, first, second } = await setUpInstalls();
   await grantPremium(first, '10d');
   await grantPremium(second, '5d');
-  const [fromUserId, toUserId] = [await getUserId(first), await getUserId(second)];
+  const [fromUserId, toUserId] = [await getUserId(server, first), await getUserId(server, second)];
   await db.transaction().execute((transaction) => transferPurchases(transaction, fromUserId, toUserId));
   expect([await getRemainingDays(first), await getRemainingDays(second)]).toEqual([0, 15]);
 });
 
 test('unlinkPurchases leaves a chain that can be restored whole', async () => {
-  const { db, first, second, getUserId } = await setUpInstalls();
+  const { server, db, first, second } = await setUpInstalls();
   await grantPremium(first, '10d');
   const receipt = await grantPremium(first, '5d');
-  const userId = await getUserId(first);
+  const userId = await getUserId(server, first);
   await db.transaction().execute((transaction) => unlinkPurchases(transaction, userId));
   expect(await getRemainingDays(first)).toBe(0);
 
   await second.post('/v1/purchases', receipt);
   expect(await getRemainingDays(second)).toBe(15);
+});
+
+test.each([
+  ['a merge into an account', (server, install) => submitCode(install, getSentCode(server))],
+  ['a deletion', (_server, install) => install.post('/v1/account/delete')],
+])('a purchase that waits behind %s goes to the new user of its install', async (_name, replaceUser) => {
+  const { server, db, first, second } = await setUpInstalls();
+  await signIn(server, second, ANNA_EMAIL);
+  await requestCode(first);
+  const receipt = await createSandboxReceipt(first, '5d');
+
+  // PostgreSQL grants the lock in the order of the requests for it.
+  const responses = await db.transaction().execute(async (transaction) => {
+    await lockLedger(transaction);
+    const replacement = replaceUser(server, first);
+    await waitForLockWaiters(server, 1);
+    const purchase = first.post('/v1/purchases', receipt);
+    await waitForLockWaiters(server, 2);
+    return [replacement, purchase];
+  });
+  expect((await Promise.all(responses)).map(({ status }) => status)).toEqual([200, 200]);
+  expect(await getRemainingDays(first)).toBe(5);
 });
 
 test('a refund in the sandbox store removes only that pass', async () => {

@@ -1,5 +1,6 @@
 import type { deleteAccountEndpoint } from '@travel-safety/domain/api/accounts';
 import type { Database } from '../../db/database';
+import { getInstallUserId } from '../../db/install-user';
 import {
   createFailure,
   type EndpointRequest,
@@ -12,7 +13,6 @@ import {
   deleteAccountRow,
   deleteUser,
   findAccountUserId,
-  getInstallUserId,
   lockUserInstalls,
   revokeSession,
   runIdentityChange,

@@ -2,6 +2,7 @@ import type { Account } from '@travel-safety/domain/api/accounts';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { Database } from '../../db/database';
+import { selectInstallUserId } from '../../db/install-user';
 
 /** Serialises all changes of identity. They are short and rare, and each can involve two users. */
 export function runIdentityChange<Result>(
@@ -15,14 +16,12 @@ export function runIdentityChange<Result>(
 }
 
 export async function findInstallAccount(db: Database, installId: string): Promise<Account | null> {
-  const otherSessionCount = sql<number>`(SELECT count(*)::int - 1 FROM installs WHERE user_id = accounts.user_id)`;
-  const account = await db
-    .selectFrom('installs')
-    .innerJoin('accounts', 'accounts.user_id', 'installs.user_id')
-    .select(['accounts.user_id as userId', 'address', otherSessionCount.as('otherSessionCount')])
-    .where('installs.id', '=', installId)
-    .executeTakeFirst();
-  return account ?? null;
+  const { rows } = await sql<Account>`
+    SELECT user_id AS "userId", address,
+      (SELECT count(*)::int - 1 FROM installs WHERE user_id = accounts.user_id) AS "otherSessionCount"
+    FROM accounts WHERE user_id = ${selectInstallUserId(installId)}
+  `.execute(db);
+  return rows[0] ?? null;
 }
 
 export async function findAccountUserId(db: Database, address: string): Promise<string | undefined> {
@@ -32,15 +31,6 @@ export async function findAccountUserId(db: Database, address: string): Promise<
     .where('address', '=', address)
     .executeTakeFirst();
   return row?.user_id;
-}
-
-export async function getInstallUserId(db: Database, installId: string): Promise<string> {
-  const row = await db
-    .selectFrom('installs')
-    .select('user_id')
-    .where('id', '=', installId)
-    .executeTakeFirstOrThrow();
-  return row.user_id;
 }
 
 export async function insertAccount(db: Database, userId: string, address: string): Promise<void> {

@@ -1,12 +1,12 @@
 import type { Account, signInEndpoint, signOutEndpoint } from '@travel-safety/domain/api/accounts';
 import type { Database } from '../../db/database';
+import { getInstallUserId } from '../../db/install-user';
 import { createFailure, type EndpointRequest, type EndpointResult } from '../../http/register-endpoint';
 import type { AccountContext } from './account-context';
 import {
   deleteUser,
   findAccountUserId,
   findInstallAccount,
-  getInstallUserId,
   insertAccount,
   lockUserInstalls,
   revokeSession,

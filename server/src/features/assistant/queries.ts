@@ -1,4 +1,5 @@
 import type { Database } from '../../db/database';
+import { selectInstallUserId } from '../../db/install-user';
 import type { AssistantTables, AttemptRow } from '../../db/tables/assistant';
 import { REPLY_REPORT_RETENTION_MS } from '../../retention-periods';
 
@@ -53,9 +54,13 @@ export async function deleteAttempt(db: Database, attemptId: string): Promise<vo
 
 export async function insertReport(
   db: Database,
-  report: AssistantTables['assistant_reports'],
+  installId: string,
+  report: Omit<AssistantTables['assistant_reports'], 'user_id'>,
 ): Promise<void> {
-  await db.insertInto('assistant_reports').values(report).execute();
+  await db
+    .insertInto('assistant_reports')
+    .values({ ...report, user_id: selectInstallUserId(installId) })
+    .execute();
 }
 
 export async function transferReplyReports(

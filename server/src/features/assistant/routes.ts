@@ -31,7 +31,7 @@ export function registerAssistant(app: FastifyInstance, context: AssistantContex
     const limit = await rateLimiter.consumeQuota(db, REPORTS_PER_INSTALL, caller.installId);
     if (!limit.ok) return limit;
     const id = randomUUID();
-    await insertReport(db, { id, user_id: caller.userId, created_at: clock.now(), ...body });
+    await insertReport(db, caller.installId, { id, created_at: clock.now(), ...body });
     log.warn({ reportId: id }, 'assistant reply reported');
     return { ok: true, value: {} };
   });

@@ -29,7 +29,7 @@ const FREE_QUESTIONS_PER_ADDRESS: RateLimit = {
 
 export interface AssistantContext extends ServerContext {
   engine: AssistantEngine | undefined;
-  getEntitlement(userId: string): Promise<{ active: boolean }>;
+  getEntitlement(installId: string): Promise<{ active: boolean }>;
 }
 
 type QuestionRequest = EndpointRequest<typeof askQuestionEndpoint>;
@@ -38,9 +38,12 @@ type Admission = { ok: true; attempt: AttemptRow | null } | QuotaFailure;
 /** Returns `null` with Premium. */
 export async function getQuestionsLeft(
   { db, getEntitlement }: AssistantContext,
-  { installId, userId }: Caller,
+  { installId }: Caller,
 ): Promise<number | null> {
-  const [entitlement, usedCount] = await Promise.all([getEntitlement(userId), getUsedCount(db, installId)]);
+  const [entitlement, usedCount] = await Promise.all([
+    getEntitlement(installId),
+    getUsedCount(db, installId),
+  ]);
   return entitlement.active ? null : FREE_QUESTION_COUNT - usedCount;
 }
 
@@ -49,7 +52,7 @@ async function admitQuestion(
   context: AssistantContext,
   { caller, clientAddress, body }: QuestionRequest,
 ): Promise<Admission> {
-  const { active: isPremium } = await context.getEntitlement(caller.userId);
+  const { active: isPremium } = await context.getEntitlement(caller.installId);
   const limits: [RateLimit, string][] = [
     [QUESTIONS_PER_MINUTE, caller.installId],
     isPremium ? [QUESTIONS_PER_DAY, caller.installId] : [FREE_QUESTIONS_PER_ADDRESS, clientAddress],

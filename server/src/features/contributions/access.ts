@@ -13,31 +13,31 @@ export const CONTRIBUTION_NOT_FOUND = createFailure(
 );
 
 export interface ContributionContext extends ServerContext {
-  isSignedIn(caller: Caller): Promise<boolean>;
+  findAccount(caller: Caller): Promise<{ userId: string } | null>;
   hasPremium(caller: Caller): Promise<boolean>;
 }
-
-type Access<Code extends string> = { ok: true } | Failure<Code>;
 
 export async function requirePremium(
   context: ContributionContext,
   caller: Caller,
-): Promise<Access<'premium_required'>> {
+): Promise<{ ok: true } | Failure<'premium_required'>> {
   if (await context.hasPremium(caller)) return { ok: true };
   return createFailure('premium_required', 'This route requires an active Premium entitlement.');
 }
 
-export function consumeWrite({ db, rateLimiter }: ServerContext, caller: Caller): Promise<RateLimitResult> {
-  return rateLimiter.consumeQuota(db, WRITES_PER_USER, caller.userId);
+export function consumeWrite({ db, rateLimiter }: ServerContext, userId: string): Promise<RateLimitResult> {
+  return rateLimiter.consumeQuota(db, WRITES_PER_USER, userId);
 }
 
 /** Guards every request that adds or changes content. */
 export async function admitContributor(
   context: ContributionContext,
   caller: Caller,
-): Promise<Access<'premium_required' | 'sign_in_required' | 'rate_limited'>> {
+): Promise<{ ok: true; userId: string } | Failure<'premium_required' | 'sign_in_required' | 'rate_limited'>> {
   const premium = await requirePremium(context, caller);
   if (!premium.ok) return premium;
-  if (!(await context.isSignedIn(caller))) return SIGN_IN_REQUIRED;
-  return consumeWrite(context, caller);
+  const account = await context.findAccount(caller);
+  if (!account) return SIGN_IN_REQUIRED;
+  const limit = await consumeWrite(context, account.userId);
+  return limit.ok ? { ok: true, userId: account.userId } : limit;
 }

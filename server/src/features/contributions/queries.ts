@@ -2,9 +2,13 @@ import type { Contribution } from '@travel-safety/domain/contributions/contribut
 import { type NotNull, type Selectable, sql } from 'kysely';
 import type { Database } from '../../db/database';
 import type { ContributionTables } from '../../db/tables/contributions';
-import type { Caller } from '../../http/caller';
 
 type ContributionRow = Selectable<ContributionTables['contributions']>;
+
+export interface Writer {
+  installId: string;
+  userId: string;
+}
 
 /** Serialises one user's writes until `transaction` ends. Returns false when the user has been deleted. */
 export async function lockOwner(transaction: Database, userId: string): Promise<boolean> {
@@ -63,16 +67,16 @@ export async function countOwnContributions(db: Database, ownerId: string): Prom
 /** Returns false, and writes nothing, when `fields.id` belongs to another user. */
 export async function upsertContribution(
   db: Database,
-  caller: Caller,
+  writer: Writer,
   fields: Pick<ContributionRow, 'id' | 'content' | 'revision'>,
   now: Date,
 ): Promise<boolean> {
-  const changes = { ...fields, writer_install_id: caller.installId, updated_at: now };
+  const changes = { ...fields, writer_install_id: writer.installId, updated_at: now };
   const row = await db
     .insertInto('contributions')
-    .values({ ...changes, owner_id: caller.userId, created_at: now })
+    .values({ ...changes, owner_id: writer.userId, created_at: now })
     .onConflict((conflict) =>
-      conflict.column('id').doUpdateSet(changes).where('contributions.owner_id', '=', caller.userId),
+      conflict.column('id').doUpdateSet(changes).where('contributions.owner_id', '=', writer.userId),
     )
     .returning('id')
     .executeTakeFirst();

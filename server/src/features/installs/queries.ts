@@ -16,11 +16,11 @@ export async function insertInstall(db: Database, token: string, now: Date): Pro
 /** Returns one result for each of `tokens`, in the same order. */
 export async function findCallers(db: Database, tokens: readonly string[]): Promise<(Caller | undefined)[]> {
   const tokenHashes = tokens.map(hashToken);
-  const { rows } = await sql<Omit<Tables['installs'], 'created_at'>>`
-    SELECT id, user_id, token_hash FROM installs WHERE token_hash = ANY(${tokenHashes})
+  const { rows } = await sql<Pick<Tables['installs'], 'id' | 'token_hash'>>`
+    SELECT id, token_hash FROM installs WHERE token_hash = ANY(${tokenHashes})
   `.execute(db);
   return tokenHashes.map((tokenHash) => {
     const install = rows.find((row) => row.token_hash.equals(tokenHash));
-    return install && { installId: install.id, userId: install.user_id };
+    return install && { installId: install.id };
   });
 }

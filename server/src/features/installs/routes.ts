@@ -1,12 +1,12 @@
 import { createInstallEndpoint } from '@travel-safety/domain/api/installs';
 import { HOUR_MS } from '@travel-safety/domain/time/units';
-import DataLoader from 'dataloader';
 import type { FastifyInstance } from 'fastify';
 import type { ServerContext } from '../../context';
 import type { RateLimit } from '../../db/rate-limiter';
 import { registerEndpoint } from '../../http/register-endpoint';
 import { generateToken } from '../../secrets';
-import { findCallers, insertInstall } from './queries';
+import { registerCallerCache } from './caller-cache';
+import { insertInstall } from './queries';
 
 export function registerInstallRoutes(
   app: FastifyInstance,
@@ -17,13 +17,7 @@ export function registerInstallRoutes(
     maxCount: config.MAX_INSTALLS_PER_ADDRESS_PER_HOUR,
     windowMs: HOUR_MS,
   };
-  // The requests of one event-loop turn share a query. Nothing is cached, so a revoked session ends at once.
-  const callerLoader = new DataLoader((tokens: readonly string[]) => findCallers(db, tokens), {
-    cache: false,
-    maxBatchSize: 100,
-    batchScheduleFn: setImmediate,
-  });
-  app.decorate('findCaller', (token: string) => callerLoader.load(token));
+  registerCallerCache(app, db);
 
   registerEndpoint(app, createInstallEndpoint, async ({ clientAddress }) => {
     const limit = await rateLimiter.consumeQuota(db, installLimit, clientAddress);

@@ -3,6 +3,7 @@ import type { StoreName } from '@travel-safety/domain/premium/products';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
 import type { Database } from '../../db/database';
+import { selectInstallUserId } from '../../db/install-user';
 
 interface Chain {
   chainId: string;
@@ -33,8 +34,12 @@ export async function lockLedger(transaction: Database): Promise<void> {
   await sql`SELECT pg_advisory_xact_lock(hashtext('purchases'))`.execute(transaction);
 }
 
-export function listUserEntries(db: Database, userId: string): Promise<StoredEntry[]> {
-  return db.selectFrom('purchases').select(ENTRY_COLUMNS).where('user_id', '=', userId).execute();
+export function listInstallEntries(db: Database, installId: string): Promise<StoredEntry[]> {
+  return db
+    .selectFrom('purchases')
+    .select(ENTRY_COLUMNS)
+    .where('user_id', '=', selectInstallUserId(installId))
+    .execute();
 }
 
 /** Returns the stored entries of the transactions in `reports` and of other periods of the same subscriptions. */

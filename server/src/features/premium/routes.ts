@@ -30,7 +30,7 @@ export function registerPremiumRoutes(
 
   registerEndpoint(app, getEntitlementEndpoint, async ({ caller }) => ({
     ok: true,
-    value: await premium.getEntitlement(caller.userId),
+    value: await premium.getEntitlement(caller.installId),
   }));
 
   registerEndpoint(app, listStoresEndpoint, async () => ({
@@ -56,8 +56,8 @@ export function registerPremiumRoutes(
       case 'pending':
         return createFailure('purchase_pending', `The payment is still pending at ${store}.`);
       case 'verified':
-        await premium.recordReports(store, verification.reports, caller.userId);
-        return { ok: true, value: await premium.getEntitlement(caller.userId) };
+        await premium.recordReports(store, verification.reports, caller.installId);
+        return { ok: true, value: await premium.getEntitlement(caller.installId) };
     }
   });
 

@@ -3,10 +3,11 @@ import { type LedgerEntry, mergeReports } from '@travel-safety/domain/premium/le
 import type { StoreName } from '@travel-safety/domain/premium/products';
 import { randomUUID } from 'node:crypto';
 import type { ServerContext } from '../../context';
+import { getInstallUserId } from '../../db/install-user';
 import {
   assignChains,
+  listInstallEntries,
   listRelatedEntries,
-  listUserEntries,
   lockLedger,
   transferPurchases,
   unlinkPurchases,
@@ -14,20 +15,20 @@ import {
 } from './queries';
 
 export interface PremiumService {
-  getEntitlement(userId: string): Promise<Entitlement>;
-  /** Writes verified `reports` to the ledger. With `newOwnerId`, every chain that they touch moves to that user. */
-  recordReports(store: StoreName, reports: LedgerEntry[], newOwnerId?: string): Promise<void>;
+  getEntitlement(installId: string): Promise<Entitlement>;
+  /** Writes verified `reports` to the ledger. With `installId`, every chain that they touch moves to its user. */
+  recordReports(store: StoreName, reports: LedgerEntry[], installId?: string): Promise<void>;
   transferPurchases: typeof transferPurchases;
   unlinkPurchases: typeof unlinkPurchases;
 }
 
 export function createPremiumService({ db, clock }: Pick<ServerContext, 'db' | 'clock'>): PremiumService {
   return {
-    async getEntitlement(userId) {
-      return deriveEntitlement(await listUserEntries(db, userId), clock.now());
+    async getEntitlement(installId) {
+      return deriveEntitlement(await listInstallEntries(db, installId), clock.now());
     },
 
-    async recordReports(store, reports, newOwnerId) {
+    async recordReports(store, reports, installId) {
       if (reports.length === 0) return;
       await db.transaction().execute(async (transaction) => {
         await lockLedger(transaction);
@@ -35,9 +36,11 @@ export function createPremiumService({ db, clock }: Pick<ServerContext, 'db' | '
         const ownedEntry = relatedEntries.find((entry) => entry.userId !== null);
         const chain = ownedEntry ?? relatedEntries[0] ?? { chainId: randomUUID(), userId: null };
         await upsertEntries(transaction, store, mergeReports([...relatedEntries, ...reports]), chain);
-        if (newOwnerId === undefined) return;
+        if (installId === undefined) return;
         const chainIds = [chain, ...relatedEntries].map(({ chainId }) => chainId);
-        await assignChains(transaction, chainIds, newOwnerId);
+        // Read under the ledger lock, which a merge or a deletion holds until it has replaced the install's user.
+        const userId = await getInstallUserId(transaction, installId);
+        await assignChains(transaction, chainIds, userId);
       });
     },
 

@@ -1,5 +1,6 @@
 import type { getPhotoEndpoint, uploadPhotoEndpoint } from '@travel-safety/domain/api/contributions';
 import pLimit from 'p-limit';
+import { getInstallUserId } from '../../../db/install-user';
 import { createFailure, type EndpointRequest, type EndpointResult } from '../../../http/register-endpoint';
 import { type ContributionContext, requirePremium } from '../access';
 import { findContribution } from '../queries';
@@ -19,8 +20,9 @@ export async function uploadPhoto(
   { db }: ContributionContext,
   { caller, params, body }: EndpointRequest<typeof uploadPhotoEndpoint>,
 ): Promise<EndpointResult<typeof uploadPhotoEndpoint>> {
+  const userId = await getInstallUserId(db, caller.installId);
   const contribution = await findContribution(db, params.id);
-  if (contribution?.owner_id !== caller.userId) return PHOTO_NOT_FOUND;
+  if (contribution?.owner_id !== userId) return PHOTO_NOT_FOUND;
   if (!contribution.content?.photoIds.includes(params.photoId)) return PHOTO_NOT_FOUND;
   if (limitConversions.pendingCount >= MAX_WAITING_CONVERSIONS) {
     const message = `This node already has ${MAX_WAITING_CONVERSIONS} photos waiting for conversion.`;
@@ -37,8 +39,9 @@ export async function getPhoto(
   context: ContributionContext,
   { caller, params, query }: EndpointRequest<typeof getPhotoEndpoint>,
 ): Promise<EndpointResult<typeof getPhotoEndpoint>> {
+  const userId = await getInstallUserId(context.db, caller.installId);
   const contribution = await findContribution(context.db, params.id);
-  if (contribution?.owner_id !== caller.userId) {
+  if (contribution?.owner_id !== userId) {
     if (contribution?.content?.kind !== 'review') return PHOTO_NOT_FOUND;
     const premium = await requirePremium(context, caller);
     if (!premium.ok) return premium;

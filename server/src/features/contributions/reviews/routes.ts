@@ -6,6 +6,7 @@ import {
   reportReviewEndpoint,
 } from '@travel-safety/domain/api/reviews';
 import type { FastifyInstance } from 'fastify';
+import { getInstallUserId } from '../../../db/install-user';
 import { registerEndpoint } from '../../../http/register-endpoint';
 import type { ContributionContext } from '../access';
 import { deleteBlock, listBlocks } from './moderation-queries';
@@ -18,11 +19,11 @@ export function registerReviewRoutes(app: FastifyInstance, context: Contribution
 
   registerEndpoint(app, listBlocksEndpoint, async ({ caller }) => ({
     ok: true,
-    value: { blocks: await listBlocks(context.db, caller.userId) },
+    value: { blocks: await listBlocks(context.db, await getInstallUserId(context.db, caller.installId)) },
   }));
 
   registerEndpoint(app, deleteBlockEndpoint, async ({ caller, params }) => {
-    await deleteBlock(context.db, caller.userId, params.id);
+    await deleteBlock(context.db, await getInstallUserId(context.db, caller.installId), params.id);
     return { ok: true, value: {} };
   });
 }

@@ -3,6 +3,7 @@ import type {
   listReviewsEndpoint,
   reportReviewEndpoint,
 } from '@travel-safety/domain/api/reviews';
+import { getInstallUserId } from '../../../db/install-user';
 import type { Caller } from '../../../http/caller';
 import {
   createFailure,
@@ -23,7 +24,7 @@ export async function listReviews(
 ): Promise<EndpointResult<typeof listReviewsEndpoint>> {
   const premium = await requirePremium(context, caller);
   if (!premium.ok) return premium;
-  const filter = { poiId: params.poiId, readerId: caller.userId };
+  const filter = { poiId: params.poiId, readerId: await getInstallUserId(context.db, caller.installId) };
   const [summary, reviews] = await Promise.all([
     summarizeReviews(context.db, filter),
     listPublicReviews(context.db, filter, { afterId: query.afterId, limit: PAGE_SIZE + 1 }),
@@ -39,16 +40,20 @@ async function admitReviewAction(
   context: ContributionContext,
   caller: Caller,
   reviewId: string,
-): Promise<{ ok: true; authorId: string } | Failure<'premium_required' | 'rate_limited' | 'not_found'>> {
+): Promise<
+  | { ok: true; readerId: string; authorId: string }
+  | Failure<'premium_required' | 'rate_limited' | 'not_found'>
+> {
   const premium = await requirePremium(context, caller);
   if (!premium.ok) return premium;
-  const limit = await consumeWrite(context, caller);
+  const readerId = await getInstallUserId(context.db, caller.installId);
+  const limit = await consumeWrite(context, readerId);
   if (!limit.ok) return limit;
   const review = await findContribution(context.db, reviewId);
-  if (review?.content?.kind !== 'review' || review.owner_id === caller.userId) {
+  if (review?.content?.kind !== 'review' || review.owner_id === readerId) {
     return createFailure('not_found', 'No review by another user has this id.');
   }
-  return { ok: true, authorId: review.owner_id };
+  return { ok: true, readerId, authorId: review.owner_id };
 }
 
 export async function reportReview(
@@ -58,7 +63,7 @@ export async function reportReview(
   const admission = await admitReviewAction(context, caller, params.id);
   if (!admission.ok) return admission;
   await insertReport(context.db, {
-    reporter_id: caller.userId,
+    reporter_id: admission.readerId,
     review_id: params.id,
     reason: body.reason,
     created_at: context.clock.now(),
@@ -73,7 +78,7 @@ export async function blockAuthor(
   const admission = await admitReviewAction(context, caller, params.id);
   if (!admission.ok) return admission;
   await insertBlock(context.db, {
-    blocker_id: caller.userId,
+    blocker_id: admission.readerId,
     author_id: admission.authorId,
     review_id: params.id,
     created_at: context.clock.now(),
