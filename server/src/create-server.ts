@@ -32,7 +32,7 @@ export async function createServer(deps: ServerDeps): Promise<FastifyInstance> {
 
   const app = await createHttpServer(deps);
   const db = createDatabase(
-    { connectionString: config.DATABASE_URL, max: config.DATABASE_POOL_SIZE },
+    { connectionString: config.DATABASE_URL, max: config.DATABASE_POOL_SIZE, prepareStatements: true },
     (err) => app.log.warn({ err }, 'database connection lost'),
   );
   app.addHook('onClose', () => db.destroy());

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { startCheckIn, startCheckInServer, waitUntil, WEEK_MINUTES } from '../support/check-ins';
 import { NINO } from '../support/sample-contacts';
+import { queueBehindLock } from './lock-support';
 
 const PERSONAL_VALUES = ['Anna Maria', 'Dinner in Vake', '41.6934,', NINO.phoneE164];
 
@@ -40,4 +41,15 @@ test('an unanswered alert keeps its data for 7 days', async () => {
   server.clock.advanceMinutes(1);
   expect((await server.openPage()).status).toBe(404);
   await waitUntil(async () => expect(await listStoredValues()).toEqual([]));
+});
+
+test('a report that overlaps the confirmation does not restore the erased position', async () => {
+  const server = await startCheckInServer();
+  const checkIn = await startCheckIn(server.install);
+  const [, refresh] = await queueBehindLock(server, 'SELECT FROM check_ins FOR UPDATE', [
+    () => checkIn.confirm(),
+    () => checkIn.refresh({ location: { lat: 41.7, lng: 44.75 } }),
+  ]);
+  expect(refresh.body.state).toBe('confirmed');
+  expect(await server.queryRows('SELECT position FROM check_ins')).toEqual([{ position: null }]);
 });

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
 import { FREEDOM_SQUARE, startCheckInServer, waitUntil } from '../support/check-ins';
+import { queueBehindLock } from './lock-support';
 
 const TOKEN = '0123456789abcdef0123456789abcdef';
 const SHARE_PATH = `/v1/location-shares/${TOKEN}`;
@@ -51,6 +52,18 @@ test('an update that arrives after the stop does not start the share', async () 
   await install.delete(SHARE_PATH);
   expect((await install.put(SHARE_PATH, REPORT)).body.code).toBe('share_ended');
   expect((await anonymous.get(PAGE_PATH)).status).toBe(410);
+});
+
+test.each([
+  ['DELETE', 'PUT'],
+  ['PUT', 'DELETE'],
+])('a share is stopped after %s and an overlapping %s', async (...methods) => {
+  const server = await startShare();
+  const requests = methods.map((method) => () => server.install.sendRequest(method, SHARE_PATH, REPORT));
+  await queueBehindLock(server, 'SELECT FROM location_shares FOR UPDATE', requests);
+  expect(await server.queryRows('SELECT is_ended, position FROM location_shares')).toEqual([
+    { is_ended: true, position: null },
+  ]);
 });
 
 test('knowing the link does not allow another install to move or stop the share', async () => {

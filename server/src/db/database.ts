@@ -1,5 +1,6 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import { withPreparedStatements } from './prepared-statements';
 import type { AccountTables } from './tables/accounts';
 import type { AssistantTables } from './tables/assistant';
 import type { CheckInTables } from './tables/check-ins';
@@ -21,8 +22,13 @@ const CONNECTION_TIMEOUT_MS = 5000;
 /** Releases the locks of a frozen node. The sweep skips locked check-ins, and waiting requests fill other nodes' pools. */
 const IDLE_TRANSACTION_TIMEOUT_MS = 5000;
 
+interface DatabaseConfig extends pg.PoolConfig {
+  /** Not for the alert queue: a plan that was made while it was empty would be slow in a burst. */
+  prepareStatements?: boolean;
+}
+
 export function createDatabase(
-  poolConfig: pg.PoolConfig,
+  { prepareStatements, ...poolConfig }: DatabaseConfig,
   onConnectionError: (error: Error) => void,
 ): Database {
   const pool = new pg.Pool({
@@ -34,5 +40,7 @@ export function createDatabase(
   // A lost connection emits `error` on its client, and on the pool too if idle. Unhandled, either ends the process.
   pool.on('connect', (client) => client.on('error', onConnectionError));
   pool.on('error', () => undefined);
-  return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+  return new Kysely<Tables>({
+    dialect: new PostgresDialect({ pool: prepareStatements ? withPreparedStatements(pool) : pool }),
+  });
 }

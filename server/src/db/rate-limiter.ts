@@ -10,8 +10,14 @@ export interface RateLimit {
   windowMs: number;
 }
 
-export type RateLimitResult =
-  { ok: true } | { ok: false; code: 'rate_limited'; message: string; retryAfterSeconds: number };
+export interface RateLimitFailure {
+  ok: false;
+  code: 'rate_limited';
+  message: string;
+  retryAfterSeconds: number;
+}
+
+export type RateLimitResult = { ok: true } | RateLimitFailure;
 
 export interface RateLimiter {
   /** Counts `cost` against `limit` for `subject`. Pass a transaction as `db` to undo the count on rollback. */

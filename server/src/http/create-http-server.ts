@@ -1,7 +1,8 @@
 import formbody from '@fastify/formbody';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyInstance } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler, validatorCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform, validatorCompiler } from 'fastify-type-provider-zod';
+import { z } from 'zod';
 import { createLoggerOptions, SingleLineLogController } from '../logging';
 import type { ServerDeps } from '../ports';
 import { registerErrorHandlers } from './errors';
@@ -17,6 +18,12 @@ function allowEmptyJsonBody(app: FastifyInstance): void {
   );
 }
 
+/** Checks a response and drops its undeclared fields. The type provider's serializer cannot use a compiled schema. */
+function createSerializer(schema: z.ZodType): (body: unknown) => string {
+  const compiledSchema = z.compile(schema);
+  return (body) => JSON.stringify(z.parse(compiledSchema, body));
+}
+
 export async function createHttpServer(deps: ServerDeps): Promise<FastifyInstance> {
   const app = Fastify({
     logger: createLoggerOptions(deps),
@@ -25,8 +32,10 @@ export async function createHttpServer(deps: ServerDeps): Promise<FastifyInstanc
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: deps.config.TRUSTED_PROXIES ?? false,
   });
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  app.setValidatorCompiler<z.ZodType>((route) =>
+    validatorCompiler({ ...route, schema: z.compile(route.schema) }),
+  );
+  app.setSerializerCompiler<z.ZodType>(({ schema }) => createSerializer(schema));
   app.decorateRequest('caller');
   app.addHook('onRequest', async (_request, reply) => {
     reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });

@@ -1,13 +1,8 @@
 import { DAY_MS } from '@travel-safety/domain/time/units';
 import { createDatabase } from '@travel-safety/server/db/database';
-import {
-  lockLedger,
-  transferPurchases,
-  unlinkPurchases,
-} from '@travel-safety/server/features/premium/queries';
+import { transferPurchases, unlinkPurchases } from '@travel-safety/server/features/premium/queries';
 import { expect, onTestFinished, test } from 'vitest';
 import { ANNA_EMAIL, getSentCode, getUserId, requestCode, signIn, submitCode } from '../../support/accounts';
-import { waitUntil } from '../../support/check-ins';
 import {
   createSandboxReceipt,
   getEntitlement,
@@ -15,6 +10,7 @@ import {
   grantPremium,
 } from '../../support/premium';
 import { startTestServer, type TestServerOptions } from '../../support/test-server';
+import { queueBehindLock } from '../lock-support';
 
 async function setUpInstalls(options?: TestServerOptions) {
   const server = await startTestServer(options);
@@ -31,15 +27,6 @@ async function setUpInstalls(options?: TestServerOptions) {
 async function getRemainingDays(install) {
   const { active, expiresAt, verifiedAt } = await getEntitlement(install);
   return active ? Math.round((Date.parse(expiresAt) - Date.parse(verifiedAt)) / DAY_MS) : 0;
-}
-
-function waitForLockWaiters(server, expectedCount: number) {
-  return waitUntil(async () => {
-    const waiters = await server.queryRows(
-      "SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event = 'advisory'",
-    );
-    expect(waiters).toHaveLength(expectedCount);
-  });
 }
 
 test('a new install has no entitlement', async () => {
@@ -103,21 +90,16 @@ test.each([
   ['a merge into an account', (server, install) => submitCode(install, getSentCode(server))],
   ['a deletion', (_server, install) => install.post('/v1/account/delete')],
 ])('a purchase that waits behind %s goes to the new user of its install', async (_name, replaceUser) => {
-  const { server, db, first, second } = await setUpInstalls();
+  const { server, first, second } = await setUpInstalls();
   await signIn(server, second, ANNA_EMAIL);
   await requestCode(first);
   const receipt = await createSandboxReceipt(first, '5d');
 
-  // PostgreSQL grants the lock in the order of the requests for it.
-  const responses = await db.transaction().execute(async (transaction) => {
-    await lockLedger(transaction);
-    const replacement = replaceUser(server, first);
-    await waitForLockWaiters(server, 1);
-    const purchase = first.post('/v1/purchases', receipt);
-    await waitForLockWaiters(server, 2);
-    return [replacement, purchase];
-  });
-  expect((await Promise.all(responses)).map(({ status }) => status)).toEqual([200, 200]);
+  const responses = await queueBehindLock(server, "SELECT pg_advisory_xact_lock(hashtext('purchases'))", [
+    () => replaceUser(server, first),
+    () => first.post('/v1/purchases', receipt),
+  ]);
+  expect(responses.map(({ status }) => status)).toEqual([200, 200]);
   expect(await getRemainingDays(first)).toBe(5);
 });
 

@@ -1,8 +1,8 @@
 import type { Account } from '@travel-safety/domain/api/accounts';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
+import { defineBatchedQuery } from '../../db/batched-query';
 import type { Database } from '../../db/database';
-import { selectInstallUserId } from '../../db/install-user';
 
 /** Serialises all changes of identity. They are short and rare, and each can involve two users. */
 export function runIdentityChange<Result>(
@@ -15,13 +15,15 @@ export function runIdentityChange<Result>(
   });
 }
 
+const selectInstallAccount = defineBatchedQuery<{ installId: string }, Account>(`
+  SELECT user_id AS "userId", address,
+    (SELECT count(*)::int - 1 FROM installs WHERE user_id = accounts.user_id) AS "otherSessionCount"
+  FROM installs JOIN accounts USING (user_id) WHERE installs.id = (key ->> 'installId')::uuid
+`);
+
 export async function findInstallAccount(db: Database, installId: string): Promise<Account | null> {
-  const { rows } = await sql<Account>`
-    SELECT user_id AS "userId", address,
-      (SELECT count(*)::int - 1 FROM installs WHERE user_id = accounts.user_id) AS "otherSessionCount"
-    FROM accounts WHERE user_id = ${selectInstallUserId(installId)}
-  `.execute(db);
-  return rows[0] ?? null;
+  const [account] = await selectInstallAccount(db, { installId });
+  return account ?? null;
 }
 
 export async function findAccountUserId(db: Database, address: string): Promise<string | undefined> {

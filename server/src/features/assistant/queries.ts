@@ -1,5 +1,4 @@
 import type { Database } from '../../db/database';
-import { selectInstallUserId } from '../../db/install-user';
 import type { AssistantTables, AttemptRow } from '../../db/tables/assistant';
 import { REPLY_REPORT_RETENTION_MS } from '../../retention-periods';
 
@@ -54,13 +53,9 @@ export async function deleteAttempt(db: Database, attemptId: string): Promise<vo
 
 export async function insertReport(
   db: Database,
-  installId: string,
-  report: Omit<AssistantTables['assistant_reports'], 'user_id'>,
+  report: AssistantTables['assistant_reports'],
 ): Promise<void> {
-  await db
-    .insertInto('assistant_reports')
-    .values({ ...report, user_id: selectInstallUserId(installId) })
-    .execute();
+  await db.insertInto('assistant_reports').values(report).execute();
 }
 
 export async function transferReplyReports(

@@ -6,6 +6,7 @@ import {
 import { DAY_MS, MINUTE_MS } from '@travel-safety/domain/time/units';
 import type { FastifyInstance } from 'fastify';
 import { randomUUID } from 'node:crypto';
+import { getInstallUserId } from '../../db/install-user';
 import type { RateLimit } from '../../db/rate-limiter';
 import { registerEndpoint } from '../../http/register-endpoint';
 import { schedulePeriodicJob } from '../../periodic-job';
@@ -31,7 +32,8 @@ export function registerAssistant(app: FastifyInstance, context: AssistantContex
     const limit = await rateLimiter.consumeQuota(db, REPORTS_PER_INSTALL, caller.installId);
     if (!limit.ok) return limit;
     const id = randomUUID();
-    await insertReport(db, caller.installId, { id, created_at: clock.now(), ...body });
+    const userId = await getInstallUserId(db, caller.installId);
+    await insertReport(db, { id, user_id: userId, created_at: clock.now(), ...body });
     log.warn({ reportId: id }, 'assistant reply reported');
     return { ok: true, value: {} };
   });

@@ -29,12 +29,12 @@ export async function getCheckIn(
   { db, clock }: ServerContext,
   { caller, params }: CheckInRequest,
 ): Promise<CheckInResult> {
-  const view = await findCheckInView(db, { id: params.id, installId: caller.installId }, clock.now());
+  const view = await findCheckInView(db, { id: params.id, installId: caller.installId }, clock);
   return view ? { ok: true, value: view } : CHECK_IN_NOT_FOUND;
 }
 
 /** Runs `change` with the caller's check-in locked, which settles every race with the deadline. */
-export async function changeCheckIn<Code extends string = never>(
+async function changeCheckIn<Code extends string = never>(
   context: ServerContext,
   request: CheckInRequest,
   change: Change<Code>,

@@ -15,7 +15,7 @@ import { getCheckIn } from './access-service';
 import { confirmCheckIn } from './end-service';
 import { findOptOuts, startCheckIn } from './start-service';
 import { extendCheckIn, refreshCheckIn, replaceContacts } from './update-service';
-import { findRunningCheckInView } from './view-queries';
+import { findCheckInView } from './view-queries';
 
 export function registerCheckInRoutes(app: FastifyInstance, context: ServerContext): void {
   const { db, clock } = context;
@@ -28,7 +28,7 @@ export function registerCheckInRoutes(app: FastifyInstance, context: ServerConte
   registerEndpoint(app, findOptOutsEndpoint, (request) => findOptOuts(context, request));
 
   registerEndpoint(app, getCurrentCheckInEndpoint, async ({ caller: { installId } }) => {
-    const checkIn = await findRunningCheckInView(db, installId, clock.now());
+    const checkIn = await findCheckInView(db, { installId }, clock);
     return { ok: true, value: { checkIn: checkIn ?? null, serverNow: clock.now().toISOString() } };
   });
 }

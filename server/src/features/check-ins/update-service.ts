@@ -7,8 +7,9 @@ import { getExtensionMs } from '@travel-safety/domain/check-in/duration';
 import { applyDeviceReport } from '@travel-safety/domain/check-in/position';
 import { isRunningState } from '@travel-safety/domain/check-in/state';
 import type { ServerContext } from '../../context';
+import { CONFLICT, retryOnConflict } from '../../db/optimistic-lock';
 import { createFailure, type EndpointRequest, type EndpointResult } from '../../http/register-endpoint';
-import { changeCheckIn, changeCheckInWithPin } from './access-service';
+import { changeCheckInWithPin, getCheckIn } from './access-service';
 import { updateCheckIn } from './check-in-queries';
 import { queueDeliveries } from './delivery/queue-queries';
 import { endCheckIn } from './end-service';
@@ -20,6 +21,7 @@ import {
   removeOtherRecipients,
   upsertRecipients,
 } from './recipient-queries';
+import { findRunningDetails, updateDetailsIfUnchanged } from './refresh-queries';
 
 export function extendCheckIn(
   context: ServerContext,
@@ -41,22 +43,31 @@ export function extendCheckIn(
   });
 }
 
-export function refreshCheckIn(
+export async function refreshCheckIn(
   context: ServerContext,
   request: EndpointRequest<typeof refreshCheckInEndpoint>,
 ): Promise<EndpointResult<typeof refreshCheckInEndpoint>> {
-  const { caller, body } = request;
-  return changeCheckIn(context, request, async (transaction, checkIn) => {
-    if (!isRunningState(checkIn.state)) return undefined;
+  const { db, clock } = context;
+  const {
+    caller: { installId },
+    params,
+    body,
+  } = request;
+  // Read once, so that a retry cannot make the fix look newer than it is.
+  const receivedAt = clock.now();
+  const failure = await retryOnConflict(async () => {
+    const details = await findRunningDetails(db, { id: params.id, installId });
+    if (!details) return undefined;
     // This request has no PIN, so it must not redirect the contacts of a guarded check-in to another embassy.
-    const canSetNationality =
-      body.nationality && !(checkIn.nationality && (await findPin(transaction, caller.installId)));
-    await updateCheckIn(transaction, checkIn.id, {
-      ...applyDeviceReport(checkIn, body, context.clock.now()),
-      nationality: canSetNationality ? body.nationality : checkIn.nationality,
+    const isNationalityFixed = body.nationality && details.nationality && (await findPin(db, installId));
+    const isUpdated = await updateDetailsIfUnchanged(db, {
+      ...details,
+      ...applyDeviceReport(details, body, receivedAt),
+      nationality: isNationalityFixed ? details.nationality : (body.nationality ?? details.nationality),
     });
-    return undefined;
+    return isUpdated ? undefined : CONFLICT;
   });
+  return failure ?? getCheckIn(context, request);
 }
 
 export function replaceContacts(

@@ -1,6 +1,6 @@
-import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
-import type { Database, Tables } from '../../db/database';
+import { defineBatchedQuery } from '../../db/batched-query';
+import type { Database } from '../../db/database';
 import type { Caller } from '../../http/caller';
 import { hashToken } from '../../secrets';
 
@@ -13,14 +13,11 @@ export async function insertInstall(db: Database, token: string, now: Date): Pro
     .execute();
 }
 
-/** Returns one result for each of `tokens`, in the same order. */
-export async function findCallers(db: Database, tokens: readonly string[]): Promise<(Caller | undefined)[]> {
-  const tokenHashes = tokens.map(hashToken);
-  const { rows } = await sql<Pick<Tables['installs'], 'id' | 'token_hash'>>`
-    SELECT id, token_hash FROM installs WHERE token_hash = ANY(${tokenHashes})
-  `.execute(db);
-  return tokenHashes.map((tokenHash) => {
-    const install = rows.find((row) => row.token_hash.equals(tokenHash));
-    return install && { installId: install.id };
-  });
+const selectCaller = defineBatchedQuery<{ tokenHash: string }, Caller>(
+  `SELECT id AS "installId" FROM installs WHERE token_hash = decode(key ->> 'tokenHash', 'hex')`,
+);
+
+export async function findCaller(db: Database, token: string): Promise<Caller | undefined> {
+  const [caller] = await selectCaller(db, { tokenHash: hashToken(token).toString('hex') });
+  return caller;
 }

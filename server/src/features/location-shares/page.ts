@@ -3,16 +3,16 @@ import type { Lang } from '@travel-safety/domain/language';
 import { formatGeorgiaTime } from '@travel-safety/domain/text/format';
 import { MINUTE_MS } from '@travel-safety/domain/time/units';
 import { html } from 'ghtml';
-import type { LocationShareRow } from '../../db/tables/check-ins';
 import { renderPositionCard } from '../../http/contact-page/position-card';
 import type { ContactPage } from '../../http/contact-page/register-contact-page';
 import { buildCallStep, buildPoliceStep, renderSteps } from '../../http/contact-page/steps';
 import { sharePageMessages } from './messages';
+import type { Share } from './queries';
 import { hasShareEnded } from './service';
 
 const STALE_POSITION_AGE_MS = 3 * MINUTE_MS;
 
-export function buildSharePage(share: LocationShareRow | undefined, now: Date, lang: Lang): ContactPage {
+export function buildSharePage(share: Share | undefined, now: Date, lang: Lang): ContactPage {
   const { badge, ...messages } = sharePageMessages[lang];
   const stepsHtml = renderSteps([buildCallStep(lang), buildPoliceStep(lang)], lang);
   // The SMS can arrive before the phone's first request does, so the page of an unknown token keeps refreshing.

@@ -1,48 +1,38 @@
-import type { SelectQueryBuilder } from 'kysely';
-import type { Database, Tables } from '../../db/database';
+import { sql } from 'kysely';
+import { defineBatchedQuery } from '../../db/batched-query';
+import type { Database } from '../../db/database';
+import type { RowVersion } from '../../db/optimistic-lock';
 import type { LocationShareRow } from '../../db/tables/check-ins';
 import { ENDED_SHARE_RETENTION_MS } from '../../retention-periods';
 import { hashToken } from '../../secrets';
 
 export const ENDED_SHARE = { is_ended: true, traveller_name: null, position: null, battery: null };
 
-function selectShare(
-  db: Database,
-  token: string,
-): SelectQueryBuilder<Tables, 'location_shares', LocationShareRow> {
-  return db.selectFrom('location_shares').selectAll().where('token_hash', '=', hashToken(token));
+/** A share that has not been stored has no `xmin`. */
+export type Share = Omit<LocationShareRow, 'token_hash'> & Partial<RowVersion>;
+
+const selectShare = defineBatchedQuery<{ tokenHash: string }, Share>(`
+  SELECT install_id, traveller_name, lang, position, battery, ends_at, is_ended, xmin
+  FROM location_shares WHERE token_hash = decode(key ->> 'tokenHash', 'hex')
+`);
+
+export async function findShare(db: Database, token: string): Promise<Share | undefined> {
+  const [share] = await selectShare(db, { tokenHash: hashToken(token).toString('hex') });
+  return share;
 }
 
-export function findShare(db: Database, token: string): Promise<LocationShareRow | undefined> {
-  return selectShare(db, token).executeTakeFirst();
-}
-
-export function lockShare(db: Database, token: string): Promise<LocationShareRow | undefined> {
-  return selectShare(db, token).forNoKeyUpdate().executeTakeFirst();
-}
-
-/** Returns the share of `token`, locked. An existing share keeps its owner and its end time. */
-export function lockOrInsertShare(
-  db: Database,
-  token: string,
-  installId: string,
-  endsAt: Date,
-): Promise<LocationShareRow> {
-  const tokenHash = hashToken(token);
-  return db
-    .insertInto('location_shares')
-    .values({ token_hash: tokenHash, install_id: installId, ends_at: endsAt })
-    .onConflict((conflict) => conflict.column('token_hash').doUpdateSet({ token_hash: tokenHash }))
-    .returningAll()
-    .executeTakeFirstOrThrow();
-}
-
-export async function updateShare(
-  db: Database,
-  token: string,
-  changes: Partial<LocationShareRow>,
-): Promise<void> {
-  await db.updateTable('location_shares').set(changes).where('token_hash', '=', hashToken(token)).execute();
+/** Returns false, and writes nothing, if another write has created or changed the row since `share` was read. */
+export async function upsertShareIfUnchanged(db: Database, token: string, share: Share): Promise<boolean> {
+  const { numAffectedRows } = await sql`
+    INSERT INTO location_shares (token_hash, install_id, traveller_name, lang, position, battery, ends_at, is_ended)
+    VALUES (${hashToken(token)}, ${share.install_id}, ${share.traveller_name}, ${share.lang}, ${share.position},
+      ${share.battery}, ${share.ends_at}, ${share.is_ended})
+    ON CONFLICT (token_hash) DO UPDATE
+    SET traveller_name = excluded.traveller_name, lang = excluded.lang, position = excluded.position,
+      battery = excluded.battery, is_ended = excluded.is_ended
+    WHERE location_shares.xmin = ${share.xmin ?? null}
+  `.execute(db);
+  return numAffectedRows === 1n;
 }
 
 export async function eraseEndedShares(db: Database, now: Date): Promise<void> {

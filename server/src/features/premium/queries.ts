@@ -2,8 +2,8 @@ import type { LedgerEntry } from '@travel-safety/domain/premium/ledger';
 import type { StoreName } from '@travel-safety/domain/premium/products';
 import { sql } from 'kysely';
 import { randomUUID } from 'node:crypto';
+import { defineBatchedQuery } from '../../db/batched-query';
 import type { Database } from '../../db/database';
-import { selectInstallUserId } from '../../db/install-user';
 
 interface Chain {
   chainId: string;
@@ -12,19 +12,11 @@ interface Chain {
 
 type StoredEntry = LedgerEntry & Chain;
 
-const ENTRY_COLUMNS = [
-  'transaction_id as transactionId',
-  'original_transaction_id as originalTransactionId',
-  'chain_id as chainId',
-  'user_id as userId',
-  'product_id as productId',
-  'purchased_at as purchasedAt',
-  'period_ends_at as periodEndsAt',
-  'grace_ends_at as graceEndsAt',
-  'will_renew as willRenew',
-  'status',
-  'reported_at as reportedAt',
-] as const;
+const ENTRY_COLUMNS = `
+  transaction_id AS "transactionId", original_transaction_id AS "originalTransactionId", chain_id AS "chainId",
+  user_id AS "userId", product_id AS "productId", purchased_at AS "purchasedAt", period_ends_at AS "periodEndsAt",
+  grace_ends_at AS "graceEndsAt", will_renew AS "willRenew", status, reported_at AS "reportedAt"
+`;
 
 /**
  * Serialises ledger writes until `transaction` ends. Row locks are not enough: a renewal inserted during a
@@ -34,27 +26,23 @@ export async function lockLedger(transaction: Database): Promise<void> {
   await sql`SELECT pg_advisory_xact_lock(hashtext('purchases'))`.execute(transaction);
 }
 
-export function listInstallEntries(db: Database, installId: string): Promise<StoredEntry[]> {
-  return db
-    .selectFrom('purchases')
-    .select(ENTRY_COLUMNS)
-    .where('user_id', '=', selectInstallUserId(installId))
-    .execute();
-}
+export const listInstallEntries = defineBatchedQuery<{ installId: string }, StoredEntry>(`
+  SELECT ${ENTRY_COLUMNS} FROM installs JOIN purchases USING (user_id)
+  WHERE installs.id = (key ->> 'installId')::uuid
+`);
 
 /** Returns the stored entries of the transactions in `reports` and of other periods of the same subscriptions. */
-export function listRelatedEntries(
+export async function listRelatedEntries(
   db: Database,
   store: StoreName,
   reports: LedgerEntry[],
 ): Promise<StoredEntry[]> {
   const ids = reports.flatMap((report) => [report.transactionId, report.originalTransactionId]);
-  return db
-    .selectFrom('purchases')
-    .select(ENTRY_COLUMNS)
-    .where('store', '=', store)
-    .where((where) => where('transaction_id', 'in', ids).or('original_transaction_id', 'in', ids))
-    .execute();
+  const { rows } = await sql<StoredEntry>`
+    SELECT ${sql.raw(ENTRY_COLUMNS)} FROM purchases
+    WHERE store = ${store} AND (transaction_id = ANY(${ids}) OR original_transaction_id = ANY(${ids}))
+  `.execute(db);
+  return rows;
 }
 
 /** New transactions join `chain`. Existing ones keep their chain. */

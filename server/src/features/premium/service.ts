@@ -25,7 +25,7 @@ export interface PremiumService {
 export function createPremiumService({ db, clock }: Pick<ServerContext, 'db' | 'clock'>): PremiumService {
   return {
     async getEntitlement(installId) {
-      return deriveEntitlement(await listInstallEntries(db, installId), clock.now());
+      return deriveEntitlement(await listInstallEntries(db, { installId }), clock.now());
     },
 
     async recordReports(store, reports, installId) {
