@@ -100,7 +100,8 @@ test('concurrent uploads take one thread of the pool that alerts share', async (
   const taskCounts = [];
   const timer = setInterval(() => {
     const { queue, process } = sharp.counters();
-    taskCounts.push(queue + process);
+    // Not their sum: a task can move from one counter to the other between sharp's two reads.
+    taskCounts.push(queue, process);
   }, 1);
   onTestFinished(() => clearInterval(timer));
   await Promise.all(Array.from({ length: 6 }, () => uploadPhoto(image)));
