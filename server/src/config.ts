@@ -48,8 +48,10 @@ export const configSchema = z.object({
   DATABASE_POOL_SIZE: z.coerce.number().int().min(2).default(10),
   /** Messages that one node has in flight at the SMS provider. */
   SMS_CONCURRENCY: countSchema.default(50),
-  /** The spending cap: new check-ins are refused after this many alerts and all-clears in 24 h. */
+  /** The spending cap: after this many alerts and all-clears in 24 h, new check-ins need the overflow quota. */
   MAX_ALERTS_PER_DAY: countSchema.default(5000),
+  MAX_OVERFLOW_ALERTS_PER_DAY: countSchema.default(5000),
+  MAX_OVERFLOW_ALERTS_PER_NETWORK_PER_DAY: countSchema.default(25),
   MAX_ALERTS_PER_INSTALL_PER_DAY: countSchema.default(100),
   MAX_ALERTS_PER_ADDRESS_PER_DAY: countSchema.default(500),
   MAX_ALERTS_PER_RECIPIENT_PER_DAY: countSchema.default(50),

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { describe, expect, test } from 'vitest';
 import { startCheckIn, startCheckInServer } from '../support/check-ins';
 import { MUM, NINO } from '../support/sample-contacts';
 
@@ -50,14 +50,62 @@ test('swapping contacts after an alert counts against the limits', async () => {
   expect((await checkIn.getView()).contacts).toMatchObject([{ name: 'Mum' }]);
 });
 
-test('the spending cap refuses new check-ins and never an accepted alert', async () => {
-  const server = await startCheckInServer({ settings: { MAX_ALERTS_PER_DAY: '1' } });
-  await startCheckIn(server.install);
-  await startCheckIn(server.install, { minutes: 30 });
-  await server.advanceAndSend(15);
-  expect((await startCheckIn(server.install)).body.code).toBe('spending_cap_reached');
-  await server.advanceAndSend(15);
-  expect(server.listMessages()).toHaveLength(2);
+describe('past the spending cap', () => {
+  /** One alert has been sent, and another check-in has 15 min left. */
+  async function reachSpendingCap() {
+    const server = await startCheckInServer({
+      settings: {
+        MAX_ALERTS_PER_DAY: '1',
+        MAX_OVERFLOW_ALERTS_PER_DAY: '2',
+        MAX_OVERFLOW_ALERTS_PER_NETWORK_PER_DAY: '1',
+        TRUSTED_PROXIES: '127.0.0.1',
+      },
+    });
+    await startCheckIn(server.install);
+    await startCheckIn(server.install, { minutes: 30 });
+    await server.advanceAndSend(15);
+    const startFrom = async (clientAddress: string) =>
+      startCheckIn(await server.createInstallAt(clientAddress), { contacts: [MUM] });
+    return { server, startFrom };
+  }
+
+  test('a running check-in still alerts', async () => {
+    const { server } = await reachSpendingCap();
+    await server.advanceAndSend(15);
+    expect(server.listMessages()).toHaveLength(2);
+  });
+
+  test('the address that reached the cap cannot block a check-in from another', async () => {
+    const { server, startFrom } = await reachSpendingCap();
+    await Promise.all(Array.from({ length: 5 }, () => startCheckIn(server.install)));
+    await startFrom('192.0.2.1');
+    await server.advanceAndSend(15);
+    expect(server.listMessages(MUM)).toHaveLength(1);
+  });
+
+  test('the addresses of one IPv6 /48 have one share of the overflow quota', async () => {
+    const { startFrom } = await reachSpendingCap();
+    expect((await startFrom('2001:db8:1:1::1')).status).toBe(200);
+    expect((await startFrom('2001:db8:1:2::1')).body.code).toBe('spending_cap_reached');
+  });
+
+  test('the overflow quota bounds all networks together', async () => {
+    const { startFrom } = await reachSpendingCap();
+    const starts = await Promise.all(['192.0.2.1', '192.0.2.2', '192.0.2.3'].map(startFrom));
+    expect(starts.map(({ status }) => status).sort()).toEqual([200, 200, 503]);
+  });
+
+  test('a confirmation in time releases the share', async () => {
+    const { startFrom } = await reachSpendingCap();
+    await (await startFrom('192.0.2.1')).confirm();
+    expect((await startFrom('192.0.2.1')).status).toBe(200);
+  });
+
+  test('adding a contact cannot exceed the share', async () => {
+    const { startFrom } = await reachSpendingCap();
+    const checkIn = await startFrom('192.0.2.1');
+    expect((await checkIn.replaceContacts([MUM, NINO])).status).toBe(429);
+  });
 });
 
 test('opt-outs are disclosed for a limited set of numbers, through lookups and starts alike', async () => {

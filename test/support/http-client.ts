@@ -1,10 +1,11 @@
-export function createHttpClient(baseUrl: string, token?: string) {
+export function createHttpClient(baseUrl: string, token?: string, defaultHeaders = {}) {
   async function sendRequest(method: string, path: string, body?: unknown, headers = {}) {
     const response = await fetch(baseUrl + path, {
       method,
       headers: {
         ...(token && { authorization: `Bearer ${token}` }),
         ...(body !== undefined && { 'content-type': 'application/json' }),
+        ...defaultHeaders,
         ...headers,
       },
       body: body === undefined ? undefined : JSON.stringify(body),
@@ -28,7 +29,7 @@ export function createHttpClient(baseUrl: string, token?: string) {
 }
 
 /** Creates an install and returns a client that sends its token. */
-export async function createInstallClient(baseUrl: string) {
+export async function createInstallClient(baseUrl: string, defaultHeaders = {}) {
   const { body } = await createHttpClient(baseUrl).post('/v1/installs', {});
-  return createHttpClient(baseUrl, body.token);
+  return createHttpClient(baseUrl, body.token, defaultHeaders);
 }

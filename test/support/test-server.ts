@@ -59,6 +59,9 @@ export async function startTestServer({
     queryRows,
     anonymous: createHttpClient(url),
     createInstall: () => createInstallClient(url),
+    /** Requires TRUSTED_PROXIES to list 127.0.0.1. */
+    createInstallAt: (clientAddress: string) =>
+      createInstallClient(url, { 'x-forwarded-for': clientAddress }),
   };
 }
 

@@ -7,3 +7,8 @@ export function getClientAddress(request: FastifyRequest): string {
   const address = ipaddr.process(request.ip);
   return address instanceof ipaddr.IPv6 ? address.parts.slice(0, 4).join(':') : address.toString();
 }
+
+/** Widens an IPv6 `clientAddress` to its /48, the most that a subscriber usually gets. IPv4 is unchanged. */
+export function getClientNetwork(clientAddress: string): string {
+  return clientAddress.split(':').slice(0, 3).join(':');
+}

@@ -11,7 +11,6 @@ import {
 } from '../../http/register-endpoint';
 import { CHECK_IN_NOT_FOUND, getCheckIn } from './access-service';
 import { findCheckIn, hasRunningCheckIn, insertCheckIn, lockInstall } from './check-in-queries';
-import { countDailySmsUsage } from './quota/queries';
 import { reserveAlerts, reserveNumbers } from './quota/service';
 import { buildRecipients, listOptedOutPhones, type Recipient, upsertRecipients } from './recipient-queries';
 
@@ -23,13 +22,9 @@ async function admitCheckIn(
   { caller: { installId }, clientAddress, params, body }: EndpointRequest<StartEndpoint>,
   recipients: Recipient[],
 ): Promise<{ ok: true } | Failure<ErrorCode<StartEndpoint>>> {
-  const { db, clock, config, log, rateLimiter } = context;
+  const { db, config, log, rateLimiter } = context;
   if (body.isExclusive && (await hasRunningCheckIn(db, { installId }))) {
     return createFailure('check_in_running', 'This install already has a running check-in.');
-  }
-  if ((await countDailySmsUsage(db, clock.now())) >= config.MAX_ALERTS_PER_DAY) {
-    log.error('check-in refused: MAX_ALERTS_PER_DAY reached');
-    return createFailure('spending_cap_reached', 'The server has reached MAX_ALERTS_PER_DAY.');
   }
   const startLimit = {
     name: 'check-ins-per-install',
@@ -42,11 +37,16 @@ async function admitCheckIn(
   const requester = { installId, clientAddress };
   const phones = recipients.map((recipient) => recipient.phoneE164);
   const optedOutPhones = await listOptedOutPhones(db, config.SECRET_KEY, phones);
-  if (optedOutPhones.length < phones.length) return reserveAlerts(context, requester, params.id, recipients);
+  if (optedOutPhones.length >= phones.length) {
+    const numberReservation = await reserveNumbers(context, requester, phones);
+    if (!numberReservation.ok) return numberReservation;
+    return createFailure('contacts_opted_out', 'Every number in contacts has opted out of messages.');
+  }
 
-  const reservation = await reserveNumbers(context, requester, phones);
-  if (!reservation.ok) return reservation;
-  return createFailure('contacts_opted_out', 'Every number in contacts has opted out of messages.');
+  const reservation = await reserveAlerts(context, requester, params.id, recipients);
+  if (reservation.ok || !reservation.isOverflow) return reservation;
+  log.error({ cause: reservation.message }, 'check-in refused: MAX_ALERTS_PER_DAY reached');
+  return createFailure('spending_cap_reached', reservation.message);
 }
 
 export async function startCheckIn(

@@ -1,11 +1,12 @@
 import { SECOND_MS } from '@travel-safety/domain/time/units';
 import type { Config } from '../../../config';
 import type { ServerContext } from '../../../context';
-import type { RateLimitResult } from '../../../db/rate-limiter';
+import type { RateLimitFailure } from '../../../db/rate-limiter';
+import { getClientNetwork } from '../../../http/client-address';
 import { LIMIT_RETENTION_MS } from '../../../retention-periods';
 import { hashWithKey } from '../../../secrets';
 import type { Recipient } from '../recipient-queries';
-import { lockQuotaUsage, type QuotaEntry, upsertQuotaEntries } from './queries';
+import { countDailySmsUsage, lockQuotaUsage, type QuotaEntry, upsertQuotaEntries } from './queries';
 
 export interface Requester {
   installId: string;
@@ -14,17 +15,20 @@ export interface Requester {
 
 /** A limit on the distinct items of one subject in 24 h. Unlike a rate limit's count, an item can be released. */
 interface QuotaRequest {
-  setting: keyof Config & `MAX_${'ALERTS' | 'NUMBERS'}_PER_${string}_PER_DAY`;
+  setting: keyof Config & `MAX_${string}_PER_DAY`;
   subject: string;
   items: string[];
   checkInId?: string;
+  isOverflow?: boolean;
 }
+
+type QuotaResult = { ok: true } | (RateLimitFailure & Pick<QuotaRequest, 'isOverflow'>);
 
 /** Reserves all of `requests` or none. `context.db` must be a transaction. */
 async function reserveQuotas(
   { db, config, clock }: ServerContext,
   requests: QuotaRequest[],
-): Promise<RateLimitResult> {
+): Promise<QuotaResult> {
   const now = clock.now();
   const hashSubject = ({ setting, subject }: QuotaRequest): Buffer =>
     hashWithKey(config.SECRET_KEY, setting, subject);
@@ -49,6 +53,7 @@ async function reserveQuotas(
       code: 'rate_limited',
       message: `Limit ${request.setting} exceeded: ${config[request.setting]}.`,
       retryAfterSeconds: Math.ceil(waitMs / SECOND_MS),
+      isOverflow: request.isOverflow,
     };
   }
   await upsertQuotaEntries(db, entries);
@@ -68,17 +73,38 @@ export function reserveNumbers(
   context: ServerContext,
   requester: Requester,
   phones: string[],
-): Promise<RateLimitResult> {
+): Promise<QuotaResult> {
   return reserveQuotas(context, buildNumberRequests(requester, phones));
 }
 
+/**
+ * A few addresses can reach the spending cap, so it must not stop everyone else. Past it, alerts also come out
+ * of a second quota, of which one network gets only a small share.
+ */
+async function buildOverflowRequests(
+  { db, config, clock }: ServerContext,
+  { clientAddress }: Requester,
+  alerts: Pick<QuotaRequest, 'items' | 'checkInId'>,
+): Promise<QuotaRequest[]> {
+  if ((await countDailySmsUsage(db, clock.now())) < config.MAX_ALERTS_PER_DAY) return [];
+  const request = { ...alerts, isOverflow: true };
+  return [
+    {
+      ...request,
+      setting: 'MAX_OVERFLOW_ALERTS_PER_NETWORK_PER_DAY',
+      subject: getClientNetwork(clientAddress),
+    },
+    { ...request, setting: 'MAX_OVERFLOW_ALERTS_PER_DAY', subject: 'all-networks' },
+  ];
+}
+
 /** Counts one alert for each of `recipients` in advance, so that no limit has to be checked at the deadline. */
-export function reserveAlerts(
+export async function reserveAlerts(
   context: ServerContext,
   requester: Requester,
   checkInId: string,
   recipients: Recipient[],
-): Promise<RateLimitResult> {
+): Promise<QuotaResult> {
   const items = recipients.map((recipient) => recipient.id);
   const phones = recipients.map((recipient) => recipient.phoneE164);
   return reserveQuotas(context, [
@@ -94,5 +120,6 @@ export function reserveAlerts(
         checkInId,
       },
     ]),
+    ...(await buildOverflowRequests(context, requester, { items, checkInId })),
   ]);
 }
