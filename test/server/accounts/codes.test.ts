@@ -4,17 +4,22 @@ import {
   createSignedInInstall,
   getSentCode,
   requestCode,
+  signIn,
   submitCode,
 } from '../../support/accounts';
 import { startCheckIn, startCheckInServer } from '../../support/check-ins';
 
 const PHONE = '+995555000111';
 
+function getWrongCode(code: string) {
+  return code === '000000' ? '000001' : '000000';
+}
+
 async function startWithSentCode() {
   const server = await startCheckInServer();
   await requestCode(server.install);
   const code = getSentCode(server);
-  return { server, install: server.install, code, wrongCode: code === '000000' ? '000001' : '000000' };
+  return { server, install: server.install, code, wrongCode: getWrongCode(code) };
 }
 
 test('an e-mailed code signs her in', async () => {
@@ -72,12 +77,54 @@ test('only five of many concurrent guesses are compared', async () => {
   expect((await submitCode(install, code)).body.code).toBe('code_expired');
 });
 
-test('an address gets five codes an hour, whichever install asks', async () => {
+test('one network gets five codes an hour for an address, whichever install asks', async () => {
   const server = await startCheckInServer();
   const statuses = [];
   for (let index = 0; index < 6; index++)
     statuses.push((await requestCode(await server.createInstall())).status);
   expect(statuses).toEqual([200, 200, 200, 200, 200, 429]);
+});
+
+/** Asks for five codes an hour from each of `clientAddresses`, for 3 h, and passes each sent code to `onCodeSent`. */
+async function floodWithCodes(clientAddresses: string[], onCodeSent?) {
+  const server = await startCheckInServer({ settings: { TRUSTED_PROXIES: '127.0.0.1' } });
+  const strangers = await Promise.all(clientAddresses.map(server.createInstallAt));
+  for (let round = 0; round < 15; round++) {
+    for (const stranger of strangers) {
+      if ((await requestCode(stranger)).status === 200) await onCodeSent?.(stranger, getSentCode(server));
+    }
+    server.clock.advanceMinutes(12);
+  }
+  return server;
+}
+
+test('a stranger on four networks cannot use up her codes', async () => {
+  const server = await floodWithCodes([
+    '192.0.2.1',
+    '192.0.2.2',
+    '192.0.2.3',
+    '2001:db8:1:1::1',
+    '2001:db8:1:2::1',
+  ]);
+  expect(await signIn(server, server.install, ANNA_EMAIL)).toMatchObject({ address: ANNA_EMAIL });
+});
+
+test('50 guesses a day are compared for one address, however many networks ask', async () => {
+  let comparedCount = 0;
+  const clientAddresses = Array.from({ length: 6 }, (_, index) => `192.0.2.${index + 1}`);
+  await floodWithCodes(clientAddresses, async (stranger, code) => {
+    while ((await submitCode(stranger, getWrongCode(code))).body.code === 'code_incorrect') comparedCount++;
+  });
+  expect(comparedCount).toBe(50);
+});
+
+test('one network gets 50 SMS codes a day, to any numbers', async () => {
+  const server = await startCheckInServer();
+  for (let index = 100; index <= 150; index++) {
+    await requestCode(server.install, `+995555000${index}`);
+    server.clock.advanceMinutes(10);
+  }
+  expect(server.outbox).toHaveLength(50);
 });
 
 test('the response is the same whether or not the account exists', async () => {

@@ -1,7 +1,7 @@
 import type { Database } from '../../../db/database';
 import type { AccountTables } from '../../../db/tables/accounts';
 
-const MAX_ATTEMPT_COUNT = 5;
+export const MAX_ATTEMPT_COUNT = 5;
 
 type CodeRow = AccountTables['verification_codes'];
 

@@ -13,9 +13,10 @@ import {
   consumeCodeAttempt,
   deleteAddressCodes,
   deleteMatchingCode,
+  MAX_ATTEMPT_COUNT,
   upsertCode,
 } from './queries';
-import { consumeChannelBudget, consumeRequestLimits } from './send-limits';
+import { consumeChannelBudget, consumeRequestLimits, consumeRetryableCode } from './send-limits';
 
 const SMS_TIMEOUT_MS = 8000;
 
@@ -96,7 +97,14 @@ export function createCodeService(
 
       const code = String(randomInt(10 ** CODE_LENGTH)).padStart(CODE_LENGTH, '0');
       const expiresAt = new Date(clock.now().getTime() + CODE_LIFETIME_MINUTES * MINUTE_MS);
-      await upsertCode(db, { ...hashCode(request, code), attempt_count: 0, expires_at: expiresAt });
+      const usedAttemptCount = (await consumeRetryableCode(context, request.address))
+        ? 0
+        : MAX_ATTEMPT_COUNT - 1;
+      await upsertCode(db, {
+        ...hashCode(request, code),
+        attempt_count: usedAttemptCount,
+        expires_at: expiresAt,
+      });
       return deliverCode(request, code);
     },
 
