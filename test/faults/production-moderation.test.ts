@@ -4,7 +4,15 @@ import { tmpdir } from 'node:os';
 import { promisify } from 'node:util';
 import sharp from 'sharp';
 import { expect, test } from 'vitest';
-import { createContributor, listContents, REVIEW, saveWithPhoto } from '../support/contributions';
+import {
+  createContributor,
+  getReviews,
+  listContents,
+  PLACE,
+  REVIEW,
+  saveContribution,
+  saveWithPhoto,
+} from '../support/contributions';
 import { startTestServer } from '../support/test-server';
 
 async function setUpReportedReview() {
@@ -52,6 +60,45 @@ test('dismiss closes the report and keeps the review', async () => {
   await runCommand('dismiss', review.id);
   expect(await runCommand('list')).toBe('');
   expect(await listContents(author)).toHaveLength(1);
+});
+
+test('ban erases all reviews of the author and keeps the private places', async () => {
+  const { author, review, runCommand } = await setUpReportedReview();
+  await saveContribution(author, { ...REVIEW, poiId: 'another-sight' });
+  await saveContribution(author, PLACE);
+  expect(await listContents(author)).toHaveLength(3);
+  await runCommand('ban', review.id);
+  expect(await listContents(author)).toEqual([PLACE]);
+});
+
+test('ban keeps the reviews of other authors', async () => {
+  const { server, review, runCommand } = await setUpReportedReview();
+  const otherAuthor = await createContributor(server);
+  await saveContribution(otherAuthor, REVIEW);
+  await runCommand('ban', review.id);
+  expect((await getReviews(otherAuthor)).reviewCount).toBe(1);
+});
+
+test('a banned author can save a place but no review', async () => {
+  const { author, review, runCommand } = await setUpReportedReview();
+  await runCommand('ban', review.id);
+  expect((await saveContribution(author, PLACE)).status).toBe(200);
+  expect((await saveContribution(author, REVIEW)).body.message).toContain('banned');
+});
+
+test('unban lets the author of an erased review write again', async () => {
+  const { author, review, runCommand } = await setUpReportedReview();
+  await runCommand('ban', review.id);
+  await runCommand('unban', review.id);
+  expect((await saveContribution(author, REVIEW)).status).toBe(200);
+});
+
+test('ban with an unknown id fails with one line', async () => {
+  const { runCommand } = await setUpReportedReview();
+  await expect(runCommand('ban', 'abc')).rejects.toMatchObject({
+    code: 1,
+    stderr: 'No review has the id abc.\n',
+  });
 });
 
 test('an unknown id fails with one line', async () => {

@@ -7,6 +7,7 @@ import { premiumSql } from './migrations/003-premium';
 import { assistantSql } from './migrations/004-assistant';
 import { accountsSql } from './migrations/005-accounts';
 import { contributionsSql } from './migrations/006-contributions';
+import { bannedAuthorsSql } from './migrations/007-banned-authors';
 
 function createMigration(statements: string): Migration {
   return {
@@ -24,6 +25,7 @@ const MIGRATIONS: Record<string, Migration> = {
   '004-assistant': createMigration(assistantSql),
   '005-accounts': createMigration(accountsSql),
   '006-contributions': createMigration(contributionsSql),
+  '007-banned-authors': createMigration(bannedAuthorsSql),
 };
 
 /** Safe when several nodes start at once: Kysely's migrator holds an advisory lock. */

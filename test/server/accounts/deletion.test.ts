@@ -66,6 +66,7 @@ async function useEveryFeature() {
     await reader.post(`/v1/reviews/${review.id}/report`, { reason: 'spam' });
     await reader.post(`/v1/reviews/${review.id}/block-author`);
   }
+  await server.queryRows('INSERT INTO banned_authors VALUES ($1)', [userId]);
 
   const personalValues = [
     userId,

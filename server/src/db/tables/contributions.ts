@@ -22,6 +22,7 @@ export interface ContributionTables {
     is_dismissed: Generated<boolean>;
     created_at: Date;
   };
+  banned_authors: { user_id: string };
   blocks: {
     id: Generated<string>;
     blocker_id: string;

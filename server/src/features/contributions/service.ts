@@ -30,6 +30,7 @@ import {
   upsertContribution,
   type Writer,
 } from './queries';
+import { isAuthorBanned } from './reviews/ban-queries';
 
 type SaveRequest = EndpointRequest<typeof saveContributionEndpoint>;
 
@@ -48,7 +49,7 @@ async function writeContribution(
   writer: Writer,
   { params: { id }, body: { content, revision } }: SaveRequest,
   now: Date,
-): Promise<{ ok: true } | Failure<'not_found' | 'deleted' | 'limit_reached'>> {
+): Promise<{ ok: true } | Failure<'not_found' | 'deleted' | 'limit_reached' | 'invalid_request'>> {
   const existing = await findContribution(transaction, id);
   if (existing) {
     if (existing.owner_id !== writer.userId) return CONTRIBUTION_NOT_FOUND;
@@ -61,6 +62,9 @@ async function writeContribution(
   }
 
   if (content.kind === 'review') {
+    if (await isAuthorBanned(transaction, writer.userId)) {
+      return createFailure('invalid_request', 'A moderator has banned this account from writing reviews.');
+    }
     // Two offline phones can each create her review of one place.
     const earlierId = await findOwnReviewId(transaction, writer.userId, content.poiId);
     if (earlierId !== undefined && earlierId !== id) await eraseContribution(transaction, earlierId);

@@ -52,7 +52,7 @@ export const privacyEn: LegalDocument = {
         },
         {
           term: 'Account',
-          description: `Your e-mail address or phone number, your reports of reviews and the authors you block: until you delete the account. A sign-in code, as a hash: ${formatPeriod('code')}.`,
+          description: `Your e-mail address or phone number, your reports of reviews, the authors you block and any ban on writing reviews: until you delete the account. A sign-in code, as a hash: ${formatPeriod('code')}.`,
         },
         { term: 'PIN', description: 'As a hash, until you remove it or delete the account.' },
         {
@@ -163,7 +163,7 @@ export const termsEn: LegalDocument = {
     {
       title: 'If a review breaks the rules',
       paragraphs: [
-        'Report it or block its author in the app, and it is hidden from you at once. We may remove any review that breaks these rules.',
+        'Report it or block its author in the app, and it is hidden from you at once. We may remove any review that breaks these rules. We may also remove its author’s other reviews and ban new ones.',
       ],
     },
   ],
