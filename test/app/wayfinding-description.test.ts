@@ -59,6 +59,13 @@ test('outside a town, gives the nearest village and the nearest town', () => {
   expect(describePoint([5000, 0]).en).toBe('Hillside: 1 km north of here. Sampletown: 4.5 km west of here');
 });
 
+test('outside a town, a sight that is nearer than the village comes first', () => {
+  const atlas = buildAtlas({ settlements }, { places: [createPlace('landmark', 'Glacier', [5000, 8000])] });
+  expect(describePoint([5000, 7500], 10, atlas).en).toBe(
+    'Glacier: 500 m north of here. Hillside: 6.5 km south of here',
+  );
+});
+
 test('skips nearer villages inside and beyond an occupied area', () => {
   expect(describePoint([9800, 0]).en).toMatch(/^Hillside: 4.9 km west of here/);
 });

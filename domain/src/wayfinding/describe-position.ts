@@ -40,12 +40,17 @@ export interface MappedDescription {
 export type PositionDescription =
   MappedDescription | { kind: 'occupied'; area: LocalizedText; isApproximate: boolean } | { kind: 'abroad' };
 
-/** Village names repeat across the country, so a better-known place follows the village. */
+/**
+ * Village names repeat across the country, so a better-known place is listed too. The nearer of the two comes first,
+ * because it is the one that she reads out.
+ */
 function listRuralLandmarks(atlas: Atlas, position: LatLng): (Landmark | undefined)[] {
   const settlement = findNearestSettlement(atlas, position);
   const regional = findRegionalLandmark(atlas, position);
-  const isSameTown = settlement && regional?.name.ka.split(' (')[0] === settlement.name.ka;
-  return isSameTown ? [settlement] : [settlement, regional];
+  if (!settlement || !regional) return [settlement ?? regional];
+  const isSameTown = regional.name.ka.split(' (')[0] === settlement.name.ka;
+  if (isSameTown) return [settlement];
+  return [settlement, regional].sort((first, second) => first.bearing.distanceM - second.bearing.distanceM);
 }
 
 /** A name such as "Kutaisi Airport" already contains its town, and can be 20 km outside it. */
