@@ -41,6 +41,18 @@ describe('a walk', () => {
     expect(planWalk(townAtlas, [460, 0], [400, 0]).distanceM).toBeCloseTo(60, -1);
   });
 
+  test('to a door 20 m away in the same courtyard does not go out to the street', () => {
+    expect(planWalk(townAtlas, [500, -80], [500, -100])).toMatchObject({ kind: 'route', distanceM: 20 });
+  });
+
+  test('to a door 40 m away across a river goes over the bridge', () => {
+    const atlas = buildAtlas({
+      streets: [createLine([0, -500, 0, 500])],
+      rivers: [createLine([-500, 0, 500, 0])],
+    });
+    expect(planWalk(atlas, [100, -20], [100, 20]).distanceM).toBeCloseTo(240, -1);
+  });
+
   test('uses a line that ends 2 m short of its junctions', () => {
     expect(listSteps(planWalk(townAtlas, [100, 150], [900, 150]))).toContain('right path');
   });

@@ -8,8 +8,9 @@ import { type Bearing, getSafeBearing } from './bearing';
 import { findCheapestPath } from './graph/cheapest-path';
 import { type Leg, listLegPoints, sumLegLengthsM } from './graph/edge-point';
 import { selectPathEnds, snapToGraph } from './graph/snap';
+import { createWaterTest } from './graph/water-barrier';
 import { toGridPoint, toLatLng } from './pack/grid';
-import { isInOccupiedArea } from './pack/occupied-areas';
+import { isClearOfOccupiedAreas, isInOccupiedArea } from './pack/occupied-areas';
 import { listRouteSteps, type RouteStep } from './route-steps';
 import { WALKING_COST_FACTORS, type WalkingProfile } from './walking-costs';
 
@@ -55,6 +56,23 @@ function isSecludedLeg({ edge: { way } }: Leg): boolean {
   return way.isSecluded || way.kind === 'path' || way.kind === 'steps';
 }
 
+/** Returns a route that uses no street, or `null` when it would cross water or an occupied area. */
+function findOffStreetRoute(atlas: Atlas, origin: LatLng, destination: LatLng): WalkingRoute | null {
+  const distanceM = getDistance(origin, destination);
+  const segment = { start: toGridPoint(origin), end: toGridPoint(destination) };
+  const isAcrossWater = createWaterTest(atlas.tiles, segment.start, SNAP_RADIUS_M);
+  if (isAcrossWater(segment.end) || !isClearOfOccupiedAreas(atlas.occupiedOutlines, segment)) return null;
+  return {
+    kind: 'route',
+    line: [origin, destination],
+    distanceM,
+    minutes: getWalkingMinutes(distanceM),
+    secludedM: 0,
+    approachM: 0,
+    steps: [],
+  };
+}
+
 export type StraightWalk =
   ({ kind: 'straight' } & Bearing) | { kind: 'refused'; reason: 'towardsOccupied' | 'acrossBarrier' };
 
@@ -76,7 +94,8 @@ export function createWalkPlanner(atlas: Atlas, origin: LatLng): WalkPlanner {
   const originSnaps = snapToGraph(atlas, origin, snapOptions);
 
   function findRoute(destination: LatLng, profile: WalkingProfile): WalkingRoute | null {
-    if (originSnaps.length === 0 || getDistance(origin, destination) > MAX_WALK_DISTANCE_M) return null;
+    const straightM = getDistance(origin, destination);
+    if (originSnaps.length === 0 || straightM > MAX_WALK_DISTANCE_M) return null;
     const ends = selectPathEnds(originSnaps, snapToGraph(atlas, destination, snapOptions));
     if (!ends) return null;
     const legs = findCheapestPath(
@@ -85,8 +104,14 @@ export function createWalkPlanner(atlas: Atlas, origin: LatLng): WalkPlanner {
       ends.destination,
       WALKING_COST_FACTORS[profile],
     );
+    const streetM = sumLegLengthsM(legs);
+    // In a courtyard both ends join the same piece of street, so the route would go out to it and back.
+    const isStreetDetour =
+      Math.max(straightM, streetM) < Math.max(ends.origin.distanceM, ends.destination.distanceM);
+    const offStreetRoute = isStreetDetour && findOffStreetRoute(atlas, origin, destination);
+    if (offStreetRoute) return offStreetRoute;
     const points = [ends.origin.point, ...legs.flatMap((leg) => listLegPoints(leg).slice(1))];
-    const distanceM = sumLegLengthsM(legs) + ends.accessM;
+    const distanceM = streetM + ends.accessM;
     return {
       kind: 'route',
       line: [origin, ...points.map(toLatLng), destination],
