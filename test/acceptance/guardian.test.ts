@@ -41,6 +41,14 @@ test('offline and without consent, an emergency gets 112 and highlights SOS', as
   expect(await waitForDeviceEvent('dialler')).toMatchObject({ target: '112' });
 });
 
+test('offline, the empty chat offers the guides in place of questions that would fail', async () => {
+  const { page, expectText, pressButton } = await openGuardian({ device: { isOnline: false } });
+  await expectText('Questions need internet');
+  await expectUi(page.getByText('Try asking')).toHaveCount(0);
+  await pressButton('Open the guides');
+  await expectText('Check a taxi fare');
+});
+
 test("with no questions left, I'm in danger leads to sharing her location", async () => {
   const { pressButton, waitForDeviceEvent } = await openGuardian({
     stored: { 'guardian.freeQuestionsUsed': 5, contacts: [NINO] },

@@ -8,6 +8,9 @@ export const guardianMessages = defineMessages({
     welcomeBody:
       'Guardian answers from this app’s safety data. It is an AI and can be wrong. In danger, call 112.',
     suggestionsTitle: 'Try asking',
+    offlineTitle: 'Questions need internet',
+    offlineBody: 'SOS, the map, taxi fares and the guides work without it. In danger, call 112.',
+    openGuides: 'Open the guides',
     noPosition: 'Location unknown',
     inputLabel: 'Your question',
     placeholder: 'Ask a question',
@@ -51,6 +54,9 @@ export const guardianMessages = defineMessages({
     welcomeBody:
       'მცველი აპის მონაცემებით პასუხობს. ის ხელოვნური ინტელექტია და შეიძლება შეცდეს. საფრთხისას დარეკეთ 112-ზე.',
     suggestionsTitle: 'შეგიძლიათ ჰკითხოთ',
+    offlineTitle: 'კითხვებს ინტერნეტი სჭირდება',
+    offlineBody: 'SOS, რუკა, ტაქსის ფასები და რჩევები მის გარეშეც მუშაობს. საფრთხისას დარეკეთ 112-ზე.',
+    openGuides: 'რჩევების გახსნა',
     noPosition: 'მდებარეობა უცნობია',
     inputLabel: 'თქვენი კითხვა',
     placeholder: 'დასვით კითხვა',
@@ -94,6 +100,9 @@ export const guardianMessages = defineMessages({
     welcomeBody:
       'Хранитель отвечает по данным приложения. Это ИИ, и он может ошибаться. В опасности звоните 112.',
     suggestionsTitle: 'Можно спросить',
+    offlineTitle: 'Для вопросов нужен интернет',
+    offlineBody: 'SOS, карта, цены такси и советы работают без него. В опасности звоните 112.',
+    openGuides: 'Открыть советы',
     noPosition: 'Местоположение неизвестно',
     inputLabel: 'Ваш вопрос',
     placeholder: 'Задайте вопрос',

@@ -6,6 +6,7 @@ import {
 import { formatGeorgiaTime } from '@travel-safety/domain/text/format';
 import { periodAt } from '@travel-safety/domain/time/period';
 import { MINUTE_MS } from '@travel-safety/domain/time/units';
+import { router } from 'expo-router';
 import type { LucideIcon } from 'lucide-react-native';
 import CarTaxiFront from 'lucide-react-native/icons/car-taxi-front';
 import MapIcon from 'lucide-react-native/icons/map';
@@ -16,17 +17,22 @@ import Pill from 'lucide-react-native/icons/pill';
 import PlaneLanding from 'lucide-react-native/icons/plane-landing';
 import Route from 'lucide-react-native/icons/route';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
+import WifiOff from 'lucide-react-native/icons/wifi-off';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { guardianMessages } from '../../i18n/guardian';
 import { useLang, useMessages } from '../../i18n/language-context';
 import { readingMessages } from '../../i18n/reading';
+import { useAppStore } from '../../state/app-context';
 import { useAtlas } from '../../state/atlas-loader';
+import { createNetworkStore } from '../../state/network-store';
 import { useClockValue } from '../../state/use-clock-value';
 import { useRecentFix } from '../../state/use-recent-fix';
+import { Button } from '../../ui/button';
 import { Card, ListCard } from '../../ui/card';
 import { ContourLines } from '../../ui/contour-lines';
 import { ListRow } from '../../ui/list-row';
+import { Notice } from '../../ui/notice';
 import { ZoneScore } from '../../ui/score';
 import { Section } from '../../ui/section';
 import { Text } from '../../ui/text';
@@ -51,6 +57,7 @@ export function Welcome({ isLocked }: { isLocked: boolean }): ReactElement {
   const { unrated } = useMessages(readingMessages);
   const lang = useLang();
   const submitMessage = useSubmitMessage();
+  const isOnline = useAppStore(createNetworkStore, (network) => network.isOnline);
   const atlas = useAtlas();
   const fix = useRecentFix();
   const now = new Date(useClockValue((instant) => Math.floor(instant.getTime() / MINUTE_MS) * MINUTE_MS));
@@ -70,7 +77,12 @@ export function Welcome({ isLocked }: { isLocked: boolean }): ReactElement {
         </View>
         {reading?.kind === 'inside' && <ZoneScore zone={reading.zone} period={period} />}
       </Card>
-      {!isLocked && (
+      {!isLocked && !isOnline && (
+        <Notice tone="info" icon={WifiOff} title={t.offlineTitle} body={t.offlineBody}>
+          <Button variant="secondary" label={t.openGuides} onPress={() => router.navigate('/guides')} />
+        </Notice>
+      )}
+      {!isLocked && isOnline && (
         <Section title={t.suggestionsTitle} footnote={t.welcomeBody}>
           <ListCard>
             {listSuggestions(reading, now).map((suggestion) => {
