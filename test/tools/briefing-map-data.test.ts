@@ -81,6 +81,10 @@ describe.skipIf(!mapPack.manifest)('with map data', () => {
     expect(getFactText('Is it safe here?', SHATILI)).toContain('The border with Russia is within 5 km');
   });
 
+  test('a hospital across the state border is not presented as the quickest to reach', () => {
+    expect(getFactText('Nearest hospital', SHATILI)).toContain('another place may be quicker to reach');
+  });
+
   test('a distance across the state border comes with a warning', () => {
     expect(getFactText('How far is Stepantsminda?', SHATILI)).toContain('crosses a state border');
   });

@@ -48,6 +48,8 @@ test.each([
   ['Are the dogs dangerous?', 'has rabies'],
   ['Where should I not go at night?', 'Take most care at night here: Narikala'],
   ['Where can I buy a sim card?', 'SIM'],
+  ['can i call 112 without a sim', 'I do not know whether 112 connects without a SIM'],
+  ['Can I go to Koruldi Lakes on my own?', 'Do not hike alone'],
   ['Any protests?', 'Parliament'],
   ['Do I need insurance?', '30,000'],
   ['Are marshrutkas safe?', 'Marshrutka minibuses'],

@@ -10,6 +10,7 @@ import { formatDistance, formatGeorgiaTime } from '../../text/format';
 import type { Period } from '../../time/period';
 import type { NamedLocation } from '../locations/named-locations';
 import { createMapAction, createScreenAction } from './actions';
+import { findAdvicePoints } from './guide-findings';
 import { createFindings, type Findings, formatList, type Inquiry, mergeFindings } from './inquiry';
 import { areaMessages } from './messages/area';
 
@@ -116,10 +117,14 @@ function describeLocation(inquiry: Inquiry, location: NamedLocation): Findings {
   if ('zones' in location) return describeZoneGroup(inquiry, name, location.zones);
   if (location.kind === 'zone') return describeZone(inquiry, location.zone, location.position);
   const isInZone = inquiry.atlas.readArea(location.position, inquiry.period).kind === 'inside';
+  const sight = location.kind === 'place' ? location.place.sight : undefined;
+  // A question that mentions the mountains gets their article as well.
+  const needsHikingAdvice = sight?.kind === 'hike' && !inquiry.subjects.has('mountains');
   return mergeFindings(
     createFindings([location.kind === 'mapped' && isInZone && t.surroundingZone(name)]),
     describePosition(inquiry, location.position, t.unrated(name)),
-    createFindings([location.kind === 'place' && location.place.sight?.isDaylightOnly && t.daylightOnly]),
+    createFindings([sight?.isDaylightOnly && t.daylightOnly]),
+    needsHikingAdvice && findAdvicePoints(inquiry, 'hike alone'),
   );
 }
 

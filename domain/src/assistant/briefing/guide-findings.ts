@@ -59,12 +59,13 @@ export function findTaxiSafetyFacts({ content, lang }: Inquiry): Findings {
   );
 }
 
-export function findNumberFacts({ content, lang }: Inquiry): Findings {
+export function findNumberFacts({ content, lang, subjects }: Inquiry): Findings {
   const others = content.emergencyNumbers
     .filter(({ number }) => number !== EMERGENCY_NUMBER)
     .slice(0, MAX_OTHER_NUMBERS);
   return createFindings(
     [
+      subjects.has('simCard') && guideMessages[lang].callWithoutSim,
       formatList(
         guideMessages[lang].numbers,
         others.map(({ label, number }) => `${label[lang]}: ${formatPhone(number)}`),

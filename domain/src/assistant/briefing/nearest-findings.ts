@@ -137,11 +137,13 @@ export function findNearestFacts(inquiry: Inquiry, askedCategory: PlaceCategory 
         : `${CATEGORY_NAMES[place.category][lang]}: `) + formatPlace(inquiry, place, origin),
   );
   const isUrgent = category === 'police' || category === 'hospital';
+  const hasBlockedLine = places.some((place) => planStraightWalk(atlas, origin, place).kind === 'refused');
   return createFindings(
     [
       places.every((place) => getDistance(origin, place) > MAX_CLOSE_DISTANCE_M) && t.noneClose,
       lines.length > 0 &&
         formatList(t.heading(category ? t.nearest[category] : t.helpPoints, location?.name[lang]), lines),
+      hasBlockedLine && t.longerByRoad,
       getBorderWarning(inquiry, origin),
       isUrgent && t.emergency,
       category === 'pharmacy' && t.checkHours,

@@ -21,6 +21,8 @@ export const guideMessages = defineMessages({
     noEmbassy: 'I have no confirmed embassy contact for that country. Check its foreign ministry’s website.',
     noLiveNews: 'I have no live news, so I cannot tell you what is happening today.',
     noVenues: 'I have no list of bars or clubs to recommend.',
+    callWithoutSim:
+      'I do not know whether 112 connects without a SIM card. Try it, and if it fails, ask anyone nearby to call.',
     simAtAirport: 'I only know how to get a SIM card at the airport.',
     time: (time: string) => `It is ${time}.`,
     checkIn:
@@ -53,6 +55,8 @@ export const guideMessages = defineMessages({
       'ამ ქვეყნის საელჩოს დადასტურებული კონტაქტი არ მაქვს. ნახეთ მისი საგარეო საქმეთა სამინისტროს საიტი.',
     noLiveNews: 'მიმდინარე ამბები არ მაქვს, ამიტომ ვერ გეტყვით, დღეს რა ხდება.',
     noVenues: 'ბარებისა და კლუბების სია არ მაქვს, რომ რომელიმე გირჩიოთ.',
+    callWithoutSim:
+      'არ ვიცი, SIM-ბარათის გარეშე 112-ზე ზარი გავა თუ არა. სცადეთ, და თუ არ გამოვა, ახლოს მყოფს სთხოვეთ, დარეკოს.',
     simAtAirport: 'მხოლოდ ის ვიცი, როგორ იშოვოთ SIM-ბარათი აეროპორტში.',
     time: (time) => `ახლა არის ${time}.`,
     checkIn:
@@ -87,6 +91,8 @@ export const guideMessages = defineMessages({
       'Подтверждённых контактов посольства этой страны у меня нет. Посмотрите сайт её министерства иностранных дел.',
     noLiveNews: 'Свежих новостей у меня нет, поэтому я не знаю, что происходит сегодня.',
     noVenues: 'Списка баров и клубов, которые можно посоветовать, у меня нет.',
+    callWithoutSim:
+      'Я не знаю, пройдёт ли звонок на 112 без SIM-карты. Попробуйте, а если не получится, попросите позвонить любого человека рядом.',
     simAtAirport: 'Я знаю только, как получить SIM-карту в аэропорту.',
     time: (time) => `Сейчас ${time}.`,
     checkIn:

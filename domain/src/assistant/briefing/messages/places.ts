@@ -14,6 +14,7 @@ export const placeMessages = defineMessages({
     heading: (nearest: string, origin: string | undefined) =>
       `${nearest} that I know, in a straight line from ${origin ?? 'you'}:`,
     noneClose: 'I know of none close by. There may be one that is not on our map, so ask locally.',
+    longerByRoad: 'The road can be several times longer, so another place may be quicker to reach.',
     hoursUnknown: 'hours unknown',
     checkHours: 'Places close and hours change, so check before you go far.',
     emergency: 'In an emergency, call 112.',
@@ -43,6 +44,7 @@ export const placeMessages = defineMessages({
     heading: (nearest, origin) =>
       `${nearest} ჩვენს რუკაზე (${origin ? `სწორი ხაზით; ათვლის წერტილი: ${origin}` : 'თქვენგან სწორი ხაზით'}):`,
     noneClose: 'ახლომახლო არცერთი ვიცი. შეიძლება ჩვენს რუკაზე არ იყოს, ამიტომ ადგილობრივებს ჰკითხეთ.',
+    longerByRoad: 'გზა შეიძლება რამდენჯერმე გრძელი იყოს, ამიტომ სხვაგან შესაძლოა უფრო სწრაფად მიხვიდეთ.',
     hoursUnknown: 'საათები უცნობია',
     checkHours: 'სამუშაო საათები იცვლება, ამიტომ შორს წასვლამდე გადაამოწმეთ.',
     emergency: 'გადაუდებელ შემთხვევაში დარეკეთ 112-ზე.',
@@ -73,6 +75,8 @@ export const placeMessages = defineMessages({
     heading: (nearest, origin) =>
       `${nearest} на нашей карте (${origin ? `по прямой; точка отсчёта: ${origin}` : 'по прямой от вас'}):`,
     noneClose: 'Поблизости я ничего такого не знаю. На нашей карте есть не всё, поэтому спросите у местных.',
+    longerByRoad:
+      'По дороге может выйти в несколько раз дальше, и до другого места вы, возможно, доберётесь быстрее.',
     hoursUnknown: 'часы работы неизвестны',
     checkHours: 'Часы работы меняются, поэтому уточните их, прежде чем идти далеко.',
     emergency: 'В экстренном случае звоните 112.',
