@@ -40,6 +40,11 @@ test('Show on map opens the nearest clinic on the Map tab', async () => {
   await app.expectText('Mestia Hospital');
 });
 
+test("the nearest hospital's distance is labelled as a straight line without scrolling", async () => {
+  const { page } = await openApp({ path: '/clinics', device: { position: { lat: 42.6587, lng: 45.1574 } } });
+  await expectUi(page.getByText('Distances are in a straight line').first()).toBeInViewport();
+});
+
 test('a full-screen phrase fits its longest word on one line and keeps the screen awake', async () => {
   const app = await openApp({ path: '/phrases/raped', viewport: { width: 320, height: 568 } });
   const largeText = app.page.getByTestId('large-georgian-text');

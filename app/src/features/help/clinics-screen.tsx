@@ -42,7 +42,7 @@ export function ClinicsScreen(): ReactElement {
     >
       {!fix && <PositionNotice />}
       {nearestHospital && (
-        <Section title={t.nearestHospital}>
+        <Section title={t.nearestHospital} footnote={t.straightLine}>
           <ClinicCard clinic={nearestHospital} />
         </Section>
       )}
