@@ -105,6 +105,14 @@ test('an invalid form names each problem', async () => {
     await expectText(error);
 });
 
+test('saving a corrected place replaces the "Not saved" toast', async () => {
+  const app = await openAsContributor('/my-places/new');
+  await app.pressButton(/^Save$/);
+  await app.expectText('Not saved');
+  await submitPlaceForm(app);
+  await expectUi(app.page.getByRole('alert').filter({ hasText: /saved/i })).toHaveText('Saved on this phone');
+});
+
 test('after Premium ends she can still open and delete her place', async () => {
   const app = await openAsContributor('/my-places');
   await saveContribution(app.otherInstall, PLACE);

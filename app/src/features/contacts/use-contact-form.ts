@@ -83,6 +83,7 @@ export function useContactForm(existingContact?: TrustedContact): ContactForm {
     canChangePrimary: otherContacts.length > 0 && !initialDraft.isPrimary,
     updateDraft: (changes) => setDraft((current) => ({ ...current, ...changes })),
     async saveDraft() {
+      const isRetry = isSubmitted;
       setSubmitted(true);
       if (!name.ok || !phone.ok || !travellerName.ok || errors.phone || errors.hasConsent) {
         // The invalid field can be scrolled out of view or behind the keyboard.
@@ -99,6 +100,8 @@ export function useContactForm(existingContact?: TrustedContact): ContactForm {
       if (!(await syncContacts(upsertContact(contacts, contact), common.save))) return false;
       settings.setSetting('travellerName', travellerName.value);
       saveContact(contact);
+      // Replaces the toast of the failed attempt, which would otherwise stay on the next screen.
+      if (isRetry) showToast(t.saved, 'success');
       return true;
     },
   };

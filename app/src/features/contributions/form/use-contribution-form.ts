@@ -96,11 +96,14 @@ export function useContributionForm({ formRoute, entryId, getInitialDraft }: For
     },
 
     saveAndClose() {
+      const isRetry = isSubmitted;
       setSubmitted(true);
       // The invalid field can be scrolled out of view or behind the keyboard.
       if (!content.success) return showToast(t.notSaved);
       if (!canContribute) return openForm(formRoute);
       saveContribution(contributionId, content.data);
+      // Replaces the toast of the failed attempt, which would otherwise stay on the next screen.
+      if (isRetry) showToast(t.saved, 'success');
       closeForm();
     },
 
