@@ -48,7 +48,7 @@ describe('in Russian, landing in Kutaisi at 03:00 with no SIM', () => {
     await pressButton('Дойти до помощи');
     await expectText('обратитесь к персоналу');
     await expectText(/в терминале/);
-    await expectUi(page.getByText('Ближайшее известное место')).toHaveCount(0);
+    await expectUi(page.getByText('Где могут быть люди')).toHaveCount(0);
   });
 
   test('her typed address gives a card for the driver and a fair fare', async () => {

@@ -72,6 +72,25 @@ test('in the mountains, Walk to help gives a direction and says that it is a str
   await expectText('5 km south of here, in a straight line');
 });
 
+test('in the mountains, Walk to help tells her not to leave the trail', async () => {
+  const { pressButton, expectText } = await openOfflineApp({ device: { position: ABOVE_MESTIA } });
+  await pressButton('Walk to help');
+  await expectText('Do not leave the road or trail');
+});
+
+test.skipIf(!hasStreets).each([
+  ['/where-am-i', 'I am here: Chalaadi Glacier'],
+  ['/walk-to-help', 'Where there may be people'],
+])('on a small phone, the Russian border notice of %s leaves %j in view', async (path, expectedText) => {
+  const { page, expectText } = await openApp({
+    path,
+    viewport: { width: 320, height: 640 },
+    device: { position: { lat: 43.1215, lng: 42.7135 } },
+  });
+  await expectText('Russian border within 5 km');
+  await expectUi(page.getByText(expectedText)).toBeInViewport();
+});
+
 test('inside an occupied territory, Walk to help gives no direction', async () => {
   const { page, pressButton, expectText } = await openOfflineApp({ device: { position: SUKHUMI } });
   await pressButton('Walk to help');
@@ -97,6 +116,25 @@ test('the way back follows her position to the door', async () => {
   await expectUi(page.getByTestId('walk-summary')).toContainText(' km');
   await setDevice({ position: STAY });
   await expectUi(page.getByTestId('walk-summary')).toContainText('You are almost there');
+});
+
+test.skipIf(!hasStreets)('the destination marker covers no label', async () => {
+  const { page } = await openApp({
+    path: '/way-back',
+    stored: { stay: { lat: 43.0445, lng: 42.7275, label: '' } },
+    device: { position: { lat: 43.075, lng: 42.715 } },
+  });
+  const map = page.getByRole('img', { name: 'Safety map' });
+  await map.getByText('Mestia').first().waitFor();
+  const countCoveredLabels = () =>
+    map.evaluate((element) => {
+      const marker = element.querySelector('[data-testid="map-selection"]').getBoundingClientRect();
+      return [...element.querySelectorAll('text')]
+        .map((label) => label.getBoundingClientRect())
+        .filter(({ left, right }) => left < marker.right && right > marker.left)
+        .filter(({ top, bottom }) => top < marker.bottom && bottom > marker.top).length;
+    });
+  expect(await countCoveredLabels()).toBe(0);
 });
 
 test.each([{ accuracyM: 1500 }, { fixAgeMinutes: 5 }])(

@@ -8,7 +8,8 @@ export const walkMessages = defineMessages({
     editorPlaces: 'From our list',
     unconfirmedPlaces: 'Unconfirmed, from a volunteer map',
     nearest: 'Nearest',
-    nearestKnownPlace: 'Nearest known place',
+    fallbackTitle: 'Where there may be people',
+    terrainNote: 'A mountain, a cliff or a river may be in the way. Do not leave the road or trail.',
     remoteTitle: 'We know of no help within 2 km',
     remoteBody:
       'Ask staff or other people near you first. If you are in danger or hurt, call 112, or ask someone to call, before you set out.',
@@ -63,7 +64,8 @@ export const walkMessages = defineMessages({
     editorPlaces: 'ჩვენი სიიდან',
     unconfirmedPlaces: 'დაუდასტურებელი, მოხალისეების რუკიდან',
     nearest: 'უახლოესი',
-    nearestKnownPlace: 'უახლოესი ცნობილი ადგილი',
+    fallbackTitle: 'სად შეიძლება იყოს ხალხი',
+    terrainNote: 'გზად შეიძლება მთა, კლდე ან მდინარე შეგხვდეთ. გზიდან ან ბილიკიდან ნუ გადაუხვევთ.',
     remoteTitle: '2 კმ-ის რადიუსში დახმარების ადგილი არ ვიცით',
     remoteBody:
       'ჯერ პერსონალს ან ახლოს მყოფ ადამიანებს მიმართეთ. თუ საფრთხეში ხართ ან დაშავდით, წასვლამდე დარეკეთ 112-ზე, ან სხვას სთხოვეთ დარეკვა.',
@@ -118,7 +120,8 @@ export const walkMessages = defineMessages({
     editorPlaces: 'Из нашего списка',
     unconfirmedPlaces: 'Не подтверждено, с волонтёрской карты',
     nearest: 'Ближе всего',
-    nearestKnownPlace: 'Ближайшее известное место',
+    fallbackTitle: 'Где могут быть люди',
+    terrainNote: 'На пути может быть гора, обрыв или река. Не сходите с дороги или тропы.',
     remoteTitle: 'Мы не знаем, где найти помощь ближе 2 км',
     remoteBody:
       'Сначала обратитесь к персоналу или людям рядом. При опасности или травме позвоните 112 или попросите кого-нибудь позвонить.',

@@ -10,7 +10,6 @@ import { useAtlas } from '../../state/atlas-loader';
 import { createLocationStore } from '../../state/location-store';
 import { useClockValue } from '../../state/use-clock-value';
 import { Notice } from '../../ui/notice';
-import { RussianBorderNotice } from '../../widgets/russian-border-notice';
 
 function FixNotices({ fix }: { fix: Fix }): ReactElement {
   const lang = useLang();
@@ -20,7 +19,6 @@ function FixNotices({ fix }: { fix: Fix }): ReactElement {
     <>
       {caveats !== '' && <Notice tone="warning" body={caveats} />}
       {atlas && <OccupiedNotice reading={atlas.readArea(fix, 'day')} />}
-      <RussianBorderNotice position={fix} />
     </>
   );
 }

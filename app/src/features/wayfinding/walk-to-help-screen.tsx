@@ -18,6 +18,7 @@ import { Section } from '../../ui/section';
 import { Spinner } from '../../ui/spinner';
 import { Text } from '../../ui/text';
 import { EmergencyCallButton } from '../../widgets/emergency-call-button';
+import { RussianBorderNotice } from '../../widgets/russian-border-notice';
 import { DataAgeNote } from './data-age-note';
 import { formatStraightLine } from './guidance-text';
 import { HelpSection } from './help-section';
@@ -66,7 +67,7 @@ function HelpOptions({ atlas, origin }: { atlas: Atlas; origin: LatLng }): React
         {isRemote && <Notice tone="warning" title={t.remoteTitle} body={t.remoteBody} />}
         {currentZone && <Notice tone="info" title={currentZone.name[lang]} body={currentZone.notes[lang]} />}
         {fallbackLandmark && (
-          <Section title={t.nearestKnownPlace}>
+          <Section title={t.fallbackTitle} footnote={t.terrainNote}>
             <ListCard>
               <ListRow
                 icon={Compass}
@@ -93,6 +94,7 @@ function HelpOptions({ atlas, origin }: { atlas: Atlas; origin: LatLng }): React
           nearestOption={nearestOption}
           onOpen={openWalk}
         />
+        <RussianBorderNotice position={origin} />
         <DataAgeNote />
       </MapPanel>
     </>

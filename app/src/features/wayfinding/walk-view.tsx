@@ -7,6 +7,7 @@ import { walkMessages } from '../../i18n/walk';
 import { useFreshFix } from '../../state/use-recent-fix';
 import { FixedArea } from '../../ui/large-text';
 import { Notice } from '../../ui/notice';
+import { RussianBorderNotice } from '../../widgets/russian-border-notice';
 import { DataAgeNote } from './data-age-note';
 import { MapPanel } from './map-panel';
 import { NextTurn } from './next-turn';
@@ -74,6 +75,7 @@ export function WalkView({
             body={walk.distanceM > MAX_WALK_DISTANCE_M ? t.tooFarBody : t.straightBody}
           />
         )}
+        {origin && <RussianBorderNotice position={origin} />}
         {routeByProfile && (
           <ProfileChoice routeByProfile={routeByProfile} profile={profile} onChange={setProfile} />
         )}

@@ -13,6 +13,7 @@ import { Button } from '../../ui/button';
 import { Screen } from '../../ui/screen';
 import { Section } from '../../ui/section';
 import { EmergencyCallButton } from '../../widgets/emergency-call-button';
+import { RussianBorderNotice } from '../../widgets/russian-border-notice';
 import { GeorgianAddress } from './georgian-address';
 import { PositionNotices } from './position-notices';
 import { PositionPrompt } from './position-prompt';
@@ -57,6 +58,7 @@ export function WhereAmIScreen(): ReactElement {
       ) : (
         <StreetQuestion />
       )}
+      {lastFix && <RussianBorderNotice position={lastFix} />}
       {hasRecentFix && (
         <Button
           variant="secondary"
