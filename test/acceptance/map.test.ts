@@ -33,7 +33,7 @@ async function openMap(options: OpenAppOptions = {}) {
 
 test('acceptance 1: Night changes the zone colours to their night scores', async () => {
   const { page } = await openMap();
-  const badge = page.getByTestId(`score-${sololaki.id}`).locator('rect');
+  const badge = page.getByTestId(`score-${sololaki.id}`);
   await expectUi(badge).toHaveAttribute('fill', SCORE_FILLS[sololaki.dayScore]);
   const dayFills = await page.getByTestId('zone-fills').innerHTML();
 

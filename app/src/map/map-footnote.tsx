@@ -1,7 +1,7 @@
 import type { Viewport } from '@travel-safety/domain/map/camera';
 import { getMetresPerPixel } from '@travel-safety/domain/map/projection';
 import { formatDistance } from '@travel-safety/domain/text/format';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useLang } from '../i18n/language-context';
 import { Text } from '../ui/text';
@@ -16,19 +16,29 @@ function roundDownToStep(value: number): number {
   return ([5, 2].find((step) => step * power <= value) ?? 1) * power;
 }
 
-/** The scale bar, and the credit that OpenStreetMap's licence requires on every map. */
-export function MapFootnote({ viewport }: { viewport: Viewport }): ReactElement {
+const Footnote = memo(function Footnote({
+  distanceM,
+  barWidth,
+}: {
+  distanceM: number;
+  barWidth: number;
+}): ReactElement {
   const styles = useStyles();
-  const metresPerPixel = getMetresPerPixel(viewport.lat, viewport.zoom);
-  const distanceM = roundDownToStep(MAX_BAR_WIDTH * metresPerPixel);
   return (
     <View style={styles.footnote}>
-      <View style={[styles.bar, { width: distanceM / metresPerPixel }]} />
+      <View style={[styles.bar, { width: barWidth }]} />
       <Text variant="caption" color="textMuted" maxFontSizeMultiplier={1}>
         {formatDistance(distanceM, useLang())} · © OpenStreetMap
       </Text>
     </View>
   );
+});
+
+/** The scale bar, and the credit that OpenStreetMap's licence requires on every map. */
+export function MapFootnote({ viewport }: { viewport: Viewport }): ReactElement {
+  const metresPerPixel = getMetresPerPixel(viewport.lat, viewport.zoom);
+  const distanceM = roundDownToStep(MAX_BAR_WIDTH * metresPerPixel);
+  return <Footnote distanceM={distanceM} barWidth={Math.round(distanceM / metresPerPixel)} />;
 }
 
 const useStyles = createStyleHook(({ colors }) => ({

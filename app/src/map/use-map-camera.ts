@@ -1,5 +1,6 @@
 import { type Camera, clampCamera, type Size, type Viewport } from '@travel-safety/domain/map/camera';
-import { useCallback, useLayoutEffect, useMemo, useRef, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
+import { useStableCallback } from '../ui/use-stable-callback';
 
 export interface MapCamera {
   /** `null` until the map has been measured. */
@@ -25,11 +26,7 @@ export function useMapCamera(getInitialCamera: (size: Size) => Camera): MapCamer
     [camera, layout],
   );
 
-  const viewportRef = useRef(viewport);
-  useLayoutEffect(() => {
-    viewportRef.current = viewport;
-  }, [viewport]);
-  const getViewport = useCallback(() => viewportRef.current, []);
+  const getViewport = useStableCallback(() => viewport);
 
   const moveTo = useCallback((target: Camera) => {
     setCamera(target);

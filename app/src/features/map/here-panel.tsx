@@ -26,8 +26,6 @@ import { createStyleHook, sizes, spacing } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 import { useIsNearRussianBorder } from '../../widgets/russian-border-notice';
 
-const Ornament = memo(ContourLines);
-
 interface SummaryRowProps {
   badge?: ReactElement;
   overline?: string;
@@ -158,7 +156,7 @@ export const HerePanel = memo(function HerePanel({
 
   return (
     <View style={styles.panel}>
-      <Ornament />
+      <ContourLines />
       <FixedArea>
         {children !== undefined && <View style={styles.extraRow}>{children}</View>}
         {renderSummary()}

@@ -38,11 +38,12 @@ export function listControlBoxes({ width, height }: Size, topInset: number): Lab
   ];
 }
 
-const ScoreScale = memo(function ScoreScale(): ReactElement {
+const LegendButton = memo(function LegendButton({ onPress }: { onPress(): void }): ReactElement {
+  const t = useMessages(mapMessages);
   const words = useMessages(scoreWords);
   const styles = useStyles();
   return (
-    <>
+    <Touchable aria-label={t.legend} onPress={() => onPress()} style={[styles.floating, styles.legend]}>
       <View style={styles.steps}>
         {SCORES.map((score) => (
           <Text
@@ -65,7 +66,7 @@ const ScoreScale = memo(function ScoreScale(): ReactElement {
           </Text>
         ))}
       </View>
-    </>
+    </Touchable>
   );
 });
 
@@ -121,7 +122,6 @@ export const MapControls = memo(function MapControls({
   onOpenLegend,
   ...buttonProps
 }: MapControlsProps): ReactElement | null {
-  const t = useMessages(mapMessages);
   const styles = useStyles();
   if (!viewport) return null;
   if (viewport.height < MIN_HEIGHT_FOR_BUTTONS) {
@@ -134,13 +134,7 @@ export const MapControls = memo(function MapControls({
   return (
     <>
       <View style={styles.leftColumn}>
-        <Touchable
-          aria-label={t.legend}
-          onPress={() => onOpenLegend()}
-          style={[styles.floating, styles.legend]}
-        >
-          <ScoreScale />
-        </Touchable>
+        <LegendButton onPress={onOpenLegend} />
         <MapFootnote viewport={viewport} />
       </View>
       <CameraButtons

@@ -3,7 +3,7 @@ import { isFreshFix } from '@travel-safety/domain/geo/fix-quality';
 import { isAbroad } from '@travel-safety/domain/map/abroad';
 import type { Atlas } from '@travel-safety/domain/map/atlas';
 import type { Camera } from '@travel-safety/domain/map/camera';
-import { useCallback, useEffect, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { useMessages } from '../../i18n/language-context';
 import { mapMessages } from '../../i18n/map';
 import { type MapCamera, useMapCamera } from '../../map/use-map-camera';
@@ -12,6 +12,7 @@ import { useAtlas } from '../../state/atlas-loader';
 import { createLocationStore } from '../../state/location-store';
 import { useRecentFix } from '../../state/use-recent-fix';
 import { showToast } from '../../ui/toast';
+import { useStableCallback } from '../../ui/use-stable-callback';
 
 const NEIGHBOURHOOD_ZOOM = 14.5;
 const CENTRAL_TBILISI: Camera = { lat: 41.7025, lng: 44.799, zoom: 13.6 };
@@ -41,7 +42,7 @@ export function useHomeCamera(): { camera: MapCamera; showMyLocation(): Promise<
     if (hasOpenedOnFixRef.current !== (fixCamera !== null)) moveTo(fixCamera ?? CENTRAL_TBILISI);
   }, [atlas, fix, hasMoved, moveTo]);
 
-  const showMyLocation = useCallback(async (): Promise<void> => {
+  const showMyLocation = useStableCallback(async (): Promise<void> => {
     const location = getStore(createLocationStore).getState();
     if (location.permission === 'denied') return system.openSettings();
     const currentFix = fix ?? (await location.acquireFix());
@@ -49,7 +50,7 @@ export function useHomeCamera(): { camera: MapCamera; showMyLocation(): Promise<
     const fixCamera = getFixCamera(atlas, currentFix);
     if (!fixCamera) return showToast(t.abroadTitle);
     moveTo({ ...fixCamera, zoom: Math.max(fixCamera.zoom, getViewport()?.zoom ?? 0) });
-  }, [getStore, system, clock, atlas, fix, t, moveTo, getViewport]);
+  });
 
   return { camera, showMyLocation };
 }

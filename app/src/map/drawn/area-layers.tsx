@@ -7,34 +7,29 @@ import { G, Path } from 'react-native-svg';
 import { useMapPalette } from '../../ui/map-theme';
 import { getOccupiedStyle } from '../map-style';
 import { MARKER_INK, POSITION_COLOR } from '../pin-artwork';
+import { type DrawingFrame, toDrawingPoint } from './drawing-frame';
+import { ScenePath } from './scene-path';
 import { buildSvgPath } from './svg-path';
 
-export function OccupiedLayer({ scene }: { scene: Scene }): ReactElement | null {
-  const { fill, outline, width } = getOccupiedStyle(scene.viewport.zoom, useMapPalette());
+export function OccupiedLayer({ scene, frame }: { scene: Scene; frame: DrawingFrame }): ReactElement | null {
+  const { fill, outline, width } = getOccupiedStyle(frame.zoom, useMapPalette());
   if (scene.occupiedAreas.length === 0) return null;
   const batches = scene.occupiedAreas.map((areaOutline) => [areaOutline]);
-  const { data, transform, scale } = buildSvgPath(batches, OUTLINE_UNIT_ZOOM, scene.viewport, true);
-  return (
-    <Path
-      d={data}
-      transform={transform}
-      fill={fill}
-      stroke={outline}
-      strokeWidth={width / scale}
-      strokeLinejoin="round"
-    />
-  );
+  const path = buildSvgPath(batches, OUTLINE_UNIT_ZOOM, frame, true);
+  return <ScenePath {...path} fill={fill} stroke={outline} strokeWidth={width} strokeLinejoin="round" />;
 }
 
 export function RouteLayer({
   route,
   viewport,
+  frame,
 }: {
   route: readonly LatLng[];
   viewport: Viewport;
+  frame: DrawingFrame;
 }): ReactElement {
   const data = route
-    .map((position) => toScreenPoint(viewport, position))
+    .map((position) => toDrawingPoint(frame, toScreenPoint(viewport, position)))
     .map(({ x, y }, index) => `${index === 0 ? 'M' : 'L'}${x.toFixed(1)} ${y.toFixed(1)}`)
     .join('');
   return (

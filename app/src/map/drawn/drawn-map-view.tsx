@@ -1,9 +1,9 @@
 import { MAX_ZOOM, MIN_ZOOM } from '@travel-safety/domain/map/camera';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import type { MapViewProps } from '../map-view-props';
+import { GestureSurface } from './gesture-surface';
 import { PositionMarker, SelectionMarker } from './point-markers';
 import { SceneDrawing } from './scene-drawing';
 import { type LiveCamera, toCamera, toLiveCamera, useLiveCamera } from './use-live-camera';
@@ -39,23 +39,20 @@ export function DrawnMapView(props: MapViewProps): ReactElement {
   const sceneStyle = getCameraStyle(toLiveCamera(viewport), anchorCamera);
 
   return (
-    <GestureHandlerRootView style={StyleSheet.absoluteFill}>
-      <GestureDetector gesture={Gesture.Race(moveGesture, pressGesture)}>
-        <View testID="drawn-map" collapsable={false} style={styles.frame}>
-          <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.content, liveStyle]}>
-            <View style={[StyleSheet.absoluteFill, sceneStyle]}>
-              <SceneDrawing scene={scene} period={period} route={route} />
-              {fix && <PositionMarker fix={fix} viewport={viewport} />}
-              {selectedPoint && <SelectionMarker position={selectedPoint} viewport={viewport} />}
-            </View>
-          </Animated.View>
+    <View testID="drawn-map" style={[StyleSheet.absoluteFill, styles.frame]}>
+      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.content, liveStyle]}>
+        <View style={[StyleSheet.absoluteFill, sceneStyle]}>
+          <SceneDrawing scene={scene} period={period} route={route} />
+          {fix && <PositionMarker fix={fix} viewport={viewport} />}
+          {selectedPoint && <SelectionMarker position={selectedPoint} viewport={viewport} />}
         </View>
-      </GestureDetector>
-    </GestureHandlerRootView>
+      </Animated.View>
+      <GestureSurface moveGesture={moveGesture} pressGesture={pressGesture} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  frame: { flex: 1, overflow: 'hidden' },
+  frame: { overflow: 'hidden' },
   content: { pointerEvents: 'none' },
 });

@@ -1,4 +1,4 @@
-import { memo, type ReactElement, useId } from 'react';
+import { memo, type ReactElement, useId, useMemo } from 'react';
 import { View } from 'react-native';
 import Svg from 'react-native-svg';
 import { useMapPalette } from '../../ui/map-theme';
@@ -6,6 +6,7 @@ import { getBackgroundColor } from '../map-style';
 import type { MapViewProps } from '../map-view-props';
 import { OccupiedLayer, RouteLayer } from './area-layers';
 import { GroundLayers, NetworkLayers } from './base-layers';
+import { getDrawingFrame } from './drawing-frame';
 import { LabelLayer, PinLayer, ScoreBadgeLayer } from './symbol-layers';
 import { groupZones, ZoneEdgeLayer, ZoneFillLayer } from './zone-layers';
 
@@ -17,22 +18,24 @@ export const SceneDrawing = memo(function SceneDrawing({
 }: Pick<MapViewProps, 'scene' | 'period' | 'route'>): ReactElement {
   const palette = useMapPalette();
   const backgroundColor = getBackgroundColor(scene, palette);
-  const zoneGroups = groupZones(scene, period, palette, useId());
-  const { margin, viewport } = scene;
+  const { margin, viewport, layers, labels } = scene;
+  const frame = useMemo(() => getDrawingFrame(viewport), [viewport]);
+  const zoneGroups = groupZones(scene.zones, frame, period, palette, useId());
   const width = viewport.width + 2 * margin;
   const height = viewport.height + 2 * margin;
+  const viewBox = `${-frame.offset.x - margin} ${-frame.offset.y - margin} ${width} ${height}`;
   return (
     <View style={{ position: 'absolute', left: -margin, top: -margin, width, height, backgroundColor }}>
-      <Svg width={width} height={height} viewBox={`${-margin} ${-margin} ${width} ${height}`}>
-        <GroundLayers scene={scene} />
+      <Svg width={width} height={height} viewBox={viewBox}>
+        <GroundLayers layers={layers} frame={frame} />
         <ZoneFillLayer groups={zoneGroups} />
-        <NetworkLayers scene={scene} />
+        <NetworkLayers layers={layers} frame={frame} />
         <ZoneEdgeLayer groups={zoneGroups} />
-        <OccupiedLayer scene={scene} />
-        {route && <RouteLayer route={route} viewport={viewport} />}
-        <LabelLayer labels={scene.labels} />
-        <ScoreBadgeLayer labels={scene.labels} period={period} />
-        <PinLayer pins={scene.pins} />
+        <OccupiedLayer scene={scene} frame={frame} />
+        {route && <RouteLayer route={route} viewport={viewport} frame={frame} />}
+        <LabelLayer labels={labels} frame={frame} />
+        <ScoreBadgeLayer labels={labels} frame={frame} period={period} />
+        <PinLayer pins={scene.pins} frame={frame} />
       </Svg>
     </View>
   );

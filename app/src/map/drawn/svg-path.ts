@@ -1,14 +1,13 @@
-import { createScreenTransform, type Viewport } from '@travel-safety/domain/map/camera';
+import type { Point } from '@travel-safety/domain/map/planar';
+import type { DrawingFrame } from './drawing-frame';
 
 /** Lines or rings, each as `[x0, y0, x1, y1, …]`. */
 type Batch = readonly { coordinates: number[] }[];
 
-export type Matrix = [number, number, number, number, number, number];
-
-export interface SvgPath {
+/** `x` and `y` are the point of the drawing frame that `data` is relative to. */
+export interface SvgPath extends Point {
   data: string;
-  transform: Matrix;
-  /** Screen pixels for each unit of `data`. Divide a stroke width by it. */
+  /** Screen pixels for each unit of `data`. */
   scale: number;
 }
 
@@ -50,15 +49,14 @@ function getRelativePath(batch: Batch, isClosed: boolean): string {
 export function buildSvgPath(
   batches: readonly Batch[],
   unitZoom: number,
-  viewport: Viewport,
+  { zoom, origin }: DrawingFrame,
   isClosed: boolean,
 ): SvgPath {
-  const [originX, originY] = getStart(batches[0]);
+  const [startX, startY] = getStart(batches[0]);
   const parts = batches.map((batch) => {
     const [x, y] = getStart(batch);
-    return `M${x - originX} ${y - originY}${getRelativePath(batch, isClosed)}`;
+    return `M${x - startX} ${y - startY}${getRelativePath(batch, isClosed)}`;
   });
-  const scale = 2 ** (viewport.zoom - unitZoom);
-  const { x, y } = createScreenTransform(viewport, unitZoom)({ x: originX, y: originY });
-  return { data: parts.join(''), transform: [scale, 0, 0, scale, x, y], scale };
+  const scale = 2 ** (zoom - unitZoom);
+  return { data: parts.join(''), x: startX * scale - origin.x, y: startY * scale - origin.y, scale };
 }

@@ -1,7 +1,8 @@
 import { toPosition, type Viewport, zoomCameraAt } from '@travel-safety/domain/map/camera';
 import { getPointDistance, type Point } from '@travel-safety/domain/map/planar';
-import { useRef } from 'react';
+import { useMemo, useRef } from 'react';
 import { type ComposedGesture, Gesture } from 'react-native-gesture-handler';
+import { useStableCallback } from '../../ui/use-stable-callback';
 import { DOUBLE_TAP_INTERVAL_MS, type MapViewProps } from '../map-view-props';
 
 const MAX_TAP_MOVEMENT = 12;
@@ -11,7 +12,7 @@ const MAX_DOUBLE_TAP_DISTANCE = 40;
 export function usePressGesture(props: MapViewProps, getLiveViewport: () => Viewport): ComposedGesture {
   const lastTapRef = useRef<(Point & { timeMs: number }) | null>(null);
 
-  function handleTap({ x, y }: Point): void {
+  const handleTap = useStableCallback(({ x, y }: Point) => {
     const tap = { x, y, timeMs: performance.now() };
     const lastTap = lastTapRef.current;
     const isDoubleTap =
@@ -22,13 +23,19 @@ export function usePressGesture(props: MapViewProps, getLiveViewport: () => View
     if (!isDoubleTap) return props.onPress(toPosition(getLiveViewport(), tap));
     props.onPressCancel?.();
     props.onMoveRequest(zoomCameraAt(getLiveViewport(), tap, 1));
-  }
+  });
 
-  return Gesture.Race(
-    Gesture.Tap().runOnJS(true).maxDistance(MAX_TAP_MOVEMENT).onStart(handleTap),
-    Gesture.LongPress()
-      .runOnJS(true)
-      // Without a long-press action, a slow tap is still a tap.
-      .onStart((point) => (props.onLongPress ?? props.onPress)(toPosition(getLiveViewport(), point))),
+  // Without a long-press action, a slow tap is still a tap.
+  const handleLongPress = useStableCallback((point: Point) =>
+    (props.onLongPress ?? props.onPress)(toPosition(getLiveViewport(), point)),
+  );
+
+  return useMemo(
+    () =>
+      Gesture.Race(
+        Gesture.Tap().runOnJS(true).maxDistance(MAX_TAP_MOVEMENT).onStart(handleTap),
+        Gesture.LongPress().runOnJS(true).onStart(handleLongPress),
+      ),
+    [handleTap, handleLongPress],
   );
 }

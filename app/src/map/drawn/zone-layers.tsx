@@ -6,6 +6,8 @@ import { Fragment, type ReactElement } from 'react';
 import { ClipPath, G, Path } from 'react-native-svg';
 import type { MapPalette } from '../../ui/map-theme';
 import { getZoneEdgeScale, getZoneStyle, type ZoneStyle } from '../map-style';
+import type { DrawingFrame } from './drawing-frame';
+import { ScenePath } from './scene-path';
 import { buildSvgPath, type SvgPath } from './svg-path';
 
 const BAND_TO_EDGE_WIDTH_RATIO = 3.5;
@@ -15,13 +17,13 @@ interface ZoneGroup {
   id: string;
   path: SvgPath;
   style: ZoneStyle;
-  /** In the units of `path`. */
   edgeStrokeWidth: number;
 }
 
 /** `idPrefix` keeps the clip paths of two mounted maps apart. */
 export function groupZones(
-  { zones, viewport }: Scene,
+  zones: Scene['zones'],
+  frame: DrawingFrame,
   period: Period,
   palette: MapPalette,
   idPrefix: string,
@@ -33,10 +35,10 @@ export function groupZones(
       );
       if (!outlines[0]) return [];
       const batches = outlines.map((outline) => [outline]);
-      const path = buildSvgPath(batches, OUTLINE_UNIT_ZOOM, viewport, true);
+      const path = buildSvgPath(batches, OUTLINE_UNIT_ZOOM, frame, true);
       const style = getZoneStyle(outlines[0].area, period, palette);
       // Doubled, because the clip removes the outer half.
-      const edgeStrokeWidth = (2 * style.edgeWidth * getZoneEdgeScale(viewport.zoom)) / path.scale;
+      const edgeStrokeWidth = 2 * style.edgeWidth * getZoneEdgeScale(frame.zoom);
       return { id: `${idPrefix}-${score}-${isUncertain}`, path, style, edgeStrokeWidth };
     }),
   );
@@ -44,16 +46,7 @@ export function groupZones(
 
 /** The stroke is clipped to the zones, so each side of a shared border has the colour of its own score. */
 function renderInnerStroke({ id, path }: ZoneGroup, color: string, width: number): ReactElement {
-  return (
-    <Path
-      key={id}
-      d={path.data}
-      transform={path.transform}
-      clipPath={`url(#${id})`}
-      stroke={color}
-      strokeWidth={width}
-    />
-  );
+  return <ScenePath key={id} {...path} clipPath={`url(#${id})`} stroke={color} strokeWidth={width} />;
 }
 
 /** Also defines the clip paths that `ZoneEdgeLayer` uses. */
@@ -67,7 +60,7 @@ export function ZoneFillLayer({ groups }: { groups: ZoneGroup[] }): ReactElement
             <ClipPath id={id}>
               <Path d={path.data} />
             </ClipPath>
-            <Path d={path.data} transform={path.transform} fill={style.fill} />
+            <ScenePath {...path} fill={style.fill} />
             {style.band && renderInnerStroke(group, style.band, BAND_TO_EDGE_WIDTH_RATIO * edgeStrokeWidth)}
           </Fragment>
         );
