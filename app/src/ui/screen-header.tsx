@@ -1,5 +1,5 @@
 import ArrowLeft from 'lucide-react-native/icons/arrow-left';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { commonMessages } from '../i18n/common';
 import { useMessages } from '../i18n/language-context';
@@ -19,7 +19,10 @@ interface HeaderProps {
   headerAction?: ReactNode;
 }
 
-export function NavigationHeader({ title, headerAction }: HeaderProps): ReactElement {
+export const NavigationHeader = memo(function NavigationHeader({
+  title,
+  headerAction,
+}: HeaderProps): ReactElement {
   const t = useMessages(commonMessages);
   const styles = useStyles();
   return (
@@ -34,7 +37,7 @@ export function NavigationHeader({ title, headerAction }: HeaderProps): ReactEle
       </FixedArea>
     </View>
   );
-}
+});
 
 export interface LargeHeaderProps extends HeaderProps {
   overline?: string;

@@ -1,12 +1,12 @@
 import { pack } from '@travel-safety/content/pack';
 import type { Tip } from '@travel-safety/domain/content/article';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useLang } from '../i18n/language-context';
 import { Notice } from './notice';
 import { SourceNote } from './source-note';
 
 /** The editor's sourced notes for `screen`. */
-export function ScreenTips({ screen }: { screen: Tip['screen'] }): ReactElement[] {
+export const ScreenTips = memo(function ScreenTips({ screen }: { screen: Tip['screen'] }): ReactElement[] {
   const lang = useLang();
   return pack.tips
     .filter((tip) => tip.screen === screen)
@@ -15,4 +15,4 @@ export function ScreenTips({ screen }: { screen: Tip['screen'] }): ReactElement[
         <SourceNote sourceIds={tip.sourceIds} />
       </Notice>
     ));
-}
+});

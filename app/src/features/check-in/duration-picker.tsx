@@ -4,7 +4,7 @@ import { formatDuration, formatGeorgiaTime } from '@travel-safety/domain/text/fo
 import { MINUTE_MS } from '@travel-safety/domain/time/units';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { reminderMessages } from '../../i18n/check-in-reminders';
 import { checkInSetupMessages } from '../../i18n/check-in-setup';
@@ -27,7 +27,11 @@ interface DurationPickerProps {
   onChange(minutes: number): void;
 }
 
-export function DurationPicker({ minutes, isReminderOnly, onChange }: DurationPickerProps): ReactElement {
+export const DurationPicker = memo(function DurationPicker({
+  minutes,
+  isReminderOnly,
+  onChange,
+}: DurationPickerProps): ReactElement {
   const t = useMessages(checkInSetupMessages);
   const reminders = useMessages(reminderMessages);
   const lang = useLang();
@@ -82,7 +86,7 @@ export function DurationPicker({ minutes, isReminderOnly, onChange }: DurationPi
       </View>
     </>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   question: { textAlign: 'center' },

@@ -2,7 +2,7 @@ import { formatPhone } from '@travel-safety/domain/help/format-phone';
 import { router } from 'expo-router';
 import BellOff from 'lucide-react-native/icons/bell-off';
 import UserRound from 'lucide-react-native/icons/user-round';
-import { type ReactElement, useEffect } from 'react';
+import { memo, type ReactElement, useEffect } from 'react';
 import { checkInSetupMessages } from '../../i18n/check-in-setup';
 import { checkInStatusMessages } from '../../i18n/check-in-status';
 import { contactMessages } from '../../i18n/contacts';
@@ -46,7 +46,7 @@ export function OptOutNotices(): ReactElement[] {
     ));
 }
 
-export function RecipientsSection(): ReactElement {
+export const RecipientsSection = memo(function RecipientsSection(): ReactElement {
   const t = useMessages(checkInStatusMessages);
   const contacts = useAppStore(createContactsStore, (state) => state.contacts);
   const optedOutPhones = useAppStore(createOptOutStore, (state) => state.optedOutPhones);
@@ -69,4 +69,4 @@ export function RecipientsSection(): ReactElement {
       </ListCard>
     </Section>
   );
-}
+});

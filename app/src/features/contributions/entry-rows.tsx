@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import PencilLine from 'lucide-react-native/icons/pencil-line';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { contributionMessages } from '../../i18n/contributions';
 import { useMessages } from '../../i18n/language-context';
@@ -20,7 +20,7 @@ import { Rating } from './rating';
 import { SyncBadge } from './sync-status';
 import { useSubject } from './use-entries';
 
-export function EntryRow({ entry }: { entry: Entry }): ReactElement {
+export const EntryRow = memo(function EntryRow({ entry }: { entry: Entry }): ReactElement {
   const { id, content } = entry;
   const { name } = useSubject(content);
   const isLargeText = useIsLargeText();
@@ -49,7 +49,7 @@ export function EntryRow({ entry }: { entry: Entry }): ReactElement {
       <Icon glyph={ChevronRight} size={20} color="outline" />
     </Touchable>
   );
-}
+});
 
 export function DraftRow({ formRoute, draft }: { formRoute: string; draft: Draft }): ReactElement {
   const t = useMessages(contributionMessages);

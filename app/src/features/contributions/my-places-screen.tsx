@@ -1,6 +1,6 @@
-import { router, useFocusEffect } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import MapPinned from 'lucide-react-native/icons/map-pinned';
-import { type ReactElement, useCallback } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { commonMessages } from '../../i18n/common';
 import { contributionMessages } from '../../i18n/contributions';
@@ -74,11 +74,10 @@ export function MyPlacesScreen(): ReactElement {
   const { openForm } = useFormAccess();
   const isSignedIn = useIsSignedIn();
   const syncContributions = useAppStore(createContributionStore, (state) => state.syncContributions);
-  useFocusEffect(
-    useCallback(() => {
-      if (isSignedIn) void syncContributions();
-    }, [isSignedIn, syncContributions]),
-  );
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused && isSignedIn) void syncContributions();
+  }, [isFocused, isSignedIn, syncContributions]);
   return (
     <Screen
       title={t.myPlaces}

@@ -1,7 +1,7 @@
 import { MAX_RATING } from '@travel-safety/domain/contributions/contribution';
-import Star from 'lucide-react-native/icons/star';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import { contributionFormMessages } from '../../i18n/contribution-form';
 import { useMessages } from '../../i18n/language-context';
 import { useTheme } from '../../ui/theme';
@@ -9,16 +9,38 @@ import { Touchable } from '../../ui/touchable';
 
 const RATINGS = Array.from({ length: MAX_RATING }, (_, index) => index + 1);
 
-// Slate stars, so that a rating is never mistaken for a safety score and its colours.
-function RatingStar({ isFilled, size }: { isFilled: boolean; size: number }): ReactElement {
+// A star fills a square of STAR_BOX_SIZE. Its outline is relative to the top left corner of that square.
+const STAR_BOX_SIZE = 24;
+const STAR_PITCH = 27;
+const STAR_OUTLINE = 'm12 2l3.1 6.3 6.9 1-5 4.9 1.2 6.8-6.2-3.2-6.2 3.2 1.2-6.8-5-4.9 6.9-1z';
+
+interface StarsProps {
+  starCount: number;
+  filledCount: number;
+  size: number;
+}
+
+/** One drawing, because a list shows many. Slate, so that a rating is never mistaken for a safety score. */
+function Stars({ starCount, filledCount, size }: StarsProps): ReactElement {
   const { colors } = useTheme();
+  const outlines = Array.from({ length: starCount }, (_, index) => `M${index * STAR_PITCH} 0${STAR_OUTLINE}`);
+  const boxWidth = (starCount - 1) * STAR_PITCH + STAR_BOX_SIZE;
   return (
-    <Star
-      size={size}
+    <Svg
+      aria-hidden
+      width={(size * boxWidth) / STAR_BOX_SIZE}
+      height={size}
+      viewBox={`0 0 ${boxWidth} ${STAR_BOX_SIZE}`}
       strokeWidth={1.5}
-      color={isFilled ? colors.primary : colors.outline}
-      fill={isFilled ? colors.primary : 'none'}
-    />
+      strokeLinejoin="round"
+    >
+      {filledCount > 0 && (
+        <Path d={outlines.slice(0, filledCount).join('')} stroke={colors.primary} fill={colors.primary} />
+      )}
+      {filledCount < starCount && (
+        <Path d={outlines.slice(filledCount).join('')} stroke={colors.outline} fill="none" />
+      )}
+    </Svg>
   );
 }
 
@@ -26,9 +48,7 @@ export function Rating({ rating, size = 16 }: { rating: number; size?: number })
   const t = useMessages(contributionFormMessages);
   return (
     <View accessible role="img" aria-label={t.stars(rating)} style={styles.row}>
-      {RATINGS.map((value) => (
-        <RatingStar key={value} isFilled={value <= rating} size={size} />
-      ))}
+      <Stars starCount={MAX_RATING} filledCount={Math.floor(rating)} size={size} />
     </View>
   );
 }
@@ -52,7 +72,7 @@ export function RatingInput({
           onPress={() => onChange(value)}
           style={styles.option}
         >
-          <RatingStar isFilled={value <= rating} size={36} />
+          <Stars starCount={1} filledCount={value <= rating ? 1 : 0} size={36} />
         </Touchable>
       ))}
     </View>

@@ -1,10 +1,11 @@
 import { pack } from '@travel-safety/content/pack';
 import type { FareRule, RoutePrice } from '@travel-safety/domain/content/transport';
 import { formatDecimal } from '@travel-safety/domain/text/format';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { fareMessages } from '../../i18n/fares';
 import { useLang, useMessages } from '../../i18n/language-context';
+import { AfterFirstFrame } from '../../ui/after-first-frame';
 import { Badge } from '../../ui/badge';
 import { ListCard } from '../../ui/card';
 import { Section } from '../../ui/section';
@@ -57,7 +58,7 @@ function RouteRow({ route: { name, minGel, maxGel, sourceIds } }: { route: Route
   );
 }
 
-export function FareTables(): ReactElement {
+export const FareTables = memo(function FareTables(): ReactElement {
   const t = useMessages(fareMessages);
   return (
     <>
@@ -68,19 +69,22 @@ export function FareTables(): ReactElement {
           ))}
         </ListCard>
       </Section>
-      <Section title={t.routes}>
-        <Text variant="detail" color="textMuted">
-          {t.routesNote}
-        </Text>
-        <ListCard>
-          {pack.routePrices.map((route) => (
-            <RouteRow key={route.id} route={route} />
-          ))}
-        </ListCard>
-      </Section>
+      {/* This section is out of view until she scrolls. */}
+      <AfterFirstFrame>
+        <Section title={t.routes}>
+          <Text variant="detail" color="textMuted">
+            {t.routesNote}
+          </Text>
+          <ListCard>
+            {pack.routePrices.map((route) => (
+              <RouteRow key={route.id} route={route} />
+            ))}
+          </ListCard>
+        </Section>
+      </AfterFirstFrame>
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { gap: 2, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },

@@ -1,5 +1,5 @@
 import Trash from 'lucide-react-native/icons/trash';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { commonMessages } from '../../i18n/common';
@@ -15,7 +15,7 @@ import { Text } from '../../ui/text';
 import { createStyleHook, spacing } from '../../ui/theme';
 
 /** Lower than the other tabs' header: it does not scroll, and the keyboard takes half the screen. */
-export function ChatHeader({ isUnlimited }: { isUnlimited: boolean }): ReactElement {
+export const ChatHeader = memo(function ChatHeader({ isUnlimited }: { isUnlimited: boolean }): ReactElement {
   const t = useMessages(guardianMessages);
   const { tabs } = useMessages(commonMessages);
   const styles = useStyles();
@@ -44,7 +44,7 @@ export function ChatHeader({ isUnlimited }: { isUnlimited: boolean }): ReactElem
       {canClear && <IconButton icon={Trash} label={t.clear} color="onHeader" onPress={confirmClear} />}
     </View>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   header: {

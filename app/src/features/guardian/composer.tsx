@@ -2,7 +2,7 @@ import { MAX_QUESTION_LENGTH } from '@travel-safety/domain/api/assistant';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Lock from 'lucide-react-native/icons/lock';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
-import { type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { guardianMessages } from '../../i18n/guardian';
 import { useMessages } from '../../i18n/language-context';
@@ -22,7 +22,7 @@ interface ComposerProps {
   hasDangerButton: boolean;
 }
 
-export function Composer({ isLocked, hasDangerButton }: ComposerProps): ReactElement {
+export const Composer = memo(function Composer({ isLocked, hasDangerButton }: ComposerProps): ReactElement {
   const t = useMessages(guardianMessages);
   const styles = useStyles();
   const { colors } = useTheme();
@@ -82,7 +82,7 @@ export function Composer({ isLocked, hasDangerButton }: ComposerProps): ReactEle
       </View>
     </View>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   composer: { borderTopWidth: 1, borderTopColor: colors.rule },

@@ -2,7 +2,7 @@ import { pack } from '@travel-safety/content/pack';
 import { createCountrySearch } from '@travel-safety/domain/help/country-search';
 import Check from 'lucide-react-native/icons/check';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { type ReactElement, useMemo, useState } from 'react';
+import { memo, type ReactElement, useMemo, useState } from 'react';
 import { FlatList, View } from 'react-native';
 import { embassyMessages } from '../../i18n/embassy';
 import { useLang, useMessages } from '../../i18n/language-context';
@@ -14,21 +14,49 @@ import { ListRow } from '../../ui/list-row';
 import { Screen, scrollContentStyles } from '../../ui/screen';
 import { TextField } from '../../ui/text-field';
 import { createStyleHook } from '../../ui/theme';
+import { useStableCallback } from '../../ui/use-stable-callback';
 
 const MAX_QUERY_LENGTH = 60;
+
+interface CountryRowProps {
+  code: string;
+  name: string;
+  isSelected: boolean;
+  onChoose(code: string): void;
+}
+
+/** Memoised, because the list renders all its rows again for each batch that it adds. */
+const CountryRow = memo(function CountryRow({
+  code,
+  name,
+  isSelected,
+  onChoose,
+}: CountryRowProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <View style={styles.row}>
+      <ListRow
+        role="radio"
+        aria-checked={isSelected}
+        title={name}
+        trailing={isSelected && <Icon glyph={Check} color="primary" />}
+        onPress={() => onChoose(code)}
+      />
+    </View>
+  );
+});
 
 export function NationalityScreen({ onChosen }: { onChosen?(): void }): ReactElement {
   const t = useMessages(embassyMessages);
   const lang = useLang();
-  const styles = useStyles();
   const { nationality, setSetting } = useAppStore(createSettingsStore, (settings) => settings);
   const [query, setQuery] = useState('');
   const searchCountries = useMemo(() => createCountrySearch(pack.countries, lang), [lang]);
 
-  function chooseCountry(code: string): void {
+  const chooseCountry = useStableCallback((code: string) => {
     setSetting('nationality', code);
     onChosen?.();
-  }
+  });
 
   return (
     <Screen title={t.choose} isScrollable={false}>
@@ -58,15 +86,12 @@ export function NationalityScreen({ onChosen }: { onChosen?(): void }): ReactEle
           </View>
         }
         renderItem={({ item: { code, name } }) => (
-          <View style={styles.row}>
-            <ListRow
-              role="radio"
-              aria-checked={code === nationality}
-              title={name[lang]}
-              trailing={code === nationality && <Icon glyph={Check} color="primary" />}
-              onPress={() => chooseCountry(code)}
-            />
-          </View>
+          <CountryRow
+            code={code}
+            name={name[lang]}
+            isSelected={code === nationality}
+            onChoose={chooseCountry}
+          />
         )}
       />
     </Screen>

@@ -1,7 +1,7 @@
 import Landmark from 'lucide-react-native/icons/landmark';
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus';
 import MessageCircle from 'lucide-react-native/icons/message-circle';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useMessages } from '../../i18n/language-context';
 import { paywallMessages } from '../../i18n/paywall';
@@ -16,7 +16,7 @@ const BENEFITS = [
 ] as const;
 
 /** What Premium adds, drawn as waypoints on a route. */
-export function BenefitList(): ReactElement {
+export const BenefitList = memo(function BenefitList(): ReactElement {
   const t = useMessages(paywallMessages);
   const styles = useStyles();
   return (
@@ -42,7 +42,7 @@ export function BenefitList(): ReactElement {
       })}
     </View>
   );
-}
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   row: { flexDirection: 'row', gap: spacing.md },

@@ -3,16 +3,43 @@ import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
 import { useMessages } from '../../i18n/language-context';
 import { paywallMessages } from '../../i18n/paywall';
 import { premiumMessages } from '../../i18n/premium';
 import type { Offer } from '../../purchase-service';
 import { Icon } from '../../ui/icon';
 import { Text } from '../../ui/text';
-import { createStyleHook, radii, spacing } from '../../ui/theme';
+import { createStyleHook, radii, spacing, useTheme } from '../../ui/theme';
 import { Touchable } from '../../ui/touchable';
 
 const SCALE_DAY_COUNT = 30;
+const SCALE_HEIGHT = 6;
+// The share of a day's width that its mark fills.
+const MARK_WIDTH_RATIO = 0.78;
+
+/** Builds one mark for each of the first `dayCount` days. A day is one unit wide. */
+function buildMarkPath(dayCount: number, height: number): string {
+  const top = Math.floor((SCALE_HEIGHT - height) / 2);
+  return Array.from(
+    { length: dayCount },
+    (_, dayIndex) => `M${dayIndex} ${top}h${MARK_WIDTH_RATIO}v${height}H${dayIndex}z`,
+  ).join('');
+}
+
+function DayScale({ dayCount }: { dayCount: number }): ReactElement {
+  const { colors } = useTheme();
+  const styles = useStyles();
+  const viewBox = `0 0 ${SCALE_DAY_COUNT - 1 + MARK_WIDTH_RATIO} ${SCALE_HEIGHT}`;
+  return (
+    <View aria-hidden style={styles.scale}>
+      <Svg width="100%" height={SCALE_HEIGHT} viewBox={viewBox} preserveAspectRatio="none">
+        <Path d={buildMarkPath(SCALE_DAY_COUNT, 1)} fill={colors.outline} />
+        <Path d={buildMarkPath(dayCount, SCALE_HEIGHT)} fill={colors.primary} />
+      </Svg>
+    </View>
+  );
+}
 
 interface OfferCardProps {
   offer: Offer;
@@ -47,11 +74,7 @@ export function OfferCard({ offer, isSelected, isDisabled, onPress }: OfferCardP
         <Text variant="detail" color="textMuted">
           {terms}
         </Text>
-        <View style={styles.scale}>
-          {Array.from({ length: SCALE_DAY_COUNT }, (_, dayIndex) => (
-            <View key={dayIndex} style={[styles.day, dayIndex < dayCount && styles.coveredDay]} />
-          ))}
-        </View>
+        <DayScale dayCount={dayCount} />
       </View>
     </Touchable>
   );
@@ -75,7 +98,5 @@ const useStyles = createStyleHook(({ colors }) => ({
     justifyContent: 'space-between',
     columnGap: spacing.sm,
   },
-  scale: { flexDirection: 'row', alignItems: 'center', gap: 2, marginTop: spacing.sm },
-  day: { flex: 1, height: 1, backgroundColor: colors.outline },
-  coveredDay: { height: 6, backgroundColor: colors.primary },
+  scale: { marginTop: spacing.sm },
 }));

@@ -1,6 +1,6 @@
 import { hasRenewingSubscription } from '@travel-safety/domain/premium/entitlement';
 import type { ProductId } from '@travel-safety/domain/premium/products';
-import { router, useFocusEffect } from 'expo-router';
+import { router, useIsFocused } from 'expo-router';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import X from 'lucide-react-native/icons/x';
 import { type ReactElement, useCallback, useEffect, useState } from 'react';
@@ -47,11 +47,10 @@ export function PaywallScreen({ nextRoute }: { nextRoute?: string }): ReactEleme
 
   useEffect(() => void loadOffers(), [loadOffers]);
 
-  useFocusEffect(
-    useCallback(() => {
-      if (unlockCount > initialUnlockCount) leavePaywall();
-    }, [unlockCount, initialUnlockCount, leavePaywall]),
-  );
+  const isFocused = useIsFocused();
+  useEffect(() => {
+    if (isFocused && unlockCount > initialUnlockCount) leavePaywall();
+  }, [isFocused, unlockCount, initialUnlockCount, leavePaywall]);
 
   const continueButton = isVerified && <Button label={t.continue} onPress={leavePaywall} />;
   const buyButton = selectedOffer && (

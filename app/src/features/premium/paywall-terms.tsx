@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useMessages } from '../../i18n/language-context';
 import { paywallMessages } from '../../i18n/paywall';
 import { premiumMessages } from '../../i18n/premium';
@@ -10,7 +10,7 @@ import { LegalLinks } from '../../widgets/legal-links';
 import { usePurchaseActions } from './use-purchase-actions';
 
 /** Restore, the renewal terms and the legal links, which both stores require on a paywall. */
-export function PaywallTerms(): ReactElement {
+export const PaywallTerms = memo(function PaywallTerms(): ReactElement {
   const t = useMessages(paywallMessages);
   const premium = useMessages(premiumMessages);
   const runningOperation = useAppStore(createPurchaseStore, (state) => state.runningOperation);
@@ -34,4 +34,4 @@ export function PaywallTerms(): ReactElement {
       <LegalLinks />
     </>
   );
-}
+});

@@ -8,13 +8,14 @@ import { Section } from '../../ui/section';
 
 export function LanguageSection(): ReactElement {
   const t = useMessages(profileMessages);
-  const settings = useAppStore(createSettingsStore, (state) => state);
+  const lang = useAppStore(createSettingsStore, (settings) => settings.lang);
+  const setSetting = useAppStore(createSettingsStore, (settings) => settings.setSetting);
   return (
     <Section title={t.language}>
       <LanguageChoice
         label={t.language}
-        value={settings.lang}
-        onChange={(lang) => settings.setSetting('lang', lang)}
+        value={lang}
+        onChange={(chosenLang) => setSetting('lang', chosenLang)}
       />
     </Section>
   );
