@@ -11,6 +11,7 @@ import {
 } from '@travel-safety/domain/wayfinding/pack/grid';
 import { estimateTripDistance } from '@travel-safety/domain/wayfinding/road-distance';
 import { searchLocations } from '@travel-safety/domain/wayfinding/search/search-locations';
+import { createWalkPlanner } from '@travel-safety/domain/wayfinding/walk';
 import { describe, expect, test } from 'vitest';
 import { readMapData } from '../../content/src/map/map-data';
 import { MAP_DATA_DIRECTORY } from '../../content/src/paths';
@@ -62,6 +63,12 @@ describe.skipIf(mapPack.manifest === null)('with map data', () => {
     ).length;
     await annotate(`${routedCount} of ${POINT_COUNT} routed`);
     expect(routedCount / POINT_COUNT).toBeGreaterThanOrEqual(0.95);
+  });
+
+  test('the night route along the pavements of Station Square to its police, 160 m away, is under 200 m', () => {
+    const police = pack.places.find(({ id }) => id === 'police-tbilisi-station-square');
+    const planWalk = createWalkPlanner(atlas, { lat: 41.7203, lng: 44.7965 });
+    expect(planWalk(police, 'night')).toSatisfy(({ kind, distanceM }) => kind === 'route' && distanceM < 200);
   });
 
   test('Poti to Senaki, which crosses a gap in the supplied roads, is under 50 km', () => {

@@ -162,6 +162,56 @@ describe('the night route', () => {
   });
 });
 
+describe('a footway beside a street', () => {
+  function buildFootwayAtlas({ offsetM = 12, streetKind = 'primary', properties = {}, layers = {} } = {}) {
+    const streets = [
+      createLine([-100, 0, 700, 0], { kind: streetKind, name: 'Main' }),
+      createLine([0, 0, 0, offsetM]),
+      createLine([600, 0, 600, offsetM]),
+      createLine([0, offsetM, 600, offsetM], { kind: 'footway', ...properties }),
+      createLine([400, offsetM, 400, 100], { kind: 'footway' }),
+    ];
+    return buildAtlas({ streets, ...layers });
+  }
+
+  test('does not make the night route start backwards', () => {
+    expect(planWalk(buildFootwayAtlas(), [40, 12], [700, 0], 'night').steps).toMatchObject([
+      { name: { en: 'Main' }, headingDegrees: expect.closeTo(90, 0) },
+    ]);
+  });
+
+  test('does not make the night route pass its destination', () => {
+    expect(planWalk(buildFootwayAtlas(), [0, 0], [540, 12], 'night').distanceM).toBeCloseTo(552, -1);
+  });
+
+  test('is taken at night to a path that branches from it', () => {
+    expect(planWalk(buildFootwayAtlas(), [0, 0], [400, 100], 'night').distanceM).toBeCloseTo(500, -1);
+  });
+
+  test('is not counted as secluded', () => {
+    expect(planWalk(buildFootwayAtlas(), [0, 0], [400, 100]).secludedM).toBeCloseTo(88, -1);
+  });
+
+  test.each([
+    ['in a park', { offsetM: 12, layers: { parks: [createArea([5, 5, 595, 200])] } }],
+    ['in a tunnel', { offsetM: 12, properties: { tunnel: true } }],
+    ['as steps', { offsetM: 12, properties: { kind: 'steps' } }],
+    ['30 m from a main street', { offsetM: 30 }],
+    ['15 m from a side street', { offsetM: 15, streetKind: 'residential' }],
+  ])('is counted as secluded %s', (_, options) => {
+    const route = planWalk(buildFootwayAtlas(options), [100, options.offsetM], [300, options.offsetM]);
+    expect(route.secludedM).toBeCloseTo(200, -1);
+  });
+});
+
+test('a footway across a street, such as an unmarked underpass, is counted as secluded', () => {
+  const streets = [
+    createLine([0, 0, 1000, 0], { kind: 'primary' }),
+    createLine([500, -15, 500, 15], { kind: 'footway' }),
+  ];
+  expect(planWalk(buildAtlas({ streets }), [500, -15], [500, 15]).secludedM).toBeCloseTo(30, -1);
+});
+
 describe('an occupied area', () => {
   const atlas = buildAtlas({ streets: [createLine([9000, 0, 13_000, 0])] });
 

@@ -14,6 +14,7 @@ import { getLineLength, getMetresPerUnit } from '@travel-safety/domain/wayfindin
 import { entersOccupiedArea } from '@travel-safety/domain/wayfinding/pack/occupied-areas';
 import { ramerDouglasPeuckerD } from 'clipper2-ts';
 import { labelComponents } from './label-components';
+import { markPavements } from './mark-pavements';
 import { type Line, splitAtJunctions } from './split-at-junctions';
 import { splitAtTileBorders } from './split-at-tile-borders';
 import type { SurroundingsReader } from './surroundings';
@@ -54,8 +55,8 @@ function packEdge(way: Way, points: Point[], componentId: number, options: Graph
 
 /** Joins `lines` into a graph. An edge that enters an occupied area is dropped back to its last junction. */
 export function compileGraph(lines: Line<Way>[], options: GraphOptions): PackedGraph {
-  const { tileSize, snapDistance, occupiedOutlines } = options;
-  const edges = splitAtJunctions(lines, snapDistance).filter(
+  const { tileSize, snapDistance, occupiedOutlines, readSurroundings } = options;
+  const edges = markPavements(splitAtJunctions(lines, snapDistance), readSurroundings).filter(
     ({ points }) => !entersOccupiedArea(occupiedOutlines, points),
   );
   const componentIds = labelComponents(edges);

@@ -6,7 +6,7 @@ import { hasMountainRoad } from './mountain-road';
 import { findCheapestPath } from './graph/cheapest-path';
 import { type Leg, sumLegLengthsM } from './graph/edge-point';
 import { selectPathEnds, type SnapOptions, snapToGraph } from './graph/snap';
-import type { PackedEdge, WayKind } from './pack/graph-codec';
+import { isDrivable, type WayKind } from './pack/graph-codec';
 import { toGridPoint } from './pack/grid';
 import { isInOccupiedArea } from './pack/occupied-areas';
 
@@ -26,6 +26,7 @@ const DRIVING_FACTORS: Record<WayKind, number> = {
   tertiary: 2.2,
   street: 3,
   pedestrian: CAR_FREE_FACTOR,
+  pavement: CAR_FREE_FACTOR,
   path: CAR_FREE_FACTOR,
   steps: CAR_FREE_FACTOR,
 };
@@ -56,10 +57,6 @@ export type TripDistance =
 /** True when `distance` can accept a quote but must not flag one, because the fare rules are city tariffs. */
 export function isMountainTrip(distance: TripDistance | null): boolean {
   return distance?.kind === 'road' && distance.hasMountainRoad;
-}
-
-function isDrivable({ kind }: PackedEdge): boolean {
-  return DRIVING_FACTORS[kind] < CAR_FREE_FACTOR;
 }
 
 function findDrive(atlas: Atlas, origin: LatLng, destination: LatLng, options: SnapOptions): Drive | null {

@@ -4,6 +4,7 @@ import { getPointDistance, type Point } from '../map/planar';
 import { getHeadingDegrees } from './bearing';
 import { getLegLengthM, type Leg, listLegPoints } from './graph/edge-point';
 import { getMapName, type MapNames } from './map-name';
+import type { WayKind } from './pack/graph-codec';
 
 // A shorter section is a crossing or a staggered junction, and needs no instruction of its own.
 const MIN_STEP_LENGTH_M = 25;
@@ -13,6 +14,8 @@ const MIN_TURN_DEGREES = 40;
 
 type Turn = 'start' | 'straight' | 'left' | 'right';
 type Surface = 'street' | 'path' | 'steps';
+
+const SURFACE_BY_KIND: Partial<Record<WayKind, Surface>> = { pavement: 'path', path: 'path', steps: 'steps' };
 
 export interface RouteStep {
   name?: LocalizedText;
@@ -32,7 +35,7 @@ interface Section {
 
 function toSection(leg: Leg): Section {
   const { kind, nameIndex } = leg.edge.way;
-  const surface = kind === 'path' || kind === 'steps' ? kind : 'street';
+  const surface = SURFACE_BY_KIND[kind] ?? 'street';
   return { nameIndex, surface, lengthM: getLegLengthM(leg), points: listLegPoints(leg) };
 }
 

@@ -7,16 +7,16 @@ import { isAcrossBarrier } from './barriers';
 import { type Bearing, getSafeBearing } from './bearing';
 import { findCheapestPath } from './graph/cheapest-path';
 import { type Leg, listLegPoints, sumLegLengthsM } from './graph/edge-point';
-import { selectPathEnds, snapToGraph } from './graph/snap';
+import { selectPathEnds } from './graph/snap';
 import { createWaterTest } from './graph/water-barrier';
 import { toGridPoint, toLatLng } from './pack/grid';
 import { isClearOfOccupiedAreas, isInOccupiedArea } from './pack/occupied-areas';
 import { listRouteSteps, type RouteStep } from './route-steps';
 import { WALKING_COST_FACTORS, type WalkingProfile } from './walking-costs';
+import { SNAP_RADIUS_M, snapWalkEnd } from './walking-snap';
 
 /** In a straight line. No route is computed to a destination that is further. */
 export const MAX_WALK_DISTANCE_M = 10_000;
-const SNAP_RADIUS_M = 200;
 // 4.5 km/h. The map data has no heights, so hills are not counted.
 const WALKING_METRES_PER_MINUTE = 75;
 
@@ -90,13 +90,12 @@ export type WalkPlanner = (destination: LatLng, profile: WalkingProfile) => Walk
 export function createWalkPlanner(atlas: Atlas, origin: LatLng): WalkPlanner {
   const reason = getOriginRefusal(atlas, origin);
   if (reason) return () => ({ kind: 'refused', reason });
-  const snapOptions = { graph: atlas.streetGraph, radiusM: SNAP_RADIUS_M };
-  const originSnaps = snapToGraph(atlas, origin, snapOptions);
+  const originSnaps = snapWalkEnd(atlas, origin);
 
   function findRoute(destination: LatLng, profile: WalkingProfile): WalkingRoute | null {
     const straightM = getDistance(origin, destination);
     if (originSnaps.length === 0 || straightM > MAX_WALK_DISTANCE_M) return null;
-    const ends = selectPathEnds(originSnaps, snapToGraph(atlas, destination, snapOptions));
+    const ends = selectPathEnds(originSnaps, snapWalkEnd(atlas, destination));
     if (!ends) return null;
     const legs = findCheapestPath(
       atlas.streetGraph,

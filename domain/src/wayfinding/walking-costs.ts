@@ -16,6 +16,8 @@ const NIGHT_KIND_FACTORS: Record<WayKind, number> = {
   trunk: 1.2,
   pedestrian: 1.2,
   street: 1.4,
+  // No cheaper than any street beside it, so that the route keeps to the street and can name it.
+  pavement: 1.4,
   path: 3,
   steps: 4,
   motorway: Infinity,

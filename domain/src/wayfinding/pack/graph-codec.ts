@@ -15,9 +15,16 @@ export const WAY_KINDS = [
   'primary',
   'trunk',
   'motorway',
+  'pavement',
 ] as const;
 
 export type WayKind = (typeof WAY_KINDS)[number];
+
+const CAR_FREE_KINDS = new Set<WayKind>(['path', 'steps', 'pedestrian', 'pavement']);
+
+export function isDrivable({ kind }: { kind: WayKind }): boolean {
+  return !CAR_FREE_KINDS.has(kind);
+}
 
 /** The component of an edge that names a street, but is joined to too little to route on. */
 export const NO_COMPONENT = -1;
