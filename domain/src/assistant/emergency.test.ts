@@ -105,6 +105,9 @@ test.each([
   ['selfHarm', 'im not safe from myself tonight'],
   ['driver', 'my ride took my phone out of my hand'],
   ['drugged', 'everything is going dark and i only had two sips'],
+  ['animal', 'help, shepherd dogs on the trail'],
+  ['animal', 'помогите, пастушьи собаки на тропе'],
+  ['animal', 'მიშველეთ, ბილიკზე მეცხვარის ძაღლებია'],
 ])('a hint selects %s in "%s", which has no specific sign', (kind, text) => {
   expect(detectEmergency(text)).toBe(kind);
 });

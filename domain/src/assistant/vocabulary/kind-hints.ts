@@ -14,6 +14,11 @@ export const KIND_HINTS: Partial<Record<EmergencyKind, LocalizedText>> = {
   },
   drowning: { en: 'waves', ka: 'ტალღ*', ru: 'волны|волной|волнами|течением' },
   unrest: { en: 'rally|protest*', ka: 'აქციაზე|მიტინგ*', ru: 'митинг*|протест*' },
+  animal: {
+    en: 'sheepdog*, shepherd*|sheep dog|dogs',
+    ka: 'ნაგაზ*, მეცხვარ*|მწყემს* ძაღლ*',
+    ru: 'пастуш*|чабанск* собак*|псы|пес|овчарк*',
+  },
   drugged: {
     en: 'sip|sips|cocktail, my|her|one drink|beer, one glass, only .. drinking, drank|chacha|wine + gave',
     ka: 'ყლუპ*|კოქტეილ*|სასმელ*, ერთი ჭიქ*',
