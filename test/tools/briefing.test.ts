@@ -89,6 +89,64 @@ test.each([
   expect(getBriefing(text, VERA).text).toContain(expected);
 });
 
+test.each([
+  'номер спасателей',
+  'телефон горноспасателей',
+  'как позвонить в МЧС',
+  'как вызвать пожарных',
+  'как позвонить в скорую',
+  'nomer spasateley',
+  'number for mountain rescue',
+  'how do I call mountain rescue',
+  'how do i call an ambulance',
+  'how can I contact the fire brigade',
+  'სამაშველო სამსახურის ტელეფონი',
+  'სასწრაფოს ტელეფონი',
+  'როგორ გამოვიძახო სასწრაფო',
+  'როგორ დავუკავშირდე მაშველებს',
+])('%j gets 112 first', (text) => {
+  expect(getBriefing(text).text).toMatch(/^Call 112 for police, ambulance, fire and rescue/);
+});
+
+test.each(['How do I say call an ambulance?', 'How do I call an ambulance in Georgian?'])(
+  '%j gets the phrase',
+  (text) => {
+    expect(getBriefing(text).text).toContain('სასწრაფო გამოიძახეთ');
+  },
+);
+
+test.each([
+  'is it ok to sleep in the airport till morning',
+  'should I wait at the airport until morning or take a taxi',
+  'how much is luggage storage at the airport',
+  'is the airport open 24 hours',
+  'можно ли переночевать в аэропорту',
+  'стоит ли ждать в аэропорту до утра',
+  'შეიძლება აეროპორტში დილამდე დავიძინო',
+  'აეროპორტში ღამის გათევა შეიძლება?',
+])('%j is about the airport as a place', (text) => {
+  expect(getBriefing(text, VERA).text).toMatch(/^I do not know the airport’s hours.*\nTbilisi Airport: our/);
+});
+
+test('at Kutaisi Airport, "the airport" is that one', () => {
+  const { lat, lng } = pack.places.find(({ id }) => id === 'kutaisi-international-airport');
+  expect(getBriefing('Is it safe to wait at the airport?', { lat, lng }).text).toMatch(/^Kutaisi Airport:/);
+});
+
+test('an unknown airport gets no score', () => {
+  expect(getBriefing('Can I sleep in Istanbul airport?', VERA).text).not.toContain('of 5');
+});
+
+test.each([
+  'airport to old town',
+  'how much is a taxi from the airport, I just want to sleep',
+  'как добраться из аэропорта',
+  'мне нужно в аэропорт',
+  'აეროპორტში როგორ მივიდე',
+])('%j gets the airport fare', (text) => {
+  expect(getBriefing(text, VERA).text).toContain('For 18 km');
+});
+
 test('a straight line never flags a fare', () => {
   const { text } = getBriefing('400 lari from Vake to Avlabari?');
   expect(text).toContain('I need the road distance');

@@ -2,6 +2,7 @@ import { formatCoordinates } from '../../geo/coordinates';
 import { formatGeorgiaTime } from '../../text/format';
 import type { Topic } from '../topic';
 import { createScreenAction } from './actions';
+import { findAirportFacts, isAboutAirportItself } from './airport-findings';
 import { findAreaFacts, findPositionFacts, findSunsetFacts, findTonightFacts } from './area-findings';
 import { findEmbassyFacts } from './embassy-findings';
 import { findFareFacts } from './fare-findings';
@@ -112,6 +113,7 @@ function findEveningFacts(inquiry: Inquiry): Findings {
 
 function findGeneralFacts(inquiry: Inquiry, topic: Topic): Findings {
   const { subjects, locations, position } = inquiry;
+  if (isAboutAirportItself(inquiry)) return findAirportFacts(inquiry);
   if (topic === 'other' && subjects.has('airport'))
     return prependFact(guideMessages[inquiry.lang].taxiSafety, findFareFacts(inquiry));
   if (topic !== 'other' && subjects.has('publicTransport') && locations.every(({ kind }) => kind === 'city'))
@@ -136,6 +138,11 @@ function findTopicFacts(inquiry: Inquiry, topic: Topic): Findings {
   const { subjects, category, locations } = inquiry;
   // We have no prices except those of taxis.
   if (isAboutTicketPrice(inquiry)) return createFindings([]);
+  if (isAboutAirportItself(inquiry)) {
+    if (subjects.has('terminalStay') && category === null) return findAirportFacts(inquiry);
+    // The word "airport" alone is enough for the classifier to select `fare`.
+    if (topic === 'fare') return findTopicFacts(inquiry, category ? 'nearest' : 'other');
+  }
   if (topic === 'fare') {
     const isAboutApps = subjects.has('rideApps') && !subjects.has('price');
     return isAboutApps ? findTransportAppFacts(inquiry, 'ride') : findFareFacts(inquiry);
@@ -163,9 +170,15 @@ function findTopicFacts(inquiry: Inquiry, topic: Topic): Findings {
   );
 }
 
+function isPhraseRequest({ subjects }: Inquiry, topic: Topic): boolean {
+  if (subjects.has('wording')) return topic === 'phrase' || topic === 'other';
+  // "How do I call an ambulance?" resembles a request for a phrase, but needs 112.
+  return topic === 'phrase' && (subjects.has('translation') || !subjects.has('numbers'));
+}
+
 export function gatherFindings(inquiry: Inquiry, topic: Topic): Findings {
   const { figures, subjects } = inquiry;
-  if (topic === 'phrase' || (topic === 'other' && subjects.has('wording'))) return findPhraseFacts(inquiry);
+  if (isPhraseRequest(inquiry, topic)) return findPhraseFacts(inquiry);
   const occupiedFindings = findInsideOccupiedFacts(inquiry) ?? findOccupiedFacts(inquiry, topic);
   if (occupiedFindings) return occupiedFindings;
   const isAboutRide = topic === 'fare' || figures.km !== null || subjects.has('taxi');

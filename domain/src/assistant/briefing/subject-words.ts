@@ -15,9 +15,18 @@ export const SUBJECT_WORDS = {
     ru: 'посольств*|консульств*|консул',
   },
   numbers: {
-    en: 'emergency|police|ambulance|fire .. number|numbers, number .. police|ambulance|emergency|emergencies, hotline|helpline|112|911, what|which number, who .. call',
-    ka: 'პოლიცი*|სასწრაფო*|საგანგებო|გადაუდებ*|სახანძრო* + ნომერ*|ნომრ*, ცხელი ხაზი, 112|911',
-    ru: 'полици*|скорой|скорую|экстрен*|пожарн* + номер*|телефон*, как вызвать скорую|полицию, горячая линия, 112|911',
+    en: `emergency|police|ambulance|fire|firefighter*|firemen|rescue*|coastguard .. number|numbers,
+      number .. police|ambulance|emergency|emergencies|fire|firefighter*|firemen|rescue*|coastguard,
+      police|ambulance|brigade|rescue* phone|telephone, call|phone|contact|reach .. rescue*,
+      how .. call|phone|contact .. police|ambulance|fire|firefighter*|firemen|coastguard,
+      hotline|helpline|112|911, what|which number, who .. call`,
+    ka: `პოლიცი*|სასწრაფო*|საგანგებო|გადაუდებ*|სახანძრო*|მეხანძრ*|მაშველ*|სამაშველო* + ნომერ*|ნომრ*,
+      პოლიციის|სასწრაფოს|სახანძრო*|მეხანძრ*|მაშველ*|სამაშველო* .. ტელეფონ*, სასწრაფო დახმარების ტელეფონ*,
+      როგორ + გამოვიძახ*|დავურეკ*|დავრეკ*|დავუკავშირდ* + პოლიცი*|სასწრაფო|სასწრაფოს|სასწრაფოში|სახანძრო*|
+      მეხანძრ*|მაშველ*|სამაშველო*, ცხელი ხაზი, 112|911`,
+    ru: `полици*|скорая|скорой|скорую|экстрен*|пожарн*|*спасател*|спасения|мчс + номер*|телефон*,
+      как|куда .. вызвать|вызывать|позвонить|звонить|связаться .. скорую|скорой|полици*|пожарн*|*спасател*|
+      спасения|мчс, горячая линия, 112|911`,
   },
   rideApps: {
     en: 'bolt|uber|yandex|maxim|lyft, taxi|ride|cab|car|rides|taxis|hailing + app|apps, how .. get|book|order|call .. taxi|cab',
@@ -49,7 +58,7 @@ export const SUBJECT_WORDS = {
   mountains: {
     en: 'mountain*|hike|hikes|hiking|trek*|altitude|avalanche*|snake*|viper*',
     ka: 'მთაში|მთებ*|*ლაშქრ*|ზვავ*|გველ*',
-    ru: 'горы|горах|поход*|треккинг*|лавин*|змеи|змей|гадюк*|горная',
+    ru: 'горы|горах|поход*|треккинг*|лавин*|змеи|змей|гадюк*|горная|горноспасат*, горн* спасател*',
   },
   roads: {
     en: 'marshrutka*|minibus*|driving|hitchhik*|roads, rent* .. car, to drive, road to, cross* .. road|street',
@@ -83,6 +92,11 @@ export const SUBJECT_WORDS = {
     en: 'how .. tell|ask|say',
     ka: 'როგორ ვუთხრა|ვკითხო|ვთხოვო',
     ru: 'как сказать|попросить|спросить|объяснить|будет',
+  },
+  translation: {
+    en: 'in georgian|russian, say|shout|phrase*|translat*|pronounc*',
+    ka: 'ქართულად|ინგლისურად|რუსულად|ვთქვა|ფრაზ*|*თარგმნ*',
+    ru: 'грузински|грузинском|грузинский|сказать|фраз*|перевед*|перевест*|произн*',
   },
   goThere: {
     en: 'can|should i walk|go|climb|visit',
@@ -126,6 +140,20 @@ export const SUBJECT_WORDS = {
   },
   refusal: { en: 'no thanks|thank', ka: 'არა მადლობა|გმადლობთ', ru: 'нет спасибо' },
   airport: { en: 'airport*', ka: 'აეროპორტ*', ru: 'аэропорт*' },
+  airportTrip: {
+    en: `to|from airport*, to|from the|tbilisi|kutaisi|batumi airport*, airport* to, leave|leaving .. airport*,
+      airport* + ride|transfer*|trip|pickup|shuttle|centre|center|downtown|city|town|pay|charge*|rate`,
+    ka: `აეროპორტიდან|აეროპორტამდე|აეროპორტისკენ,
+      აეროპორტ* + წასვლ*|წავიდე|მისვლ*|მივიდე|მივდივარ|წასასვლ*|მგზავრობ*|ტრანსფერ*|ცენტრ*`,
+    ru: 'в|на аэропорт, из|до|от|с аэропорта, к аэропорту, аэропорт* + трансфер*|поездк*|ехать|центр*',
+  },
+  terminalStay: {
+    en: `sleep|sleeping|nap, stay*|wait* .. overnight, overnight in|at, spend* .. night, all night,
+      till|until .. morning|dawn|daylight|sunrise, storage|locker*|shower*|lounge*`,
+    ka: 'დავიძინ*|დაძინებ*|ძილი|გათევ*|გავათი*|გავათენ*|დილამდე|გათენებამდე, შესანახ*|შხაპ*|მოსაცდელ*',
+    ru: `ночевать|переночев*|заночев*|ночевк*|спать|поспать|сидеть|пересидеть, провести|переждать ночь,
+      всю ночь, до утра|рассвета, камер* хранения, душ, зал* ожидания`,
+  },
   taxi: { en: 'taxi*|cab|cabs|driver*', ka: 'ტაქს*|მძღოლ*', ru: 'такси*|водител*' },
   exchange: {
     en: 'exchang*|currency, change|changing .. money|dollars|euros|cash',

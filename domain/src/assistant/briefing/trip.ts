@@ -33,12 +33,12 @@ function isSameEnd(first: LatLng, second: LatLng): boolean {
   return getDistance(first, second) <= SAME_END_DISTANCE_M;
 }
 
-function isAirport(location: NamedLocation): boolean {
+export function isAirport(location: NamedLocation): boolean {
   return location.kind === 'place' && location.place.terminal === 'airport';
 }
 
 /** An airport with no name is the one that she is at, the one nearest to the trip, or else the first in the content. */
-function findAirport({ locations, subjects, position, content }: Inquiry): Place | undefined {
+export function findAirport({ locations, subjects, position, content }: Inquiry): Place | undefined {
   const named = locations.find(isAirport);
   if (named?.kind === 'place') return named.place;
 

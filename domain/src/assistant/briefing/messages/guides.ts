@@ -24,6 +24,8 @@ export const guideMessages = defineMessages({
     callWithoutSim:
       'I do not know whether 112 connects without a SIM card. Try it, and if it fails, ask anyone nearby to call.',
     simAtAirport: 'I only know how to get a SIM card at the airport.',
+    noAirportDetails:
+      'I do not know the airport’s hours or facilities, or its rules on sleeping there. Ask its staff.',
     time: (time: string) => `It is ${time}.`,
     checkIn:
       'Start a check-in from Help and choose how long you will be out. If you do not press “I’m safe” in time, we text your trusted contacts your last known location. Starting and confirming need a connection.',
@@ -58,6 +60,8 @@ export const guideMessages = defineMessages({
     callWithoutSim:
       'არ ვიცი, SIM-ბარათის გარეშე 112-ზე ზარი გავა თუ არა. სცადეთ, და თუ არ გამოვა, ახლოს მყოფს სთხოვეთ, დარეკოს.',
     simAtAirport: 'მხოლოდ ის ვიცი, როგორ იშოვოთ SIM-ბარათი აეროპორტში.',
+    noAirportDetails:
+      'აეროპორტის სამუშაო საათები, მომსახურება და იქ დაძინების წესები არ ვიცი. ჰკითხეთ აეროპორტის თანამშრომლებს.',
     time: (time) => `ახლა არის ${time}.`,
     checkIn:
       'დახმარების გვერდზე ჩართეთ უსაფრთხოების ტაიმერი და აირჩიეთ დრო. თუ დროულად არ დააჭერთ ღილაკს „უსაფრთხოდ ვარ“, სანდო კონტაქტებს SMS-ით თქვენს ბოლო მდებარეობას გავუგზავნით. ჩართვასა და დადასტურებას ინტერნეტი სჭირდება.',
@@ -94,6 +98,8 @@ export const guideMessages = defineMessages({
     callWithoutSim:
       'Я не знаю, пройдёт ли звонок на 112 без SIM-карты. Попробуйте, а если не получится, попросите позвонить любого человека рядом.',
     simAtAirport: 'Я знаю только, как получить SIM-карту в аэропорту.',
+    noAirportDetails:
+      'Я не знаю, когда аэропорт открыт, какие в нём услуги и разрешено ли там спать. Спросите у его сотрудников.',
     time: (time) => `Сейчас ${time}.`,
     checkIn:
       'Включите таймер безопасности в разделе «Помощь» и выберите время. Если вы вовремя не нажмёте «Я в безопасности», мы отправим доверенным контактам SMS с вашим последним местоположением. Для запуска и подтверждения нужен интернет.',
