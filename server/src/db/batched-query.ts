@@ -3,8 +3,8 @@ import { CompiledQuery } from 'kysely';
 import type { Database } from './database';
 
 const MAX_BATCH_SIZE = 100;
-/** On a busy node, a look-up waits at most this long for others to join it. */
-const MIN_BATCH_INTERVAL_MS = 5;
+/** How long a call waits for others to join it, if the previous batch had several. A quiet node never waits. */
+const BATCH_DELAY_MS = 10;
 
 function createLoader<Key, Row>(db: Database, statement: string): DataLoader<Key, Row[]> {
   // OFFSET 0 keeps the planner from replacing the index look-ups with a join that scans the table.
@@ -12,10 +12,10 @@ function createLoader<Key, Row>(db: Database, statement: string): DataLoader<Key
     SELECT key_number::int - 1 AS key_index, result.*
     FROM jsonb_array_elements($1) WITH ORDINALITY AS batch (key, key_number), LATERAL (${statement} OFFSET 0) AS result
   `;
-  let nextBatchMs = 0;
+  let previousBatchSize = 0;
 
   async function runBatch(keys: readonly Key[]): Promise<Row[][]> {
-    nextBatchMs = performance.now() + MIN_BATCH_INTERVAL_MS;
+    previousBatchSize = keys.length;
     const query = CompiledQuery.raw(batchStatement, [JSON.stringify(keys)]);
     const { rows } = await db.executeQuery<Row & { key_index: number }>(query);
     const rowsByKeyIndex = keys.map((): Row[] => []);
@@ -27,8 +27,7 @@ function createLoader<Key, Row>(db: Database, statement: string): DataLoader<Key
     cache: false,
     maxBatchSize: MAX_BATCH_SIZE,
     batchScheduleFn(dispatchBatch) {
-      const delayMs = nextBatchMs - performance.now();
-      if (delayMs > 0) setTimeout(dispatchBatch, delayMs);
+      if (previousBatchSize > 1) setTimeout(dispatchBatch, BATCH_DELAY_MS);
       else setImmediate(dispatchBatch);
     },
   });

@@ -38,6 +38,11 @@ export async function authenticateRequest(
   });
 }
 
+/** A body whose fields are all optional may be omitted. */
+async function setDefaultBody(request: FastifyRequest): Promise<void> {
+  request.body ??= {};
+}
+
 function buildRouteSchema(endpoint: Endpoint): FastifySchema {
   const errorList = Object.entries(endpoint.errors ?? {}).map(([code, status]) => `${status} \`${code}\``);
   return {
@@ -64,20 +69,20 @@ export function registerEndpoint<E extends Endpoint>(
   { bodyLimit, admitCaller }: EndpointOptions<E> = {},
 ): void {
   const statusByCode: Record<string, number> = { ...COMMON_ERROR_STATUSES, ...endpoint.errors };
+
+  async function admitRequest({ caller }: FastifyRequest, reply: FastifyReply): Promise<void> {
+    const admission = caller && (await admitCaller?.(caller));
+    if (admission?.ok === false) await sendError(reply, statusByCode[admission.code] ?? 500, admission);
+  }
+
   app.route({
     bodyLimit,
     method: endpoint.method,
     url: endpoint.path,
     schema: buildRouteSchema(endpoint),
     onRequest: endpoint.auth === 'install' ? [authenticateRequest] : [],
-    async preParsing({ caller }, reply) {
-      const admission = caller && (await admitCaller?.(caller));
-      if (admission?.ok === false) await sendError(reply, statusByCode[admission.code] ?? 500, admission);
-    },
-    async preValidation(request) {
-      // A body whose fields are all optional may be omitted.
-      if (endpoint.body) request.body ??= {};
-    },
+    preParsing: admitCaller ? [admitRequest] : [],
+    preValidation: endpoint.body ? [setDefaultBody] : [],
     async handler(request, reply) {
       const { params, query, body, caller } = request;
       // Fastify has validated these against the endpoint's schemas.
