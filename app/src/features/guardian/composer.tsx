@@ -1,8 +1,9 @@
 import { MAX_QUESTION_LENGTH } from '@travel-safety/domain/api/assistant';
+import { isEmergency } from '@travel-safety/domain/assistant/emergency';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Lock from 'lucide-react-native/icons/lock';
 import OctagonAlert from 'lucide-react-native/icons/octagon-alert';
-import { memo, type ReactElement, useState } from 'react';
+import { memo, type ReactElement, useEffect, useState } from 'react';
 import { TextInput, View } from 'react-native';
 import { guardianMessages } from '../../i18n/guardian';
 import { useMessages } from '../../i18n/language-context';
@@ -31,6 +32,14 @@ export const Composer = memo(function Composer({ isLocked, hasDangerButton }: Co
   const submitMessage = useSubmitMessage();
   const answerEmergency = useAppStore(createChatStore, (chat) => chat.answerEmergency);
   const text = draft.trim();
+
+  const hasDraft = draft !== '';
+  useEffect(() => {
+    if (!hasDraft) return;
+    // Builds the recognition index for her script while she types, so that neither Send nor a tab change waits for it.
+    const timer = setTimeout(() => isEmergency(t.inDanger));
+    return () => clearTimeout(timer);
+  }, [hasDraft, t]);
 
   async function submitDraft(): Promise<void> {
     if (text !== '' && (await submitMessage(text))) setDraft('');
