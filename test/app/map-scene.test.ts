@@ -1,6 +1,7 @@
 import { mapPack } from '@travel-safety/content/map-pack';
 import { pack } from '@travel-safety/content/pack';
 import { createAtlas } from '@travel-safety/domain/map/atlas';
+import { toPosition } from '@travel-safety/domain/map/camera';
 import { EMPTY_MAP_PACK } from '@travel-safety/domain/map/empty-map-pack';
 import { getPointDistance } from '@travel-safety/domain/map/planar';
 import { findPinAt, PIN_RADIUS } from '@travel-safety/domain/map/scene/pins';
@@ -64,14 +65,25 @@ test('no label lies under a control', () => {
   expect(labels.filter((label) => doRectanglesOverlap(label, control))).toEqual([]);
 });
 
+// prettier-ignore
+const LARGE_ZONE = { ...pack.zones[0], polygon: [[41.69, 44.79], [41.75, 44.79], [41.75, 44.85], [41.69, 44.85]] };
+const largeZoneAtlas = createAtlas(
+  { zones: [LARGE_ZONE], places: [], occupiedAreas: pack.occupiedAreas },
+  EMPTY_MAP_PACK,
+);
+
 test('a zone shows its score when its middle is off screen', () => {
-  // prettier-ignore
-  const zone = { ...pack.zones[0], polygon: [[41.69, 44.79], [41.75, 44.79], [41.75, 44.85], [41.69, 44.85]] };
-  const zoneAtlas = createAtlas(
-    { zones: [zone], places: [], occupiedAreas: pack.occupiedAreas },
-    EMPTY_MAP_PACK,
-  );
-  expect(buildTestScene(zoneAtlas, { zoom: 18 }).labels.map((label) => label.zone)).toEqual([zone]);
+  expect(buildTestScene(largeZoneAtlas, { zoom: 18 }).labels.map((label) => label.zone)).toEqual([
+    LARGE_ZONE,
+  ]);
+});
+
+test('the label of a partly visible zone keeps its position after a short pan', () => {
+  const [before, after] = [44.803, 44.806].map((lng) => {
+    const { viewport, labels } = buildTestScene(largeZoneAtlas, { lng, zoom: 14.5 });
+    return toPosition(viewport, labels[0]);
+  });
+  expect(after.lng).toBeCloseTo(before.lng, 7);
 });
 
 test('pins never overlap', () => {
@@ -106,6 +118,12 @@ test('a street is labelled on its line, in her language', () => {
   const { labels } = buildTestScene(createSampleAtlas(), { zoom: 16 }, { lang: 'ru' });
   expect(labels[0].lines).toEqual(['ул. Беридзе']);
   expect(Math.abs(labels[0].y - 350)).toBeLessThan(1);
+});
+
+test('a street label follows a change of language', () => {
+  const sampleAtlas = createSampleAtlas();
+  buildTestScene(sampleAtlas, { zoom: 16 }, { lang: 'en' });
+  expect(buildTestScene(sampleAtlas, { zoom: 16 }, { lang: 'ru' }).labels[0].lines).toEqual(['ул. Беридзе']);
 });
 
 test("Google's view gets an island as a hole in its lake", () => {

@@ -1,6 +1,6 @@
 import { memo, type ReactElement, useId, useMemo } from 'react';
 import { View } from 'react-native';
-import Svg from 'react-native-svg';
+import Svg, { G } from 'react-native-svg';
 import { useMapPalette } from '../../ui/map-theme';
 import { getBackgroundColor } from '../map-style';
 import type { MapViewProps } from '../map-view-props';
@@ -23,19 +23,21 @@ export const SceneDrawing = memo(function SceneDrawing({
   const zoneGroups = groupZones(scene.zones, frame, period, palette, useId());
   const width = viewport.width + 2 * margin;
   const height = viewport.height + 2 * margin;
-  const viewBox = `${-frame.offset.x - margin} ${-frame.offset.y - margin} ${width} ${height}`;
   return (
     <View style={{ position: 'absolute', left: -margin, top: -margin, width, height, backgroundColor }}>
-      <Svg width={width} height={height} viewBox={viewBox}>
-        <GroundLayers layers={layers} frame={frame} />
-        <ZoneFillLayer groups={zoneGroups} />
-        <NetworkLayers layers={layers} frame={frame} />
-        <ZoneEdgeLayer groups={zoneGroups} />
-        <OccupiedLayer scene={scene} frame={frame} />
-        {route && <RouteLayer route={route} viewport={viewport} frame={frame} />}
-        <LabelLayer labels={labels} frame={frame} />
-        <ScoreBadgeLayer labels={labels} frame={frame} period={period} />
-        <PinLayer pins={scene.pins} frame={frame} />
+      <Svg width={width} height={height} viewBox={`${-margin} ${-margin} ${width} ${height}`}>
+        {/* A change of `viewBox` would lay out every element again. */}
+        <G transform={[1, 0, 0, 1, frame.offset.x, frame.offset.y]}>
+          <GroundLayers layers={layers} frame={frame} />
+          <ZoneFillLayer groups={zoneGroups} />
+          <NetworkLayers layers={layers} frame={frame} />
+          <ZoneEdgeLayer groups={zoneGroups} />
+          <OccupiedLayer scene={scene} frame={frame} />
+          {route && <RouteLayer route={route} viewport={viewport} frame={frame} />}
+          <LabelLayer labels={labels} frame={frame} />
+          <ScoreBadgeLayer labels={labels} frame={frame} period={period} />
+          <PinLayer pins={scene.pins} frame={frame} />
+        </G>
       </Svg>
     </View>
   );

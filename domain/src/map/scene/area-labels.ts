@@ -35,14 +35,23 @@ function intersectBoxes(first: Box, second: Box): Box {
   };
 }
 
-/** Lists points of `visibleBox` for a label, starting with `anchor`. Some may lie outside the area. */
-function listCandidates(anchor: Point, visibleBox: Box): Point[] {
-  const { minX, minY, maxX, maxY } = visibleBox;
-  const points = CANDIDATE_FRACTIONS.map(({ x, y }) => ({
+function listBoxPoints({ minX, minY, maxX, maxY }: Box): Point[] {
+  return CANDIDATE_FRACTIONS.map(({ x, y }) => ({
     x: minX + x * (maxX - minX),
     y: minY + y * (maxY - minY),
   }));
-  return isInBox(anchor, visibleBox) ? [anchor, ...points] : points;
+}
+
+/**
+ * Lists points of `visibleBox` for a label. Some may lie outside the area. Those that do not depend on the viewport
+ * come first, so a pan seldom moves the label on the ground.
+ */
+function listCandidates(anchor: Point, areaBox: Box, visibleBox: Box): Point[] {
+  const fixedPoints = [anchor, ...listBoxPoints(areaBox)];
+  const visiblePoints = fixedPoints.filter((point) => isInBox(point, visibleBox));
+  return visiblePoints.length === fixedPoints.length
+    ? fixedPoints
+    : [...visiblePoints, ...listBoxPoints(visibleBox)];
 }
 
 export function addOccupiedLabels(
@@ -54,7 +63,7 @@ export function addOccupiedLabels(
   for (const { area, box, anchor, segments } of outlines) {
     const nameLines = viewport.zoom >= MIN_OCCUPIED_NAME_ZOOM ? wrapLabel(area.name[lang]) : [];
     const label = describeLabel('occupied', area.id, [...nameLines, DO_NOT_TRAVEL[lang]]);
-    const centre = listCandidates(anchor, intersectBoxes(box, viewportBox)).find(
+    const centre = listCandidates(anchor, box, intersectBoxes(box, viewportBox)).find(
       (candidate) => layout.isBoxFree({ ...label, ...toScreen(candidate) }) && isInRing(candidate, segments),
     );
     if (centre) layout.addLabelAt([toScreen(centre)], label);
@@ -77,7 +86,7 @@ export function addZoneLabels({ layout, viewport, lang }: LabelContext, outlines
     const height = visibleBox.maxY - visibleBox.minY;
     if (Math.min(width, height) * scale < 1.2 * SCORE_BADGE_SIZE) continue;
 
-    const candidates = listCandidates(anchor, visibleBox);
+    const candidates = listCandidates(anchor, box, visibleBox);
     const addLabel = (lines: string[]): boolean => {
       const label = { ...describeLabel('zone', zone.id, lines), zone };
       label.width = Math.max(label.width, SCORE_BADGE_SIZE);
@@ -87,7 +96,10 @@ export function addZoneLabels({ layout, viewport, lang }: LabelContext, outlines
         // The badge itself is on the candidate, so it cannot be read as the score of the next zone.
         const { x, y: badgeY } = toScreen(candidate);
         const y = badgeY + (label.height - SCORE_BADGE_SIZE) / 2;
-        const isOnScreen = x > label.width / 2 && x < viewport.width - label.width / 2;
+        const isOnScreen =
+          x > label.width / 2 &&
+          x < viewport.width - label.width / 2 &&
+          y < viewport.height - label.height / 2;
         // The test against the ring is the slowest, so it comes last.
         return (
           isOnScreen &&

@@ -1,4 +1,4 @@
-import { createScreenTransform, getViewportBox } from '../camera';
+import { createScreenTransform, getViewportBox, type Size } from '../camera';
 import type { Shape } from '../pack/tile-codec';
 import type { LayerId } from '../pack/tile-sets';
 import { type Box, getPointDistance, interpolatePoint, type Point, toPoints } from '../planar';
@@ -27,6 +27,25 @@ const MAX_BEND_DEPTH = 6;
 const MAX_LINE_COUNT = 36;
 // A label may overhang the ends of a short street by this ratio.
 const MAX_OVERHANG_RATIO = 1.15;
+
+interface LineText extends Size {
+  text: string;
+}
+
+// After a pan, most of the lines in view are the same.
+const cachedTextByShape = new WeakMap<Shape, LineText & { variant: string }>();
+
+function getLineText(shape: Shape, kind: LabelKind, { viewport, lang, getName }: LabelContext): LineText {
+  const isShortened = viewport.zoom < MIN_FULL_NAME_ZOOM;
+  const variant = `${lang}:${isShortened}`;
+  const cachedText = cachedTextByShape.get(shape);
+  if (cachedText?.variant === variant) return cachedText;
+  const name = abbreviateStreetName(getName(shape.nameIndex));
+  const text = isShortened ? shortenFirstName(name) : name;
+  const lineText = { variant, text, ...measureLabel(kind, [text]) };
+  cachedTextByShape.set(shape, lineText);
+  return lineText;
+}
 
 /** A quick test, because no point of a line is further from its start than its length. */
 function canReachBox({ coordinates, length }: Shape, box: Box): boolean {
@@ -98,10 +117,11 @@ function listStraightRuns(
 }
 
 /** Places the names of streets and rivers along their lines. */
-export function addLineLabels({ layout, viewport, getName }: LabelContext, layers: SceneLayers): void {
+export function addLineLabels(context: LabelContext, layers: SceneLayers): void {
+  const { layout, viewport } = context;
   const centresByText = new Map<string, Point[]>();
 
-  function addLineLabel(line: Point[], kind: LabelKind, text: string, width: number, height: number): void {
+  function addLineLabel(line: Point[], kind: LabelKind, { text, width, height }: LineText): void {
     const centres = centresByText.get(text) ?? [];
     centresByText.set(text, centres);
     const isUsable = (point: Point): boolean =>
@@ -129,11 +149,9 @@ export function addLineLabels({ layout, viewport, getName }: LabelContext, layer
       const coordinates = trimLine(shape.coordinates, box);
       if (coordinates.length === 0) continue;
       if (++lineCount > MAX_LINE_COUNT) break;
-      const name = abbreviateStreetName(getName(shape.nameIndex));
-      const text = viewport.zoom < MIN_FULL_NAME_ZOOM ? shortenFirstName(name) : name;
-      const { width, height } = measureLabel(kind, [text]);
-      if (width > shape.length * scale * MAX_OVERHANG_RATIO) continue;
-      addLineLabel(toPoints(coordinates).map(toScreen), kind, text, width, height);
+      const lineText = getLineText(shape, kind, context);
+      if (lineText.width > shape.length * scale * MAX_OVERHANG_RATIO) continue;
+      addLineLabel(toPoints(coordinates).map(toScreen), kind, lineText);
     }
   }
 }
