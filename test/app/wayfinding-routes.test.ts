@@ -31,10 +31,17 @@ describe('a walk', () => {
   });
 
   test('gives the distance to the next turn', () => {
-    expect(findNextTurn(planWalk(townAtlas, [100, 60], [900, 60]).steps)).toMatchObject({
+    const { steps, approachM } = planWalk(townAtlas, [100, 60], [900, 60]);
+    expect(findNextTurn(steps, approachM)).toMatchObject({
       turn: 'left',
       distanceM: expect.closeTo(60, -1),
     });
+  });
+
+  test('announces no turn 80 m before the first street', () => {
+    const { steps, approachM } = planWalk(townAtlas, [500, -80], [900, 60]);
+    expect(steps.map(({ turn }) => turn)).toContain('left');
+    expect(findNextTurn(steps, approachM)).toBeUndefined();
   });
 
   test('between two points of one edge stays on that edge', () => {

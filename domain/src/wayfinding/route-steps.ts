@@ -11,6 +11,8 @@ const MIN_STEP_LENGTH_M = 25;
 // A heading is taken over this many grid units, so that a rounded corner reads as one turn.
 const HEADING_BASELINE = 15;
 const MIN_TURN_DEGREES = 40;
+/** A shorter way to the first street is within the error of a fix. */
+export const MIN_LISTED_APPROACH_M = 30;
 
 type Turn = 'start' | 'straight' | 'left' | 'right';
 type Surface = 'street' | 'path' | 'steps';
@@ -111,10 +113,12 @@ export function listRouteSteps(legs: Leg[], names: MapNames): RouteStep[] {
   });
 }
 
-/** Returns the first left or right turn of `steps`, and the distance to it along them. */
+/** Returns the first left or right turn of `steps` and the distance to it, unless she has yet to reach their start. */
 export function findNextTurn(
   steps: RouteStep[],
+  approachM: number,
 ): { step: RouteStep; turn: 'left' | 'right'; distanceM: number } | undefined {
+  if (approachM >= MIN_LISTED_APPROACH_M) return undefined;
   let distanceM = 0;
   for (const step of steps) {
     if (step.turn === 'left' || step.turn === 'right') return { step, turn: step.turn, distanceM };

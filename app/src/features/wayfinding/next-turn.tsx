@@ -1,5 +1,6 @@
 import { formatDistance } from '@travel-safety/domain/text/format';
-import { findNextTurn, type RouteStep } from '@travel-safety/domain/wayfinding/route-steps';
+import { findNextTurn } from '@travel-safety/domain/wayfinding/route-steps';
+import type { WalkingRoute } from '@travel-safety/domain/wayfinding/walk';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { useLang, useMessages } from '../../i18n/language-context';
@@ -9,11 +10,11 @@ import { useTheme } from '../../ui/theme';
 import { TURN_ICONS } from './step-list';
 
 /** Stays visible without scrolling, unlike the list of streets. */
-export function NextTurn({ steps }: { steps: RouteStep[] }): ReactElement | null {
+export function NextTurn({ route }: { route: WalkingRoute }): ReactElement | null {
   const t = useMessages(walkMessages);
   const lang = useLang();
   const { colors } = useTheme();
-  const nextTurn = findNextTurn(steps);
+  const nextTurn = findNextTurn(route.steps, route.approachM);
   if (!nextTurn) return null;
   const { step, turn, distanceM } = nextTurn;
   return (

@@ -1,5 +1,6 @@
 import { formatDistance } from '@travel-safety/domain/text/format';
 import { formatHeading } from '@travel-safety/domain/wayfinding/bearing';
+import { MIN_LISTED_APPROACH_M } from '@travel-safety/domain/wayfinding/route-steps';
 import type { WalkingRoute } from '@travel-safety/domain/wayfinding/walk';
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Compass from 'lucide-react-native/icons/compass';
@@ -15,8 +16,6 @@ import { ListRow } from '../../ui/list-row';
 import { Section } from '../../ui/section';
 
 export const TURN_ICONS = { start: Compass, straight: ArrowUp, left: CornerUpLeft, right: CornerUpRight };
-// A shorter way to the first street is within the error of a fix.
-const MIN_LISTED_APPROACH_M = 30;
 
 export function StepList({
   route,

@@ -58,7 +58,7 @@ export function WalkView({
         destinationName={destinationName}
         icon={icon}
       />
-      {route && isFixReliable && <NextTurn steps={route.steps} />}
+      {route && isFixReliable && <NextTurn route={route} />}
     </FixedArea>
   );
 
