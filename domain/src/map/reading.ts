@@ -8,7 +8,7 @@ import { OutlineIndex } from './outline-index';
 import { getBoundingBox } from './planar';
 import { getZoneScore } from './score';
 
-const MAX_APPROXIMATE_DISTANCE_M = 1000;
+export const MAX_APPROXIMATE_DISTANCE_M = 1000;
 const OCCUPIED_WARNING_DISTANCE_M = 5000;
 
 export interface OccupiedWarning {
