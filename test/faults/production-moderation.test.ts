@@ -83,7 +83,7 @@ test('a banned author can save a place but no review', async () => {
   const { author, review, runCommand } = await setUpReportedReview();
   await runCommand('ban', review.id);
   expect((await saveContribution(author, PLACE)).status).toBe(200);
-  expect((await saveContribution(author, REVIEW)).body.message).toContain('banned');
+  expect((await saveContribution(author, REVIEW)).body.code).toBe('author_banned');
 });
 
 test('unban lets the author of an erased review write again', async () => {

@@ -28,7 +28,7 @@ export const saveContributionEndpoint = defineEndpoint({
   summary: 'Create or replace a place or a review. The response lists the photos still to upload',
   body: contributionSchema.pick({ content: true, revision: true }),
   response: z.object({ missingPhotoIds: z.array(z.guid()) }),
-  errors: { ...PREMIUM_ERRORS, ...SIGN_IN_ERRORS, limit_reached: 409, deleted: 410 },
+  errors: { ...PREMIUM_ERRORS, ...SIGN_IN_ERRORS, author_banned: 403, limit_reached: 409, deleted: 410 },
 });
 
 export const deleteContributionEndpoint = defineEndpoint({

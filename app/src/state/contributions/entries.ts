@@ -6,6 +6,7 @@ export const syncFailureSchema = z.enum([
   'premium_required',
   'deleted',
   'limit_reached',
+  'author_banned',
   'invalid_photo',
   'invalid_request',
 ]);

@@ -49,7 +49,7 @@ async function writeContribution(
   writer: Writer,
   { params: { id }, body: { content, revision } }: SaveRequest,
   now: Date,
-): Promise<{ ok: true } | Failure<'not_found' | 'deleted' | 'limit_reached' | 'invalid_request'>> {
+): Promise<{ ok: true } | Failure<'not_found' | 'deleted' | 'limit_reached' | 'author_banned'>> {
   const existing = await findContribution(transaction, id);
   if (existing) {
     if (existing.owner_id !== writer.userId) return CONTRIBUTION_NOT_FOUND;
@@ -63,7 +63,7 @@ async function writeContribution(
 
   if (content.kind === 'review') {
     if (await isAuthorBanned(transaction, writer.userId)) {
-      return createFailure('invalid_request', 'A moderator has banned this account from writing reviews.');
+      return createFailure('author_banned', 'A moderator has banned this account from writing reviews.');
     }
     // Two offline phones can each create her review of one place.
     const earlierId = await findOwnReviewId(transaction, writer.userId, content.poiId);
