@@ -99,6 +99,12 @@ test("a tap on a linked clinic's pin shows it, and its number dials", async () =
   expect(await waitForDeviceEvent('dialler')).toMatchObject({ target: clinic.phone });
 });
 
+test('the prerendered sheet is hidden from screen readers', async () => {
+  const { page, sheet } = await openMap();
+  await expectUi(page.getByText('Why this score?')).toBeAttached();
+  await expectUi(sheet).toHaveCount(0);
+});
+
 test('a drag pans the map and opens no sheet', async () => {
   const { page, sheet, getPositionPoint } = await openMap();
   const start = await getPositionPoint();

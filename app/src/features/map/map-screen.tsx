@@ -67,15 +67,13 @@ export function MapScreen(slots: MapSlots): ReactElement {
       <HerePanel getMapCentre={camera.getViewport} onLocate={showMyLocation} onOpenReading={openReading}>
         {slots.quickActions}
       </HerePanel>
-      {selection && (
-        <SelectionSheet
-          selection={selection}
-          period={period}
-          slots={slots}
-          onChange={setSelection}
-          onTopChange={recordSheetTop}
-        />
-      )}
+      <SelectionSheet
+        selection={selection}
+        period={period}
+        slots={slots}
+        onChange={setSelection}
+        onTopChange={recordSheetTop}
+      />
     </View>
   );
 }

@@ -1,6 +1,6 @@
 import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useLayoutEffect, useRef } from 'react';
 import { ScrollView, View } from 'react-native';
 import { commonMessages } from '../../i18n/common';
 import { useMessages } from '../../i18n/language-context';
@@ -36,10 +36,14 @@ export function MapSheet({ title, subtitle, icon, footer, onClose, children }: M
   // The Map stays mounted under other screens, whose Back it must not take.
   const isFocused = useIsFocused();
   useAnnouncement(title);
+  const scrollRef = useRef<ScrollView>(null);
+  useLayoutEffect(() => {
+    scrollRef.current?.scrollTo({ y: 0, animated: false });
+  }, [title]);
   return (
     <View role="dialog" aria-label={title} onAccessibilityEscape={onClose} style={styles.sheet}>
       {isFocused && <HardwareBack onBack={onClose} />}
-      <ScrollView key={title} tabIndex={0} contentContainerStyle={styles.content}>
+      <ScrollView ref={scrollRef} tabIndex={0} contentContainerStyle={styles.content}>
         <View style={styles.header}>
           {icon}
           <View style={styles.titles}>

@@ -1,5 +1,5 @@
 import type { Period } from '@travel-safety/domain/time/period';
-import { type ReactElement, useEffect, useState } from 'react';
+import { Activity, memo, type ReactElement, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../map/map-view-props';
 import { useAtlas } from '../../state/atlas-loader';
@@ -10,22 +10,25 @@ import type { MapSelection } from './map-selection';
 import type { MapSlots } from './map-slots';
 import { PlaceSheet } from './place-sheet';
 import { ReadingSheet } from './reading-sheet';
+import { CENTRAL_TBILISI } from './use-home-camera';
+
+const PRERENDERED_SELECTION: MapSelection = { kind: 'point', position: CENTRAL_TBILISI };
 
 interface SelectionSheetProps {
-  selection: MapSelection;
+  selection: MapSelection | null;
   period: Period;
   slots: MapSlots;
   onChange(selection: MapSelection | null): void;
   onTopChange(y: number): void;
 }
 
-export function SelectionSheet({
+function SheetPanel({
   selection,
   period,
   slots,
   onChange,
   onTopChange,
-}: SelectionSheetProps): ReactElement | null {
+}: SelectionSheetProps & { selection: MapSelection }): ReactElement | null {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
   const atlas = useAtlas();
@@ -33,7 +36,10 @@ export function SelectionSheet({
   const [isTouchable, setIsTouchable] = useState(false);
   useEffect(() => {
     const timer = setTimeout(() => setIsTouchable(true), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timer);
+    return () => {
+      clearTimeout(timer);
+      setIsTouchable(false);
+    };
   }, []);
   if (!atlas) return null;
 
@@ -56,6 +62,7 @@ export function SelectionSheet({
       )}
       {selection.kind === 'place' && (
         <PlaceSheet
+          key={selection.position.id}
           place={selection.position}
           otherPlaces={selection.otherPlaces}
           reading={atlas.readArea(selection.position, period)}
@@ -67,6 +74,18 @@ export function SelectionSheet({
     </View>
   );
 }
+
+/** While closed, the sheet holds a hidden reading, so that a tap finds its modules, styles and views ready. */
+export const SelectionSheet = memo(function SelectionSheet({
+  selection,
+  ...panelProps
+}: SelectionSheetProps): ReactElement {
+  return (
+    <Activity mode={selection ? 'visible' : 'hidden'}>
+      <SheetPanel {...panelProps} selection={selection ?? PRERENDERED_SELECTION} />
+    </Activity>
+  );
+});
 
 const useStyles = createStyleHook(({ colors }) => ({
   sheet: {

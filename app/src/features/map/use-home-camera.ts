@@ -15,7 +15,7 @@ import { showToast } from '../../ui/toast';
 import { useStableCallback } from '../../ui/use-stable-callback';
 
 const NEIGHBOURHOOD_ZOOM = 14.5;
-const CENTRAL_TBILISI: Camera = { lat: 41.7025, lng: 44.799, zoom: 13.6 };
+export const CENTRAL_TBILISI: Camera = { lat: 41.7025, lng: 44.799, zoom: 13.6 };
 
 function getFixCamera(atlas: Atlas | null, fix: Fix | null): Camera | null {
   return fix && !isAbroad(atlas, fix) ? { lat: fix.lat, lng: fix.lng, zoom: NEIGHBOURHOOD_ZOOM } : null;

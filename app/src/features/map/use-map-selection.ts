@@ -2,7 +2,7 @@ import type { LatLng } from '@travel-safety/domain/geo/coordinates';
 import { centreCamera, fitCamera, toScreenPoint } from '@travel-safety/domain/map/camera';
 import type { ExtraPin, ScenePin } from '@travel-safety/domain/map/scene/pins';
 import { useLocalSearchParams, useNavigation } from 'expo-router';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useMessages } from '../../i18n/language-context';
 import { mapMessages } from '../../i18n/map';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../map/map-view-props';
@@ -86,5 +86,7 @@ export function useMapSelection(
     setSelection(null);
   }
 
-  return { selection, setSelection, handleMapPress, recordSheetTop: (y) => void (sheetTopRef.current = y) };
+  const recordSheetTop = useCallback((y: number) => void (sheetTopRef.current = y), []);
+
+  return { selection, setSelection, handleMapPress, recordSheetTop };
 }
