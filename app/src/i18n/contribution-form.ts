@@ -19,7 +19,6 @@ export const contributionFormMessages = defineMessages({
     draftRestored: 'This is the draft that you started earlier.',
     discardDraft: 'Discard the draft',
     notSaved: 'Not saved yet. Check the marked fields.',
-    saved: 'Saved on this phone',
     tooLong: (maxLength: number) => `Use at most ${maxLength} characters.`,
     errors: {
       position: 'Choose a point in Georgia on the map.',
@@ -46,7 +45,6 @@ export const contributionFormMessages = defineMessages({
     draftRestored: 'ეს თქვენ მიერ ადრე დაწყებული მონახაზია.',
     discardDraft: 'მონახაზის წაშლა',
     notSaved: 'ჯერ არ შენახულა. შეამოწმეთ მონიშნული ველები.',
-    saved: 'შენახულია ამ ტელეფონზე',
     tooLong: (maxLength) => `გამოიყენეთ მაქსიმუმ ${maxLength} სიმბოლო.`,
     errors: {
       position: 'რუკაზე აირჩიეთ წერტილი საქართველოში.',
@@ -73,7 +71,6 @@ export const contributionFormMessages = defineMessages({
     draftRestored: 'Это черновик, который вы начали раньше.',
     discardDraft: 'Удалить черновик',
     notSaved: 'Пока не сохранено. Проверьте отмеченные поля.',
-    saved: 'Сохранено на телефоне',
     tooLong: (maxLength) => `Не больше ${maxLength} символов.`,
     errors: {
       position: 'Выберите на карте точку в Грузии.',

@@ -13,6 +13,10 @@ export function showToast(message: string, type: keyof typeof VISIBLE_MS = 'info
   Toast.show({ type, text1: message, visibilityTime: VISIBLE_MS[type] });
 }
 
+export function hideToast(): void {
+  Toast.hide();
+}
+
 function renderToast(tone: Tone, { text1, isVisible }: ToastConfigParams<unknown>): ReactElement | null {
   if (!isVisible) return null;
   return (

@@ -11,7 +11,7 @@ import { useAppContext, useAppStore } from '../../state/app-context';
 import { useContactSync } from '../../state/check-in/use-contact-sync';
 import { createContactsStore } from '../../state/contacts-store';
 import { createSettingsStore } from '../../state/settings-store';
-import { showToast } from '../../ui/toast';
+import { hideToast, showToast } from '../../ui/toast';
 
 interface ContactDraft {
   id: string;
@@ -83,7 +83,8 @@ export function useContactForm(existingContact?: TrustedContact): ContactForm {
     canChangePrimary: otherContacts.length > 0 && !initialDraft.isPrimary,
     updateDraft: (changes) => setDraft((current) => ({ ...current, ...changes })),
     async saveDraft() {
-      const isRetry = isSubmitted;
+      // The toast of a failed attempt would otherwise stay on the next screen.
+      hideToast();
       setSubmitted(true);
       if (!name.ok || !phone.ok || !travellerName.ok || errors.phone || errors.hasConsent) {
         // The invalid field can be scrolled out of view or behind the keyboard.
@@ -100,8 +101,6 @@ export function useContactForm(existingContact?: TrustedContact): ContactForm {
       if (!(await syncContacts(upsertContact(contacts, contact), common.save))) return false;
       settings.setSetting('travellerName', travellerName.value);
       saveContact(contact);
-      // Replaces the toast of the failed attempt, which would otherwise stay on the next screen.
-      if (isRetry) showToast(t.saved, 'success');
       return true;
     },
   };

@@ -10,7 +10,7 @@ import { createContributionStore } from '../../../state/contributions/contributi
 import { createDraftStore, type Draft } from '../../../state/contributions/draft-store';
 import { useConfirm } from '../../../ui/confirm-dialog';
 import { navigateBack } from '../../../ui/navigate-back';
-import { showToast } from '../../../ui/toast';
+import { hideToast, showToast } from '../../../ui/toast';
 import { useFormAccess } from '../use-form-access';
 
 interface FormOptions {
@@ -96,14 +96,13 @@ export function useContributionForm({ formRoute, entryId, getInitialDraft }: For
     },
 
     saveAndClose() {
-      const isRetry = isSubmitted;
+      // The toast of a failed attempt would otherwise stay on the next screen.
+      hideToast();
       setSubmitted(true);
       // The invalid field can be scrolled out of view or behind the keyboard.
       if (!content.success) return showToast(t.notSaved);
       if (!canContribute) return openForm(formRoute);
       saveContribution(contributionId, content.data);
-      // Replaces the toast of the failed attempt, which would otherwise stay on the next screen.
-      if (isRetry) showToast(t.saved, 'success');
       closeForm();
     },
 
