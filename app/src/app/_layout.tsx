@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { FakeCallLayer } from '../features/fake-call/fake-call-layer';
 import { CrashScreen } from '../features/shell/crash-screen';
 import { RootStack } from '../features/shell/root-stack';
-import { useTabScreenTracking } from '../features/shell/use-tab-screen-tracking';
 import { startAccountSync } from '../state/account/account-sync';
 import { useCheckInTasks } from '../state/check-in/use-check-in-tasks';
 import { startDescriptionWarmUp } from '../state/description-warm-up';
@@ -17,7 +16,6 @@ import { PinPromptProvider } from '../ui/pin-prompt';
 
 /** Hooks that run for the life of the app. A separate component, so their updates re-render nothing else. */
 function BackgroundTasks(): null {
-  useTabScreenTracking();
   useLocationTracking();
   useNotificationTaps();
   useCheckInTasks();

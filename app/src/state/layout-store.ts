@@ -3,6 +3,7 @@ import type { AppContext } from './app-context';
 import { createSettingsStore } from './settings-store';
 
 interface LayoutState {
+  /** For the SOS button, which is outside the router. */
   isTabScreen: boolean;
   /** Includes the home bar and any banner; the SOS button floats above it. `null` until it is measured. */
   tabBarHeight: number | null;

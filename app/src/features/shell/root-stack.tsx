@@ -1,6 +1,7 @@
 import { DarkTheme, DefaultTheme, Stack, ThemeProvider } from 'expo-router';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useAppStore } from '../../state/app-context';
+import { createLayoutStore } from '../../state/layout-store';
 import { createSettingsStore } from '../../state/settings-store';
 import { useTheme } from '../../ui/theme';
 
@@ -8,10 +9,16 @@ import { useTheme } from '../../ui/theme';
 export function RootStack(): ReactElement {
   const { colors, isDark } = useTheme();
   const isOnboarded = useAppStore(createSettingsStore, (settings) => settings.isOnboarded);
+  const setTabScreen = useAppStore(createLayoutStore, (layout) => layout.setTabScreen);
+  // The crash screen replaces this stack, and has no tab bar.
+  useEffect(() => () => setTabScreen(false), [setTabScreen]);
   return (
     // The navigators paint their own background behind a transition; it is light by default.
     <ThemeProvider value={isDark ? DarkTheme : DefaultTheme}>
-      <Stack screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}>
+      <Stack
+        screenListeners={({ route }) => ({ focus: () => setTabScreen(route.name === '(tabs)') })}
+        screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
+      >
         <Stack.Protected guard={isOnboarded}>
           <Stack.Screen name="(tabs)" />
         </Stack.Protected>
