@@ -22,6 +22,14 @@ test('a preloaded tab is hidden from screen readers', async () => {
   await expectUi(page.getByRole('textbox', { name: 'Your question' })).toHaveCount(0);
 });
 
+test("the Map's controls cannot take keyboard focus from another tab", async () => {
+  const { page, openTab } = await openPreloadedApp();
+  await openTab('Help');
+  const hereReading = page.getByTestId('here-reading');
+  await hereReading.focus();
+  await expectUi(hereReading).not.toBeFocused();
+});
+
 test.each([
   ['Guardian', getAssistantUsageEndpoint.path],
   ['Profile', getPinStatusEndpoint.path],

@@ -10,12 +10,18 @@
   flex-direction: column;
   overflow: hidden;
 }
-/*
- * A phone detaches inactive tabs. The browser would paint them and let the Tab key reach them.
- * The Map is exempt, because restyling its SVG delays the return to it.
- */
-.phone [style*='z-index: -1']:not(:has([data-testid='drawn-map'])) {
-  visibility: hidden;
+/* A phone detaches inactive tabs. The browser would paint them and let the Tab key reach them. */
+.phone [style*='z-index: -1'] {
+  content-visibility: hidden;
+}
+/* A phone lays out a preloaded tab when it mounts. */
+.phone :is([style*='z-index: -1'], [style*='z-index: 0']) {
+  animation: initial-layout 200ms;
+}
+@keyframes initial-layout {
+  from {
+    content-visibility: visible;
+  }
 }
 .desktop {
   align-items: center;
