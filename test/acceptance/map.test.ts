@@ -1,5 +1,6 @@
 import { pack } from '@travel-safety/content/pack';
 import { expect, test } from 'vitest';
+import { countCoveredLabels } from '../support/covered-labels';
 import { expectUi, openApp, type OpenAppOptions } from '../support/open-app';
 
 // No pin is within a finger's width of either position while the map shows only the metro.
@@ -118,7 +119,7 @@ test('a drag pans the map and opens no sheet', async () => {
 
 test('a pinch zooms in', async () => {
   const { page, expectText } = await openMap();
-  await expectText(/^200 m/);
+  await expectText(/^1\skm/);
   const session = await page.context().newCDPSession(page);
   const sendTouches = (type: string, offsets: number[]) =>
     session.send('Input.dispatchTouchEvent', {
@@ -133,11 +134,24 @@ test('a pinch zooms in', async () => {
 
 test('a double tap zooms in and leaves no sheet', async () => {
   const { page, sheet, expectText } = await openMap({ device: { position: IN_THE_STEPPE } });
-  await expectText(/^200 m/);
+  await expectText(/^1\skm/);
   // The page's clock stands still, so the two taps are a double tap however slow the machine is.
   await page.clock.pauseAt(Date.now() + 60_000);
   await page.mouse.dblclick(150, 300);
   await page.clock.resume();
-  await expectText(/^100 m/);
+  await expectText(/^500\sm/);
   await expectUi(sheet).toBeHidden();
+});
+
+test('the marker of a tap on a label does not cover that label', async () => {
+  const { page } = await openMap();
+  await page.getByRole('checkbox', { name: 'Metro' }).click();
+  const { x, y, width, height } = await page.getByTestId(`score-${sololaki.id}`).boundingBox();
+  await page.touchscreen.tap(x + width / 2, y + height);
+  expect(await countCoveredLabels(page)).toBe(0);
+});
+
+test('away from every zone, the map opens wide enough to show the nearest town', async () => {
+  const { page } = await openMap({ device: { position: { lat: 43.075, lng: 42.715 } } });
+  await expectUi(page.getByTestId('score-mestia')).toBeInViewport();
 });

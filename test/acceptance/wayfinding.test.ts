@@ -1,5 +1,6 @@
 import { mapPack } from '@travel-safety/content/map-pack';
 import { expect, test } from 'vitest';
+import { countCoveredLabels } from '../support/covered-labels';
 import { expectUi, openApp, type OpenAppOptions, type TestApp } from '../support/open-app';
 import { NINO } from '../support/sample-contacts';
 
@@ -126,15 +127,7 @@ test.skipIf(!hasStreets)('the destination marker covers no label', async () => {
   });
   const map = page.getByRole('img', { name: 'Safety map' });
   await map.getByText('Mestia').first().waitFor();
-  const countCoveredLabels = () =>
-    map.evaluate((element) => {
-      const marker = element.querySelector('[data-testid="map-selection"]').getBoundingClientRect();
-      return [...element.querySelectorAll('text')]
-        .map((label) => label.getBoundingClientRect())
-        .filter(({ left, right }) => left < marker.right && right > marker.left)
-        .filter(({ top, bottom }) => top < marker.bottom && bottom > marker.top).length;
-    });
-  expect(await countCoveredLabels()).toBe(0);
+  expect(await countCoveredLabels(page)).toBe(0);
 });
 
 test.each([{ accuracyM: 1500 }, { fixAgeMinutes: 5 }])(

@@ -1,10 +1,11 @@
 import type { PlaceCategory } from '@travel-safety/domain/content/place-category';
 import type { LatLng } from '@travel-safety/domain/geo/coordinates';
-import { toScreenPoint } from '@travel-safety/domain/map/camera';
+import { toScreenPoint, type Viewport } from '@travel-safety/domain/map/camera';
+import type { LabelBox } from '@travel-safety/domain/map/scene/label-layout';
 import { type ExtraPin, findPinAt, type ScenePin } from '@travel-safety/domain/map/scene/pins';
 import { buildScene, type SceneRequest } from '@travel-safety/domain/map/scene/scene';
 import type { Period } from '@travel-safety/domain/time/period';
-import { type ReactElement, Suspense, useMemo } from 'react';
+import { memo, type ReactElement, Suspense, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLang, useMessages } from '../i18n/language-context';
 import { mapMessages } from '../i18n/map';
@@ -13,6 +14,7 @@ import { useRecentFix } from '../state/use-recent-fix';
 import { useMapPalette } from '../ui/map-theme';
 import { Spinner } from '../ui/spinner';
 import type { MapViewProps } from './map-view-props';
+import { SELECTION_ARTWORK } from './pin-artwork';
 import type { MapCamera } from './use-map-camera';
 import { useMapView } from './use-map-view';
 
@@ -33,8 +35,14 @@ const EMPTY_SCENE_CONTENT = { layers: {}, zones: [], occupiedAreas: [], pins: []
 
 function ignoreEvent(): void {}
 
+function getMarkerBox(viewport: Viewport, position: LatLng): LabelBox {
+  const { x, y } = toScreenPoint(viewport, position);
+  const { width, height } = SELECTION_ARTWORK;
+  return { x, y: y - height / 2, width, height };
+}
+
 /** The map with her position, in whichever view suits this phone. It fills its parent and has no controls. */
-export function MapCanvas({
+export const MapCanvas = memo(function MapCanvas({
   camera,
   categories,
   extraPins,
@@ -49,11 +57,13 @@ export function MapCanvas({
   const fix = useRecentFix();
   const { MapView, margin, ProbeView, onProbeLoaded } = useMapView();
   const { viewport } = camera;
-  const scene = useMemo(
-    () =>
-      atlas && viewport && buildScene(atlas, { viewport, margin, lang, categories, extraPins, coveredBoxes }),
-    [atlas, viewport, margin, lang, categories, extraPins, coveredBoxes],
-  );
+  const { selectedPoint } = viewProps;
+  const scene = useMemo(() => {
+    if (!atlas || !viewport) return null;
+    const boxes = [...(coveredBoxes ?? [])];
+    if (selectedPoint) boxes.push(getMarkerBox(viewport, selectedPoint));
+    return buildScene(atlas, { viewport, margin, lang, categories, extraPins, coveredBoxes: boxes });
+  }, [atlas, viewport, margin, lang, categories, extraPins, coveredBoxes, selectedPoint]);
 
   return (
     <View
@@ -98,7 +108,7 @@ export function MapCanvas({
       </Suspense>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   canvas: { flex: 1, alignItems: 'center', justifyContent: 'center' },

@@ -33,21 +33,17 @@ export function useMapCamera(getInitialCamera: (size: Size) => Camera): MapCamer
     setTargetCamera(clampCamera(target));
   }, []);
 
-  function recordSize({ width, height }: Size): void {
+  const recordSize = useStableCallback(({ width, height }: Size): void => {
     // A hidden tab measures as empty.
     if (width === 0 || height === 0 || (width === layout?.size.width && height === layout.size.height))
       return;
     const size = { width, height };
     setLayout({ size, initialCamera: layout?.initialCamera ?? getInitialCamera(size) });
-  }
+  });
 
-  return {
-    viewport,
-    targetCamera,
-    hasMoved: camera !== null,
-    getViewport,
-    moveTo,
-    recordCamera: setCamera,
-    recordSize,
-  };
+  const hasMoved = camera !== null;
+  return useMemo(
+    () => ({ viewport, targetCamera, hasMoved, getViewport, moveTo, recordCamera: setCamera, recordSize }),
+    [viewport, targetCamera, hasMoved, getViewport, moveTo, recordSize],
+  );
 }

@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 import { Icon } from './icon';
 import type { ColorRole } from './theme';
@@ -14,7 +14,7 @@ interface IconButtonProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function IconButton({
+export const IconButton = memo(function IconButton({
   icon,
   label,
   onPress,
@@ -32,6 +32,6 @@ export function IconButton({
       <Icon glyph={icon} size={24} color={color} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({ button: { alignItems: 'center', justifyContent: 'center' } });

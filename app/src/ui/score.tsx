@@ -2,7 +2,7 @@ import type { Score, Zone } from '@travel-safety/domain/content/zone';
 import { getScoreWord, getZoneScore, hasLittleInformation, SCORES } from '@travel-safety/domain/map/score';
 import { formatDate } from '@travel-safety/domain/text/format';
 import type { Period } from '@travel-safety/domain/time/period';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useLang, useMessages } from '../i18n/language-context';
 import { scoreMessages } from '../i18n/score';
@@ -20,7 +20,11 @@ interface ScoreBadgeProps {
 }
 
 /** The colour and the number. Always show the score's word beside it. */
-export function ScoreBadge({ score, isUncertain, isLarge }: ScoreBadgeProps): ReactElement {
+export const ScoreBadge = memo(function ScoreBadge({
+  score,
+  isUncertain,
+  isLarge,
+}: ScoreBadgeProps): ReactElement {
   const t = useMessages(scoreMessages);
   const { colors } = useTheme();
   const { fill, ink } = SCORE_COLORS[score];
@@ -44,7 +48,21 @@ export function ScoreBadge({ score, isUncertain, isLarge }: ScoreBadgeProps): Re
       </Text>
     </View>
   );
-}
+});
+
+const ScoreScale = memo(function ScoreScale({ score }: { score: Score }): ReactElement {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.scale}>
+      {SCORES.map((step) => (
+        <View
+          key={step}
+          style={[styles.step, { backgroundColor: step <= score ? SCORE_COLORS[score].fill : colors.rule }]}
+        />
+      ))}
+    </View>
+  );
+});
 
 interface ZoneScoreProps {
   zone: Zone;
@@ -55,7 +73,6 @@ interface ZoneScoreProps {
 
 export function ZoneScore({ zone, period, isCompact }: ZoneScoreProps): ReactElement {
   const t = useMessages(scoreMessages);
-  const { colors } = useTheme();
   const score = getZoneScore(zone, period);
   const word = getScoreWord(zone, period, useLang());
   return (
@@ -71,17 +88,7 @@ export function ZoneScore({ zone, period, isCompact }: ZoneScoreProps): ReactEle
         <View style={styles.texts}>
           <Text variant="heading">{word}</Text>
           <View style={styles.scaleRow}>
-            <View style={styles.scale}>
-              {SCORES.map((step) => (
-                <View
-                  key={step}
-                  style={[
-                    styles.step,
-                    { backgroundColor: step <= score ? SCORE_COLORS[score].fill : colors.rule },
-                  ]}
-                />
-              ))}
-            </View>
+            <ScoreScale score={score} />
             <Text variant="detail" color="textMuted">
               {t.periods[period]} · {t.outOfFive(score)}
             </Text>

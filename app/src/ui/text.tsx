@@ -1,5 +1,5 @@
 import { hyphenateText } from '@travel-safety/domain/text/hyphenate';
-import { Children, type ReactElement, type ReactNode } from 'react';
+import { Children, memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { useIsLargeText, useMaxFontScale } from './large-text';
 import { type ColorRole, createStyleHook, typography } from './theme';
@@ -25,7 +25,7 @@ function buildHyphenatedProps(children: ReactNode): NativeTextProps {
   };
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   color = 'text',
   style,
@@ -44,7 +44,7 @@ export function Text({
       {...props}
     />
   );
-}
+});
 
 const variantStyles = StyleSheet.create(typography);
 

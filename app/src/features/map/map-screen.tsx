@@ -1,6 +1,6 @@
 import type { PlaceCategory } from '@travel-safety/domain/content/place-category';
 import type { LatLng } from '@travel-safety/domain/geo/coordinates';
-import { type ReactElement, useCallback, useMemo, useState } from 'react';
+import { type ReactElement, useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MapCanvas } from '../../map/map-canvas';
@@ -29,6 +29,9 @@ export function MapScreen(slots: MapSlots): ReactElement {
     topInset,
     slots.onExtraPinPress,
   );
+  // Labels make room for the marker. The sheet does not wait for their new layout.
+  const markedPoint = useDeferredValue(selection?.position);
+  const clearSelection = useCallback(() => setSelection(null), [setSelection]);
   const openLegend = useCallback(() => setSelection({ kind: 'legend' }), [setSelection]);
   const openReading = useCallback(
     (position: LatLng) => setSelection({ kind: 'point', position }),
@@ -44,9 +47,9 @@ export function MapScreen(slots: MapSlots): ReactElement {
           categories={categories.length > 0 ? categories : null}
           extraPins={slots.extraPins}
           coveredBoxes={coveredBoxes}
-          selectedPoint={selection?.position}
+          selectedPoint={markedPoint}
           onPress={handleMapPress}
-          onPressCancel={() => setSelection(null)}
+          onPressCancel={clearSelection}
           onLongPress={slots.onLongPress}
         />
         <TopControls

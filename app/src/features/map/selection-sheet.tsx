@@ -1,5 +1,6 @@
+import type { Atlas } from '@travel-safety/domain/map/atlas';
 import type { Period } from '@travel-safety/domain/time/period';
-import { Activity, memo, type ReactElement, useEffect, useState } from 'react';
+import { Activity, memo, type ReactElement, useCallback, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { DOUBLE_TAP_INTERVAL_MS } from '../../map/map-view-props';
 import { useAtlas } from '../../state/atlas-loader';
@@ -22,16 +23,21 @@ interface SelectionSheetProps {
   onTopChange(y: number): void;
 }
 
+interface SheetPanelProps extends SelectionSheetProps {
+  atlas: Atlas;
+  selection: MapSelection;
+}
+
 function SheetPanel({
+  atlas,
   selection,
   period,
   slots,
   onChange,
   onTopChange,
-}: SelectionSheetProps & { selection: MapSelection }): ReactElement | null {
+}: SheetPanelProps): ReactElement {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
-  const atlas = useAtlas();
   // The first tap of a double tap can open the sheet under her finger; the second must still reach the map.
   const [isTouchable, setIsTouchable] = useState(false);
   useEffect(() => {
@@ -41,9 +47,8 @@ function SheetPanel({
       setIsTouchable(false);
     };
   }, []);
-  if (!atlas) return null;
 
-  const clearSelection = (): void => onChange(null);
+  const clearSelection = useCallback(() => onChange(null), [onChange]);
   return (
     <View
       onLayout={(event) => onTopChange(event.nativeEvent.layout.y)}
@@ -79,10 +84,13 @@ function SheetPanel({
 export const SelectionSheet = memo(function SelectionSheet({
   selection,
   ...panelProps
-}: SelectionSheetProps): ReactElement {
+}: SelectionSheetProps): ReactElement | null {
+  // Read here, because a hidden Activity has no subscriptions and would not notice the atlas loading.
+  const atlas = useAtlas();
+  if (!atlas) return null;
   return (
     <Activity mode={selection ? 'visible' : 'hidden'}>
-      <SheetPanel {...panelProps} selection={selection ?? PRERENDERED_SELECTION} />
+      <SheetPanel {...panelProps} atlas={atlas} selection={selection ?? PRERENDERED_SELECTION} />
     </Activity>
   );
 });

@@ -10,6 +10,7 @@ import type { MapCamera } from '../../map/use-map-camera';
 import { useAtlas } from '../../state/atlas-loader';
 import { spacing } from '../../ui/theme';
 import { showToast } from '../../ui/toast';
+import { useStableCallback } from '../../ui/use-stable-callback';
 import type { MapSelection } from './map-selection';
 import { type MapLinkParams, resolveMapLink } from './resolve-map-link';
 
@@ -74,7 +75,7 @@ export function useMapSelection(
     return () => clearTimeout(timer);
   }, [position]);
 
-  function handleMapPress(pressedPosition: LatLng, pin: ScenePin | undefined): void {
+  const handleMapPress = useStableCallback((pressedPosition: LatLng, pin: ScenePin | undefined): void => {
     if (pin?.extraPin) return onExtraPinPress?.(pin.extraPin);
     const [place, ...otherPlaces] = pin?.places ?? [];
     if (!place) return setSelection({ kind: 'point', position: pressedPosition });
@@ -84,7 +85,7 @@ export function useMapSelection(
     const insets = { top: topInset, bottom: topInset };
     moveTo(fitCamera([place, ...otherPlaces], viewport, insets, CLUSTER_LIST_ZOOM));
     setSelection(null);
-  }
+  });
 
   const recordSheetTop = useCallback((y: number) => void (sheetTopRef.current = y), []);
 

@@ -1,16 +1,14 @@
 import type { LatLng } from '@travel-safety/domain/geo/coordinates';
-import { fitCamera, toScreenPoint, type Viewport } from '@travel-safety/domain/map/camera';
-import type { LabelBox } from '@travel-safety/domain/map/scene/label-layout';
+import { fitCamera } from '@travel-safety/domain/map/camera';
 import type { ExtraPin } from '@travel-safety/domain/map/scene/pins';
 import { selectWalkingProfile } from '@travel-safety/domain/wayfinding/walking-costs';
 import Route from 'lucide-react-native/icons/route';
-import { type ReactElement, useEffect, useEffectEvent, useMemo, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { View } from 'react-native';
 import { useMessages } from '../../i18n/language-context';
 import { walkMessages } from '../../i18n/walk';
 import { MapCanvas } from '../../map/map-canvas';
 import { MapFootnote } from '../../map/map-footnote';
-import { SELECTION_ARTWORK } from '../../map/pin-artwork';
 import { useMapCamera } from '../../map/use-map-camera';
 import { useClockValue } from '../../state/use-clock-value';
 import { IconButton } from '../../ui/icon-button';
@@ -30,12 +28,6 @@ interface RouteMapProps {
   onPress?(position: LatLng, pinId: string | undefined): void;
 }
 
-function getMarkerBox(viewport: Viewport, position: LatLng): LabelBox {
-  const { x, y } = toScreenPoint(viewport, position);
-  const { width, height } = SELECTION_ARTWORK;
-  return { x, y: y - height / 2, width, height };
-}
-
 export function RouteMap({
   positions,
   route,
@@ -50,10 +42,6 @@ export function RouteMap({
   const camera = useMapCamera((size) => fitCamera(positions, size, INSETS, maxZoom));
   const [isFollowing, setFollowing] = useState(true);
   const { viewport } = camera;
-  const coveredBoxes = useMemo(
-    () => (viewport && markedPosition ? [getMarkerBox(viewport, markedPosition)] : undefined),
-    [viewport, markedPosition],
-  );
 
   const fitPositions = useEffectEvent((targets: LatLng[]) => {
     if (viewport) camera.moveTo(fitCamera(targets, viewport, INSETS, maxZoom));
@@ -71,7 +59,6 @@ export function RouteMap({
           categories={NO_CATEGORIES}
           route={route}
           extraPins={pins}
-          coveredBoxes={coveredBoxes}
           selectedPoint={markedPosition}
           onPress={(position, pin) => onPress?.(position, pin?.id)}
         />
