@@ -73,8 +73,15 @@ test('a code does not work for another address', async () => {
 test('only five of many concurrent guesses are compared', async () => {
   const { install, code, wrongCode } = await startWithSentCode();
   const responses = await Promise.all(Array.from({ length: 20 }, () => submitCode(install, wrongCode)));
-  expect(responses.filter(({ body }) => body.code === 'code_incorrect')).toHaveLength(5);
+  // The fifth wrong guess answers code_expired.
+  expect(responses.filter(({ body }) => body.code === 'code_incorrect')).toHaveLength(4);
   expect((await submitCode(install, code)).body.code).toBe('code_expired');
+});
+
+test('a wrong last attempt tells her that the code has expired', async () => {
+  const { install, wrongCode } = await startWithSentCode();
+  for (let attempt = 0; attempt < 4; attempt++) await submitCode(install, wrongCode);
+  expect((await submitCode(install, wrongCode)).body.code).toBe('code_expired');
 });
 
 test('one network gets five codes an hour for an address, whichever install asks', async () => {
@@ -114,6 +121,8 @@ test('50 guesses a day are compared for one address, however many networks ask',
   const clientAddresses = Array.from({ length: 6 }, (_, index) => `192.0.2.${index + 1}`);
   await floodWithCodes(clientAddresses, async (stranger, code) => {
     while ((await submitCode(stranger, getWrongCode(code))).body.code === 'code_incorrect') comparedCount++;
+    // The last compared guess answers code_expired.
+    comparedCount++;
   });
   expect(comparedCount).toBe(50);
 });

@@ -15,17 +15,25 @@ export async function upsertCode(db: Database, row: CodeRow): Promise<void> {
     .execute();
 }
 
-/** Counts an attempt before the code is compared, so concurrent guesses cannot exceed the cap. */
-export async function consumeCodeAttempt(db: Database, hashes: CodeHashes, now: Date): Promise<boolean> {
-  const { numUpdatedRows } = await db
+/**
+ * Counts an attempt before the code is compared, so concurrent guesses cannot exceed the cap.
+ * Returns the new count, or `undefined` if there is no code to try.
+ */
+export async function consumeCodeAttempt(
+  db: Database,
+  hashes: CodeHashes,
+  now: Date,
+): Promise<number | undefined> {
+  const row = await db
     .updateTable('verification_codes')
     .set((expression) => ({ attempt_count: expression('attempt_count', '+', 1) }))
     .where('address_hash', '=', hashes.address_hash)
     .where('requester_hash', '=', hashes.requester_hash)
     .where('attempt_count', '<', MAX_ATTEMPT_COUNT)
     .where('expires_at', '>', now)
-    .executeTakeFirstOrThrow();
-  return numUpdatedRows === 1n;
+    .returning('attempt_count')
+    .executeTakeFirst();
+  return row?.attempt_count;
 }
 
 /** Returns whether a code matched. */

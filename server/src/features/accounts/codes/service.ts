@@ -110,10 +110,11 @@ export function createCodeService(
 
     async redeemCode(scope, code) {
       const hashes = hashCode(scope, code);
-      if (!(await consumeCodeAttempt(db, hashes, clock.now()))) {
+      const attemptCount = await consumeCodeAttempt(db, hashes, clock.now());
+      if (attemptCount !== undefined && (await deleteMatchingCode(db, hashes))) return { ok: true };
+      if (attemptCount === undefined || attemptCount === MAX_ATTEMPT_COUNT) {
         return createFailure('code_expired', 'The code has expired, was used, or has no attempts left.');
       }
-      if (await deleteMatchingCode(db, hashes)) return { ok: true };
       return createFailure('code_incorrect', 'body/code is incorrect.');
     },
 
