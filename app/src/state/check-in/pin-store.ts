@@ -43,6 +43,12 @@ export function createPinStore({ api, deviceStore, getStore }: AppContext): Stor
       return result;
     }
 
+    function recordUnverifiedChange(): void {
+      const changedAtMs = getServerNowMs();
+      deviceStore.write(CHANGED_AT_KEY, changedAtMs);
+      set({ changedAtMs });
+    }
+
     return {
       hasPin: deviceStore.read(HAS_PIN_KEY) ?? false,
       changedAtMs: deviceStore.read(CHANGED_AT_KEY) ?? null,
@@ -60,14 +66,14 @@ export function createPinStore({ api, deviceStore, getStore }: AppContext): Stor
       async setPin(body) {
         const isUnverifiedChange = get().hasPin && body.pin === undefined;
         const result = await api.request(setPinEndpoint, { body });
-        if (result.ok && isUnverifiedChange) {
-          const changedAtMs = getServerNowMs();
-          deviceStore.write(CHANGED_AT_KEY, changedAtMs);
-          set({ changedAtMs });
-        }
+        if (result.ok && isUnverifiedChange) recordUnverifiedChange();
         return recordResult(result);
       },
-      resetPin: () => api.request(resetPinEndpoint, { body: {} }).then(recordResult),
+      async resetPin() {
+        const result = await api.request(resetPinEndpoint, { body: {} });
+        if (result.ok) recordUnverifiedChange();
+        return recordResult(result);
+      },
     };
   });
 }
