@@ -23,9 +23,9 @@ module.exports = {
       { path: '^(app/src/device|server/src/providers)/' },
     ),
     forbidImport(
-      'sos-excludes-packs',
+      'sos-excludes-packs-and-router',
       { path: '^app/src/features/sos/' },
-      { path: '^content/', reachable: true },
+      { path: '^(content|node_modules/expo-router)/', reachable: true },
     ),
     forbidImport(
       'routes-are-not-imported',

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import Footprints from 'lucide-react-native/icons/footprints';
 import Signpost from 'lucide-react-native/icons/signpost';
 import type { ReactElement } from 'react';
@@ -13,13 +12,7 @@ import { WrapRow } from '../ui/wrap-row';
 
 export function WayfindingLinks(): ReactElement {
   const lang = useLang();
-  const closeSheet = useAppStore(createSosStore, (sos) => sos.closeSheet);
-
-  function openScreen(route: string): void {
-    closeSheet();
-    router.navigate(route);
-  }
-
+  const openRoute = useAppStore(createSosStore, (sos) => sos.openRoute);
   return (
     <FixedArea>
       <WrapRow>
@@ -27,13 +20,13 @@ export function WayfindingLinks(): ReactElement {
           variant="secondary"
           icon={Signpost}
           label={whereAmIMessages[lang].title}
-          onPress={() => openScreen('/where-am-i')}
+          onPress={() => openRoute('/where-am-i')}
         />
         <Button
           variant="secondary"
           icon={Footprints}
           label={walkMessages[lang].helpTitle}
-          onPress={() => openScreen('/walk-to-help')}
+          onPress={() => openRoute('/walk-to-help')}
         />
       </WrapRow>
     </FixedArea>

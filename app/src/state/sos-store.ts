@@ -26,8 +26,13 @@ interface SosState {
   /** Set during a fake call, when a red SOS button would reveal the app. */
   isDiscreet: boolean;
   share: ShareProgress;
+  /** The route that `useSosNavigation` has yet to open. */
+  pendingRoute: string | null;
   openSheet(): void;
   closeSheet(): void;
+  /** Closes the sheet and opens `route` as soon as the router has mounted. */
+  openRoute(route: string): void;
+  clearPendingRoute(): void;
   setHighlighted(isHighlighted: boolean): void;
   setDiscreet(isDiscreet: boolean): void;
   /** Opens the SMS composer. With `contact` null, she chooses the recipient there. */
@@ -41,6 +46,7 @@ export function createSosStore(context: AppContext): StoreApi<SosState> {
     isHighlighted: false,
     isDiscreet: false,
     share: { phase: 'idle' },
+    pendingRoute: null,
 
     openSheet() {
       const { share } = get();
@@ -52,6 +58,8 @@ export function createSosStore(context: AppContext): StoreApi<SosState> {
       haptics.playImpact();
     },
     closeSheet: () => set({ isSheetOpen: false }),
+    openRoute: (pendingRoute) => set({ isSheetOpen: false, pendingRoute }),
+    clearPendingRoute: () => set({ pendingRoute: null }),
     setHighlighted: (isHighlighted) => set({ isHighlighted }),
     setDiscreet: (isDiscreet) => set({ isDiscreet }),
 

@@ -16,7 +16,9 @@ export function RootStack(): ReactElement {
     // The navigators paint their own background behind a transition; it is light by default.
     <ThemeProvider value={isDark ? DarkTheme : DefaultTheme}>
       <Stack
-        screenListeners={({ route }) => ({ focus: () => setTabScreen(route.name === '(tabs)') })}
+        screenListeners={{
+          state: ({ data: { state } }) => setTabScreen(state.routes[state.index]?.name === '(tabs)'),
+        }}
         screenOptions={{ headerShown: false, contentStyle: { backgroundColor: colors.background } }}
       >
         <Stack.Protected guard={isOnboarded}>

@@ -1,4 +1,3 @@
-import { router } from 'expo-router';
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Send from 'lucide-react-native/icons/send';
@@ -15,16 +14,11 @@ import { Notice } from '../../ui/notice';
 
 export function ShareActions(): ReactElement {
   const t = useMessages(sosMessages);
-  const { share, shareLocation, closeSheet } = useAppStore(createSosStore, (sos) => sos);
+  const { share, shareLocation, openRoute } = useAppStore(createSosStore, (sos) => sos);
   const contacts = useAppStore(createContactsStore, (state) => state.contacts);
   const [isContactPromptVisible, setContactPromptVisible] = useState(false);
   const primaryContact = contacts.find((contact) => contact.isPrimary);
   const otherContacts = contacts.filter((contact) => !contact.isPrimary);
-
-  function openContactForm(): void {
-    closeSheet();
-    router.navigate('/contacts/new');
-  }
 
   function shareWithoutContact(): void {
     setContactPromptVisible(false);
@@ -48,7 +42,7 @@ export function ShareActions(): ReactElement {
   if (isContactPromptVisible) {
     return (
       <Notice tone="info" icon={UserRoundPlus} title={t.noContactTitle} body={t.noContactBody} isAnnounced>
-        <Button label={t.addContact} onPress={openContactForm} />
+        <Button label={t.addContact} onPress={() => openRoute('/contacts/new')} />
         <Button label={t.pickRecipient} variant="secondary" onPress={shareWithoutContact} />
       </Notice>
     );
