@@ -119,7 +119,7 @@ test('a drag pans the map and opens no sheet', async () => {
 
 test('a pinch zooms in', async () => {
   const { page, expectText } = await openMap();
-  await expectText(/^1\skm/);
+  await expectText(/^200 m/);
   const session = await page.context().newCDPSession(page);
   const sendTouches = (type: string, offsets: number[]) =>
     session.send('Input.dispatchTouchEvent', {
