@@ -1,4 +1,20 @@
-import { defineConfig } from 'vitest/config';
+import { defineConfig, type TestProjectConfiguration } from 'vitest/config';
+
+const TEMPLATE_DATABASE_SETUP = 'test/support/create-template-database.ts';
+
+function createBrowserProject(name: string): TestProjectConfiguration {
+  return {
+    test: {
+      name,
+      include: [`test/${name}/**/*.test.ts`],
+      globalSetup: [TEMPLATE_DATABASE_SETUP, 'test/support/export-browser-build.ts'],
+      setupFiles: 'test/support/browser-teardown.ts',
+      isolate: false,
+      testTimeout: 120_000,
+      hookTimeout: 60_000,
+    },
+  };
+}
 
 export default defineConfig({
   test: {
@@ -17,21 +33,15 @@ export default defineConfig({
         test: {
           name: 'server',
           include: ['test/{server,app,tools}/**/*.test.ts'],
+          globalSetup: TEMPLATE_DATABASE_SETUP,
           // Importing the server takes longer than most test files. No test here mocks a module.
           isolate: false,
           testTimeout: 60_000,
           hookTimeout: 60_000,
         },
       },
-      {
-        test: {
-          name: 'acceptance',
-          include: ['test/acceptance/**/*.test.ts'],
-          globalSetup: 'test/support/export-browser-build.ts',
-          testTimeout: 120_000,
-          hookTimeout: 60_000,
-        },
-      },
+      createBrowserProject('acceptance'),
+      createBrowserProject('screens'),
       {
         test: {
           name: 'faults',

@@ -1,9 +1,9 @@
 import { expect as playwrightExpect } from '@playwright/test';
-import { afterAll, expect, inject, onTestFinished } from 'vitest';
+import { expect, inject, onTestFinished } from 'vitest';
 import type { SimulatedDevice } from '../../dev/browser/simulated-device';
-import { launchChromium } from './launch-chromium';
 import { createPhoneContext, type PhoneOptions, UI_TIMEOUT_MS } from './phone-context';
 import { grantLapsedPremium, grantPremium } from './premium';
+import { getSharedBrowser } from './shared-browser';
 import { startTestServer, type TestServer, type TestServerOptions } from './test-server';
 
 /** Playwright's retrying assertions, for locators and `expectUi.poll`. */
@@ -18,10 +18,6 @@ export interface OpenAppOptions extends PhoneOptions {
   serverOptions?: TestServerOptions;
 }
 
-let pendingBrowser: ReturnType<typeof launchChromium> | undefined;
-
-afterAll(async () => (await pendingBrowser)?.close());
-
 /** Returns the new install's token. */
 async function createPremiumInstall(server: TestServer, premium: 'active' | 'lapsed') {
   const install = await server.createInstall();
@@ -33,7 +29,7 @@ async function createPremiumInstall(server: TestServer, premium: 'active' | 'lap
 export async function openApp(options: OpenAppOptions = {}) {
   const appUrl = inject('appUrl');
   const server = options.server ?? (await startTestServer(options.serverOptions));
-  const browser = await (pendingBrowser ??= launchChromium());
+  const browser = await getSharedBrowser();
   const installToken = options.premium && (await createPremiumInstall(server, options.premium));
   const context = await createPhoneContext({ browser, appUrl, server }, { installToken, ...options });
 

@@ -5,11 +5,11 @@ import {
 } from '@travel-safety/dev-server/dev-database';
 import { randomBytes } from 'node:crypto';
 
-/** Creates an empty database on the server at DATABASE_URL. The database named in that URL is not touched. */
-export async function createTestDatabase() {
+/** Copies `templateName` on the server at DATABASE_URL. The database named in that URL is not touched. */
+export async function createTestDatabase(templateName = 'template1') {
   const serverUrl = getDevDatabaseUrl();
   const name = `travel_safety_test_${randomBytes(6).toString('hex')}`;
-  await runMaintenanceStatement(serverUrl, `CREATE DATABASE ${name}`);
+  await runMaintenanceStatement(serverUrl, `CREATE DATABASE ${name} TEMPLATE ${templateName}`);
   return {
     name,
     url: replaceDatabaseName(serverUrl, name),

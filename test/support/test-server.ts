@@ -3,7 +3,7 @@ import { createDevClock } from '@travel-safety/dev-server/dev-clock';
 import { loadDevConfig } from '@travel-safety/dev-server/dev-config';
 import { connectClient } from '@travel-safety/server/db/connect-client';
 import type { ServerDeps } from '@travel-safety/server/ports';
-import { onTestFinished } from 'vitest';
+import { inject, onTestFinished } from 'vitest';
 import { createHttpClient, createInstallClient } from './http-client';
 import { createTestDatabase } from './test-database';
 
@@ -18,7 +18,7 @@ export async function startTestServer({
   settings,
   ...deps
 }: TestServerOptions = {}) {
-  const database = await createTestDatabase();
+  const database = await createTestDatabase(inject('templateDatabase'));
   onTestFinished(database.drop);
 
   const clock = createDevClock(new Date(startTime));
